@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'app.dayleaf';
+const LIGHT_BACKGROUND = '#F3F5F2';
+const DARK_BACKGROUND = '#070908';
+
+// The host of the server's PUBLIC_URL. Both platforms verify app links over HTTPS only.
+const publicUrl = process.env.PUBLIC_URL ?? process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = publicUrl?.startsWith('https://') ? [new URL(publicUrl).hostname] : [];
+
+const config: ExpoConfig = {
+  name: 'Dayleaf',
+  slug: 'dayleaf',
+  version: '1.0.0',
+  scheme: 'dayleaf',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    infoPlist: {
+      // Local networking lets a development build reach `npm run dev -- --lan` over HTTP.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundImage: './assets/adaptive-icon-background.png',
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+    },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, path: '/sign-in' }],
+    })),
+  },
+  plugins: [
+    // The debug manifest overrides usesCleartextTraffic, so development builds still reach Metro.
+    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+    ['expo-secure-store', { configureAndroidBackup: true }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 128,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+};
+
+export default config;
