@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from dayleaf.clock import get_current_time
+from dayleaf.database import Base, create_enum_type
+from dayleaf.employers.models import Employer
+
+
+class Role(StrEnum):
+    MEMBER = "member"
+    PROFESSIONAL = "professional"
+    LAB_OPERATOR = "lab_operator"
+
+
+class MailboxKind(StrEnum):
+    UNKNOWN = "unknown"
+    WORK = "work"
+    PERSONAL = "personal"
+
+
+class Account(Base):
+    __tablename__ = "accounts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    role: Mapped[Role] = mapped_column(create_enum_type(Role, "account_role"), default=Role.MEMBER)
+    employer_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Employer.id, ondelete="SET NULL"), index=True
+    )
+    mailbox_kind: Mapped[MailboxKind] = mapped_column(
+        create_enum_type(MailboxKind, "mailbox_kind"), default=MailboxKind.UNKNOWN
+    )
+    recovery_code_hash: Mapped[str | None]
+    # An issued code replaces the current one only after the member confirms that it is saved.
+    unconfirmed_recovery_code_hash: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    deletion_requested_at: Mapped[datetime | None]
+
+
+class EmailChange(Base):
+    """A requested address change that awaits the code mailed to new_email."""
+
+    __tablename__ = "email_changes"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
+    )
+    new_email: Mapped[str]
+    is_personal: Mapped[bool]
+    code_hash: Mapped[str]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]

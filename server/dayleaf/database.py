@@ -1,0 +1,104 @@
+"""The engine, the declarative base, and the transactions that row-level security depends on."""
+
+import enum
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from typing import Any, ClassVar
+from uuid import UUID
+
+import asyncpg
+from sqlalchemy import DateTime, Enum, MetaData, Text, text
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+from dayleaf.errors import CountedAttemptError
+
+CONNECT_TIMEOUT_SECONDS = 10
+
+# Roles are cluster-wide. A name derived from the login keeps deployments on one cluster apart.
+REQUEST_ROLE_SQL = "CAST(left(session_user, 55) || '_request' AS name)"
+
+ENTER_REQUEST_ROLE = text(
+    f"SELECT set_config('role', {REQUEST_ROLE_SQL}, true),"
+    " set_config('dayleaf.user_id', :user_id, true)"
+)
+ENTER_MAINTENANCE = text("SELECT set_config('dayleaf.maintenance', 'on', true)")
+SET_LOCAL = text("SELECT set_config(:name, :value, true)")
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+def create_enum_type(enum_class: type[enum.StrEnum], name: str) -> Enum:
+    """Map enum_class to the PostgreSQL enum `name`, whose labels are the members' values."""
+    return Enum(enum_class, name=name, values_callable=lambda members: [m.value for m in members])
+
+
+def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+    # asyncpg parses the URL itself, so libpq options (sslmode) and PG* variables apply.
+    async def open_connection() -> asyncpg.Connection:
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=open_connection,
+        pool_size=pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+    )
+
+
+class Database:
+    def __init__(self, database_url: str, pool_size: int = 5) -> None:
+        self.engine = create_engine(database_url, pool_size)
+        self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+
+    @asynccontextmanager
+    async def begin_request(self, user_id: UUID | None = None) -> AsyncIterator[AsyncSession]:
+        """Open a transaction under the request role, which sees only the rows of user_id.
+
+        It commits on success and on CountedAttemptError, and rolls back on any other exception.
+        """
+        async with self._create_session() as session, session.begin():
+            await session.execute(ENTER_REQUEST_ROLE, {"user_id": str(user_id or "")})
+            try:
+                yield session
+            except CountedAttemptError:
+                await session.commit()
+                raise
+
+    @asynccontextmanager
+    async def begin_maintenance(self) -> AsyncIterator[AsyncSession]:
+        """Open a transaction that sees every row. For jobs and the CLI, never for a request."""
+        async with self._create_session() as session, session.begin():
+            await session.execute(ENTER_MAINTENANCE)
+            yield session
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+
+
+async def set_user_id(session: AsyncSession, user_id: UUID) -> None:
+    """Scope the rest of the transaction to the rows of user_id."""
+    await session.execute(SET_LOCAL, {"name": "dayleaf.user_id", "value": str(user_id)})
+
+
+async def set_lookup_key(session: AsyncSession, lookup_key: str) -> None:
+    """Expose the rows whose lookup column (address, token hash, join code) equals lookup_key."""
+    await session.execute(SET_LOCAL, {"name": "dayleaf.lookup_key", "value": lookup_key})

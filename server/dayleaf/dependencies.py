@@ -1,0 +1,40 @@
+"""Typed access to what create_app was given."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated, cast
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dayleaf.database import Database
+from dayleaf.mail.mailer import Mailer
+from dayleaf.settings import Settings
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    return cast(Settings, connection.app.state.settings)
+
+
+async def get_database(connection: HTTPConnection) -> Database:
+    return cast(Database, connection.app.state.database)
+
+
+async def get_mailer(connection: HTTPConnection) -> Mailer:
+    return cast(Mailer, connection.app.state.mailer)
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+AppDatabase = Annotated[Database, Depends(get_database)]
+AppMailer = Annotated[Mailer, Depends(get_mailer)]
+
+
+async def begin_anonymous_transaction(database: AppDatabase) -> AsyncIterator[AsyncSession]:
+    async with database.begin_request() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent.
+AnonymousTransaction = Annotated[
+    AsyncSession, Depends(begin_anonymous_transaction, scope="function")
+]

@@ -1,0 +1,100 @@
+"""The API's error codes and the handlers that render every error as {"code", "message"}."""
+
+from collections.abc import Mapping
+from enum import StrEnum
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import BaseModel
+from starlette.exceptions import HTTPException
+
+MAX_REPORTED_FIELD_COUNT = 5
+MAX_FIELD_MESSAGE_LENGTH = 200
+
+
+class ErrorCode(StrEnum):
+    INVALID_REQUEST = "invalid_request"
+    REQUEST_TOO_LARGE = "request_too_large"
+    NOT_FOUND = "not_found"
+    FORBIDDEN = "forbidden"
+    RATE_LIMITED = "rate_limited"
+    INTERNAL_ERROR = "internal_error"
+    DATABASE_UNAVAILABLE = "database_unavailable"
+    MAIL_UNAVAILABLE = "mail_unavailable"
+    UNAUTHENTICATED = "unauthenticated"
+    SESSION_EXPIRED = "session_expired"
+    SESSION_REVOKED = "session_revoked"
+    LINK_INVALID = "link_invalid"
+    CODE_INVALID = "code_invalid"
+    EMPLOYER_CODE_INVALID = "employer_code_invalid"
+
+
+STATUS_BY_CODE = {
+    ErrorCode.INVALID_REQUEST: 422,
+    ErrorCode.REQUEST_TOO_LARGE: 413,
+    ErrorCode.NOT_FOUND: 404,
+    ErrorCode.FORBIDDEN: 403,
+    ErrorCode.RATE_LIMITED: 429,
+    ErrorCode.INTERNAL_ERROR: 500,
+    ErrorCode.DATABASE_UNAVAILABLE: 503,
+    ErrorCode.MAIL_UNAVAILABLE: 503,
+    ErrorCode.UNAUTHENTICATED: 401,
+    ErrorCode.SESSION_EXPIRED: 401,
+    ErrorCode.SESSION_REVOKED: 401,
+    ErrorCode.LINK_INVALID: 400,
+    ErrorCode.CODE_INVALID: 400,
+    ErrorCode.EMPLOYER_CODE_INVALID: 422,
+}
+
+
+class ErrorResponse(BaseModel):
+    code: ErrorCode
+    message: str
+
+
+class ApiError(Exception):
+    """A refusal that the client receives. The request's transaction is rolled back."""
+
+    def __init__(
+        self, code: ErrorCode, message: str, headers: Mapping[str, str] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.headers = headers
+
+
+class CountedAttemptError(ApiError):
+    """A wrong guess at a secret. The transaction commits, so that attempt counters persist."""
+
+
+def render_error(error: ApiError, status_code: int | None = None) -> JSONResponse:
+    status_code = status_code or STATUS_BY_CODE[error.code]
+    headers = dict(error.headers or {})
+    if status_code == HTTPStatus.UNAUTHORIZED:
+        headers["WWW-Authenticate"] = "Bearer"
+    return JSONResponse({"code": error.code, "message": error.message}, status_code, headers)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return render_error(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        field_messages = [
+            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"[:MAX_FIELD_MESSAGE_LENGTH]
+            for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]
+        ]
+        # A field name or message can quote a lone surrogate, which UTF-8 cannot encode.
+        message = "; ".join(field_messages).encode(errors="replace").decode()
+        return render_error(ApiError(ErrorCode.INVALID_REQUEST, message))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        return render_error(ApiError(code, error.detail, error.headers), error.status_code)
