@@ -1,0 +1,3 @@
+import type { Haptics } from '@/device/haptics';
+
+export const haptics: Haptics = { play: () => undefined };

@@ -1,0 +1,4 @@
+export interface Locale {
+  uses24HourClock(): boolean;
+  getDefaultUnits(): 'metric' | 'imperial';
+}

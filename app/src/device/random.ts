@@ -1,0 +1,5 @@
+/** A cryptographically secure source. */
+export interface Random {
+  createUuid(): string;
+  createBytes(byteCount: number): Uint8Array;
+}

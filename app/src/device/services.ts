@@ -1,0 +1,24 @@
+import type { AppState } from './app-state';
+import type { CrashReporter } from './crash-reporter';
+import type { Haptics } from './haptics';
+import type { Identity } from './identity';
+import type { Links } from './links';
+import type { Locale } from './locale';
+import type { Network } from './network';
+import type { Random } from './random';
+import type { SecureStore } from './secure-store';
+import type { DeviceStorage } from './storage';
+
+/** Every device capability that the app uses. An entry point supplies the implementations. */
+export interface DeviceServices {
+  appState: AppState;
+  crashReporter: CrashReporter;
+  haptics: Haptics;
+  identity: Identity;
+  links: Links;
+  locale: Locale;
+  network: Network;
+  random: Random;
+  secureStore: SecureStore;
+  storage: DeviceStorage;
+}

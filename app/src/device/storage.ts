@@ -1,0 +1,18 @@
+/** Synchronous string storage. Each single write is atomic, and a failed write throws. */
+export interface StorageInstance {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  getAllKeys(): string[];
+}
+
+export interface DeviceStorage {
+  /**
+   * Opens or creates an instance. `encryptionKey` is 32 ASCII characters; without one the instance
+   * is unencrypted. A wrong key reads as an empty instance, and a write then destroys its data.
+   */
+  open(instanceId: string, encryptionKey?: string): StorageInstance;
+  exists(instanceId: string): boolean;
+  /** Deletes the instance's files. An instance that was opened earlier must not be used again. */
+  delete(instanceId: string): void;
+}

@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { DeviceServices } from '@/device/services';
+
+export const DeviceContext = createContext<DeviceServices | null>(null);
+
+export function useDevice(): DeviceServices {
+  const device = useContext(DeviceContext);
+  if (!device) throw new Error('useDevice requires a ServicesProvider ancestor');
+  return device;
+}

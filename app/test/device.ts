@@ -1,0 +1,29 @@
+import type { DeviceServices } from '@/device/services';
+import { createEmitter } from '@/lib/events/emitter';
+import { createMemoryDevice } from './memory-device';
+
+function createTestLinks() {
+  const incomingUrls = createEmitter<string>();
+  return {
+    getInitialUrl: jest.fn(async (): Promise<string | null> => null),
+    subscribe: incomingUrls.subscribe,
+    openUrl: jest.fn(async (_url: string) => undefined),
+    openSettings: jest.fn(async () => undefined),
+    receiveUrl: incomingUrls.emit,
+  };
+}
+
+/** In-memory DeviceServices, with controls such as `network.setConnected` and `links.receiveUrl`. */
+export function createTestDevice<Overrides extends Partial<DeviceServices> = object>(
+  overrides?: Overrides,
+) {
+  const device = {
+    ...createMemoryDevice(),
+    haptics: { play: jest.fn() },
+    links: createTestLinks(),
+    locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' as const },
+  } satisfies DeviceServices;
+  return Object.assign(device, overrides);
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice<object>>;
