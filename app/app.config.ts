@@ -29,6 +29,10 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       backgroundImage: './assets/adaptive-icon-background.png',
       foregroundImage: './assets/adaptive-icon-foreground.png',

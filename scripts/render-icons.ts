@@ -13,9 +13,10 @@ const ICON_MARK_SCALE = 0.7;
 const ADAPTIVE_MARK_SCALE = 0.47;
 
 const DAWN_BACKGROUND = `
-  <radialGradient id="dawn" cx="0.5" cy="1.1" r="1.1">
+  <radialGradient id="dawn" cx="0.5" cy="1.15" r="1.3">
     <stop offset="0" stop-color="${DARK_ACCENT}" />
-    <stop offset="0.75" stop-color="${LIGHT_ACCENT}" />
+    <stop offset="0.5" stop-color="#1B9668" />
+    <stop offset="1" stop-color="${LIGHT_ACCENT}" />
   </radialGradient>
   <rect width="${SIZE}" height="${SIZE}" fill="url(#dawn)" />`;
 
