@@ -171,6 +171,14 @@ module.exports = defineConfig([
     },
   },
   {
+    // Metro does not bundle these, and Playwright requires `{}` for a fixture with no dependency.
+    files: ['{scripts,e2e}/**/*.ts'],
+    rules: {
+      'expo/no-env-var-destructuring': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     // jest.mock factories are hoisted above imports, so they must use require.
     files: [...TEST_FILES, 'app/test/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
