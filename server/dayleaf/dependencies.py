@@ -8,6 +8,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.database import Database
+from dayleaf.encryption.cipher import Cipher
 from dayleaf.mail.mailer import Mailer
 from dayleaf.settings import Settings
 
@@ -24,9 +25,14 @@ async def get_mailer(connection: HTTPConnection) -> Mailer:
     return cast(Mailer, connection.app.state.mailer)
 
 
+async def get_master_cipher(connection: HTTPConnection) -> Cipher:
+    return cast(Cipher, connection.app.state.master_cipher)
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppDatabase = Annotated[Database, Depends(get_database)]
 AppMailer = Annotated[Mailer, Depends(get_mailer)]
+MasterCipher = Annotated[Cipher, Depends(get_master_cipher)]
 
 
 async def begin_anonymous_transaction(database: AppDatabase) -> AsyncIterator[AsyncSession]:

@@ -7,7 +7,8 @@ from dayleaf.database import Base
 
 
 def load_metadata() -> MetaData:
-    """Import every dayleaf/<domain>/models.py and return the metadata of all tables."""
+    """Import the entities and every dayleaf/<domain>/models.py; return all tables' metadata."""
+    import_module("dayleaf.entities")
     for path in sorted(Path(__file__).parent.glob("*/models.py")):
         import_module(f"dayleaf.{path.parent.name}.models")
     return Base.metadata

@@ -3,6 +3,8 @@
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from dayleaf.encryption.cipher import parse_master_key
+
 
 class DatabaseSettings(BaseSettings):
     """The only setting that migrations need."""
@@ -24,4 +26,11 @@ class Settings(DatabaseSettings):
 
     public_url: str
     session_secret: SecretStr = Field(min_length=32)
+    master_key: SecretStr
     database_pool_size: int = Field(default=10, ge=1)
+
+    @field_validator("master_key")
+    @classmethod
+    def check_master_key(cls, master_key: SecretStr) -> SecretStr:
+        parse_master_key(master_key.get_secret_value())
+        return master_key

@@ -1,5 +1,6 @@
 """Settings for development, tests and benchmarks. ProductionSettings refuses these secrets."""
 
+import base64
 import os
 from typing import Any
 
@@ -17,5 +18,6 @@ def create_dev_settings(**overrides: Any) -> Settings:
         "database_url": get_database_url(),
         "public_url": "http://localhost:8000",
         "session_secret": "insecure-development-session-secret",
+        "master_key": base64.b64encode(b"insecure-development-master-key!").decode(),
     }
     return Settings(**(values | overrides))

@@ -1,0 +1,77 @@
+"""Per-member data keys, wrapped by the master key."""
+
+import secrets
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dayleaf.encryption.cipher import KEY_BYTES, Cipher, DecryptionError
+from dayleaf.encryption.models import MasterKeyCheck, MemberKey
+
+CHECK_CONTEXT = "master_key_check"
+ROTATION_BATCH_SIZE = 1000
+ROTATION_LOCK_ID = func.hashtext("dayleaf.master_key")
+
+
+class WrongMasterKeyError(Exception):
+    def __init__(self) -> None:
+        super().__init__("MASTER_KEY is not the key that this database is encrypted with.")
+
+
+def _get_key_context(user_id: UUID) -> str:
+    return f"member_key/{user_id}"
+
+
+async def verify_master_key(session: AsyncSession, master_cipher: Cipher) -> None:
+    """Raise WrongMasterKeyError unless the key is the database's. A new database adopts it.
+
+    The shared lock blocks a rotation until the caller's transaction ends.
+    """
+    await session.execute(select(func.pg_advisory_xact_lock_shared(ROTATION_LOCK_ID)))
+    await session.execute(
+        insert(MasterKeyCheck)
+        .values(id=1, ciphertext=master_cipher.encrypt(b"", CHECK_CONTEXT))
+        .on_conflict_do_nothing()
+    )
+    result = await session.execute(select(MasterKeyCheck.ciphertext))
+    try:
+        master_cipher.decrypt(result.scalar_one(), CHECK_CONTEXT)
+    except DecryptionError:
+        raise WrongMasterKeyError from None
+
+
+async def load_member_cipher(session: AsyncSession, master_cipher: Cipher, user_id: UUID) -> Cipher:
+    """Return the cipher for the member's data, creating its key on first use."""
+    context = _get_key_context(user_id)
+    select_key = select(MemberKey.wrapped_key).where(MemberKey.user_id == user_id)
+    wrapped_key = await session.scalar(select_key)
+    if wrapped_key is None:
+        # A process started before a rotation must not wrap a new key under the old master key.
+        await verify_master_key(session, master_cipher)
+        new_key = master_cipher.encrypt(secrets.token_bytes(KEY_BYTES), context)
+        await session.execute(
+            insert(MemberKey).values(user_id=user_id, wrapped_key=new_key).on_conflict_do_nothing()
+        )
+        wrapped_key = (await session.execute(select_key)).scalar_one()
+    return Cipher(master_cipher.decrypt(wrapped_key, context))
+
+
+async def rotate_master_key(session: AsyncSession, old_cipher: Cipher, new_cipher: Cipher) -> int:
+    """Rewrap every member key under `new_cipher` and return their count."""
+    await session.execute(select(func.pg_advisory_xact_lock(ROTATION_LOCK_ID)))
+    await verify_master_key(session, old_cipher)
+    await session.execute(
+        update(MasterKeyCheck).values(ciphertext=new_cipher.encrypt(b"", CHECK_CONTEXT))
+    )
+    key_count = 0
+    member_keys = await session.stream_scalars(select(MemberKey))
+    async for batch in member_keys.partitions(ROTATION_BATCH_SIZE):
+        for member_key in batch:
+            context = _get_key_context(member_key.user_id)
+            data_key = old_cipher.decrypt(member_key.wrapped_key, context)
+            member_key.wrapped_key = new_cipher.encrypt(data_key, context)
+        await session.flush()
+        key_count += len(batch)
+    return key_count

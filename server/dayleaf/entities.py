@@ -1,0 +1,12 @@
+"""The registry of synced entities."""
+
+from dayleaf.mood.entities import MOOD_ENTRY
+from dayleaf.profile.entities import PROFILE
+
+# A parent precedes its children: a push is applied in this order.
+ENTITIES = (
+    PROFILE,
+    MOOD_ENTRY,
+)
+
+ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}

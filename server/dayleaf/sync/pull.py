@@ -1,0 +1,63 @@
+"""Selects the rows that a device lacks."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import BigInteger, and_, any_, bindparam, or_
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dayleaf.encryption.cipher import Cipher
+from dayleaf.entities import ENTITIES
+from dayleaf.sync.reader import StoredRow, build_page_query, load_page, render_data
+
+SELECT_CHANGED_ROWS = build_page_query(
+    ENTITIES,
+    lambda table: and_(
+        table.c.sequence > bindparam("cursor"),
+        table.c.sequence <= bindparam("last_sequence"),
+        # The rows that this request applied are not echoed.
+        or_(
+            table.c.sequence <= bindparam("sequence_before_push"),
+            table.c.updated_by != bindparam("device_id"),
+        ),
+    ),
+)
+SELECT_ROWS_BY_SEQUENCE = build_page_query(
+    ENTITIES,
+    lambda table: table.c.sequence == any_(bindparam("sequences", type_=ARRAY(BigInteger))),
+)
+
+
+@dataclass(frozen=True)
+class PullWindow:
+    user_id: UUID
+    device_id: UUID
+    cursor: int
+    sequence_before_push: int
+    last_sequence: int
+
+
+async def pull_rows(
+    session: AsyncSession, window: PullWindow, winner_sequences: set[int]
+) -> tuple[list[StoredRow], int]:
+    """Return the next page, plus the rows at `winner_sequences`, and the next cursor."""
+    page = await load_page(session, SELECT_CHANGED_ROWS, vars(window))
+    rows = page.rows
+    cursor = rows[-1].sequence if page.is_full else window.last_sequence
+    if missing_sequences := winner_sequences.difference(row.sequence for row in rows):
+        parameters = {"user_id": window.user_id, "sequences": list(missing_sequences)}
+        winners = (await load_page(session, SELECT_ROWS_BY_SEQUENCE, parameters)).rows
+        rows = winners + rows
+        # Winners beyond the byte limit arrive in later pages, so the cursor must precede them.
+        if missing_sequences := missing_sequences.difference(row.sequence for row in winners):
+            cursor = min(cursor, min(missing_sequences) - 1)
+    return rows, cursor
+
+
+def render_change(row: StoredRow, cipher: Cipher) -> str:
+    # No value needs escaping: the patterns in keys.py admit no quote or backslash in an id.
+    return (
+        f'{{"entity":"{row.entity}","id":"{row.id}","updated_at":"{row.updated_at}",'
+        f'"device_id":"{row.updated_by}","data":{render_data(row, cipher)}}}'
+    )
