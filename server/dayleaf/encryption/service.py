@@ -3,7 +3,7 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,7 @@ from dayleaf.encryption.models import MasterKeyCheck, MemberKey
 CHECK_CONTEXT = "master_key_check"
 ROTATION_BATCH_SIZE = 1000
 ROTATION_LOCK_ID = func.hashtext("dayleaf.master_key")
+SELECT_WRAPPED_KEY = select(MemberKey.wrapped_key).where(MemberKey.user_id == bindparam("user_id"))
 
 
 class WrongMasterKeyError(Exception):
@@ -45,8 +46,7 @@ async def verify_master_key(session: AsyncSession, master_cipher: Cipher) -> Non
 async def load_member_cipher(session: AsyncSession, master_cipher: Cipher, user_id: UUID) -> Cipher:
     """Return the cipher for the member's data, creating its key on first use."""
     context = _get_key_context(user_id)
-    select_key = select(MemberKey.wrapped_key).where(MemberKey.user_id == user_id)
-    wrapped_key = await session.scalar(select_key)
+    wrapped_key = await session.scalar(SELECT_WRAPPED_KEY, {"user_id": user_id})
     if wrapped_key is None:
         # A process started before a rotation must not wrap a new key under the old master key.
         await verify_master_key(session, master_cipher)
@@ -54,7 +54,7 @@ async def load_member_cipher(session: AsyncSession, master_cipher: Cipher, user_
         await session.execute(
             insert(MemberKey).values(user_id=user_id, wrapped_key=new_key).on_conflict_do_nothing()
         )
-        wrapped_key = (await session.execute(select_key)).scalar_one()
+        wrapped_key = (await session.execute(SELECT_WRAPPED_KEY, {"user_id": user_id})).scalar_one()
     return Cipher(master_cipher.decrypt(wrapped_key, context))
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
@@ -24,6 +24,9 @@ from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, create_to
 ChangesByIndex = dict[int, Change]
 
 PARENT_MISSING = create_rejection(RejectionCode.PARENT_MISSING, "data: the parent row is unknown")
+SELECT_ERASURES = select(ModuleErasure.module, ModuleErasure.erased_at).where(
+    ModuleErasure.user_id == bindparam("user_id")
+)
 
 
 class Push:
@@ -129,9 +132,5 @@ class Push:
 
 
 async def _load_erasure_times(writer: RowWriter) -> dict[str | None, datetime]:
-    result = await writer.session.execute(
-        select(ModuleErasure.module, ModuleErasure.erased_at).where(
-            ModuleErasure.user_id == writer.user_id
-        )
-    )
+    result = await writer.session.execute(SELECT_ERASURES, {"user_id": writer.user_id})
     return {row.module: row.erased_at for row in result}

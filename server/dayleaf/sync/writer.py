@@ -6,20 +6,37 @@ from functools import cache
 from typing import NamedTuple, Self
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, Uuid, any_, bindparam, cast, func, select, update
+from sqlalchemy import Executable, Text, Uuid, any_, bindparam, cast, func, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dayleaf.clock import get_current_time
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
-from dayleaf.sync.fields import EntityData
+from dayleaf.sync.fields import EntityData, truncate_to_milliseconds
 from dayleaf.sync.models import SyncCounter
 
 # The `updated_by` of rows that the server writes on its own.
 SERVER_DEVICE_ID = UUID(int=0)
 STAMP_PRECISION = timedelta(milliseconds=1)
+
+LOCK_COUNTER = (
+    insert(SyncCounter)
+    .values(user_id=bindparam("member_id"), last_sequence=0)
+    .on_conflict_do_update(
+        index_elements=[SyncCounter.user_id], set_={"last_sequence": SyncCounter.last_sequence}
+    )
+    .returning(SyncCounter.last_sequence)
+    .execution_options(dml_strategy="raw")
+)
+ADVANCE_COUNTER = (
+    update(SyncCounter)
+    .where(SyncCounter.user_id == bindparam("member_id"))
+    .values(last_sequence=bindparam("sequence"))
+    .execution_options(synchronize_session=False)
+)
 
 
 class RowWrite(NamedTuple):
@@ -36,9 +53,26 @@ class RowVersion(NamedTuple):
     is_deleted: bool
 
 
+def get_current_stamp() -> datetime:
+    return truncate_to_milliseconds(get_current_time())
+
+
 def create_tombstone(row_id: str, updated_at: datetime, deleted_at: datetime) -> RowWrite:
     """Return a deletion stamped `deleted_at`, or later if it must be to beat `updated_at`."""
     return RowWrite(row_id, max(deleted_at, updated_at + STAMP_PRECISION), None)
+
+
+@cache
+def _build_version_query(entity: Entity, column_name: str) -> Executable:
+    columns = entity.table.c
+    values = bindparam("values", type_=ARRAY(columns[column_name].type))
+    return select(
+        cast(columns.id, Text),
+        columns.updated_at,
+        columns.updated_by,
+        columns.sequence,
+        columns.is_deleted,
+    ).where(columns.user_id == bindparam("member_id"), columns[column_name] == any_(values))
 
 
 @cache
@@ -77,15 +111,7 @@ class RowWriter:
     async def acquire_lock(
         cls, session: AsyncSession, master_cipher: Cipher, user_id: UUID
     ) -> Self:
-        result = await session.execute(
-            insert(SyncCounter)
-            .values(user_id=user_id, last_sequence=0)
-            .on_conflict_do_update(
-                index_elements=[SyncCounter.user_id],
-                set_={"last_sequence": SyncCounter.last_sequence},
-            )
-            .returning(SyncCounter.last_sequence)
-        )
+        result = await session.execute(LOCK_COUNTER, {"member_id": user_id})
         cipher = await load_member_cipher(session, master_cipher, user_id)
         return cls(session, user_id, cipher, result.scalar_one())
 
@@ -93,25 +119,9 @@ class RowWriter:
         self, entity: Entity, values: Collection[str], column_name: str = "id"
     ) -> dict[str, RowVersion]:
         """Return, by id, the rows whose `column_name` is one of `values`."""
-        column = entity.table.c[column_name]
-        array = bindparam(None, list(values), type_=ARRAY(column.type))
-        return await self._select_versions(entity, column == any_(array))
-
-    async def find_live_versions(self, entity: Entity) -> dict[str, RowVersion]:
-        return await self._select_versions(entity, ~entity.table.c.is_deleted)
-
-    async def _select_versions(
-        self, entity: Entity, condition: ColumnElement[bool]
-    ) -> dict[str, RowVersion]:
-        columns = entity.table.c
         result = await self.session.execute(
-            select(
-                cast(columns.id, Text),
-                columns.updated_at,
-                columns.updated_by,
-                columns.sequence,
-                columns.is_deleted,
-            ).where(columns.user_id == self.user_id, condition)
+            _build_version_query(entity, column_name),
+            {"member_id": self.user_id, "values": list(values)},
         )
         return {row[0]: RowVersion(*row) for row in result.all()}
 
@@ -138,9 +148,7 @@ class RowWriter:
         )
         self.last_sequence = sequences[-1]
         await self.session.execute(
-            update(SyncCounter)
-            .where(SyncCounter.user_id == self.user_id)
-            .values(last_sequence=self.last_sequence)
+            ADVANCE_COUNTER, {"member_id": self.user_id, "sequence": self.last_sequence}
         )
         await self._delete_children(entity, [row for row in rows if row.data is None])
 
