@@ -1,0 +1,45 @@
+from collections.abc import Callable, Iterable
+from datetime import tzinfo
+from random import Random
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from dayleaf.accounts.models import Account
+from dayleaf.clock import get_current_time
+from dayleaf.database import Database
+from dayleaf.encryption.cipher import Cipher
+from dayleaf.entities import ENTITIES
+from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, get_current_stamp
+from dev.sample_data import mood
+from dev.sample_data.profile import create_profile_row
+from dev.sample_data.year import SampleRow, SampleYear
+
+# By module name; the sample profile enables exactly these modules.
+GENERATORS: dict[str, Callable[[SampleYear, Random], Iterable[SampleRow]]] = {
+    "mood": mood.generate_rows,
+}
+
+
+def generate_sample_rows(year: SampleYear, email: str) -> list[SampleRow]:
+    rows = [create_profile_row(year, email, list(GENERATORS))]
+    for module, generate_rows in GENERATORS.items():
+        # A seed per module keeps its rows the same when another module changes.
+        rows.extend(generate_rows(year, Random(module)))
+    return rows
+
+
+async def load_sample_data(
+    database: Database, master_cipher: Cipher, email: str, time_zone: tzinfo | None = None
+) -> int:
+    """Write the sample year to the account, creating it if needed, and return the row count."""
+    rows = generate_sample_rows(SampleYear(get_current_time(), time_zone), email)
+    async with database.begin_maintenance() as session:
+        await session.execute(insert(Account).values(email=email).on_conflict_do_nothing())
+        result = await session.execute(select(Account.id).where(Account.email == email))
+        writer = await RowWriter.acquire_lock(session, master_cipher, result.scalar_one())
+        stamp = get_current_stamp()
+        for entity in ENTITIES:
+            writes = [RowWrite(row.id, stamp, row.data) for row in rows if row.entity is entity]
+            await writer.write_rows(entity, writes, SERVER_DEVICE_ID)
+    return len(rows)
