@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SectionHeaderProps {
+  title: string;
+  action?: { label: string; onPress: () => void };
+  /** For the groups of a settings screen. */
+  isSmall?: boolean;
+}
+
+export function SectionHeader({ title, action, isSmall = false }: SectionHeaderProps) {
+  return (
+    <View className="mt-2 flex-row items-center justify-between gap-3 px-1">
+      <Text variant={isSmall ? 'label' : 'section'} role="heading" className="shrink">
+        {title}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} className="-my-2 min-h-11 justify-center pl-3">
+          <Text variant="label" className="text-accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+/** Turns off gifted-charts' own axes and scrolling; ChartFrame draws the axes. */
+export const BARE_PLOT_PROPS = {
+  hideAxesAndRules: true,
+  hideYAxisText: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  endSpacing: 0,
+  disableScroll: true,
+};
+
+/** gifted-charts draws the plot 10 points below the top of its container. */
+export const PLOT_CLASS_NAME = 'pointer-events-none absolute inset-x-0 -top-2.5';

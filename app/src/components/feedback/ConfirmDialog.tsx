@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+
+import { Button, type ButtonProps } from '../Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  /** The confirming button; its variant defaults to danger. */
+  action: ButtonProps;
+  cancelLabel?: string;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  action,
+  cancelLabel = 'Cancel',
+  onCancel,
+  children,
+}: ConfirmDialogProps) {
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <ScrollView className="bg-backdrop" contentContainerClassName="grow justify-center px-6 py-16">
+        <Card className="gap-2 rounded-4xl p-5">
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          <Text className="text-muted">{message}</Text>
+          {children}
+          <View className="mt-3 gap-2">
+            <Button variant="danger" {...action} />
+            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}

@@ -1,0 +1,62 @@
+import { Toast, useToast } from 'heroui-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo } from 'react-native';
+
+import { getErrorMessage } from '@/services/api/error-messages';
+
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+const DURATION_MS = 2500;
+const LONG_DURATION_MS = 7000;
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface Toasts {
+  showMessage: (message: string, action?: ToastAction) => void;
+  showError: (error: unknown) => void;
+}
+
+export function useToasts(): Toasts {
+  const { toast } = useToast();
+
+  function showToast(message: string, isError: boolean, action?: ToastAction) {
+    AccessibilityInfo.announceForAccessibility(message);
+    toast.hide('all');
+    toast.show({
+      duration: action || isError ? LONG_DURATION_MS : DURATION_MS,
+      component: (props) => (
+        <Toast
+          {...props}
+          placement="bottom"
+          className="min-h-14 flex-row items-center gap-3 border border-separator py-1.5"
+        >
+          <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'danger' : 'accent'} />
+          <Text className="flex-1 py-1.5 font-medium">{message}</Text>
+          {action && (
+            <Button
+              isCompact
+              variant="plain"
+              label={action.label}
+              className="-mr-3"
+              onPress={() => {
+                props.hide(props.id);
+                action.onPress();
+              }}
+            />
+          )}
+        </Toast>
+      ),
+    });
+  }
+
+  return {
+    showMessage: (message, action) => showToast(message, false, action),
+    showError: (error) => showToast(getErrorMessage(error), true),
+  };
+}

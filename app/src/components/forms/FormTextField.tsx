@@ -1,0 +1,26 @@
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A TextField bound to a string field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useCSSVariable } from 'uniwind';
+
+/** A colour token of global.css. */
+export type ColorName =
+  | 'background'
+  | 'surface'
+  | 'inset'
+  | 'foreground'
+  | 'muted'
+  | 'separator'
+  | 'backdrop'
+  | 'accent'
+  | 'accent-foreground'
+  | 'danger'
+  | 'danger-foreground'
+  | 'mood'
+  | 'movement'
+  | 'sleep'
+  | 'vitals'
+  | 'nutrition'
+  | 'medications'
+  | 'calm'
+  | 'cycle'
+  | `score-${1 | 2 | 3 | 4 | 5}`
+  | 'score-foreground';
+
+/** Resolves a token for a prop that takes no class name, such as an SVG fill. */
+export function useColor(name: ColorName): string {
+  return String(useCSSVariable(`--color-${name}`));
+}
+
+/** Resolves several tokens, and returns a lookup for them. */
+export function useColors(names: ColorName[]): (name: ColorName) => string {
+  const distinctNames = [...new Set(names)];
+  const values = useCSSVariable(distinctNames.map((name) => `--color-${name}`));
+  return (name) => String(values[distinctNames.indexOf(name)]);
+}
