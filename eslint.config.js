@@ -62,9 +62,9 @@ const lucideRootImport = {
 };
 
 const navigationImport = {
-  regex: '^(@|\\.\\.)/(\\.\\./)*navigation(/|$)',
+  regex: '^(@|\\.\\.)/(\\.\\./)*navigation(?!/hooks$)(/|$)',
   allowTypeImports: true,
-  message: 'src/navigation imports every screen, so lower layers use `import type` only.',
+  message: 'src/navigation imports every screen, so lower layers import only its hooks and types.',
 };
 
 const moduleListImport = {

@@ -1,5 +1,6 @@
 import type { DeviceServices } from '@/device/services';
 import { createEmitter } from '@/lib/events/emitter';
+import { TestDateTimePicker } from './date-time-picker';
 import { createMemoryDevice } from './memory-device';
 
 function createTestLinks() {
@@ -19,6 +20,7 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
 ) {
   const device = {
     ...createMemoryDevice(),
+    DateTimePicker: TestDateTimePicker,
     haptics: { play: jest.fn() },
     links: createTestLinks(),
     locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' as const },

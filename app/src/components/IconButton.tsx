@@ -15,7 +15,14 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({ icon, label, onPress, color, isDisabled, className }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled,
+  className,
+}: IconButtonProps) {
   const background = useControlBackground();
   return (
     <Touchable

@@ -24,7 +24,15 @@ export interface ListRowProps {
 
 const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 py-2.5';
 
-export function ListRow({ title, subtitle, icon, color, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  color,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps) {
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} color={color} />)}

@@ -39,7 +39,10 @@ export function ModuleTile({
 }: ModuleTileProps) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View className="grow basis-[40%]" style={{ minWidth: MINIMUM_WIDTH * Math.min(fontScale, 1.8) }}>
+    <View
+      className="grow basis-[40%]"
+      style={{ minWidth: MINIMUM_WIDTH * Math.min(fontScale, 1.8) }}
+    >
       <Card onPress={onPress} className="min-h-29 grow justify-between gap-2.5 p-3.5">
         <View className="flex-row items-center gap-2.5">
           <IconBadge icon={icon} color={color} />
@@ -48,7 +51,11 @@ export function ModuleTile({
           </Text>
         </View>
         <View className="min-h-12.5 flex-row items-center justify-between gap-1">
-          {figure ? <Figure {...figure} /> : <Text className="shrink text-muted">{emptyPrompt}</Text>}
+          {figure ? (
+            <Figure {...figure} />
+          ) : (
+            <Text className="shrink text-muted">{emptyPrompt}</Text>
+          )}
           {action ? <View className="w-11" /> : figure && visual}
         </View>
       </Card>

@@ -1,5 +1,7 @@
+import type { ComponentType } from 'react';
 import type { AppState } from './app-state';
 import type { CrashReporter } from './crash-reporter';
+import type { DateTimePickerProps } from './date-time-picker';
 import type { Haptics } from './haptics';
 import type { Identity } from './identity';
 import type { Links } from './links';
@@ -13,6 +15,7 @@ import type { DeviceStorage } from './storage';
 export interface DeviceServices {
   appState: AppState;
   crashReporter: CrashReporter;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: Haptics;
   identity: Identity;
   links: Links;

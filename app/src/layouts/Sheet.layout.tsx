@@ -26,7 +26,7 @@ interface SheetLayoutProps {
   action?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
-  /** Asks before closing. Clear it first when saving, as useSheetForm does. */
+  /** Asks before closing. After a save, close with useCloseForm. */
   hasUnsavedChanges?: boolean;
 }
 
@@ -50,7 +50,12 @@ export function SheetLayout({
 
   return (
     <View aria-modal role="dialog" aria-label={title} className="flex-1">
-      <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-backdrop" onPress={closeSheet} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        className="absolute inset-0 bg-backdrop"
+        onPress={closeSheet}
+      />
       <IsOnSurfaceContext value>
         <FooterContext value={footer}>
           <BottomSheet
@@ -73,7 +78,10 @@ export function SheetLayout({
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
             >
-              <View className="gap-4 px-5" style={{ paddingBottom: footer ? 8 : 20 + insets.bottom }}>
+              <View
+                className="gap-4 px-5"
+                style={{ paddingBottom: footer ? 8 : 20 + insets.bottom }}
+              >
                 <View className="flex-row items-center gap-2">
                   <Text variant="section" role="heading" className="flex-1">
                     {title}

@@ -40,7 +40,9 @@ export function MeterRow({
           }}
         />
       </View>
-      <Text className="min-w-9 text-right font-semibold text-[14px] tabular-nums">{valueLabel}</Text>
+      <Text className="min-w-9 text-right font-semibold text-[14px] tabular-nums">
+        {valueLabel}
+      </Text>
     </View>
   );
 }

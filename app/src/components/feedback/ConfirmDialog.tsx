@@ -10,7 +10,7 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   /** The confirming button; its variant defaults to danger. */
-  action: ButtonProps;
+  action?: ButtonProps;
   cancelLabel?: string;
   onCancel: () => void;
   children?: ReactNode;
@@ -36,7 +36,10 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <ScrollView className="bg-backdrop" contentContainerClassName="grow justify-center px-6 py-16">
+      <ScrollView
+        className="bg-backdrop"
+        contentContainerClassName="grow justify-center px-6 py-16"
+      >
         <Card className="gap-2 rounded-4xl p-5">
           <Text variant="section" role="heading">
             {title}
@@ -44,7 +47,7 @@ export function ConfirmDialog({
           <Text className="text-muted">{message}</Text>
           {children}
           <View className="mt-3 gap-2">
-            <Button variant="danger" {...action} />
+            {action && <Button variant="danger" {...action} />}
             <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
           </View>
         </Card>

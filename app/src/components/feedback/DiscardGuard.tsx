@@ -3,6 +3,14 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
+const UNGUARDED_BACK_ACTION = { type: 'GO_BACK', payload: { isUnguarded: true } };
+
+/** Returns a function that leaves the current route without the question, for use after a save. */
+export function useCloseForm(): () => void {
+  const navigation = useNavigation();
+  return () => navigation.dispatch(UNGUARDED_BACK_ACTION);
+}
+
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
   onKeepEditing?: () => void;
@@ -12,7 +20,10 @@ interface DiscardGuardProps {
 export function DiscardGuard({ hasUnsavedChanges, onKeepEditing }: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (action.payload === UNGUARDED_BACK_ACTION.payload) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
 
   if (!blockedAction) return null;
   return (

@@ -14,7 +14,8 @@ interface NoticeProps {
   onPress?: () => void;
 }
 
-const NOTICE_CLASS_NAME = 'min-h-11 flex-row items-center gap-2.5 rounded-2xl bg-inset px-3.5 py-2.5';
+const NOTICE_CLASS_NAME =
+  'min-h-11 flex-row items-center gap-2.5 rounded-2xl bg-inset px-3.5 py-2.5';
 
 /** A quiet banner of one or two lines. */
 export function Notice({ icon, message, color = 'muted', onPress }: NoticeProps) {

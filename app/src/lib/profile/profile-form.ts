@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+export const MAXIMUM_NAME_LENGTH = 80;
+export const MINIMUM_BIRTH_YEAR = 1900;
+
+/** Validates the typed name and birth year. The year is optional. */
+export function createProfileFormSchema(currentYear: number) {
+  return z.object({
+    name: z
+      .string()
+      .trim()
+      .min(1, 'Enter your name.')
+      .max(MAXIMUM_NAME_LENGTH, `Use ${MAXIMUM_NAME_LENGTH} characters or fewer.`),
+    birth_year: z
+      .string()
+      .trim()
+      .refine(
+        (text) =>
+          text === '' ||
+          (/^\d{4}$/.test(text) &&
+            Number(text) >= MINIMUM_BIRTH_YEAR &&
+            Number(text) <= currentYear),
+        `Enter a year from ${MINIMUM_BIRTH_YEAR} to ${currentYear}.`,
+      )
+      .transform((text) => (text === '' ? null : Number(text))),
+  });
+}
+
+export type ProfileFormInput = z.input<ReturnType<typeof createProfileFormSchema>>;
+export type ProfileFormOutput = z.output<ReturnType<typeof createProfileFormSchema>>;

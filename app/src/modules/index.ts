@@ -1,0 +1,20 @@
+import { createContext, use, useMemo } from 'react';
+
+import { useProfile } from '@/stores/profile';
+
+import type { TrackingModule } from './types';
+
+export type { AddAction, MoodFactor, TrackingModule } from './types';
+
+// The list imports the screens, so screens read it from this context to avoid an import cycle.
+export const ModulesContext = createContext<TrackingModule[]>([]);
+
+export function useModules(): TrackingModule[] {
+  return use(ModulesContext);
+}
+
+export function useEnabledModules(): TrackingModule[] {
+  const modules = useModules();
+  const enabledIds = useProfile().modules;
+  return useMemo(() => modules.filter(({ id }) => enabledIds.includes(id)), [modules, enabledIds]);
+}

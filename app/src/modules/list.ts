@@ -1,0 +1,6 @@
+import { moodModule } from '@/screens/mood/module';
+
+import type { TrackingModule } from './types';
+
+/** In the order in which Today, Trends, onboarding and the add sheet show them. */
+export const MODULES: TrackingModule[] = [moodModule];

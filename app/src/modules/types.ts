@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
+
+import type { ColorName } from '@/components/theme/colors';
+import type { AppNavigation, RouteDefinition } from '@/navigation/types';
+import type { EntityName } from '@/services/records/entities';
+import type { RecordStore } from '@/services/records/record-store';
+
+export interface AddAction {
+  label: string;
+  icon: LucideIcon;
+  /** Called from the add sheet, so it opens its route with `navigation.replace`. */
+  open: (navigation: AppNavigation) => void;
+}
+
+/** Something that mood is compared with, such as a run or a habit. */
+export interface MoodFactor {
+  /** Unique across modules. */
+  id: string;
+  /** Completes "Brighter on days …", e.g. "with a run". */
+  phrase: string;
+  icon: LucideIcon;
+  color: ColorName;
+  /** Whether the factor applied on each yyyy-MM-dd date. A date that is absent was not tracked. */
+  presenceByDate: Map<string, boolean>;
+}
+
+export interface TrackingModule {
+  /** Stored in the profile's `modules`. */
+  id: string;
+  title: string;
+  description: string;
+  icon: LucideIcon;
+  color: ColorName;
+  /** The entities that hold the member's entries; settings are not among them. */
+  entities: EntityName[];
+  routes: RouteDefinition[];
+  addActions: AddAction[];
+  /** A full-width card above the tiles. `isFirstUse` is true until anything has been logged. */
+  TodayCard?: ComponentType<{ isFirstUse: boolean }>;
+  /** Renders one or more ModuleTiles. */
+  TodayTiles: ComponentType;
+  /** Renders one or more TrendCards. */
+  TrendCards: ComponentType;
+  listMoodFactors?: (store: RecordStore, fromDate: string, toDate: string) => MoodFactor[];
+}

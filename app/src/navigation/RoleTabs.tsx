@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Sun from 'lucide-react-native/icons/sun';
+import UserRound from 'lucide-react-native/icons/user-round';
+
+import { TodayScreen } from '@/screens/today/Today.screen';
+import { TrendsScreen } from '@/screens/trends/Trends.screen';
+import { YouScreen } from '@/screens/you/You.screen';
+import { useAccount } from '@/stores/session';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const YOU_TAB = { name: 'You', icon: UserRound, component: YouScreen };
+
+const TABS_BY_ROLE = {
+  member: [
+    { name: 'Today', icon: Sun, component: TodayScreen },
+    { name: 'Trends', icon: ChartColumn, component: TrendsScreen },
+    YOU_TAB,
+  ],
+  professional: [YOU_TAB],
+  lab_operator: [YOU_TAB],
+};
+
+export function RoleTabs() {
+  const { role } = useAccount();
+  const tabs = TABS_BY_ROLE[role];
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} hasAddButton={role === 'member'} />}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

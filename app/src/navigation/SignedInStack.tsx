@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+
+import { useColor } from '@/components/theme/colors';
+import { MODULES } from '@/modules/list';
+import { addRoutes } from '@/screens/add/routes';
+import { todayRoutes } from '@/screens/today/routes';
+import { youRoutes } from '@/screens/you/routes';
+
+import { RoleTabs } from './RoleTabs';
+import type { StackParameters } from './types';
+
+const Stack = createNativeStackNavigator<StackParameters>();
+
+const ROUTES = [
+  ...addRoutes,
+  ...todayRoutes,
+  ...youRoutes,
+  ...MODULES.flatMap((module) => module.routes),
+];
+
+const OPTIONS_BY_PRESENTATION = {
+  screen: {},
+  sheet: {
+    presentation: 'transparentModal',
+    animation: 'fade',
+    animationDuration: 180,
+    contentStyle: { backgroundColor: 'transparent' },
+  },
+  'full-screen': { presentation: 'fullScreenModal' },
+} satisfies Record<string, NativeStackNavigationOptions>;
+
+export function SignedInStack() {
+  const background = useColor('background');
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={RoleTabs} />
+        {ROUTES.map(({ name, component, presentation = 'screen' }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={OPTIONS_BY_PRESENTATION[presentation]}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

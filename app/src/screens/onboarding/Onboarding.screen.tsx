@@ -1,0 +1,121 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CheckboxRow } from '@/components/forms/CheckboxRow';
+import { FieldError } from '@/components/forms/FieldError';
+import { useHardwareBack } from '@/components/hooks/useHardwareBack';
+import { useRecordActions } from '@/components/hooks/useRecordActions';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { MedicalNotice } from '@/components/profile/MedicalNotice';
+import { ModuleSwitches } from '@/components/profile/ModuleSwitches';
+import { ProfileFields, useProfileForm } from '@/components/profile/ProfileFields';
+import { UnitsControl } from '@/components/profile/UnitsControl';
+import { Text } from '@/components/Text';
+import { PageLayout } from '@/layouts/Page.layout';
+import { useModules } from '@/modules';
+import { useDevice } from '@/stores/device';
+import { PROFILE_ID } from '@/stores/profile';
+import { useSessionService } from '@/stores/session';
+
+import { StepHeader } from './components/StepHeader';
+
+const STEPS = [
+  { title: 'A little about you', subtitle: 'You can change any of this later.' },
+  { title: 'What would you like to track?', subtitle: 'Today shows only what you choose.' },
+  { title: 'Before you start', subtitle: 'Two things worth knowing.' },
+] as const;
+
+export function OnboardingScreen() {
+  const { locale } = useDevice();
+  const modules = useModules();
+  const sessionService = useSessionService();
+  const { saveRecord } = useRecordActions();
+  const form = useProfileForm();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [units, setUnits] = useState(() => locale.getDefaultUnits());
+  const [enabledIds, setEnabledIds] = useState(() => modules.map(({ id }) => id));
+  const [hasAccepted, setHasAccepted] = useState(false);
+  const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
+  const { title, subtitle } = STEPS[stepIndex] ?? STEPS[0];
+  const isLastStep = stepIndex === STEPS.length - 1;
+
+  useHardwareBack(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null);
+
+  const submitStep = form.handleSubmit((values) => {
+    if (!isLastStep) return setStepIndex(stepIndex + 1);
+    if (!hasAccepted) return setHasTriedToFinish(true);
+    saveRecord('profile', PROFILE_ID, {
+      ...values,
+      units,
+      modules: enabledIds,
+      cycle_enabled: false,
+      theme: 'system',
+      disclaimer_accepted_at: new Date().toISOString(),
+    });
+  });
+
+  return (
+    <PageLayout
+      header={
+        <StepHeader
+          stepIndex={stepIndex}
+          stepCount={STEPS.length}
+          backLabel={stepIndex === 0 ? 'Back to sign-in' : 'Back'}
+          onBack={() =>
+            stepIndex === 0 ? void sessionService.signOut() : setStepIndex(stepIndex - 1)
+          }
+        />
+      }
+      footer={
+        <Button label={isLastStep ? 'Start using Dayleaf' : 'Continue'} onPress={submitStep} />
+      }
+    >
+      <View className="gap-1 px-1 py-2">
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text className="text-muted">{subtitle}</Text>
+      </View>
+      {stepIndex === 0 && (
+        <Card className="gap-4">
+          <ProfileFields form={form} />
+          <View className="gap-1.5">
+            <Text variant="caption" className="px-1 font-medium">
+              Units
+            </Text>
+            <UnitsControl value={units} onChange={setUnits} />
+          </View>
+        </Card>
+      )}
+      {stepIndex === 1 && (
+        <ModuleSwitches modules={modules} enabledIds={enabledIds} onChange={setEnabledIds} />
+      )}
+      {isLastStep && (
+        <>
+          <ListGroup>
+            <ListRow
+              icon={ShieldCheck}
+              title="Your records stay with you"
+              subtitle="They are never sold, used for ads or shown to an employer."
+            />
+          </ListGroup>
+          <MedicalNotice />
+          <Card className="gap-1 py-2">
+            <CheckboxRow
+              label="I understand that Dayleaf is not a medical device"
+              isChecked={hasAccepted}
+              onChange={setHasAccepted}
+            />
+          </Card>
+          <FieldError
+            message={hasTriedToFinish && !hasAccepted ? 'Tick the box to continue.' : null}
+          />
+        </>
+      )}
+    </PageLayout>
+  );
+}

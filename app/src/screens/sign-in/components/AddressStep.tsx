@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Building from 'lucide-react-native/icons/building-2';
+import Info from 'lucide-react-native/icons/info';
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { FieldError } from '@/components/forms/FieldError';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Text } from '@/components/Text';
+import { PageLayout } from '@/layouts/Page.layout';
+import { emailSchema } from '@/lib/profile/email';
+import { getErrorMessage } from '@/services/api/error-messages';
+import { useDevice } from '@/stores/device';
+import { useSessionService } from '@/stores/session';
+
+import { savePendingEmployerCode } from '../pending-employer-code';
+import { SignInIllustration } from './SignInIllustration';
+
+const addressSchema = z.object({ email: emailSchema, employerCode: z.string().trim() });
+
+type AddressValues = z.infer<typeof addressSchema>;
+
+const REASON_MESSAGES = {
+  expired: 'Sign in again to keep syncing. Your entries are still on this phone.',
+  revoked: 'This phone was signed out, and your records were removed from it.',
+};
+
+interface AddressStepProps {
+  defaultValues: AddressValues;
+  reason: keyof typeof REASON_MESSAGES | null;
+  onSent: (values: AddressValues) => void;
+}
+
+export function AddressStep({ defaultValues, reason, onSent }: AddressStepProps) {
+  const { secureStore } = useDevice();
+  const sessionService = useSessionService();
+  const [hasEmployerCode, setHasEmployerCode] = useState(defaultValues.employerCode !== '');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(addressSchema),
+    defaultValues,
+  });
+  const request = useMutation({
+    mutationFn: async ({ email, employerCode }: AddressValues) => {
+      await savePendingEmployerCode(secureStore, email, employerCode);
+      await sessionService.requestLink(email);
+    },
+    onSuccess: (_result, values) => onSent(values),
+  });
+  const requestLink = handleSubmit((values) => request.mutate(values));
+
+  return (
+    <PageLayout
+      footer={
+        <>
+          <Button label="Send me a sign-in link" isBusy={request.isPending} onPress={requestLink} />
+          {!hasEmployerCode && (
+            <Button
+              isCompact
+              variant="plain"
+              label="I have an employer code"
+              onPress={() => setHasEmployerCode(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <SignInIllustration />
+      <View className="items-center gap-1 pb-4">
+        <Text variant="display" role="heading">
+          Dayleaf
+        </Text>
+        <Text className="max-w-72 text-center text-lg text-muted">
+          One private place for how you feel, move and rest.
+        </Text>
+      </View>
+      {reason && <Notice icon={Info} message={REASON_MESSAGES[reason]} />}
+      <FormTextField
+        control={control}
+        name="email"
+        isLabelHidden
+        label="E-mail address"
+        placeholder="E-mail address"
+        icon={Mail}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={requestLink}
+      />
+      {hasEmployerCode && (
+        <FormTextField
+          control={control}
+          name="employerCode"
+          isLabelHidden
+          label="Employer code"
+          placeholder="Employer code"
+          hint="Your employer never sees your records, or that you joined."
+          icon={Building}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={64}
+        />
+      )}
+      <FieldError message={request.error && getErrorMessage(request.error)} />
+    </PageLayout>
+  );
+}

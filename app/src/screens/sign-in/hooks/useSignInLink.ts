@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { parseSignInToken } from '@/lib/links/sign-in-link';
+import { useDevice } from '@/stores/device';
+import { useSessionService } from '@/stores/session';
+
+export interface SignInLinkState {
+  isVerifying: boolean;
+  error: Error | null;
+  retry: () => void;
+  dismiss: () => void;
+}
+
+/** Signs in with each mailed link that opens the app. Mount it once: the launch URL never changes. */
+export function useSignInLink(): SignInLinkState {
+  const { links } = useDevice();
+  const sessionService = useSessionService();
+  const { mutate, reset, variables, isPending, error } = useMutation({
+    mutationFn: (token: string) => sessionService.signInWithToken(token),
+  });
+
+  useEffect(() => {
+    function handleUrl(url: string | null) {
+      const token = url && parseSignInToken(url);
+      if (token) mutate(token);
+    }
+    void links.getInitialUrl().then(handleUrl);
+    return links.subscribe(handleUrl);
+  }, [links, mutate]);
+
+  return {
+    isVerifying: isPending,
+    error,
+    retry: () => variables && mutate(variables),
+    dismiss: reset,
+  };
+}

@@ -1,0 +1,44 @@
+import { format } from 'date-fns';
+
+import { StateCard } from '@/components/feedback/StateCard';
+import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { Text } from '@/components/Text';
+import { StackLayout } from '@/layouts/Stack.layout';
+import { toCalendarDate } from '@/lib/time/calendar';
+import { formatRelativeDate } from '@/lib/time/format';
+import { useToday } from '@/stores/clock';
+import { useRejectedRecords, useSyncService, useSyncStatus } from '@/stores/sync';
+
+import { RejectedRecordCard } from './components/RejectedRecordCard';
+import { describeSyncStatus } from './describe-sync-status';
+
+export function SyncStatusScreen() {
+  const status = useSyncStatus();
+  const syncService = useSyncService();
+  const rejectedRecords = useRejectedRecords();
+  const formatTime = useTimeFormat();
+  const today = useToday();
+  const syncedAt = status.lastSyncedAt === null ? null : new Date(status.lastSyncedAt);
+  return (
+    <StackLayout title="Sync">
+      <StateCard
+        {...describeSyncStatus(status)}
+        action={{
+          label: 'Sync now',
+          variant: 'secondary',
+          isBusy: status.phase === 'syncing',
+          onPress: () => void syncService.syncNow(),
+        }}
+      />
+      {syncedAt && (
+        <Text variant="caption" className="text-center">
+          Last synced: {formatRelativeDate(toCalendarDate(syncedAt), today)},{' '}
+          {formatTime(format(syncedAt, 'HH:mm'))}
+        </Text>
+      )}
+      {rejectedRecords.map((record) => (
+        <RejectedRecordCard key={`${record.entity}/${record.id}`} record={record} />
+      ))}
+    </StackLayout>
+  );
+}

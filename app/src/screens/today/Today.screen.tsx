@@ -1,0 +1,82 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/feedback/Notice';
+import { IconButton } from '@/components/IconButton';
+import { TabLayout } from '@/layouts/Tab.layout';
+import { formatCount } from '@/lib/numbers/format';
+import { formatDate } from '@/lib/time/format';
+import { useEnabledModules } from '@/modules';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useCurrentMinute, useToday } from '@/stores/clock';
+import { useHasRecords } from '@/stores/records';
+import { useSyncStatus } from '@/stores/sync';
+
+import { FirstEntryCard } from './components/FirstEntryCard';
+import { describeSyncStatus } from './describe-sync-status';
+
+function getGreeting(hour: number): string {
+  if (hour >= 18 || hour < 4) return 'Good evening';
+  return hour < 12 ? 'Good morning' : 'Good afternoon';
+}
+
+export function TodayScreen() {
+  const today = useToday();
+  const hour = new Date(useCurrentMinute()).getHours();
+  const modules = useEnabledModules();
+  const entities = useMemo(() => modules.flatMap((module) => module.entities), [modules]);
+  const isFirstUse = !useHasRecords(entities);
+  return (
+    <TabLayout
+      overline={formatDate(today, 'EEEE d MMMM')}
+      title={isFirstUse ? 'Welcome' : getGreeting(hour)}
+      action={<SyncButton />}
+    >
+      <SyncNotices />
+      {isFirstUse && <FirstEntryCard />}
+      {modules.map(
+        ({ id, TodayCard }) => TodayCard && <TodayCard key={id} isFirstUse={isFirstUse} />,
+      )}
+      <View className="flex-row flex-wrap gap-3">
+        {modules.map(({ id, TodayTiles }) => (
+          <TodayTiles key={id} />
+        ))}
+      </View>
+    </TabLayout>
+  );
+}
+
+function SyncButton() {
+  const navigation = useAppNavigation();
+  const { icon, title } = describeSyncStatus(useSyncStatus());
+  return (
+    <IconButton
+      icon={icon}
+      color="muted"
+      label={`Sync status: ${title}`}
+      onPress={() => navigation.navigate('SyncStatus')}
+    />
+  );
+}
+
+function SyncNotices() {
+  const navigation = useAppNavigation();
+  const { phase, rejectedCount } = useSyncStatus();
+  return (
+    <>
+      {phase === 'offline' && (
+        <Notice icon={CloudOff} message="You're offline. Entries are saved on this phone." />
+      )}
+      {rejectedCount > 0 && (
+        <Notice
+          icon={CircleAlert}
+          color="danger"
+          message={`${formatCount(rejectedCount, 'entry', 'entries')} couldn't be synced.`}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { TabLayout } from '@/layouts/Tab.layout';
+import { useEnabledModules, useModules } from '@/modules';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useProfile } from '@/stores/profile';
+import { useAccount } from '@/stores/session';
+
+import { SignOutButton } from './components/SignOutButton';
+
+const ROLE_LABELS = {
+  member: 'Your account',
+  professional: 'Health professional',
+  lab_operator: 'Lab operator',
+};
+
+export function YouScreen() {
+  const navigation = useAppNavigation();
+  const { email, role } = useAccount();
+  const { name } = useProfile();
+  const moduleCount = useModules().length;
+  const enabledCount = useEnabledModules().length;
+  return (
+    <TabLayout overline={ROLE_LABELS[role]} title="You">
+      <Card
+        glow={{ color: 'accent' }}
+        accessibilityLabel={`Edit profile: ${name}, ${email}`}
+        onPress={() => navigation.navigate('Profile')}
+        className="flex-row items-center gap-4"
+      >
+        <View className="size-16 items-center justify-center rounded-full bg-accent">
+          <Text variant="figure" className="text-accent-foreground">
+            {Array.from(name)[0]?.toUpperCase()}
+          </Text>
+        </View>
+        <View className="flex-1">
+          <Text variant="section">{name}</Text>
+          <Text variant="caption">{email}</Text>
+        </View>
+        <Icon icon={ChevronRight} color="muted" size={18} />
+      </Card>
+      <ListGroup>
+        {role === 'member' && (
+          <ListRow
+            icon={LayoutGrid}
+            color="mood"
+            title="What you track"
+            subtitle={`${enabledCount} of ${moduleCount} turned on`}
+            onPress={() => navigation.navigate('Modules')}
+          />
+        )}
+        <ListRow
+          icon={Settings}
+          color="sleep"
+          title="Settings"
+          subtitle="Theme, units and more"
+          onPress={() => navigation.navigate('Settings')}
+        />
+        <ListRow
+          icon={Info}
+          color="calm"
+          title="About Dayleaf"
+          subtitle="What it is, and what it is not"
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListGroup>
+      <SignOutButton />
+    </TabLayout>
+  );
+}
