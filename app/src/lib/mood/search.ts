@@ -1,0 +1,127 @@
+import type { MoodRecord } from './entry';
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/;
+/** Letters that Unicode does not decompose, and the quotes that phone keyboards substitute. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+  '‘': "'",
+  '“': '"',
+  '”': '"',
+};
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+export interface MoodSearch {
+  /** Every word must occur in the journal, a tag or a feeling word. */
+  query: string;
+  /** An entry needs any one of these scores. */
+  scores?: readonly number[];
+  /** An entry needs all of these tags. */
+  tags?: readonly string[];
+}
+
+/** UTF-16 offsets; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** Keyed by identity: an edit replaces the entry object, so no element goes stale. */
+const foldedTextByEntry = new WeakMap<MoodRecord, string>();
+
+/** Removes case and separates each accent from its letter. */
+function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+/**
+ * Returns one pattern per word of `query`. The patterns skip accents, which is faster without a
+ * JIT than deleting the accents from every journal.
+ */
+function compileQuery(query: string): RegExp[] {
+  const words = foldText(query).replace(COMBINING_MARKS, '').match(/\S+/g) ?? [];
+  return words.map((word) => {
+    const characters = [...word].map(
+      (character) => `${character.replace(REGEXP_SYNTAX, '\\$&')}${COMBINING_MARKS.source}*`,
+    );
+    return new RegExp(characters.join(''));
+  });
+}
+
+function getFoldedText(entry: MoodRecord): string {
+  let folded = foldedTextByEntry.get(entry);
+  if (folded === undefined) {
+    folded = foldText([entry.journal ?? '', ...entry.tags, ...entry.feelings].join('\n'));
+    foldedTextByEntry.set(entry, folded);
+  }
+  return folded;
+}
+
+/** Returns the matching entries in their input order. An empty query or filter matches all. */
+export function searchMoodEntries<Entry extends MoodRecord>(
+  entries: readonly Entry[],
+  { query, scores = [], tags = [] }: MoodSearch,
+): Entry[] {
+  const patterns = compileQuery(query);
+  return entries.filter(
+    (entry) =>
+      (scores.length === 0 || scores.includes(entry.score)) &&
+      tags.every((tag) => entry.tags.includes(tag)) &&
+      patterns.every((pattern) => pattern.test(getFoldedText(entry))),
+  );
+}
+
+/** Returns, for each code unit of the folded `text`, the range of `text` that it came from. */
+function mapFoldedOffsets(text: string): TextRange[] {
+  const foldedLengthByCharacter = new Map<string, number>();
+  const sourceRanges: TextRange[] = [];
+  let start = 0;
+  for (const character of text) {
+    const foldedLength = foldedLengthByCharacter.get(character) ?? foldText(character).length;
+    foldedLengthByCharacter.set(character, foldedLength);
+    const range = { start, end: start + character.length };
+    for (let index = 0; index < foldedLength; index += 1) sourceRanges.push(range);
+    start = range.end;
+  }
+  return sourceRanges;
+}
+
+function mergeRanges(ranges: TextRange[]): TextRange[] {
+  const mergedRanges: TextRange[] = [];
+  for (const range of ranges.sort((first, second) => first.start - second.start)) {
+    const lastRange = mergedRanges.at(-1);
+    if (lastRange && range.start <= lastRange.end) {
+      lastRange.end = Math.max(lastRange.end, range.end);
+    } else {
+      mergedRanges.push(range);
+    }
+  }
+  return mergedRanges;
+}
+
+/** Returns the sorted, disjoint ranges of `text` to highlight. Call it for visible rows only. */
+export function findMatchRanges(text: string, query: string): TextRange[] {
+  const folded = foldText(text);
+  const matches = compileQuery(query).flatMap((pattern) => [
+    ...folded.matchAll(new RegExp(pattern, 'g')),
+  ]);
+  if (matches.length === 0) return [];
+  const sourceRanges = mapFoldedOffsets(text);
+  const ranges = matches.flatMap((match) => {
+    const first = sourceRanges[match.index];
+    const last = sourceRanges[match.index + match[0].length - 1];
+    return first && last ? { start: first.start, end: last.end } : [];
+  });
+  return mergeRanges(ranges);
+}
