@@ -13,7 +13,7 @@ const createProject = (platform) => {
     transformIgnorePatterns: [
       preset.transformIgnorePatterns[0].replace(
         '(?!(',
-        '(?!(heroui-native|uniwind|@gorhom|@shopify/flash-list|gifted-charts-core|lucide-react-native|',
+        '(?!(heroui-native|uniwind|@gorhom|@shopify/flash-list|gifted-charts-core|lucide-react-native|uuid|',
       ),
       ...preset.transformIgnorePatterns.slice(1),
     ],
