@@ -4,13 +4,48 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
-from dayleaf.database import Database
-from dayleaf.encryption.cipher import parse_master_key
-from dayleaf.encryption.service import verify_master_key
+from dayleaf.accounts.router import router as accounts_router
+from dayleaf.app_links.router import router as app_links_router
+from dayleaf.auth.router import router as auth_router
+from dayleaf.database import DATABASE_ERRORS, Database, describe_database_error
+from dayleaf.devices.router import router as devices_router
+from dayleaf.employers.router import router as employers_router
+from dayleaf.encryption.cipher import Cipher, parse_master_key
+from dayleaf.encryption.service import WrongMasterKeyError, verify_master_key
 from dayleaf.errors import ErrorResponse, add_error_handlers
+from dayleaf.health.router import router as health_router
+from dayleaf.jobs import schedule_jobs
+from dayleaf.logs import get_logger
 from dayleaf.mail.mailer import Mailer
+from dayleaf.middleware.request_limits import RequestLimitsMiddleware
+from dayleaf.middleware.request_log import RequestLogMiddleware
+from dayleaf.middleware.response_headers import ResponseHeadersMiddleware
+from dayleaf.protection.router import router as protection_router
 from dayleaf.settings import Settings
 from dayleaf.sync.router import router as sync_router
+
+ROUTERS = (
+    health_router,
+    app_links_router,
+    auth_router,
+    accounts_router,
+    employers_router,
+    protection_router,
+    devices_router,
+    sync_router,
+)
+
+logger = get_logger(__name__)
+
+
+async def check_database(database: Database, master_cipher: Cipher) -> None:
+    try:
+        async with database.begin_request() as session:
+            await verify_master_key(session, master_cipher)
+    except (WrongMasterKeyError, *DATABASE_ERRORS) as error:
+        # No request has run yet, so the message cannot quote member data.
+        logger.error("startup_failed", reason=describe_database_error(error))
+        raise
 
 
 def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
@@ -20,9 +55,9 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
         try:
-            async with database.begin_request() as session:
-                await verify_master_key(session, master_cipher)
-            yield
+            await check_database(database, master_cipher)
+            with schedule_jobs(database):
+                yield
         finally:
             await database.close()
 
@@ -33,12 +68,19 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
         openapi_url=None,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
+        # FastAPI's spans would export concrete paths and exception messages.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.settings = settings
     app.state.database = database
     app.state.mailer = mailer
     app.state.master_cipher = master_cipher
     add_error_handlers(app)
+    # The middleware added last runs first.
     app.add_middleware(GZipMiddleware, compresslevel=1)
-    app.include_router(sync_router)
+    app.add_middleware(RequestLimitsMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(ResponseHeadersMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
     return app

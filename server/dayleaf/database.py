@@ -9,6 +9,7 @@ from uuid import UUID
 
 import asyncpg
 from sqlalchemy import DateTime, Enum, MetaData, Text, text
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -20,6 +21,7 @@ from sqlalchemy.orm import DeclarativeBase
 from dayleaf.errors import CountedAttemptError
 
 CONNECT_TIMEOUT_SECONDS = 10
+DATABASE_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError, SQLAlchemyError)
 
 # Roles are cluster-wide. A name derived from the login keeps deployments on one cluster apart.
 REQUEST_ROLE_SQL = "CAST(left(session_user, 55) || '_request' AS name)"
@@ -102,3 +104,8 @@ async def set_user_id(session: AsyncSession, user_id: UUID) -> None:
 async def set_lookup_key(session: AsyncSession, lookup_key: str) -> None:
     """Expose the rows whose lookup column (address, token hash, join code) equals lookup_key."""
     await session.execute(SET_LOCAL, {"name": "dayleaf.lookup_key", "value": lookup_key})
+
+
+def describe_database_error(error: Exception) -> str:
+    """Return the first line of the message. It can quote data, so never log it for a request."""
+    return str(error).partition("\n")[0] or type(error).__name__

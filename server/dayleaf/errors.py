@@ -27,6 +27,12 @@ class ErrorCode(StrEnum):
     SESSION_EXPIRED = "session_expired"
     SESSION_REVOKED = "session_revoked"
     LINK_INVALID = "link_invalid"
+    APPROVAL_REQUIRED = "approval_required"
+    APPROVAL_NOT_REQUIRED = "approval_not_required"
+    APPROVAL_INVALID = "approval_invalid"
+    RECOVERY_CODE_INVALID = "recovery_code_invalid"
+    EMAIL_TAKEN = "email_taken"
+    EMAIL_UNCHANGED = "email_unchanged"
     CODE_INVALID = "code_invalid"
     EMPLOYER_CODE_INVALID = "employer_code_invalid"
 
@@ -44,6 +50,12 @@ STATUS_BY_CODE = {
     ErrorCode.SESSION_EXPIRED: 401,
     ErrorCode.SESSION_REVOKED: 401,
     ErrorCode.LINK_INVALID: 400,
+    ErrorCode.APPROVAL_REQUIRED: 403,
+    ErrorCode.APPROVAL_NOT_REQUIRED: 409,
+    ErrorCode.APPROVAL_INVALID: 400,
+    ErrorCode.RECOVERY_CODE_INVALID: 400,
+    ErrorCode.EMAIL_TAKEN: 409,
+    ErrorCode.EMAIL_UNCHANGED: 422,
     ErrorCode.CODE_INVALID: 400,
     ErrorCode.EMPLOYER_CODE_INVALID: 422,
 }

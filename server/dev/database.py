@@ -13,11 +13,10 @@ import asyncpg
 from alembic import command
 from alembic.config import Config
 
-from dayleaf.database import CONNECT_TIMEOUT_SECONDS
+from dayleaf.database import CONNECT_TIMEOUT_SECONDS, DATABASE_ERRORS, describe_database_error
 from dev.settings import get_database_url
 
 ALEMBIC_INI_PATH = Path(__file__).parent.parent / "alembic.ini"
-CONNECTION_ERRORS = (OSError, ValueError, asyncpg.PostgresError, asyncpg.InterfaceError)
 
 
 def replace_database_name(database_url: str, database_name: str) -> str:
@@ -76,7 +75,7 @@ async def create_temporary_database(name_prefix: str) -> AsyncIterator[str]:
 
 def describe_connection_error(database_url: str, error: Exception) -> str:
     address = database_url.rpartition("@")[2].partition("?")[0]
-    reason = str(error).partition("\n")[0] or type(error).__name__
+    reason = describe_database_error(error)
     return f"Cannot use PostgreSQL at {address} ({reason}). Start it, or set DATABASE_URL."
 
 
@@ -87,7 +86,7 @@ def main() -> None:
     database_url = get_database_url()
     try:
         asyncio.run(run_action(database_url))
-    except CONNECTION_ERRORS as error:
+    except (ValueError, *DATABASE_ERRORS) as error:
         sys.exit(describe_connection_error(database_url, error))
 
 

@@ -1,1 +1,7 @@
-pytest_plugins = ["tests.fixtures.app", "tests.fixtures.callers"]
+pytest_plugins = [
+    "tests.fixtures.app",
+    "tests.fixtures.callers",
+    "tests.fixtures.clock",
+    "tests.fixtures.commands",
+    "tests.fixtures.sign_in",
+]

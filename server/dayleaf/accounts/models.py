@@ -22,6 +22,14 @@ class MailboxKind(StrEnum):
     PERSONAL = "personal"
 
 
+class Protection(StrEnum):
+    """Unless this is `off`, the mailbox alone does not sign a new device in."""
+
+    OFF = "off"
+    CHOICE_REQUIRED = "choice_required"
+    ON = "on"
+
+
 class Account(Base):
     __tablename__ = "accounts"
 
@@ -39,6 +47,14 @@ class Account(Base):
     unconfirmed_recovery_code_hash: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     deletion_requested_at: Mapped[datetime | None]
+
+    @property
+    def protection(self) -> Protection:
+        if self.recovery_code_hash is not None:
+            return Protection.ON
+        if self.mailbox_kind is MailboxKind.WORK:
+            return Protection.CHOICE_REQUIRED
+        return Protection.OFF
 
 
 class EmailChange(Base):

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import Account, Role
 from dayleaf.auth.models import DeviceSession
-from dayleaf.auth.tokens import SessionClaims, decode_session_token
+from dayleaf.auth.tokens import TokenClaims, decode_token
 from dayleaf.dependencies import AppDatabase, AppSettings
 from dayleaf.errors import ApiError, ErrorCode
 
@@ -38,8 +38,8 @@ class Caller:
     session_id: UUID
 
 
-async def load_caller(session: AsyncSession, claims: SessionClaims) -> Caller:
-    parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
+async def load_caller(session: AsyncSession, claims: TokenClaims) -> Caller:
+    parameters = {"user_id": claims.user_id, "session_id": claims.row_id}
     row = (await session.execute(SELECT_CALLER, parameters)).one_or_none()
     if row is None or row.revoked_at is not None:
         raise ApiError(ErrorCode.SESSION_REVOKED, "The session was revoked.")
@@ -49,7 +49,7 @@ async def load_caller(session: AsyncSession, claims: SessionClaims) -> Caller:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The session is unknown.")
     if claims.is_expired:
         raise ApiError(ErrorCode.SESSION_EXPIRED, "The session token has expired.")
-    return Caller(claims.user_id, row.role, row.device_id, claims.session_id)
+    return Caller(claims.user_id, row.role, row.device_id, claims.row_id)
 
 
 async def begin_caller_transaction(
@@ -57,7 +57,9 @@ async def begin_caller_transaction(
 ) -> AsyncIterator[tuple[Caller, AsyncSession]]:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no Bearer token.")
-    claims = decode_session_token(settings, credentials.credentials)
+    claims = decode_token(settings, "session", credentials.credentials)
+    if claims is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is invalid.")
     async with database.begin_request(claims.user_id) as session:
         yield await load_caller(session, claims), session
 

@@ -28,9 +28,10 @@ def create_deletion(change, updated_at=LATER):
 
 async def post_sync(caller, changes=(), cursor=0):
     # json.dumps, unlike httpx, encodes lone surrogates and non-finite numbers.
+    body = json.dumps({"cursor": cursor, "changes": list(changes)}, ensure_ascii=False)
     response = await caller.client.post(
         "/sync",
-        content=json.dumps({"cursor": cursor, "changes": list(changes)}),
+        content=body.encode(errors="backslashreplace"),
         headers={"Content-Type": "application/json"},
     )
     assert response.status_code == 200, response.text

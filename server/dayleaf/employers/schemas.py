@@ -1,0 +1,7 @@
+from pydantic import BaseModel
+
+from dayleaf.fields import TypedCode
+
+
+class JoinRequest(BaseModel):
+    code: TypedCode

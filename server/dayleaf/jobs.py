@@ -1,0 +1,62 @@
+"""Scheduled work. Every process schedules every job, and an advisory lock admits one at a time."""
+
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dayleaf.accounts.models import EmailChange
+from dayleaf.auth.models import DeviceApproval, SignInToken
+from dayleaf.clock import get_current_time
+from dayleaf.database import Database
+from dayleaf.logs import get_logger
+from dayleaf.rate_limits.models import RateLimitWindow
+
+# Must be idempotent: processes whose schedules are offset each run it in turn.
+Job = Callable[[AsyncSession], Awaitable[object]]
+
+logger = get_logger(__name__)
+
+
+async def delete_expired_rows(session: AsyncSession) -> None:
+    for model in (RateLimitWindow, SignInToken, EmailChange, DeviceApproval):
+        await session.execute(delete(model).where(model.expires_at <= get_current_time()))
+
+
+JOB_INTERVALS: dict[Job, timedelta] = {
+    delete_expired_rows: timedelta(minutes=10),
+}
+
+
+async def run_job(database: Database, job: Job) -> bool:
+    """Run job in one maintenance transaction. Return False if another process is running it."""
+    async with database.begin_maintenance() as session:
+        lock_id = func.hashtext(f"dayleaf.jobs.{job.__name__}")
+        if not await session.scalar(select(func.pg_try_advisory_xact_lock(lock_id))):
+            return False
+        await job(session)
+    logger.info("job_finished", job=job.__name__)
+    return True
+
+
+@contextmanager
+def schedule_jobs(database: Database) -> Iterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=[database, job],
+            seconds=interval.total_seconds(),
+            # Also at start, or a process that restarts often would never reach the interval.
+            next_run_time=get_current_time(),
+            misfire_grace_time=None,
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)

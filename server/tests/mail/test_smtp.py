@@ -1,0 +1,90 @@
+import asyncio
+from email import message_from_bytes, policy
+
+import pytest
+from aiosmtpd.smtp import SMTP
+
+from dayleaf.mail.smtp import SmtpMailer
+from dayleaf.settings import SmtpSettings
+from tests.fixtures.sign_in import get_error, verify
+
+MAIL_UNAVAILABLE = (503, "mail_unavailable")
+
+
+class SmtpHandler:
+    def __init__(self):
+        self.envelopes = []
+        self.reply = "250 OK"
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        self.envelopes.append(envelope)
+        return self.reply
+
+
+@pytest.fixture
+def smtp_handler():
+    return SmtpHandler()
+
+
+@pytest.fixture
+async def smtp_server(smtp_handler):
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(smtp_handler, hostname="localhost"), "127.0.0.1", 0
+    )
+    yield server
+    server.close()
+
+
+@pytest.fixture(autouse=True)
+def smtp_settings(app, smtp_server):
+    smtp_settings = SmtpSettings(
+        smtp_host="127.0.0.1",
+        smtp_port=smtp_server.sockets[0].getsockname()[1],
+        smtp_security="none",
+        mail_from="Dayleaf <hello@example.com>",
+    )
+    app.state.mailer = SmtpMailer(smtp_settings)
+    return smtp_settings
+
+
+async def post_link(client):
+    return await client.post("/auth/link", json={"email": "name@example.com"})
+
+
+async def test_the_mail_has_a_sender_a_recipient_and_both_formats(client, smtp_handler):
+    await post_link(client)
+
+    [envelope] = smtp_handler.envelopes
+    message = message_from_bytes(envelope.content, policy=policy.default)
+    assert (envelope.mail_from, envelope.rcpt_tos) == ("hello@example.com", ["name@example.com"])
+    assert message["Subject"] == "Sign in to Dayleaf"
+    assert [part.get_content_type() for part in message.iter_parts()] == ["text/plain", "text/html"]
+
+
+async def test_the_delivered_link_signs_in(client, smtp_handler):
+    await post_link(client)
+    message = message_from_bytes(smtp_handler.envelopes[0].content, policy=policy.default)
+    token = message.get_body("plain").get_content().partition("#token=")[2].split()[0]
+
+    assert (await verify(client, token=token)).status_code == 200
+
+
+async def test_a_refused_message_is_reported(client, smtp_handler):
+    smtp_handler.reply = "451 Try again later"
+
+    assert get_error(await post_link(client)) == MAIL_UNAVAILABLE
+
+
+async def test_a_stopped_server_is_reported(client, smtp_server):
+    smtp_server.close()
+
+    assert get_error(await post_link(client)) == MAIL_UNAVAILABLE
+
+
+async def test_nothing_is_sent_in_cleartext_when_starttls_is_unavailable(
+    client, smtp_settings, smtp_handler
+):
+    smtp_settings.smtp_security = "starttls"
+
+    assert get_error(await post_link(client)) == MAIL_UNAVAILABLE
+    assert smtp_handler.envelopes == []
