@@ -98,7 +98,7 @@ function readAllRecords(lines: string[], header: Header) {
 
 /** Splits a Daylio CSV into rows with named cells, leaving out empty rows and repeated headers. */
 export function readDaylioTable(text: string): { rows: TableRow[]; rejectedRows: RejectedRow[] } {
-  const lines = text.split(/\r*\n|\r/);
+  const lines = text.split(/\r\n?|\n/);
   const header = findHeader(lines);
   const { records, brokenLines } = readAllRecords(lines, header);
   const columnCount = header.columns.findLastIndex(Boolean) + 1;
