@@ -19,6 +19,7 @@ from dev.database import create_database, describe_connection_error
 from dev.logins import create_test_logins
 from dev.outbox import PrintingOutbox
 from dev.router import create_dev_router
+from dev.sample_data.router import router as sample_data_router
 from dev.settings import create_dev_settings
 
 # Every request of an end-to-end run comes from one IP address.
@@ -29,6 +30,7 @@ def create_dev_app(settings: Settings, preview_url: str) -> FastAPI:
     outbox = PrintingOutbox(preview_url)
     app = create_app(settings, outbox)
     app.include_router(create_dev_router(outbox, preview_url))
+    app.include_router(sample_data_router)
     preview_port = urlsplit(preview_url).port
     app.add_middleware(
         CORSMiddleware,

@@ -51,3 +51,13 @@ async def test_only_the_dev_app_allows_the_preview_origin(dev_client, client):
 
 async def test_the_production_app_has_no_dev_routes(client):
     assert (await client.get("/dev/outbox")).status_code == 404
+
+
+async def test_sample_data_creates_an_onboarded_account(dev_client, create_caller):
+    body = {"email": " New@Example.com ", "time_zone": "Asia/Tokyo"}
+
+    response = await dev_client.post("/dev/sample-data", json=body)
+
+    account = await (await create_caller("new@example.com")).client.get("/account")
+    assert response.json()["row_count"] > 500
+    assert account.json()["has_profile"] is True

@@ -5,6 +5,7 @@ import asyncio
 
 from dayleaf.database import Database
 from dayleaf.encryption.cipher import parse_master_key
+from dayleaf.fields import normalize_email
 from dev.sample_data.loader import load_sample_data
 from dev.settings import create_dev_settings
 
@@ -21,6 +22,6 @@ async def load_into_dev_database(email: str) -> int:
 
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("email")
-    email = parser.parse_args().email.strip().lower()
+    parser.add_argument("email", type=normalize_email)
+    email = parser.parse_args().email
     print(f"Loaded {asyncio.run(load_into_dev_database(email))} records into {email}.")

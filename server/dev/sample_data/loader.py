@@ -2,10 +2,7 @@ from collections.abc import Callable, Iterable
 from datetime import tzinfo
 from random import Random
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
-
-from dayleaf.accounts.models import Account
+from dayleaf.accounts.service import enter_or_create_account
 from dayleaf.clock import get_current_time
 from dayleaf.database import Database
 from dayleaf.encryption.cipher import Cipher
@@ -34,10 +31,9 @@ async def load_sample_data(
 ) -> int:
     """Write the sample year to the account, creating it if needed, and return the row count."""
     rows = generate_sample_rows(SampleYear(get_current_time(), time_zone), email)
-    async with database.begin_maintenance() as session:
-        await session.execute(insert(Account).values(email=email).on_conflict_do_nothing())
-        result = await session.execute(select(Account.id).where(Account.email == email))
-        writer = await RowWriter.acquire_lock(session, master_cipher, result.scalar_one())
+    async with database.begin_request() as session:
+        account = await enter_or_create_account(session, email)
+        writer = await RowWriter.acquire_lock(session, master_cipher, account.id)
         stamp = get_current_stamp()
         for entity in ENTITIES:
             writes = [RowWrite(row.id, stamp, row.data) for row in rows if row.entity is entity]
