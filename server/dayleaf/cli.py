@@ -14,11 +14,17 @@ from dayleaf.accounts.models import Role
 from dayleaf.codes import format_code
 from dayleaf.database import DATABASE_ERRORS, Database, describe_database_error
 from dayleaf.employers import service as employers
+from dayleaf.encryption import service as encryption
 from dayleaf.encryption.cipher import parse_master_key
 from dayleaf.encryption.service import WrongMasterKeyError
 from dayleaf.errors import ApiError
 from dayleaf.fields import normalize_email
-from dayleaf.settings import DatabaseSettings, EncryptionSettings, load_settings
+from dayleaf.settings import (
+    DatabaseSettings,
+    EncryptionSettings,
+    KeyRotationSettings,
+    load_settings,
+)
 from dayleaf.staff import service as staff
 
 Result = TypeVar("Result")
@@ -124,6 +130,18 @@ def revoke_staff(email: EmailArgument) -> None:
     """Remove the staff role, and sign every device of the account out."""
     run_in_transaction(lambda session: staff.revoke_staff(session, email))
     typer.echo(f"{email} is no longer staff.")
+
+
+@cli.command()
+def rotate_master_key() -> None:
+    """Rewrap every member key from MASTER_KEY to NEW_MASTER_KEY. Stop the servers first."""
+    settings = load_settings(KeyRotationSettings)
+    old_cipher = parse_master_key(settings.master_key.get_secret_value())
+    new_cipher = parse_master_key(settings.new_master_key.get_secret_value())
+    key_count = run_in_transaction(
+        lambda session: encryption.rotate_master_key(session, old_cipher, new_cipher)
+    )
+    typer.echo(f"Rewrapped {key_count} member keys. Set MASTER_KEY to the new key.")
 
 
 if __name__ == "__main__":

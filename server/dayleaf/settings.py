@@ -133,6 +133,17 @@ class ProductionSettings(Settings, SmtpSettings):
         return master_key
 
 
+class KeyRotationSettings(EncryptionSettings):
+    new_master_key: SecretStr
+
+    @field_validator("new_master_key")
+    @classmethod
+    def check_new_master_key(cls, new_master_key: SecretStr) -> SecretStr:
+        parse_master_key(new_master_key.get_secret_value())
+        refuse_placeholder(base64.b64decode(new_master_key.get_secret_value()))
+        return new_master_key
+
+
 def load_settings(settings_class: type[SettingsType]) -> SettingsType:
     """Read the environment, or exit with one line for each invalid variable."""
     try:
