@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from dayleaf.access_records.router import router as access_records_router
 from dayleaf.accounts.router import router as accounts_router
 from dayleaf.app_links.router import router as app_links_router
 from dayleaf.auth.router import router as auth_router
@@ -12,7 +13,9 @@ from dayleaf.devices.router import router as devices_router
 from dayleaf.employers.router import router as employers_router
 from dayleaf.encryption.cipher import Cipher, parse_master_key
 from dayleaf.encryption.service import WrongMasterKeyError, verify_master_key
+from dayleaf.erasure.router import router as erasure_router
 from dayleaf.errors import ErrorResponse, add_error_handlers
+from dayleaf.export.router import router as export_router
 from dayleaf.health.router import router as health_router
 from dayleaf.jobs import schedule_jobs
 from dayleaf.logs import get_logger
@@ -33,6 +36,9 @@ ROUTERS = (
     protection_router,
     devices_router,
     sync_router,
+    access_records_router,
+    export_router,
+    erasure_router,
 )
 
 logger = get_logger(__name__)

@@ -12,6 +12,7 @@ from dayleaf.accounts.models import EmailChange
 from dayleaf.auth.models import DeviceApproval, SignInToken
 from dayleaf.clock import get_current_time
 from dayleaf.database import Database
+from dayleaf.erasure.service import remove_deleted_accounts
 from dayleaf.logs import get_logger
 from dayleaf.rate_limits.models import RateLimitWindow
 
@@ -28,6 +29,7 @@ async def delete_expired_rows(session: AsyncSession) -> None:
 
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_rows: timedelta(minutes=10),
+    remove_deleted_accounts: timedelta(hours=1),
 }
 
 

@@ -1,26 +1,12 @@
 import json
 import logging
 
-import pytest
 from sqlalchemy import text
 
 from dayleaf.dependencies import AnonymousTransaction
-from dayleaf.logs import configure_logging
 from tests.fixtures.sign_in import get_error, verify
 
 MARKER = "private-marker"
-
-
-@pytest.fixture
-def capture_logs(capsys, monkeypatch):
-    """Install the production logging and return a function that reads its output."""
-
-    def start_capture():
-        monkeypatch.setattr(logging.root, "handlers", [])
-        configure_logging()
-        return lambda: "".join(capsys.readouterr())
-
-    return start_capture
 
 
 async def test_a_request_is_one_json_line_with_its_route_template(member, capture_logs):

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from dayleaf.clock import get_current_time
 from dayleaf.database import Base, create_enum_type
 from dayleaf.employers.models import Employer
+
+DELETION_GRACE_PERIOD = timedelta(days=14)
 
 
 class Role(StrEnum):
@@ -47,6 +49,11 @@ class Account(Base):
     unconfirmed_recovery_code_hash: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     deletion_requested_at: Mapped[datetime | None]
+
+    @property
+    def removal_at(self) -> datetime | None:
+        requested_at = self.deletion_requested_at
+        return requested_at + DELETION_GRACE_PERIOD if requested_at else None
 
     @property
     def protection(self) -> Protection:

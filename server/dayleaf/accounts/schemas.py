@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -13,6 +14,10 @@ class Account(BaseModel):
     employer_name: str | None
     has_profile: bool
     protection: Protection
+    deletion_requested_at: datetime | None = None
+    removal_at: datetime | None = Field(
+        default=None, description="When the account is removed, unless it is restored first."
+    )
 
 
 class EmailChangeRequest(BaseModel):

@@ -51,4 +51,6 @@ async def describe_account(session: AsyncSession, account: Account) -> schemas.A
         employer_name=employer_name,
         has_profile=await has_profile(session, account.id),
         protection=account.protection,
+        deletion_requested_at=account.deletion_requested_at,
+        removal_at=account.removal_at,
     )

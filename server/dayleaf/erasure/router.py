@@ -1,0 +1,37 @@
+from fastapi import APIRouter
+
+from dayleaf.accounts.schemas import Account
+from dayleaf.accounts.service import describe_account, lock_account
+from dayleaf.auth.caller import CallerTransaction, CurrentMember
+from dayleaf.dependencies import MasterCipher
+from dayleaf.erasure.schemas import ModuleErasureRequest, ModuleErasureResult, ScheduledDeletion
+from dayleaf.erasure.service import erase_module, request_deletion
+
+router = APIRouter(prefix="/account", tags=["privacy"])
+
+
+@router.post("/erase")
+async def erase_module_records(
+    body: ModuleErasureRequest,
+    member: CurrentMember,
+    session: CallerTransaction,
+    master_cipher: MasterCipher,
+) -> ModuleErasureResult:
+    """Erase one module's records. Every device receives the deletions at its next sync."""
+    erased_count = await erase_module(session, master_cipher, member.user_id, body.module)
+    return ModuleErasureResult(erased_count=erased_count)
+
+
+@router.post("/delete")
+async def delete_account(member: CurrentMember, session: CallerTransaction) -> ScheduledDeletion:
+    """Sign every device out, and schedule the removal of the account and all its records."""
+    account = await lock_account(session, member.user_id)
+    return ScheduledDeletion(removal_at=await request_deletion(session, account))
+
+
+@router.post("/restore")
+async def restore_account(member: CurrentMember, session: CallerTransaction) -> Account:
+    """Undo a deletion request."""
+    account = await lock_account(session, member.user_id)
+    account.deletion_requested_at = None
+    return await describe_account(session, account)

@@ -1,0 +1,55 @@
+"""Erasure of one module's records, and deletion of a whole account."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dayleaf.accounts.models import DELETION_GRACE_PERIOD, Account
+from dayleaf.auth.models import SignInToken
+from dayleaf.auth.sessions import revoke_all_sessions
+from dayleaf.clock import get_current_time
+from dayleaf.encryption.cipher import Cipher
+from dayleaf.entities import ENTITIES
+from dayleaf.sync.models import ModuleErasure
+from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWriter, create_tombstone, get_current_stamp
+
+
+async def erase_module(
+    session: AsyncSession, master_cipher: Cipher, user_id: UUID, module: str
+) -> int:
+    """Replace the module's rows with tombstones, which other devices pull; return their count."""
+    writer = await RowWriter.acquire_lock(session, master_cipher, user_id)
+    erased_at = get_current_stamp()
+    await session.merge(ModuleErasure(user_id=user_id, module=module, erased_at=erased_at))
+    erased_count = 0
+    # Children go first, or deleting their parents would leave them uncounted.
+    for entity in reversed(ENTITIES):
+        if entity.module != module:
+            continue
+        columns = entity.table.c
+        live_rows = await session.execute(
+            select(columns.id, columns.updated_at).where(
+                columns.user_id == user_id, ~columns.is_deleted
+            )
+        )
+        tombstones = [create_tombstone(row.id, row.updated_at, erased_at) for row in live_rows]
+        await writer.write_rows(entity, tombstones, SERVER_DEVICE_ID)
+        erased_count += len(tombstones)
+    return erased_count
+
+
+async def request_deletion(session: AsyncSession, account: Account) -> datetime:
+    """Sign every device out and return the removal time, which a repeated request keeps."""
+    account.deletion_requested_at = account.deletion_requested_at or get_current_time()
+    await revoke_all_sessions(session, account.id)
+    return account.deletion_requested_at + DELETION_GRACE_PERIOD
+
+
+async def remove_deleted_accounts(session: AsyncSession) -> None:
+    """Delete the accounts whose grace period is over. Foreign keys cascade to their rows."""
+    is_due = Account.deletion_requested_at <= get_current_time() - DELETION_GRACE_PERIOD
+    due_emails = select(Account.email).where(is_due)
+    await session.execute(delete(SignInToken).where(SignInToken.email.in_(due_emails)))
+    await session.execute(delete(Account).where(is_due))

@@ -1,0 +1,51 @@
+"""Writes a ZIP of JSON arrays as a stream, holding one batch of records at a time."""
+
+import asyncio
+import io
+from collections.abc import AsyncIterable, AsyncIterator, Mapping
+from typing import TYPE_CHECKING
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
+
+from dayleaf.clock import get_current_time
+
+if TYPE_CHECKING:
+    from _typeshed import ReadableBuffer
+
+# Non-empty lists of JSON objects, as text.
+RecordBatches = AsyncIterable[list[str]]
+
+OWNER_READ_WRITE = 0o600 << 16
+
+
+class ChunkBuffer(io.RawIOBase):
+    """An unseekable file, so that ZipFile never returns to bytes that were already sent."""
+
+    def __init__(self) -> None:
+        self._chunks: list[bytes] = []
+
+    def write(self, data: "ReadableBuffer") -> int:
+        self._chunks.append(bytes(data))
+        return len(self._chunks[-1])
+
+    def drain_bytes(self) -> bytes:
+        chunks, self._chunks = self._chunks, []
+        return b"".join(chunks)
+
+
+async def stream_archive(batches_by_name: Mapping[str, RecordBatches]) -> AsyncIterator[bytes]:
+    buffer = ChunkBuffer()
+    with ZipFile(buffer, "w") as archive:
+        for name, batches in batches_by_name.items():
+            info = ZipInfo(f"{name}.json", get_current_time().timetuple()[:6])
+            info.compress_type = ZIP_DEFLATED
+            info.external_attr = OWNER_READ_WRITE
+            with archive.open(info, "w") as file:
+                file.write(b"[")
+                separator = "\n"
+                async for batch in batches:
+                    text = separator + ",\n".join(batch)
+                    await asyncio.to_thread(file.write, text.encode())
+                    separator = ",\n"
+                    yield buffer.drain_bytes()
+                file.write(b"\n]\n")
+    yield buffer.drain_bytes()
