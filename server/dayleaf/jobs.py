@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, inspect, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import EmailChange
@@ -24,7 +24,14 @@ logger = get_logger(__name__)
 
 async def delete_expired_rows(session: AsyncSession) -> None:
     for model in (RateLimitWindow, SignInToken, EmailChange, DeviceApproval):
-        await session.execute(delete(model).where(model.expires_at <= get_current_time()))
+        primary_key = inspect(model).primary_key
+        # Waiting for a row that a request has locked could deadlock with that request.
+        expired_keys = (
+            select(*primary_key)
+            .where(model.expires_at <= get_current_time())
+            .with_for_update(skip_locked=True)
+        )
+        await session.execute(delete(model).where(tuple_(*primary_key).in_(expired_keys)))
 
 
 JOB_INTERVALS: dict[Job, timedelta] = {

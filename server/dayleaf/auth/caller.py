@@ -52,14 +52,22 @@ async def load_caller(session: AsyncSession, claims: TokenClaims) -> Caller:
     return Caller(claims.user_id, row.role, row.device_id, claims.row_id)
 
 
-async def begin_caller_transaction(
-    credentials: BearerCredentials, settings: AppSettings, database: AppDatabase
-) -> AsyncIterator[tuple[Caller, AsyncSession]]:
+async def get_session_claims(credentials: BearerCredentials, settings: AppSettings) -> TokenClaims:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no Bearer token.")
     claims = decode_token(settings, "session", credentials.credentials)
     if claims is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The session token is invalid.")
+    return claims
+
+
+# Only the signature is checked. Pass the claims to load_caller before trusting them.
+SessionClaims = Annotated[TokenClaims, Depends(get_session_claims)]
+
+
+async def begin_caller_transaction(
+    claims: SessionClaims, database: AppDatabase
+) -> AsyncIterator[tuple[Caller, AsyncSession]]:
     async with database.begin_request(claims.user_id) as session:
         yield await load_caller(session, claims), session
 

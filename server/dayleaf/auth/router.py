@@ -1,8 +1,16 @@
+from dataclasses import replace
+
 from fastapi import APIRouter
 
 from dayleaf.accounts.email_change import finish_email_change, start_email_change
 from dayleaf.auth import approvals, service, sessions
-from dayleaf.auth.caller import BearerCredentials, CallerTransaction, CurrentCaller
+from dayleaf.auth.caller import (
+    BearerCredentials,
+    CallerTransaction,
+    CurrentCaller,
+    SessionClaims,
+    load_caller,
+)
 from dayleaf.auth.mailbox_proof import issue_sign_in_mail
 from dayleaf.auth.schemas import (
     ApprovalResult,
@@ -17,7 +25,7 @@ from dayleaf.auth.schemas import (
     VerifyRequest,
 )
 from dayleaf.auth.tokens import decode_token
-from dayleaf.dependencies import AnonymousTransaction, AppMailer, AppSettings
+from dayleaf.dependencies import AnonymousTransaction, AppDatabase, AppMailer, AppSettings
 from dayleaf.mail.service import commit_and_send
 from dayleaf.protection.service import authenticate_by_recovery_code
 from dayleaf.rate_limits.service import ClientRateLimiter
@@ -63,8 +71,11 @@ async def renew_session(
 
 
 @router.post("/auth/sign-out", status_code=204)
-async def sign_out(caller: CurrentCaller, session: CallerTransaction) -> None:
-    await sessions.revoke_session(session, caller.user_id, caller.session_id)
+async def sign_out(claims: SessionClaims, database: AppDatabase) -> None:
+    """Also accepts an expired token, which would otherwise remain valid as a second factor."""
+    async with database.begin_request(claims.user_id) as session:
+        caller = await load_caller(session, replace(claims, is_expired=False))
+        await sessions.revoke_session(session, caller.user_id, caller.session_id)
 
 
 @router.post("/auth/approval")

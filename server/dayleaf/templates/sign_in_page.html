@@ -16,6 +16,7 @@
     }
     main { max-width: 380px; text-align: center; }
     img { margin-bottom: 24px; border-radius: 28px; }
+    section:not(.card) p { text-wrap: balance; }
     h2 { margin: 0 0 4px; font-size: 15px; }
     .button { margin-top: 28px; }
     .card { margin-top: 28px; text-align: left; }

@@ -39,6 +39,14 @@ async def test_sign_out_revokes_only_this_device(member, create_caller):
     assert (await other_device.client.get("/account")).status_code == 200
 
 
+async def test_an_expired_session_can_be_signed_out(member, advance_clock):
+    advance_clock(days=90)
+
+    await member.client.post("/auth/sign-out")
+
+    assert get_error(await member.client.get("/account")) == (401, "session_revoked")
+
+
 async def test_signing_in_again_replaces_the_devices_session_without_a_wipe(member, sign_in):
     await sign_in(member.email, device=create_device(device_id=member.device_id))
 
