@@ -1,0 +1,35 @@
+import { formatDistance, formatElevation, formatPace, formatRunDuration } from './format';
+
+describe('run formatting', () => {
+  it.each([
+    [0, 'metric', '0.00 km'],
+    [999.9, 'metric', '1.00 km'],
+    [5000, 'imperial', '3.11 mi'],
+  ])('formats %d m in %s as %s', (meters, units, expected) => {
+    expect(formatDistance(meters, units)).toBe(expected);
+  });
+
+  it.each([
+    [300, 'metric', '5:00 /km'],
+    [359.6, 'metric', '6:00 /km'],
+    [300, 'imperial', '8:03 /mi'],
+    [null, 'metric', null],
+  ])('formats %s s/km in %s as %s', (pace, units, expected) => {
+    expect(formatPace(pace, units)).toBe(expected);
+  });
+
+  it.each([
+    [5, '0:05'],
+    [3599.6, '1:00:00'],
+    [3723, '1:02:03'],
+  ])('formats %d s as %s', (seconds, expected) => {
+    expect(formatRunDuration(seconds)).toBe(expected);
+  });
+
+  it.each([
+    ['metric', '400 m'],
+    ['imperial', '1,312 ft'],
+  ])('formats elevation in %s as %s', (units, expected) => {
+    expect(formatElevation(400, units)).toBe(expected);
+  });
+});

@@ -1,0 +1,52 @@
+import { formatInteger } from '../numbers/format';
+import { METERS_PER_DISTANCE_UNIT, type Units } from './units';
+
+const METERS_PER_FOOT = 0.3048;
+
+export function getDistanceUnitLabel(units: Units): 'km' | 'mi' {
+  return units === 'metric' ? 'km' : 'mi';
+}
+
+/** Returns "5.02", in kilometres or miles. */
+export function formatDistanceValue(meters: number, units: Units): string {
+  return (meters / METERS_PER_DISTANCE_UNIT[units]).toFixed(2);
+}
+
+/** Returns "5.02 km" or "3.12 mi". */
+export function formatDistance(meters: number, units: Units): string {
+  return `${formatDistanceValue(meters, units)} ${getDistanceUnitLabel(units)}`;
+}
+
+/** Returns "4:05" or "1:02:03". */
+export function formatRunDuration(totalSeconds: number): string {
+  const roundedSeconds = Math.round(totalSeconds);
+  const hours = Math.floor(roundedSeconds / 3600);
+  const minutes = String(Math.floor(roundedSeconds / 60) % 60);
+  const seconds = String(roundedSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Converts seconds per kilometre to seconds per kilometre or mile. */
+export function convertPace(secondsPerKilometer: number, units: Units): number {
+  return (secondsPerKilometer * METERS_PER_DISTANCE_UNIT[units]) / 1000;
+}
+
+/** Returns "5:00", per kilometre or mile, or null without a pace. */
+export function formatPaceValue(secondsPerKilometer: number | null, units: Units): string | null {
+  return secondsPerKilometer === null
+    ? null
+    : formatRunDuration(convertPace(secondsPerKilometer, units));
+}
+
+/** Returns "5:00 /km" or "8:03 /mi", or null without a pace. */
+export function formatPace(secondsPerKilometer: number | null, units: Units): string | null {
+  const value = formatPaceValue(secondsPerKilometer, units);
+  return value === null ? null : `${value} /${getDistanceUnitLabel(units)}`;
+}
+
+/** Returns "42 m" or "138 ft". */
+export function formatElevation(meters: number, units: Units): string {
+  return units === 'metric'
+    ? `${formatInteger(meters)} m`
+    : `${formatInteger(meters / METERS_PER_FOOT)} ft`;
+}

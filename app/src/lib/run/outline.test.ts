@@ -1,0 +1,72 @@
+import { createRoute } from '../../../test/route-factory';
+import { simulateRun } from '../../../test/run-simulator';
+import { getMapLines, getThumbnailOutline } from './outline';
+
+describe('getThumbnailOutline', () => {
+  it('centres the shape with its proportions and north at the top', () => {
+    const route = createRoute([
+      [0, 0, 0],
+      [0, 500, 150],
+      [0, 1000, 300],
+      [400, 1000, 420],
+    ]);
+
+    expect(getThumbnailOutline(route)).toEqual([
+      [30, 100],
+      [30, 0],
+      [70, 0],
+    ]);
+  });
+
+  it('reduces a winding route to between 20 and 40 points', () => {
+    const outline = getThumbnailOutline(simulateRun({ course: 'trail', spikeProbability: 0 }));
+
+    expect(outline.length).toBeGreaterThanOrEqual(20);
+    expect(outline.length).toBeLessThanOrEqual(40);
+  });
+
+  it.each([
+    [[]],
+    [
+      createRoute([
+        [0, 0, 0],
+        [0, 0, 60],
+      ]),
+    ],
+  ])('is empty for a route without extent', (route) => {
+    expect(getThumbnailOutline(route)).toEqual([]);
+  });
+});
+
+describe('getMapLines', () => {
+  it('returns one line per segment without collinear points', () => {
+    const route = createRoute(
+      [
+        [0, 0, 0],
+        [0, 50, 15],
+        [0, 100, 30],
+      ],
+      [
+        [0, 200, 60],
+        [0, 300, 90],
+      ],
+    );
+
+    expect(getMapLines(route)).toEqual([
+      [
+        { lat: 52, lng: 13 },
+        { lat: 52.0008993, lng: 13 },
+      ],
+      [
+        { lat: 52.0017986, lng: 13 },
+        { lat: 52.002698, lng: 13 },
+      ],
+    ]);
+  });
+
+  it('limits a long route to 2,000 points', () => {
+    const [line] = getMapLines(simulateRun({ distanceMeters: 30_000, noiseMeters: 4 }));
+
+    expect(line.length).toBeLessThanOrEqual(2000);
+  });
+});

@@ -1,0 +1,74 @@
+import simplify from 'simplify-js';
+
+import { getOffset, type Coordinate, type Offset } from './geometry';
+import { splitSegments, type Route } from './route';
+
+export const THUMBNAIL_SIZE = 100;
+export const MAX_THUMBNAIL_POINT_COUNT = 40;
+const MAX_MAP_POINT_COUNT = 2000;
+const MAP_TOLERANCE_METERS = 1;
+const TOLERANCE_GROWTH_FACTOR = 1.3;
+
+/** Whole numbers from 0 to `THUMBNAIL_SIZE`, with y pointing down as in SVG. */
+export type ThumbnailPoint = [x: number, y: number];
+
+interface ProjectedPoint extends Offset {
+  coordinate: Coordinate;
+}
+
+function projectPoints(points: Route): ProjectedPoint[] {
+  return points.map((coordinate) => {
+    const { x, y } = getOffset(points[0] ?? coordinate, coordinate);
+    return { x, y, coordinate };
+  });
+}
+
+/** Raises the tolerance until at most `maxPointCount` (2 or more) of `points` remain. */
+function simplifyToCount(
+  points: ProjectedPoint[],
+  maxPointCount: number,
+  minToleranceMeters: number,
+): ProjectedPoint[] {
+  let line = points;
+  let toleranceMeters = minToleranceMeters;
+  do {
+    // simplify returns a subset of the objects that it receives, which its types do not state.
+    line = simplify(line, toleranceMeters) as ProjectedPoint[];
+    toleranceMeters *= TOLERANCE_GROWTH_FACTOR;
+  } while (line.length > maxPointCount);
+  return line;
+}
+
+/** Returns one polyline per segment, with about 2,000 points in total at most. */
+export function getMapLines(route: Route): Coordinate[][] {
+  return splitSegments(route).map((segment) => {
+    const maxPointCount = Math.max(2, (MAX_MAP_POINT_COUNT * segment.length) / route.length);
+    return simplifyToCount(projectPoints(segment), maxPointCount, MAP_TOLERANCE_METERS).map(
+      ({ coordinate }) => ({
+        lat: coordinate.lat,
+        lng: coordinate.lng,
+      }),
+    );
+  });
+}
+
+function getRange(values: number[]): { center: number; size: number } {
+  const min = values.reduce((first, second) => Math.min(first, second), Infinity);
+  const max = values.reduce((first, second) => Math.max(first, second), -Infinity);
+  return { center: (min + max) / 2, size: max - min };
+}
+
+/** Returns the shape of `route` as one line, centred in a square. It holds no position or scale. */
+export function getThumbnailOutline(route: Route): ThumbnailPoint[] {
+  const points = projectPoints(route);
+  const xRange = getRange(points.map(({ x }) => x));
+  const yRange = getRange(points.map(({ y }) => y));
+  const metersPerUnit = Math.max(xRange.size, yRange.size) / THUMBNAIL_SIZE;
+  if (metersPerUnit <= 0) return [];
+  const scale = (meters: number) =>
+    Math.max(0, Math.round(THUMBNAIL_SIZE / 2 + meters / metersPerUnit));
+  return simplifyToCount(points, MAX_THUMBNAIL_POINT_COUNT, metersPerUnit / 2).map(({ x, y }) => [
+    scale(x - xRange.center),
+    scale(yRange.center - y),
+  ]);
+}
