@@ -5,8 +5,9 @@ from contextlib import contextmanager
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import delete, func, inspect, select, tuple_
+from sqlalchemy import delete, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import class_mapper
 
 from dayleaf.accounts.models import EmailChange
 from dayleaf.auth.models import DeviceApproval, SignInToken
@@ -24,7 +25,7 @@ logger = get_logger(__name__)
 
 async def delete_expired_rows(session: AsyncSession) -> None:
     for model in (RateLimitWindow, SignInToken, EmailChange, DeviceApproval):
-        primary_key = inspect(model).primary_key
+        primary_key = class_mapper(model).primary_key
         # Waiting for a row that a request has locked could deadlock with that request.
         expired_keys = (
             select(*primary_key)
