@@ -1,0 +1,110 @@
+"""For every route in the OpenAPI file: a request aimed at the owner, and each caller's status."""
+
+from dataclasses import dataclass
+
+from tests.fixtures.sign_in import JOIN_CODE, create_device
+from tests.sync.helpers import create_deletion, create_example_change
+
+
+def expect_statuses(owner, *, signed_out, another_member, staff):
+    return {
+        "anonymous": signed_out,
+        "revoked_device": signed_out,
+        "another_member": another_member,
+        "professional": staff,
+        "operator": staff,
+        "owner": owner,
+    }
+
+
+def allow_everyone(status):
+    return expect_statuses(status, signed_out=status, another_member=status, staff=status)
+
+
+def allow_secret_holder(status):
+    return expect_statuses(status, signed_out=400, another_member=400, staff=400)
+
+
+def allow_signed_in(status):
+    """The route acts on the caller's own account."""
+    return expect_statuses(status, signed_out=401, another_member=status, staff=status)
+
+
+def allow_members(status):
+    """The route acts on the caller's own account, and is closed to staff."""
+    return expect_statuses(status, signed_out=401, another_member=status, staff=403)
+
+
+def allow_owner(status, refusal):
+    """The request names a row or a secret of the owner."""
+    return expect_statuses(status, signed_out=401, another_member=refusal, staff=refusal)
+
+
+@dataclass(frozen=True)
+class RouteCase:
+    """In the path and in the top-level strings of `body`, {name} is a value of the scenario.
+
+    Every caller gets the owner's real values, secrets included, except on a route whose only
+    credential is the secret: `secret_field` then holds a wrong value for everyone but the owner.
+    """
+
+    statuses: dict[str, int]
+    body: dict | None = None
+    secret_field: str | None = None
+
+
+PROOF = {"token": "{link_token}", "device": create_device()}
+RECOVERY_CODE = {"recovery_code": "{recovery_code}"}
+RECOVERY = {"email": "{email}", **RECOVERY_CODE}
+EMAIL_CHANGE = {"new_email": "other@example.com", "is_personal": True}
+# Names the id of the owner's row.
+DELETION = create_deletion(create_example_change("mood_entry"))
+
+ROUTE_CASES = {
+    "GET /health": RouteCase(allow_everyone(200)),
+    "POST /auth/link": RouteCase(allow_everyone(204), {"email": "{email}"}),
+    "POST /auth/verify": RouteCase(
+        allow_secret_holder(200), PROOF | RECOVERY_CODE, secret_field="recovery_code"
+    ),
+    "POST /auth/approval": RouteCase(allow_secret_holder(200), PROOF, secret_field="token"),
+    "POST /auth/approval/poll": RouteCase(
+        allow_secret_holder(200),
+        {"approval_token": "{approval_token}"},
+        secret_field="approval_token",
+    ),
+    "POST /auth/recovery": RouteCase(
+        allow_secret_holder(204), RECOVERY | EMAIL_CHANGE, secret_field="recovery_code"
+    ),
+    "POST /auth/recovery/confirm": RouteCase(
+        allow_secret_holder(200),
+        RECOVERY | {"code": "{email_change_code}", "device": create_device()},
+        secret_field="recovery_code",
+    ),
+    "POST /auth/renew": RouteCase(allow_signed_in(200)),
+    "POST /auth/sign-out": RouteCase(allow_signed_in(204)),
+    "GET /account": RouteCase(allow_signed_in(200)),
+    "POST /account/email-change": RouteCase(allow_signed_in(204), EMAIL_CHANGE),
+    "POST /account/email-change/confirm": RouteCase(
+        allow_owner(200, refusal=400), {"code": "{email_change_code}"}
+    ),
+    "POST /account/personal-email": RouteCase(allow_signed_in(200)),
+    "POST /account/recovery-code": RouteCase(allow_signed_in(200)),
+    "POST /account/recovery-code/confirm": RouteCase(allow_owner(200, refusal=400), RECOVERY_CODE),
+    "POST /account/recovery-code/check": RouteCase(allow_owner(204, refusal=400), RECOVERY_CODE),
+    "GET /account/devices": RouteCase(allow_signed_in(200)),
+    "DELETE /account/devices/{session_id}": RouteCase(allow_owner(204, refusal=404)),
+    "GET /account/notices": RouteCase(allow_signed_in(200)),
+    "POST /account/notices/{session_id}/read": RouteCase(allow_owner(204, refusal=404)),
+    "POST /account/approvals/{approval_id}/approve": RouteCase(
+        allow_owner(204, refusal=404), {"code": "{confirmation_code}"}
+    ),
+    "POST /account/approvals/{approval_id}/deny": RouteCase(allow_owner(204, refusal=404)),
+    "POST /profile/join": RouteCase(allow_members(200), {"code": JOIN_CODE}),
+    "POST /profile/leave": RouteCase(allow_members(200)),
+    "POST /sync": RouteCase(allow_signed_in(200), {"cursor": 0, "changes": [DELETION]}),
+    "GET /access-records": RouteCase(allow_signed_in(200)),
+    "GET /export": RouteCase(allow_signed_in(200)),
+    "POST /account/erase": RouteCase(allow_members(200), {"module": "mood"}),
+    "POST /account/delete": RouteCase(allow_members(200)),
+    "POST /account/restore": RouteCase(allow_members(200)),
+}

@@ -1,0 +1,126 @@
+"""Every route against every caller. A route without an entry in ROUTE_CASES fails."""
+
+from io import BytesIO
+from zipfile import ZipFile
+
+import pytest
+from sqlalchemy import text
+
+from dayleaf.accounts.models import Role
+from dayleaf.app import create_app
+from dev.outbox import Outbox
+from dev.settings import create_dev_settings
+from tests.example_rows import EXAMPLE_UUID, MARKER
+from tests.fixtures.sign_in import JOIN_CODE, save_recovery_code
+from tests.privacy.route_cases import ROUTE_CASES
+from tests.privacy.tables import get_owner_column, list_member_tables
+
+OPENAPI_PATHS = create_app(create_dev_settings(), Outbox()).openapi()["paths"]
+ROUTES = [f"{method.upper()} {path}" for path, item in OPENAPI_PATHS.items() for method in item]
+
+
+@pytest.fixture
+async def scenario(populated_member, employer, outbox, request_mail, request_approval):
+    """The ids and secrets of an owner with records, an employer and every flow in progress."""
+    owner = populated_member
+    await owner.client.post("/profile/join", json={"code": JOIN_CODE})
+    recovery_code = await save_recovery_code(owner)
+    change = {"new_email": "pending@example.com", "is_personal": True}
+    await owner.client.post("/account/email-change", json=change)
+    approval = (await request_approval(owner.email)).json()
+    notices = (await owner.client.get("/account/notices")).json()
+    return {
+        "user_id": str(owner.user_id),
+        "email": owner.email,
+        "session_id": str(owner.session_id),
+        "recovery_code": recovery_code,
+        "email_change_code": outbox.list_mails(change["new_email"])[0].code,
+        "approval_id": notices["approvals"][0]["id"],
+        "approval_token": approval["approval_token"],
+        "confirmation_code": approval["confirmation_code"],
+        "link_token": (await request_mail(owner.email)).token,
+    }
+
+
+@pytest.fixture
+async def other_clients(client, populated_member, create_caller):
+    revoked_device = await create_caller(populated_member.email)
+    await revoked_device.client.post("/auth/sign-out")
+    return {
+        "anonymous": client,
+        "revoked_device": revoked_device.client,
+        "another_member": (await create_caller()).client,
+        "professional": (await create_caller(role=Role.PROFESSIONAL)).client,
+        "operator": (await create_caller(role=Role.LAB_OPERATOR)).client,
+    }
+
+
+async def call_route(client, route, scenario, *, is_owner):
+    case = ROUTE_CASES[route]
+    method, path = route.split()
+    body = case.body and {
+        name: value.format(**scenario) if isinstance(value, str) else value
+        for name, value in case.body.items()
+    }
+    if case.secret_field and not is_owner:
+        body[case.secret_field] = "WRONG"
+    return await client.request(method, path.format(**scenario), json=body)
+
+
+def read_text(response):
+    if response.headers.get("Content-Type") != "application/zip":
+        return response.text
+    with ZipFile(BytesIO(response.content)) as archive:
+        return "".join(archive.read(name).decode() for name in archive.namelist())
+
+
+def find_owner_values(response, scenario):
+    """List the owner's values in the response, except ids that the caller put in the URL."""
+    names = ("user_id", "email", "session_id", "approval_id")
+    values = [MARKER, EXAMPLE_UUID, *(scenario[name] for name in names)]
+    response_text = read_text(response)
+    return [value for value in values if value in response_text and value not in str(response.url)]
+
+
+async def load_member_rows(database, user_id):
+    queries = [
+        f"SELECT CAST(t AS text) FROM {name} t WHERE {get_owner_column(name)} = :user_id"
+        for name in await list_member_tables(database)
+    ]
+    async with database.begin_maintenance() as session:
+        rows = await session.scalars(text(" UNION ALL ".join(queries)), {"user_id": user_id})
+        return sorted(rows)
+
+
+def test_every_route_has_a_case():
+    assert set(ROUTE_CASES) == set(ROUTES)
+
+
+@pytest.mark.parametrize("route", ROUTES)
+async def test_only_the_owner_reads_or_changes_the_owners_data(
+    route, database, populated_member, scenario, other_clients
+):
+    rows_before = await load_member_rows(database, populated_member.user_id)
+
+    other_responses = {
+        name: await call_route(client, route, scenario, is_owner=False)
+        for name, client in other_clients.items()
+    }
+    rows_after = await load_member_rows(database, populated_member.user_id)
+    owner_response = await call_route(populated_member.client, route, scenario, is_owner=True)
+
+    responses = other_responses | {"owner": owner_response}
+    statuses = {name: response.status_code for name, response in responses.items()}
+    leaks = {name: find_owner_values(reply, scenario) for name, reply in other_responses.items()}
+    assert statuses == ROUTE_CASES[route].statuses
+    assert leaks == {name: [] for name in other_clients}
+    assert rows_after == rows_before
+
+
+@pytest.mark.parametrize("route", ["GET /export", "POST /sync"])
+async def test_the_leak_check_finds_the_owners_records_in_the_owners_reply(
+    route, populated_member, scenario
+):
+    response = await call_route(populated_member.client, route, scenario, is_owner=True)
+
+    assert MARKER in find_owner_values(response, scenario)
