@@ -2,11 +2,14 @@ from collections.abc import Callable, Iterable
 from datetime import tzinfo
 from random import Random
 
+from sqlalchemy import select
+
 from dayleaf.accounts.service import enter_or_create_account
 from dayleaf.clock import get_current_time
 from dayleaf.database import Database
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
+from dayleaf.sync.entity import Entity
 from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, get_current_stamp
 from dev.sample_data import mood
 from dev.sample_data.profile import create_profile_row
@@ -26,6 +29,17 @@ def generate_sample_rows(year: SampleYear, email: str) -> list[SampleRow]:
     return rows
 
 
+async def find_sample_ids(writer: RowWriter, entity: Entity) -> set[str]:
+    """Return the ids of the rows that an earlier load wrote and no device has edited since."""
+    columns = entity.table.c
+    query = select(columns.id).where(
+        columns.user_id == writer.user_id,
+        columns.updated_by == SERVER_DEVICE_ID,
+        ~columns.is_deleted,
+    )
+    return set(await writer.session.scalars(query))
+
+
 async def load_sample_data(
     database: Database, master_cipher: Cipher, email: str, time_zone: tzinfo | None = None
 ) -> int:
@@ -37,5 +51,7 @@ async def load_sample_data(
         stamp = get_current_stamp()
         for entity in ENTITIES:
             writes = [RowWrite(row.id, stamp, row.data) for row in rows if row.entity is entity]
+            stale_ids = await find_sample_ids(writer, entity) - {write.id for write in writes}
+            writes += [RowWrite(row_id, stamp, None) for row_id in stale_ids]
             await writer.write_rows(entity, writes, SERVER_DEVICE_ID)
     return len(rows)
