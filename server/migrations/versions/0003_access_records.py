@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import ENUM
 
-from migrations.row_security import CURRENT_USER_ID, enable_row_security, get_request_role
+from migrations.row_security import CURRENT_USER_ID, enable_row_security
 
 revision = "0003"
 down_revision = "0002"
@@ -15,15 +15,6 @@ IS_WRITTEN_BY_STAFF_CALLER = (
     f"staff_id = {CURRENT_USER_ID} AND staff_role <> 'member'"
     f" AND staff_role = (SELECT role FROM accounts WHERE accounts.id = {CURRENT_USER_ID})"
 )
-
-
-def create_insert_policies() -> None:
-    # The first admits staff; the second stops members, whom the owner policy would admit.
-    for name, kind in (("staff_insert", "PERMISSIVE"), ("only_staff_insert", "RESTRICTIVE")):
-        op.execute(
-            f"CREATE POLICY {name} ON access_records AS {kind} FOR INSERT"
-            f" TO {get_request_role()} WITH CHECK ({IS_WRITTEN_BY_STAFF_CALLER})"
-        )
 
 
 def create_append_only_triggers() -> None:
@@ -62,7 +53,8 @@ def upgrade() -> None:
         sa.Index(None, "user_id", "accessed_at", "id"),
     )
     enable_row_security("access_records", privileges="SELECT, INSERT")
-    create_insert_policies()
+    # The member reads their records, but only staff write them.
+    op.execute(f"ALTER POLICY request ON access_records WITH CHECK ({IS_WRITTEN_BY_STAFF_CALLER})")
     create_append_only_triggers()
 
 
