@@ -13,6 +13,6 @@ export interface DeviceStorage {
    */
   open(instanceId: string, encryptionKey?: string): StorageInstance;
   exists(instanceId: string): boolean;
-  /** Deletes the instance's files. An instance that was opened earlier must not be used again. */
+  /** Deletes the instance's data. An instance that was opened earlier must not be used again. */
   delete(instanceId: string): void;
 }

@@ -1,21 +1,47 @@
-import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv';
 import type { DeviceStorage } from '../storage';
 
-// MMKV silently truncates a longer key and zero-pads a shorter one.
+// MMKV silently truncates a longer key.
 const AES_256_KEY_LENGTH = 32;
+
+const openInstances = new Map<string, MMKV>();
+
+// deleteMMKV frees the native instance, which the library's AppState listeners would still call.
+// So an open instance is emptied instead, and gets its new key when it is next opened.
+const clearedIds = new Set<string>();
+
+function createInstance(id: string, encryptionKey: string | undefined): MMKV {
+  // The default strategy discards the whole file after one corrupt entry.
+  const recoveryStrategy = 'recover-on-error';
+  return encryptionKey === undefined
+    ? createMMKV({ id, recoveryStrategy })
+    : createMMKV({ id, recoveryStrategy, encryptionKey, encryptionType: 'AES-256' });
+}
 
 export const storage: DeviceStorage = {
   open(id, encryptionKey) {
-    // The default strategy discards the whole file after one corrupt entry.
-    const recoveryStrategy = 'recover-on-error';
-    if (encryptionKey === undefined) return createMMKV({ id, recoveryStrategy });
-    if (encryptionKey.length !== AES_256_KEY_LENGTH) {
+    if (encryptionKey !== undefined && encryptionKey.length !== AES_256_KEY_LENGTH) {
       throw new RangeError(
         `encryptionKey must have ${AES_256_KEY_LENGTH} characters, got ${encryptionKey.length}`,
       );
     }
-    return createMMKV({ id, recoveryStrategy, encryptionKey, encryptionType: 'AES-256' });
+    const instance = openInstances.get(id) ?? createInstance(id, encryptionKey);
+    if (clearedIds.has(id)) {
+      if (encryptionKey === undefined) instance.decrypt();
+      else instance.encrypt(encryptionKey, 'AES-256');
+      clearedIds.delete(id);
+    }
+    openInstances.set(id, instance);
+    return instance;
   },
-  exists: (id) => existsMMKV(id),
-  delete: (id) => void deleteMMKV(id),
+  exists: (id) => !clearedIds.has(id) && existsMMKV(id),
+  delete(id) {
+    const instance = openInstances.get(id);
+    if (instance) {
+      instance.clearAll();
+      clearedIds.add(id);
+    } else {
+      deleteMMKV(id);
+    }
+  },
 };

@@ -1,0 +1,35 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { App } from '@/App';
+import type { DeviceServices } from '@/device/services';
+import { parseConfig } from '@/services/config';
+import { appState } from './device/app-state';
+import { crashReporter } from './device/crash-reporter';
+import { DateTimePicker } from './device/date-time-picker';
+import { haptics } from './device/haptics';
+import { identity } from './device/identity';
+import { links } from './device/links';
+import { locale } from './device/locale';
+import { network } from './device/network';
+import { random } from './device/random';
+import { secureStore } from './device/secure-store';
+import { storage } from './device/storage';
+import './preview.css';
+
+const device: DeviceServices = {
+  appState,
+  crashReporter,
+  DateTimePicker,
+  haptics,
+  identity,
+  links,
+  locale,
+  network,
+  random,
+  secureStore,
+  storage,
+};
+
+const config = parseConfig({ apiUrl: process.env.EXPO_PUBLIC_API_URL }, { allowsCleartext: true });
+
+registerRootComponent(() => <App device={device} config={config} />);

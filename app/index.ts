@@ -1,0 +1,37 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/App';
+import { appState } from '@/device/native/app-state';
+import { createCrashReporter } from '@/device/native/crash-reporter';
+import { DateTimePicker } from '@/device/native/date-time-picker';
+import { haptics } from '@/device/native/haptics';
+import { identity } from '@/device/native/identity';
+import { links } from '@/device/native/links';
+import { locale } from '@/device/native/locale';
+import { network } from '@/device/native/network';
+import { random } from '@/device/native/random';
+import { secureStore } from '@/device/native/secure-store';
+import { storage } from '@/device/native/storage';
+import type { DeviceServices } from '@/device/services';
+import { parseConfig } from '@/services/config';
+
+const device: DeviceServices = {
+  appState,
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+  DateTimePicker,
+  haptics,
+  identity,
+  links,
+  locale,
+  network,
+  random,
+  secureStore,
+  storage,
+};
+
+const config = parseConfig(
+  { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+  { allowsCleartext: __DEV__ },
+);
+
+registerRootComponent(() => createElement(App, { device, config }));

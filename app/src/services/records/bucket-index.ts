@@ -1,0 +1,82 @@
+import type { StorageInstance } from '@/device/storage';
+import { parseJson } from '@/lib/json/parse-json';
+
+interface BucketIndexOptions {
+  storage: StorageInstance;
+  /** The storage key of the bucket list, and the prefix of each bucket's key. */
+  key: string;
+  getBucket: (entry: string) => string;
+  /** Recomputes every entry from the rows. Called only when the stored index is corrupt. */
+  scanEntries: () => string[];
+}
+
+/** A persistent set of strings, split into buckets so that an update rewrites only one of them. */
+export class BucketIndex {
+  private readonly lists = new Map<string, readonly string[]>();
+
+  constructor(private readonly options: BucketIndexOptions) {}
+
+  /** Ascending. */
+  listBuckets(): readonly string[] {
+    return this.readList(this.options.key, () => [...this.scanBuckets().keys()].sort());
+  }
+
+  listEntries(bucket: string): readonly string[] {
+    return this.readList(this.getBucketKey(bucket), () => this.scanBuckets().get(bucket) ?? []);
+  }
+
+  addEntries(entries: readonly string[]): void {
+    const groups = this.groupByBucket(entries);
+    const buckets = this.listBuckets();
+    const newBuckets = [...groups.keys()].filter((bucket) => !buckets.includes(bucket));
+    if (newBuckets.length > 0) this.writeList(this.options.key, [...buckets, ...newBuckets].sort());
+
+    for (const [bucket, addedEntries] of groups) {
+      const mergedEntries = new Set([...this.listEntries(bucket), ...addedEntries]);
+      this.writeList(this.getBucketKey(bucket), [...mergedEntries]);
+    }
+  }
+
+  /** An emptied bucket stays in the bucket list. */
+  removeEntries(entries: readonly string[]): void {
+    for (const [bucket, removedEntries] of this.groupByBucket(entries)) {
+      const removedSet = new Set(removedEntries);
+      const keptEntries = this.listEntries(bucket).filter((entry) => !removedSet.has(entry));
+      this.writeList(this.getBucketKey(bucket), keptEntries);
+    }
+  }
+
+  private getBucketKey(bucket: string): string {
+    return `${this.options.key}/${bucket}`;
+  }
+
+  private groupByBucket(entries: readonly string[]): Map<string, string[]> {
+    const groups = new Map<string, string[]>();
+    for (const entry of entries) {
+      const bucket = this.options.getBucket(entry);
+      const group = groups.get(bucket);
+      if (group) group.push(entry);
+      else groups.set(bucket, [entry]);
+    }
+    return groups;
+  }
+
+  private scanBuckets(): Map<string, string[]> {
+    return this.groupByBucket(this.options.scanEntries());
+  }
+
+  private readList(key: string, rebuildList: () => string[]): readonly string[] {
+    let list = this.lists.get(key);
+    if (!list) {
+      const parsed = parseJson(this.options.storage.getString(key) ?? '[]');
+      list = Array.isArray(parsed) ? (parsed as string[]) : rebuildList();
+      this.lists.set(key, list);
+    }
+    return list;
+  }
+
+  private writeList(key: string, list: readonly string[]): void {
+    this.options.storage.set(key, JSON.stringify(list));
+    this.lists.set(key, list);
+  }
+}

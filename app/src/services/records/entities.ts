@@ -1,0 +1,49 @@
+import { getLocalDate, type LocalInstant } from '@/lib/time/local-time';
+import type { PushedChange } from '../api/types';
+import type { RejectionCode } from './stored-row';
+
+export type EntityName = PushedChange['entity'];
+
+type DataByEntity = { [Change in PushedChange as Change['entity']]: NonNullable<Change['data']> };
+
+/** Every field of an entity, as the server defines it. */
+export type EntityData<E extends EntityName> = DataByEntity[E];
+
+export interface EntityDefinition<Data> {
+  /** Returns the yyyy-MM-dd date under which a record is listed. Omit it for undated entities. */
+  getDate?(data: Data): string;
+  /** Orders the records of one date, ascending. The default is the id. */
+  getSortKey?(data: Data): string;
+  /** A large, nullable field that is stored apart and read only by `getFullData`. */
+  lazyField?: keyof Data & string;
+}
+
+const TIMED_ENTRY = {
+  getDate: (data: LocalInstant) => getLocalDate(data.at, data.utc_offset_minutes),
+  getSortKey: (data: LocalInstant) => data.at,
+};
+
+/** Rows are pushed in this order, so a parent entity precedes its children. */
+export const ENTITIES = {
+  profile: {},
+  mood_entry: TIMED_ENTRY,
+} as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
+
+type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }
+  ? Field & keyof EntityData<E>
+  : never;
+
+/** An entity's data without its lazy field. */
+export type RecordData<E extends EntityName> = {
+  [Name in EntityName]: Omit<EntityData<Name>, LazyField<Name>>;
+}[E];
+
+/** What `save` takes. A lazy field that is omitted keeps its stored value. */
+export type RecordInput<E extends EntityName> = RecordData<E> | EntityData<E>;
+
+export interface LocalRecord<E extends EntityName> {
+  id: string;
+  data: RecordData<E>;
+  /** Set when the server refused the latest edit. The record stays on this device. */
+  rejection: { code: RejectionCode } | null;
+}

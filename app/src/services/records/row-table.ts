@@ -1,0 +1,255 @@
+import type { StorageInstance } from '@/device/storage';
+import { createEmitter } from '@/lib/events/emitter';
+import { parseJson } from '@/lib/json/parse-json';
+import { getMonth } from '@/lib/time/calendar';
+import { StorageWriteError } from '../storage/errors';
+import { BucketIndex } from './bucket-index';
+import type { EntityDefinition } from './entities';
+import {
+  getRejection,
+  parseStoredRow,
+  UNDATED,
+  type PendingVersion,
+  type RowData,
+  type RowVersion,
+  type StoredRow,
+} from './stored-row';
+
+export interface RowWrite {
+  version: RowVersion;
+  /** Omit it to keep the stored data. Null writes a tombstone. */
+  data?: RowData | null;
+}
+
+interface PreparedWrite {
+  id: string;
+  previous: StoredRow | undefined;
+  next: StoredRow;
+  lazyText: string | undefined;
+}
+
+export interface TableChange {
+  /** The months whose records changed. Empty when only sync state did. */
+  months: ReadonlySet<string>;
+}
+
+const getDateEntry = (id: string, row: StoredRow | undefined) =>
+  row?.data ? row.date + id : undefined;
+const getQueueEntry = (id: string, row: StoredRow | undefined) =>
+  row && row.version.state !== 'synced' ? id : undefined;
+
+/**
+ * The rows of one entity, one per storage key, with an index by date and a queue of pending rows.
+ *
+ * Storage has no transactions. Index entries are added before a row's write and removed after it,
+ * and readers check each entry against its row, so a crash leaves at most an ignored entry.
+ */
+export class RowTable {
+  readonly changes = createEmitter<TableChange>();
+  private readonly rows = new Map<string, StoredRow>();
+  private readonly corruptIds = new Set<string>();
+  private readonly dateIndex: BucketIndex;
+  private readonly queueIndex: BucketIndex;
+  private pendingVersions: Map<string, PendingVersion> | undefined;
+
+  constructor(
+    private readonly storage: StorageInstance,
+    readonly entity: string,
+    readonly definition: EntityDefinition<RowData>,
+  ) {
+    this.dateIndex = new BucketIndex({
+      storage,
+      key: `dates/${entity}`,
+      getBucket: getMonth,
+      scanEntries: () => this.scanEntries(getDateEntry),
+    });
+    this.queueIndex = new BucketIndex({
+      storage,
+      key: `queue/${entity}`,
+      getBucket: (id) => id.slice(-1),
+      scanEntries: () => this.scanEntries(getQueueEntry),
+    });
+  }
+
+  /** Returns undefined for a missing or corrupt row. */
+  getRow(id: string): StoredRow | undefined {
+    const cachedRow = this.rows.get(id);
+    if (cachedRow) return cachedRow;
+    const text = this.storage.getString(this.getRowKey(id));
+    if (text === undefined) return undefined;
+    const row = parseStoredRow(text);
+    if (row) this.rows.set(id, row);
+    else this.corruptIds.add(id);
+    return row;
+  }
+
+  /** Includes the lazy field. Returns null for a tombstone, and undefined if it is unreadable. */
+  getFullData(id: string): RowData | null | undefined {
+    const row = this.getRow(id);
+    const { lazyField } = this.definition;
+    if (!row?.data || lazyField === undefined) return row?.data;
+    if (row.lazySlot === null) return { ...row.data, [lazyField]: null };
+    const value = parseJson(this.storage.getString(this.getLazyKey(id, row.lazySlot)));
+    return value === undefined ? undefined : { ...row.data, [lazyField]: value };
+  }
+
+  /** Ascending. May include months that no longer hold a row. */
+  listIndexedMonths(): readonly string[] {
+    return this.dateIndex.listBuckets();
+  }
+
+  /** Yields the live rows of `month` within the inclusive range, reading no other row. */
+  *iterateMonth(month: string, fromDate: string, toDate: string): Generator<[string, StoredRow]> {
+    for (const entry of this.dateIndex.listEntries(month)) {
+      const date = entry.slice(0, UNDATED.length);
+      if (date < fromDate || date > toDate) continue;
+      const id = entry.slice(UNDATED.length);
+      const row = this.getRow(id);
+      if (row?.data && row.date === date) yield [id, row];
+    }
+  }
+
+  getPendingVersions(): ReadonlyMap<string, PendingVersion> {
+    if (!this.pendingVersions) {
+      this.pendingVersions = new Map();
+      const ids = this.queueIndex.listBuckets().flatMap((key) => this.queueIndex.listEntries(key));
+      for (const id of ids) {
+        const version = this.getRow(id)?.version;
+        if (version && version.state !== 'synced') this.pendingVersions.set(id, version);
+      }
+    }
+    return this.pendingVersions;
+  }
+
+  /** Each row is written atomically. If this throws, some rows may have been written. */
+  writeRows(writesById: ReadonlyMap<string, RowWrite>): void {
+    if (writesById.size === 0) return;
+    const writes = [...writesById].map(([id, write]) => this.prepareWrite(id, write));
+    const dateEntries = diffEntries(writes, getDateEntry);
+    const queueEntries = diffEntries(writes, getQueueEntry);
+    const months = new Set<string>();
+
+    this.quarantineCorruptRows(writesById.keys());
+    this.dateIndex.addEntries(dateEntries.added);
+    this.queueIndex.addEntries(queueEntries.added);
+    try {
+      for (const write of writes) {
+        this.commitWrite(write);
+        listChangedMonths(write).forEach((month) => months.add(month));
+      }
+      ignoreWriteError(() => {
+        writes.forEach((write) => this.removeUnusedLazyValues(write));
+        this.dateIndex.removeEntries(dateEntries.removed);
+        this.queueIndex.removeEntries(queueEntries.removed);
+      });
+    } finally {
+      this.changes.emit({ months });
+    }
+  }
+
+  /** True once a read has met a row that does not parse. */
+  hasCorruptRows(): boolean {
+    return this.corruptIds.size > 0;
+  }
+
+  /** Moves the bytes of corrupt rows to a key of their own, where no later write replaces them. */
+  quarantineCorruptRows(ids: Iterable<string> = this.corruptIds): void {
+    for (const id of ids) {
+      if (!this.corruptIds.has(id)) continue;
+      const rowKey = this.getRowKey(id);
+      this.storage.set(`corrupt/${rowKey}`, this.storage.getString(rowKey) ?? '');
+      this.storage.remove(rowKey);
+      this.corruptIds.delete(id);
+    }
+  }
+
+  private prepareWrite(id: string, { version, data }: RowWrite): PreparedWrite {
+    const previous = this.getRow(id);
+    const tombstone: StoredRow = { version, data: null, date: UNDATED, lazySlot: null };
+    if (!data) {
+      const next = data === undefined && previous ? { ...previous, version } : tombstone;
+      return { id, previous, next, lazyText: undefined };
+    }
+
+    const { getDate, lazyField } = this.definition;
+    const date = getDate?.(data) ?? UNDATED;
+    if (date.length !== UNDATED.length) {
+      throw new RangeError(`The date of a ${this.entity} row must be yyyy-MM-dd`);
+    }
+    const next: StoredRow = { version, data, date, lazySlot: previous?.lazySlot ?? null };
+    if (lazyField === undefined) return { id, previous, next, lazyText: undefined };
+
+    const { [lazyField]: lazyValue, ...eagerData } = data;
+    next.data = eagerData;
+    if (lazyValue === null) next.lazySlot = null;
+    else if (lazyValue !== undefined) next.lazySlot = next.lazySlot === 0 ? 1 : 0;
+    const hasLazyValue = lazyValue !== null && lazyValue !== undefined;
+    return { id, previous, next, lazyText: hasLazyValue ? JSON.stringify(lazyValue) : undefined };
+  }
+
+  private commitWrite({ id, next, lazyText }: PreparedWrite): void {
+    if (lazyText !== undefined && next.lazySlot !== null) {
+      this.storage.set(this.getLazyKey(id, next.lazySlot), lazyText);
+    }
+    this.storage.set(this.getRowKey(id), JSON.stringify(next));
+    // The next read parses the stored text, so the cache never shares an object with the caller.
+    this.rows.delete(id);
+    if (next.version.state === 'synced') this.pendingVersions?.delete(id);
+    else this.pendingVersions?.set(id, next.version);
+  }
+
+  private removeUnusedLazyValues({ id, next }: PreparedWrite): void {
+    if (this.definition.lazyField === undefined) return;
+    for (const slot of [0, 1]) {
+      if (slot !== next.lazySlot) this.storage.remove(this.getLazyKey(id, slot));
+    }
+  }
+
+  private scanEntries(getEntry: EntryGetter): string[] {
+    const prefix = this.getRowKey('');
+    return this.storage
+      .getAllKeys()
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length))
+      .flatMap((id) => getEntry(id, this.getRow(id)) ?? []);
+  }
+
+  private getRowKey(id: string): string {
+    return `row/${this.entity}/${id}`;
+  }
+
+  private getLazyKey(id: string, slot: number): string {
+    return `lazy/${this.entity}/${id}/${slot}`;
+  }
+}
+
+type EntryGetter = (id: string, row: StoredRow | undefined) => string | undefined;
+
+function diffEntries(writes: PreparedWrite[], getEntry: EntryGetter) {
+  const added: string[] = [];
+  const removed: string[] = [];
+  for (const { id, previous, next } of writes) {
+    const previousEntry = getEntry(id, previous);
+    const nextEntry = getEntry(id, next);
+    if (previousEntry === nextEntry) continue;
+    if (previousEntry !== undefined) removed.push(previousEntry);
+    if (nextEntry !== undefined) added.push(nextEntry);
+  }
+  return { added, removed };
+}
+
+function listChangedMonths({ previous, next }: PreparedWrite): string[] {
+  if (!previous) return [getMonth(next.date)];
+  const isUnchanged =
+    previous.data === next.data && getRejection(previous)?.code === getRejection(next)?.code;
+  return isUnchanged ? [] : [getMonth(previous.date), getMonth(next.date)];
+}
+
+/** For clean-up after the rows are committed, whose failure must not report the save as failed. */
+function ignoreWriteError(cleanUp: () => void): void {
+  try {
+    cleanUp();
+  } catch (error) {
+    if (!(error instanceof StorageWriteError)) throw error;
+  }
+}

@@ -1,0 +1,50 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { AppConfig } from './config';
+import { followCrashReportSetting } from './crash-reports';
+import {
+  createSessionService,
+  type SessionService,
+  type SessionServiceOptions,
+} from './session/session.service';
+import { openDeviceValues, type ValueStore } from './storage/value-store';
+
+/** The services that live as long as the app. Those of the account are in `session.state`. */
+export interface Services {
+  config: AppConfig;
+  deviceValues: ValueStore<'device'>;
+  queryClient: QueryClient;
+  session: SessionService;
+  /** Returns the function that stops the services. */
+  start(): () => void;
+}
+
+export function createServices(options: SessionServiceOptions): Services {
+  const { device, config } = options;
+  const deviceValues = openDeviceValues(device.storage);
+  const session = createSessionService(options);
+  // The API client detects a missing connection and fails at once, so queries never pause or retry.
+  const requestDefaults = { networkMode: 'always', retry: false } as const;
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: requestDefaults, mutations: requestDefaults },
+  });
+  const refetchActiveQueries = () => void queryClient.refetchQueries({ type: 'active' });
+
+  function start() {
+    const subscriptions = [
+      followCrashReportSetting(device.crashReporter, deviceValues),
+      device.network.subscribe((isConnected) => isConnected && refetchActiveQueries()),
+      device.appState.subscribe((state) => state === 'active' && refetchActiveQueries()),
+      session.state.subscribe((state, previousState) => {
+        const wasSignedIn = previousState.session.status === 'signed-in';
+        if (wasSignedIn && state.session.status !== 'signed-in') queryClient.clear();
+      }),
+      session.start(),
+    ];
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      queryClient.clear();
+    };
+  }
+
+  return { config, deviceValues, queryClient, session, start };
+}

@@ -1,0 +1,43 @@
+import type { ApiClient } from '../api/client';
+import { createRecordStore, createRowTables, type RecordStore } from '../records/record-store';
+import type { StorageHandle } from '../storage/storage-handle';
+import { createValueStore, type ValueStore } from '../storage/value-store';
+import { createSyncClock } from '../sync/sync-clock';
+import { createSyncService, type SyncDevice, type SyncService } from '../sync/sync.service';
+
+/** Everything that belongs to the signed-in account. It is replaced at sign-in and sign-out. */
+export interface AccountServices {
+  deviceId: string;
+  records: RecordStore;
+  values: ValueStore<'account'>;
+  sync: SyncService;
+  close(): void;
+}
+
+interface AccountServicesOptions {
+  storage: StorageHandle;
+  api: ApiClient;
+  device: SyncDevice;
+  deviceId: string;
+  getDeviceTime: () => number;
+}
+
+export function createAccountServices(options: AccountServicesOptions): AccountServices {
+  const { storage, api, device, deviceId, getDeviceTime } = options;
+  const values = createValueStore<'account'>(storage);
+  const clock = createSyncClock(values, getDeviceTime);
+  const tables = createRowTables(storage);
+  const records = createRecordStore(tables, clock);
+  const sync = createSyncService({ api, tables, values, clock, deviceId }, device);
+
+  return {
+    deviceId,
+    records,
+    values,
+    sync,
+    close() {
+      sync.stop();
+      storage.close();
+    },
+  };
+}

@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { DeviceServices } from '@/device/services';
+import type { ApiClient } from '../api/client';
+import type { Account } from '../api/types';
+import { createStorageHandle, type StorageHandle } from '../storage/storage-handle';
+import { createValueStore, defineAccountValue } from '../storage/value-store';
+import type { SyncDevice } from '../sync/sync.service';
+import { createAccountServices, type AccountServices } from './account-services';
+import { deleteAccountStorage, hasAccountStorage, openAccountStorage } from './account-storage';
+import {
+  createStoreKey,
+  loadCredentials,
+  loadDeviceId,
+  removeCredentials,
+  saveCredentials,
+  type Credentials,
+} from './credentials';
+import { queueRevocation } from './revocation-queue';
+
+const accountShape = z.object({ id: z.string(), email: z.string() });
+const CACHED_ACCOUNT = defineAccountValue(
+  'session/account',
+  z.custom<Account>((value) => accountShape.safeParse(value).success),
+);
+
+export type Session =
+  | { status: 'loading' }
+  /** The keychain or the store cannot be read. Nothing was changed, so `restore` can be retried. */
+  | { status: 'unavailable' }
+  | { status: 'signed-out'; reason: null | 'expired' | 'revoked'; email: string | null }
+  | { status: 'signed-in'; account: Account };
+
+export interface SessionState {
+  session: Session;
+  /** While signed out, these read as empty and refuse writes. */
+  accountServices: AccountServices;
+}
+
+export type SessionDevice = SyncDevice &
+  Pick<DeviceServices, 'identity' | 'random' | 'secureStore' | 'storage'>;
+
+interface LocalSessionOptions {
+  device: SessionDevice;
+  syncApi: ApiClient;
+  getDeviceTime: () => number;
+}
+
+/** The session as this device stores it. It sends no request, and calls must not overlap. */
+export class LocalSession {
+  readonly state;
+  credentials: Credentials | null = null;
+  deviceId = '';
+
+  constructor(private readonly options: LocalSessionOptions) {
+    this.state = createStore<SessionState>(() => ({
+      session: { status: 'loading' },
+      accountServices: this.createServices(null),
+    }));
+  }
+
+  async restore(): Promise<void> {
+    const { secureStore, storage, random } = this.options.device;
+    this.credentials = await loadCredentials(secureStore);
+    this.deviceId = await loadDeviceId(secureStore, random);
+    // A store without its key came from a backup. A key without its store outlived an uninstall.
+    if (!this.credentials || !hasAccountStorage(storage)) return this.wipe(null);
+
+    const handle = openAccountStorage(storage, this.credentials.storeKey);
+    const account = createValueStore<'account'>(handle).get(CACHED_ACCOUNT);
+    if (account && this.credentials.token !== null) {
+      this.publish({ status: 'signed-in', account }, handle);
+    } else {
+      this.publish({ status: 'signed-out', reason: 'expired', email: account?.email ?? null });
+    }
+  }
+
+  /** Keeps the stored records only if they belong to `account`. */
+  async begin(account: Account, token: string): Promise<void> {
+    const { storage, random } = this.options.device;
+    const keptKey = this.credentials?.accountId === account.id ? this.credentials.storeKey : null;
+    if (keptKey === null) deleteAccountStorage(storage);
+    const storeKey = keptKey ?? createStoreKey(random);
+    const tokenIssuedAt = this.options.getDeviceTime();
+    await this.replaceCredentials({ accountId: account.id, storeKey, token, tokenIssuedAt });
+
+    const handle = openAccountStorage(storage, storeKey);
+    createValueStore<'account'>(handle).set(CACHED_ACCOUNT, account);
+    this.publish({ status: 'signed-in', account }, handle);
+  }
+
+  async replaceToken(token: string): Promise<void> {
+    if (!this.credentials) return;
+    const tokenIssuedAt = this.options.getDeviceTime();
+    await this.replaceCredentials({ ...this.credentials, token, tokenIssuedAt });
+  }
+
+  /** Ignores an account other than the signed-in one, as from a reply that outlived sign-out. */
+  updateAccount(account: Account): void {
+    const { session, accountServices } = this.state.getState();
+    if (session.status !== 'signed-in' || session.account.id !== account.id) return;
+    if (JSON.stringify(account) === JSON.stringify(session.account)) return;
+    this.state.setState({ session: { status: 'signed-in', account } });
+    accountServices.values.set(CACHED_ACCOUNT, account);
+  }
+
+  /** Signs out, but keeps the records and the queue for the same account's next sign-in. */
+  async expire(): Promise<void> {
+    if (!this.credentials) return;
+    this.credentials = { ...this.credentials, token: null };
+    this.publish({ status: 'signed-out', reason: 'expired', email: this.getEmail() });
+    await saveCredentials(this.options.device.secureStore, this.credentials);
+  }
+
+  /** Deletes the store first: if the keychain then fails, the next launch completes the wipe. */
+  async wipe(reason: 'revoked' | null): Promise<void> {
+    const { secureStore, storage } = this.options.device;
+    const { credentials } = this;
+    this.credentials = null;
+    this.publish({ status: 'signed-out', reason, email: reason && this.getEmail() });
+    deleteAccountStorage(storage);
+    if (credentials?.token && reason === null)
+      await queueRevocation(secureStore, credentials.token);
+    if (credentials) await removeCredentials(secureStore);
+  }
+
+  /** Stops syncing and closes the store, changing nothing that is stored. */
+  close(status: 'loading' | 'unavailable'): void {
+    this.credentials = null;
+    this.publish({ status });
+  }
+
+  private getEmail(): string | null {
+    const { session } = this.state.getState();
+    return session.status === 'signed-in' ? session.account.email : null;
+  }
+
+  private async replaceCredentials(credentials: Credentials): Promise<void> {
+    await saveCredentials(this.options.device.secureStore, credentials);
+    this.credentials = credentials;
+  }
+
+  private publish(session: Session, handle: StorageHandle | null = null): void {
+    this.state.getState().accountServices.close();
+    this.state.setState({ session, accountServices: this.createServices(handle) });
+  }
+
+  private createServices(handle: StorageHandle | null): AccountServices {
+    const { device, syncApi: api, getDeviceTime } = this.options;
+    const { deviceId } = this;
+    const storage = handle ?? createStorageHandle(null);
+    const services = createAccountServices({ storage, api, device, deviceId, getDeviceTime });
+    if (handle) services.sync.start();
+    else services.sync.stop();
+    return services;
+  }
+}

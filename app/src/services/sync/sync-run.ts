@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { getData, type ApiClient } from '../api/client';
+import { ApiError, hasErrorCode } from '../api/errors';
+import type { RowTable } from '../records/row-table';
+import { defineAccountValue, type ValueStore } from '../storage/value-store';
+import { applyReply } from './apply-reply';
+import { collectBatch, MAX_BATCH_ROW_COUNT, rejectRow, type PushedRow } from './push-batch';
+import type { SyncClock } from './sync-clock';
+
+// A cursor is valid only for the entities that were declared while it advanced.
+const PULL_POSITION = defineAccountValue(
+  'sync/pull-position',
+  z.object({ cursor: z.number(), entities: z.array(z.string()) }),
+);
+
+// Ends a run in which the server keeps refusing a stamp that cannot be lowered.
+const MAX_STALLED_ROUND_COUNT = 3;
+
+export interface SyncContext {
+  api: ApiClient;
+  tables: readonly RowTable[];
+  values: ValueStore<'account'>;
+  clock: SyncClock;
+  deviceId: string;
+}
+
+const hasCorruptRows = ({ tables }: SyncContext) => tables.some((table) => table.hasCorruptRows());
+
+function loadCursor(context: SyncContext): number {
+  const { tables, values } = context;
+  if (hasCorruptRows(context)) {
+    // Pulling from the start restores the server's copy of each corrupt row.
+    values.remove(PULL_POSITION);
+    tables.forEach((table) => table.quarantineCorruptRows());
+  }
+  const position = values.get(PULL_POSITION);
+  const isValid = position && tables.every(({ entity }) => position.entities.includes(entity));
+  return isValid ? position.cursor : 0;
+}
+
+async function exchangeBatch(context: SyncContext, batch: PushedRow[], signal: AbortSignal) {
+  const { api, tables, values, clock, deviceId } = context;
+  const body = { cursor: loadCursor(context), changes: batch.map(({ change }) => change) };
+  const requestDeviceTime = clock.getDeviceTime();
+  const reply = await getData(api.POST('/sync', { body, signal }));
+
+  clock.recordSample(requestDeviceTime, Date.parse(reply.server_time));
+  const writeCount = applyReply(tables, batch, { reply, deviceId, clock });
+  values.set(PULL_POSITION, { cursor: reply.cursor, entities: tables.map(({ entity }) => entity) });
+  return { hasMore: reply.has_more, hasProgress: writeCount > 0 || reply.cursor !== body.cursor };
+}
+
+/** Pushes and pulls until the queue is empty and the pull is complete. Rejects on any failure. */
+export async function runSync(context: SyncContext, signal: AbortSignal): Promise<void> {
+  let maxRowCount = MAX_BATCH_ROW_COUNT;
+  let stalledRoundCount = 0;
+  let batch = collectBatch(context.tables, maxRowCount);
+
+  while (stalledRoundCount < MAX_STALLED_ROUND_COUNT) {
+    try {
+      const { hasMore, hasProgress } = await exchangeBatch(context, batch, signal);
+      stalledRoundCount = hasProgress ? 0 : stalledRoundCount + 1;
+      batch = hasMore ? [] : collectBatch(context.tables, maxRowCount);
+      if (!hasMore && batch.length === 0 && !hasCorruptRows(context)) return;
+    } catch (error) {
+      const [firstRow] = batch;
+      if (!firstRow || !hasErrorCode(error, 'request_too_large')) throw error;
+      if (batch.length === 1) rejectRow(firstRow, 'request_too_large');
+      else maxRowCount = Math.ceil(batch.length / 2);
+      batch = collectBatch(context.tables, maxRowCount);
+    }
+  }
+  throw new ApiError('internal_error', `${stalledRoundCount} sync rounds made no progress`);
+}
