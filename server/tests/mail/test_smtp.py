@@ -2,11 +2,13 @@ import asyncio
 from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.smtp import SMTP
+from aiosmtpd.smtp import SMTP, AuthResult
+from pydantic import SecretStr
 
 from dayleaf.mail.smtp import SmtpMailer
 from dayleaf.settings import SmtpSettings
 from tests.fixtures.sign_in import get_error, verify
+from tests.mail.certificate import create_server_context
 
 MAIL_UNAVAILABLE = (503, "mail_unavailable")
 
@@ -27,9 +29,15 @@ def smtp_handler():
 
 
 @pytest.fixture
-async def smtp_server(smtp_handler):
+def smtp_options():
+    """Read at each connection, so a test can change them after the server starts."""
+    return {"hostname": "localhost"}
+
+
+@pytest.fixture
+async def smtp_server(smtp_handler, smtp_options):
     server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(smtp_handler, hostname="localhost"), "127.0.0.1", 0
+        lambda: SMTP(smtp_handler, **smtp_options), "127.0.0.1", 0
     )
     yield server
     server.close()
@@ -45,6 +53,26 @@ def smtp_settings(app, smtp_server):
     )
     app.state.mailer = SmtpMailer(smtp_settings)
     return smtp_settings
+
+
+@pytest.fixture
+def certificate_path(smtp_options, smtp_settings, tmp_path):
+    """Make both sides require STARTTLS and a login, and return the server's certificate."""
+
+    def authenticate(server, session, envelope, mechanism, credentials):
+        return AuthResult(success=credentials == (b"user", b"pass"), handled=False)
+
+    path = tmp_path / "server.pem"
+    smtp_options.update(
+        tls_context=create_server_context(path),
+        require_starttls=True,
+        auth_required=True,
+        authenticator=authenticate,
+    )
+    smtp_settings.smtp_security = "starttls"
+    smtp_settings.smtp_username = "user"
+    smtp_settings.smtp_password = SecretStr("pass")
+    return path
 
 
 async def post_link(client):
@@ -86,5 +114,16 @@ async def test_nothing_is_sent_in_cleartext_when_starttls_is_unavailable(
 ):
     smtp_settings.smtp_security = "starttls"
 
+    assert get_error(await post_link(client)) == MAIL_UNAVAILABLE
+    assert smtp_handler.envelopes == []
+
+
+async def test_mail_is_sent_over_starttls_with_a_login(client, certificate_path, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    assert (await post_link(client)).status_code == 204
+
+
+async def test_an_untrusted_certificate_is_refused(client, certificate_path, smtp_handler):
     assert get_error(await post_link(client)) == MAIL_UNAVAILABLE
     assert smtp_handler.envelopes == []
