@@ -18,6 +18,7 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
     role: 'member',
     employer_name: null,
     has_profile: true,
+    protection: 'off',
     ...overrides,
   };
 }

@@ -6,6 +6,8 @@ import { LocalSession } from '@/services/session/local-session';
 import type { MemoryDevice } from './memory-device';
 import { API_URL, createAccount } from './scripted-api';
 
+const TEST_STORE_KEY = 'k'.repeat(32);
+
 /** Leaves `device` as a sign-in would, with whatever `seed` saves, so the app starts signed in. */
 export async function storeSession(
   device: MemoryDevice,
@@ -36,7 +38,7 @@ interface OpenOptions {
 export function openAccountServices(device: MemoryDevice, options: OpenOptions = {}) {
   const { baseUrl = API_URL, fetch, token = 'token', deviceId = 'device-b' } = options;
   return createAccountServices({
-    storage: openAccountStorage(device.storage, 'k'.repeat(32)),
+    storage: openAccountStorage(device.storage, TEST_STORE_KEY),
     api: createApiClient({ baseUrl, fetch, network: device.network, getToken: () => token }),
     device,
     deviceId,

@@ -72,7 +72,7 @@ describe('reading', () => {
     expect(records.listMonths('profile')).toEqual([]);
   });
 
-  it('reads no row outside the requested dates', () => {
+  it('reads no index of another month', () => {
     const { records, entries, restart } = createStore();
     records.save('mood_entry', 'old', FEBRUARY_ENTRY);
     records.save('mood_entry', 'today', MARCH_ENTRY);

@@ -57,6 +57,8 @@ function settlePushedRow(
     const isStored = result.status === 'applied' && pushed.state !== 'discarded';
     return isStored ? { version: { ...local, baseUpdatedAt: pushed.updatedAt } } : null;
   }
+  // The winning row is on a later page, so this one stays pending until that page replaces it.
+  if (result.status === 'superseded' && context.reply.has_more) return null;
   if (local.state === 'discarded') {
     return { version: { state: 'synced', updatedAt: local.baseUpdatedAt ?? 0 }, data: null };
   }

@@ -133,6 +133,16 @@ describe('pulling', () => {
     expect(records.get('mood_entry', 'a').data.score).toBe(expectedScore);
   });
 
+  it('keeps a superseded row queued until the page with the winning row arrives', async () => {
+    const { records, sync, queueReplies } = createSyncFixture();
+    records.save('mood_entry', 'a', ENTRY);
+    queueReplies(() => ({ results: [SUPERSEDED], has_more: true }), dropConnection);
+
+    await sync.syncNow();
+
+    expect(sync.status.getState().queuedCount).toBe(1);
+  });
+
   it('keeps the cursor when the pulled rows cannot be stored', async () => {
     const { device, sync, queueReplies, listRequests } = createSyncFixture();
     queueReplies(() => {

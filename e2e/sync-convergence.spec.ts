@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { createMoodEntry } from '../app/test/mood-entry';
+import { expect, test } from './support';
+import { signInDevice, SimulatedDevice } from './support/simulated-device';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const DEVICE_COUNT = 3;
+const ROW_COUNT = 3;
+
+const deviceIndex = fc.nat(DEVICE_COUNT - 1);
+const editArbitrary = fc.record({
+  rowIndex: fc.nat(ROW_COUNT - 1),
+  at: fc.constantFrom('2026-02-10T09:00:00.000Z', '2026-03-10T09:00:00.000Z', null),
+});
+// The server accepts a stamp 4 minutes ahead, and refuses one a day ahead.
+const skewArbitrary = fc.constantFrom(0, 4 * MINUTE_MS, -4 * MINUTE_MS, DAY_MS, -DAY_MS);
+const stepArbitrary = fc.oneof(
+  { weight: 4, arbitrary: fc.record({ type: fc.constant('edit'), edit: editArbitrary }) },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      type: fc.constant('sync'),
+      dropAtRequest: fc.constantFrom(undefined, 0, 1),
+      isReplyDropped: fc.boolean(),
+      editInFlight: fc.option(editArbitrary, { freq: 2 }),
+    }),
+  },
+  fc.record({ type: fc.constant('crash'), writeCount: fc.nat(8) }),
+  fc.record({ type: fc.constant('restart') }),
+  fc.record({ type: fc.constant('skew'), skewMs: skewArbitrary }),
+);
+
+type Edit = typeof editArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** The edits of one row. Each save has a unique journal text, and null stands for a deletion. */
+class RowHistory {
+  readonly id = randomUUID();
+  private readonly lastEditByDevice = new Map<SimulatedDevice, string | null>();
+  private readonly replacedJournals = new Set<string>();
+
+  readJournal(device: SimulatedDevice): string | null {
+    return device.services.records.get('mood_entry', this.id)?.data.journal ?? null;
+  }
+
+  applyEdit(device: SimulatedDevice, at: string | null): void {
+    const visibleJournal = this.readJournal(device);
+    if (visibleJournal !== null) this.replacedJournals.add(visibleJournal);
+    const journal = at === null ? null : randomUUID();
+    this.lastEditByDevice.set(device, journal);
+
+    const { records } = device.services;
+    if (at === null) records.remove('mood_entry', this.id);
+    else records.save('mood_entry', this.id, createMoodEntry({ at, journal }));
+  }
+
+  /** The edits that no other edit followed. Only a concurrent edit may win over one of them. */
+  listPossibleOutcomes(): (string | null)[] {
+    if (this.lastEditByDevice.size === 0) return [null];
+    return [...this.lastEditByDevice.values()].filter(
+      (journal) => journal === null || !this.replacedJournals.has(journal),
+    );
+  }
+
+  findLatestAcknowledgedJournal(devices: SimulatedDevice[]): string | null {
+    const latestWrite = devices
+      .flatMap(({ appliedChanges, login }) =>
+        appliedChanges.map((change) => ({ change, order: change.updated_at + login.deviceId })),
+      )
+      .filter(({ change }) => change.id === this.id)
+      .sort((left, right) => (left.order < right.order ? -1 : 1))
+      .at(-1)?.change;
+    return latestWrite?.entity === 'mood_entry' ? (latestWrite.data?.journal ?? null) : null;
+  }
+}
+
+async function runStep(step: Step, device: SimulatedDevice, rows: RowHistory[]): Promise<void> {
+  const applyEdit = (edit: Edit | null) => edit && rows[edit.rowIndex]!.applyEdit(device, edit.at);
+  switch (step.type) {
+    case 'edit':
+      return void applyEdit(step.edit);
+    case 'sync':
+      return device.sync({ ...step, duringRequest: () => applyEdit(step.editInFlight) });
+    case 'crash':
+      return device.crashDuringSync(step.writeCount);
+    case 'restart':
+      return device.restart();
+    case 'skew':
+      device.clockSkewMs = step.skewMs;
+  }
+}
+
+async function signInDevices(email: string) {
+  const logins = [];
+  for (let index = 0; index < DEVICE_COUNT; index += 1) logins.push(await signInDevice(email));
+  return logins;
+}
+
+/** The first pass pushes every queue, and the second delivers the result to every device. */
+async function syncAll(devices: SimulatedDevice[]): Promise<void> {
+  for (const device of [...devices, ...devices]) await device.sync();
+}
+
+test('three devices converge and lose no acknowledged write', async ({ email }) => {
+  test.slow();
+  const logins = await signInDevices(email);
+  const skewsArbitrary = fc.array(skewArbitrary, {
+    minLength: DEVICE_COUNT,
+    maxLength: DEVICE_COUNT,
+  });
+  const stepsArbitrary = fc.array(fc.tuple(deviceIndex, stepArbitrary), {
+    maxLength: 40,
+    size: 'max',
+  });
+
+  const property = fc.asyncProperty(skewsArbitrary, stepsArbitrary, async (skews, steps) => {
+    const devices = logins.map((login) => new SimulatedDevice(login));
+    devices.forEach((device, index) => (device.clockSkewMs = skews[index]!));
+    const rows = Array.from({ length: ROW_COUNT }, () => new RowHistory());
+
+    for (const [index, step] of steps) await runStep(step, devices[index]!, rows);
+    await syncAll(devices);
+
+    const expectedRecords = devices[0]!.services.records.listAll('mood_entry');
+    for (const { services } of devices) {
+      const status = services.sync.status.getState();
+      expect(status).toMatchObject({ phase: 'idle', queuedCount: 0, rejectedCount: 0 });
+      expect(services.records.listAll('mood_entry')).toEqual(expectedRecords);
+    }
+    for (const row of rows) {
+      const journal = row.readJournal(devices[0]!);
+      expect(journal).toBe(row.findLatestAcknowledgedJournal(devices));
+      expect(row.listPossibleOutcomes()).toContain(journal);
+    }
+  });
+
+  await fc.assert(property, { seed: 20_260_310, numRuns: 40, endOnFailure: true });
+});
+
+test('a deletion wins over an earlier offline edit that syncs later', async ({ email }) => {
+  const first = new SimulatedDevice(await signInDevice(email));
+  const second = new SimulatedDevice(await signInDevice(email));
+  const id = randomUUID();
+  first.services.records.save('mood_entry', id, createMoodEntry());
+  await syncAll([first, second]);
+
+  first.services.records.save('mood_entry', id, createMoodEntry({ score: 5 }));
+  second.clockSkewMs = MINUTE_MS;
+  second.services.records.remove('mood_entry', id);
+  await syncAll([second, first]);
+
+  expect(first.services.records.get('mood_entry', id)).toBeNull();
+  expect(second.services.records.get('mood_entry', id)).toBeNull();
+});
+
+test('a later edit wins over a row from a phone whose clock is a day ahead', async ({ email }) => {
+  const ahead = new SimulatedDevice(await signInDevice(email));
+  const accurate = new SimulatedDevice(await signInDevice(email));
+  const id = randomUUID();
+  ahead.clockSkewMs = DAY_MS;
+  ahead.services.records.save('mood_entry', id, createMoodEntry({ score: 1 }));
+  await syncAll([ahead, accurate]);
+  expect(accurate.services.records.get('mood_entry', id)?.data.score).toBe(1);
+
+  accurate.services.records.save('mood_entry', id, createMoodEntry({ score: 5 }));
+  await syncAll([accurate, ahead]);
+
+  expect(ahead.services.records.get('mood_entry', id)?.data.score).toBe(5);
+});
+
+test("discarding a rejected edit restores the server's version", async ({ email }) => {
+  const device = new SimulatedDevice(await signInDevice(email));
+  const { records } = device.services;
+  const id = randomUUID();
+  records.save('mood_entry', id, createMoodEntry({ score: 2 }));
+  await device.sync();
+  records.save('mood_entry', id, createMoodEntry({ score: 9 }));
+  await device.sync();
+  expect(records.get('mood_entry', id)?.rejection).toEqual({ code: 'invalid_data' });
+
+  records.discardRejected('mood_entry', id);
+  await device.sync();
+
+  expect(records.get('mood_entry', id)).toMatchObject({ data: { score: 2 }, rejection: null });
+});
