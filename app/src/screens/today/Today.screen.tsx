@@ -39,7 +39,7 @@ export function TodayScreen() {
       {modules.map(
         ({ id, TodayCard }) => TodayCard && <TodayCard key={id} isFirstUse={isFirstUse} />,
       )}
-      <View className="flex-row flex-wrap gap-3">
+      <View role="group" aria-label="Today's tiles" className="flex-row flex-wrap gap-3">
         {modules.map(({ id, TodayTiles }) => (
           <TodayTiles key={id} />
         ))}

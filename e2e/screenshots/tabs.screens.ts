@@ -1,0 +1,53 @@
+import { captureScreen, expect, signIn, signInWithSampleData, test } from '../support';
+import { finishOnboarding } from '../support/onboarding';
+
+test('first use', async ({ page, email }) => {
+  await signIn(page, email);
+  await finishOnboarding(page);
+  await page.context().setOffline(true);
+  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await captureScreen(page, 'today-empty-offline');
+
+  await page.getByRole('button', { name: 'Trends' }).click();
+  await captureScreen(page, 'trends-empty');
+});
+
+test('a year of use', async ({ page }) => {
+  await signInWithSampleData(page);
+  await expect(page.getByText('How are you feeling?')).toBeVisible();
+  await captureScreen(page, 'today');
+
+  await page.getByRole('button', { name: /^Sync status/ }).click();
+  await captureScreen(page, 'sync');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Add an entry' }).click();
+  await captureScreen(page, 'add');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Trends' }).click();
+  await captureScreen(page, 'trends', { fullHeight: true });
+});
+
+test('You and Settings', async ({ page }) => {
+  await signInWithSampleData(page);
+  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await captureScreen(page, 'you');
+
+  for (const [title, name] of [
+    ['What you track', 'you-modules'],
+    ['Settings', 'you-settings'],
+    ['About Dayleaf', 'you-about'],
+  ] as const) {
+    await page.getByRole('button', { name: title }).click();
+    await captureScreen(page, name);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+
+  await page.getByRole('button', { name: /^Edit profile/ }).click();
+  await captureScreen(page, 'you-profile');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen(page, 'you-sign-out');
+});

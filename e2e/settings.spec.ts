@@ -1,0 +1,45 @@
+import { expect, pullRecords, signInAsNewMember, test } from './support';
+
+let email: string;
+
+test.beforeEach(async ({ page }) => {
+  email = await signInAsNewMember(page);
+  await page.getByRole('button', { name: 'You', exact: true }).click();
+});
+
+test('the chosen theme applies after a restart', async ({ page }) => {
+  await page.getByRole('button', { name: /^Settings/ }).click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toHaveCSS('color', 'rgb(246, 249, 247)');
+});
+
+test('an edited name reaches the server', async ({ page }) => {
+  await page.getByRole('button', { name: /^Edit profile/ }).click();
+
+  await page.getByLabel('Name').fill('New name');
+  await page.getByRole('button', { name: 'Save profile' }).click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect.poll(() => pullRecords(email, 'profile')).toMatchObject([{ name: 'New name' }]);
+});
+
+test('closing a changed form asks first and can keep the text', async ({ page }) => {
+  await page.getByRole('button', { name: /^Edit profile/ }).click();
+  await page.getByLabel('Name').fill('New name');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByLabel('Name')).toHaveValue('New name');
+});
+
+test('signing out returns to an empty sign-in form', async ({ page }) => {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByLabel('E-mail address')).toHaveValue('');
+});

@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openMailedLink, requestSignInMail, signIn, test, waitForMail } from './support';
+import { finishOnboarding } from './support/onboarding';
+
+async function requestLink(page: Page, email: string) {
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send me a sign-in link' }).click();
+}
+
+test('a new member signs in by link, onboards and reaches Today', async ({ page, email }) => {
+  await page.goto('/');
+  await requestLink(page, ` ${email.toUpperCase()} `);
+
+  await openMailedLink(page, (await waitForMail(email)).link);
+  await finishOnboarding(page);
+
+  await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
+});
+
+test('the mailed code signs in when the mail is read elsewhere', async ({ page, email }) => {
+  await page.goto('/');
+  await requestLink(page, email);
+
+  await page.getByLabel('Code from the e-mail').fill((await waitForMail(email)).code);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
+});
+
+test('a spent link offers a new one', async ({ page, email, openPhone }) => {
+  const { link } = await requestSignInMail(email);
+  await openMailedLink(page, link);
+  await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
+  const secondPhone = await openPhone();
+
+  await openMailedLink(secondPhone, link);
+
+  await expect(secondPhone.getByRole('button', { name: 'Get a new link' })).toBeVisible();
+});
+
+test('signing in offline says so and keeps the address', async ({ page, email }) => {
+  await page.goto('/');
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await requestLink(page, email);
+
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await expect(page.getByLabel('E-mail address')).toHaveValue(email);
+});
+
+test('an unknown employer code is reported and does not block sign-in', async ({ page, email }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'I have an employer code' }).click();
+  await page.getByLabel('Employer code').fill('UNKNOWN');
+  await requestLink(page, email);
+
+  await openMailedLink(page, (await waitForMail(email)).link);
+  await page.getByRole('button', { name: 'Continue without it' }).click();
+
+  await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
+});
+
+test('onboarding cannot finish until the medical notice is accepted', async ({ page, email }) => {
+  await signIn(page, email);
+  await page.getByLabel('Name').fill('Member');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await page.getByRole('button', { name: 'Start using Dayleaf' }).click();
+
+  await expect(page.getByRole('alert')).toHaveText('Tick the box to continue.');
+});
+
+test('staff get no member tabs', async ({ page }) => {
+  await signIn(page, 'professional@example.com');
+
+  await expect(page.getByRole('button', { name: 'You', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Today' })).toHaveCount(0);
+});

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import { expect, signIn, signInAsNewMember, test } from './support';
+import { finishOnboarding } from './support/onboarding';
+
+async function saveGoodMood(page: Page) {
+  await page.getByRole('button', { name: 'Check in' }).click();
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await page.getByRole('button', { name: 'Save check-in' }).click();
+}
+
+function getGoodMoodTile(page: Page) {
+  return page.getByRole('button', { name: /^Mood Good/ });
+}
+
+test('a new account shows prompts and no data', { tag: '@acceptance-1' }, async ({ page, email }) => {
+  await signIn(page, email);
+
+  await finishOnboarding(page);
+
+  await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
+  const tiles = page.getByRole('group', { name: "Today's tiles" });
+  await expect(tiles).toContainText('Add how you feel today');
+  await expect(tiles).not.toContainText(/\d/);
+});
+
+test(
+  'a mood logged offline reaches a second phone after reconnecting',
+  { tag: '@acceptance-5' },
+  async ({ page, openPhone }) => {
+    const email = await signInAsNewMember(page);
+    await page.context().setOffline(true);
+
+    await saveGoodMood(page);
+    await expect(getGoodMoodTile(page)).toBeVisible();
+    await expect(page.getByText("You're offline. Entries are saved on this phone.")).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(page.getByRole('button', { name: 'Sync status: Up to date' })).toBeVisible();
+
+    const secondPhone = await openPhone();
+    await signIn(secondPhone, email);
+    await expect(getGoodMoodTile(secondPhone)).toBeVisible();
+  },
+);
+
+test('Today moves to the new day at midnight', async ({ page }) => {
+  await page.clock.install({ time: new Date(2026, 2, 10, 23, 58) });
+  await signInAsNewMember(page);
+  await saveGoodMood(page);
+  await expect(getGoodMoodTile(page)).toBeVisible();
+
+  await page.clock.fastForward('03:00');
+
+  await expect(page.getByText('Wednesday 11 March')).toBeVisible();
+  await expect(getGoodMoodTile(page)).toHaveCount(0);
+});
+
+test('signing out warns of an unsynced entry', async ({ page }) => {
+  await signInAsNewMember(page);
+  await page.context().setOffline(true);
+  await saveGoodMood(page);
+
+  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByText(/1 change has not synced yet/)).toBeVisible();
+});
