@@ -13,7 +13,10 @@ test('the chosen theme applies after a restart', async ({ page }) => {
 
   await page.reload();
 
-  await expect(page.getByRole('heading', { name: 'Welcome' })).toHaveCSS('color', 'rgb(246, 249, 247)');
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toHaveCSS(
+    'color',
+    'rgb(246, 249, 247)',
+  );
 });
 
 test('an edited name reaches the server', async ({ page }) => {

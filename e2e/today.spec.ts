@@ -13,16 +13,20 @@ function getGoodMoodTile(page: Page) {
   return page.getByRole('button', { name: /^Mood Good/ });
 }
 
-test('a new account shows prompts and no data', { tag: '@acceptance-1' }, async ({ page, email }) => {
-  await signIn(page, email);
+test(
+  'a new account shows prompts and no data',
+  { tag: '@acceptance-1' },
+  async ({ page, email }) => {
+    await signIn(page, email);
 
-  await finishOnboarding(page);
+    await finishOnboarding(page);
 
-  await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
-  const tiles = page.getByRole('group', { name: "Today's tiles" });
-  await expect(tiles).toContainText('Add how you feel today');
-  await expect(tiles).not.toContainText(/\d/);
-});
+    await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
+    const tiles = page.getByRole('group', { name: "Today's tiles" });
+    await expect(tiles).toContainText('Add how you feel today');
+    await expect(tiles).not.toContainText(/\d/);
+  },
+);
 
 test(
   'a mood logged offline reaches a second phone after reconnecting',

@@ -1,4 +1,3 @@
-import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import type { DeviceServices } from '@/device/services';

@@ -1,4 +1,12 @@
-import { captureScreen, expect, openMailedLink, requestSignInMail, signIn, signInAsNewMember, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  openMailedLink,
+  requestSignInMail,
+  signIn,
+  signInAsNewMember,
+  test,
+} from '../support';
 
 test('sign-in', async ({ page, email }) => {
   const sendButton = page.getByRole('button', { name: 'Send me a sign-in link' });

@@ -5,7 +5,6 @@ import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { type ColorName, useColor } from './theme/colors';
-import { useControlBackground } from './theme/surface';
 
 const VARIANTS = {
   primary: { base: 'primary', color: 'accent-foreground' },
@@ -42,7 +41,6 @@ export function Button({
 }: ButtonProps) {
   const { base, color } = VARIANTS[variant];
   const labelColor = useColor(color);
-  const controlBackground = useControlBackground();
   return (
     <HeroButton
       variant={base}
@@ -54,7 +52,6 @@ export function Button({
       className={cn(
         'h-auto rounded-full py-2 active:opacity-80',
         isCompact ? 'min-h-11 px-4' : 'min-h-13 px-5',
-        variant === 'secondary' && controlBackground,
         isBusy && 'opacity-100',
         className,
       )}

@@ -22,18 +22,28 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 py-2.5';
+export const ROW_CLASS_NAME = 'min-h-15 flex-row items-center gap-3 py-2.5';
 
-export function ListRow({
+export function ListRow({ onPress, ...contentProps }: ListRowProps) {
+  const content = <ListRowContent {...contentProps} />;
+  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} className={ROW_CLASS_NAME}>
+      {content}
+      <Icon icon={ChevronRight} color="muted" size={18} />
+    </Touchable>
+  );
+}
+
+export function ListRowContent({
   title,
   subtitle,
   icon,
   color,
   leading,
   trailing,
-  onPress,
-}: ListRowProps) {
-  const content = (
+}: Omit<ListRowProps, 'onPress'>) {
+  return (
     <>
       {leading ?? (icon && <IconBadge icon={icon} color={color} />)}
       <View className="flex-1">
@@ -44,12 +54,5 @@ export function ListRow({
       </View>
       {trailing}
     </>
-  );
-  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
-  return (
-    <Touchable onPress={() => onPress()} className={ROW_CLASS_NAME}>
-      {content}
-      <Icon icon={ChevronRight} color="muted" size={18} />
-    </Touchable>
   );
 }

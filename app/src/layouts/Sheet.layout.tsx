@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use, useRef } from 'react';
+import { createContext, type ReactNode, use, useRef, useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,6 +40,7 @@ export function SheetLayout({
 }: SheetLayoutProps) {
   const navigation = useNavigation();
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const topInset = insets.top + TOP_MARGIN;
@@ -57,7 +58,16 @@ export function SheetLayout({
         onPress={closeSheet}
       />
       <IsOnSurfaceContext value>
-        <FooterContext value={footer}>
+        <FooterContext
+          value={
+            <View
+              className="gap-1 bg-surface px-5 pt-2 pb-safe-offset-4"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          }
+        >
           <BottomSheet
             ref={sheetRef}
             enablePanDownToClose
@@ -74,13 +84,12 @@ export function SheetLayout({
             onClose={closeSheet}
           >
             <BottomSheetScrollView
-              enableFooterMarginAdjustment
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
             >
               <View
                 className="gap-4 px-5"
-                style={{ paddingBottom: footer ? 8 : 20 + insets.bottom }}
+                style={{ paddingBottom: footer ? 8 + footerHeight : 20 + insets.bottom }}
               >
                 <View className="flex-row items-center gap-2">
                   <Text variant="section" role="heading" className="flex-1">
@@ -116,9 +125,5 @@ function SheetHandle() {
 }
 
 function SheetFooter(props: BottomSheetFooterProps) {
-  return (
-    <BottomSheetFooter {...props}>
-      <View className="gap-1 bg-surface px-5 pt-2 pb-safe-offset-4">{use(FooterContext)}</View>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }

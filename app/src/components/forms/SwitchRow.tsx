@@ -1,6 +1,7 @@
 import { Switch } from 'heroui-native';
+import { Pressable, View } from 'react-native';
 
-import { ListRow, type ListRowProps } from '../ListRow';
+import { ListRowContent, type ListRowProps, ROW_CLASS_NAME } from '../ListRow';
 
 interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   isOn: boolean;
@@ -8,19 +9,20 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   isDisabled?: boolean;
 }
 
+/** The whole row is the control, so the switch itself is only drawn. */
 export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          hitSlop={12}
-          isSelected={isOn}
-          isDisabled={isDisabled}
-          onSelectedChange={onChange}
-        />
-      }
-    />
+    <Pressable
+      role="switch"
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      className={ROW_CLASS_NAME}
+    >
+      <ListRowContent {...rowProps} />
+      <View aria-hidden className="pointer-events-none">
+        <Switch role="presentation" tabIndex={-1} isSelected={isOn} isDisabled={isDisabled} />
+      </View>
+    </Pressable>
   );
 }

@@ -35,7 +35,6 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         label="Birth year"
         placeholder="Optional"
         inputMode="numeric"
-        autoComplete="birthdate-year"
         maxLength={4}
       />
     </>
