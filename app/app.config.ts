@@ -48,6 +48,18 @@ const config: ExpoConfig = {
   plugins: [
     // The debug manifest overrides usesCleartextTraffic, so development builds still reach Metro.
     ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Dayleaf uses the camera to estimate your heart rate from your fingertip. The recording stays on your phone and is deleted after each scan.',
+        // iOS needs the text because expo-camera can apply `mode` before `mute`.
+        microphonePermission:
+          'Dayleaf records no sound. Heart-rate scans work without the microphone.',
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     ['expo-secure-store', { configureAndroidBackup: true }],
     [
       'expo-splash-screen',

@@ -9,6 +9,7 @@ import { identity } from '@/device/native/identity';
 import { links } from '@/device/native/links';
 import { locale } from '@/device/native/locale';
 import { network } from '@/device/native/network';
+import { createPulseCamera } from '@/device/native/pulse-camera';
 import { random } from '@/device/native/random';
 import { secureStore } from '@/device/native/secure-store';
 import { storage } from '@/device/native/storage';
@@ -24,6 +25,7 @@ const device: DeviceServices = {
   links,
   locale,
   network,
+  pulseCamera: createPulseCamera(),
   random,
   secureStore,
   storage,

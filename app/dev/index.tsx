@@ -10,6 +10,7 @@ import { identity } from './device/identity';
 import { links } from './device/links';
 import { locale } from './device/locale';
 import { network } from './device/network';
+import { pulseCamera } from './device/pulse-camera';
 import { random } from './device/random';
 import { secureStore } from './device/secure-store';
 import { storage } from './device/storage';
@@ -24,6 +25,7 @@ const device: DeviceServices = {
   links,
   locale,
   network,
+  pulseCamera,
   random,
   secureStore,
   storage,

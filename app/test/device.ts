@@ -2,6 +2,7 @@ import type { DeviceServices } from '@/device/services';
 import { createEmitter } from '@/lib/events/emitter';
 import { TestDateTimePicker } from './date-time-picker';
 import { createMemoryDevice } from './memory-device';
+import { createTestPulseCamera } from './pulse-camera';
 
 function createTestLinks() {
   const incomingUrls = createEmitter<string>();
@@ -24,6 +25,7 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
     haptics: { play: jest.fn() },
     links: createTestLinks(),
     locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' as const },
+    pulseCamera: createTestPulseCamera(),
   } satisfies DeviceServices;
   return Object.assign(device, overrides);
 }

@@ -7,6 +7,7 @@ import type { Identity } from './identity';
 import type { Links } from './links';
 import type { Locale } from './locale';
 import type { Network } from './network';
+import type { PulseCamera } from './pulse-camera';
 import type { Random } from './random';
 import type { SecureStore } from './secure-store';
 import type { DeviceStorage } from './storage';
@@ -21,6 +22,7 @@ export interface DeviceServices {
   links: Links;
   locale: Locale;
   network: Network;
+  pulseCamera: PulseCamera;
   random: Random;
   secureStore: SecureStore;
   storage: DeviceStorage;
