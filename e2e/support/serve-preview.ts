@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { context } from 'esbuild';
@@ -10,7 +10,8 @@ const fallback = join(servedir, 'index.html');
 
 if (process.env.E2E_SKIP_EXPORT !== '1' || !existsSync(fallback)) {
   // Uniwind resolves its paths against the working directory, which must therefore be app/.
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', 'dist', 'dev'], {
+  const exportArguments = ['export', '--platform', 'web', '--output-dir', 'dist', 'dev'];
+  const { status } = spawnSync('npx', ['expo', ...exportArguments], {
     cwd: APP_DIRECTORY,
     env: {
       ...process.env,
@@ -21,6 +22,7 @@ if (process.env.E2E_SKIP_EXPORT !== '1' || !existsSync(fallback)) {
     },
     stdio: 'inherit',
   });
+  if (status !== 0) process.exit(1);
 }
 
 void context({}).then((server) =>
