@@ -53,6 +53,7 @@ export default defineConfig({
       cwd: 'server',
       env: { DATABASE_URL: databaseUrl.href },
       url: `${API_URL}/health`,
+      timeout: 180_000,
       gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
     },
     {
