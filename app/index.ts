@@ -4,6 +4,7 @@ import { App } from '@/App';
 import { appState } from '@/device/native/app-state';
 import { createCrashReporter } from '@/device/native/crash-reporter';
 import { DateTimePicker } from '@/device/native/date-time-picker';
+import { files } from '@/device/native/files';
 import { haptics } from '@/device/native/haptics';
 import { identity } from '@/device/native/identity';
 import { links } from '@/device/native/links';
@@ -20,6 +21,7 @@ const device: DeviceServices = {
   appState,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   DateTimePicker,
+  files,
   haptics,
   identity,
   links,

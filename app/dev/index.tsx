@@ -5,6 +5,7 @@ import { parseConfig } from '@/services/config';
 import { appState } from './device/app-state';
 import { crashReporter } from './device/crash-reporter';
 import { DateTimePicker } from './device/date-time-picker';
+import { files } from './device/files';
 import { haptics } from './device/haptics';
 import { identity } from './device/identity';
 import { links } from './device/links';
@@ -20,6 +21,7 @@ const device: DeviceServices = {
   appState,
   crashReporter,
   DateTimePicker,
+  files,
   haptics,
   identity,
   links,

@@ -2,6 +2,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { AppStateName } from '@/device/app-state';
 import { createEmitter } from '@/lib/events/emitter';
+import { createMemoryFiles } from './files';
 import { createMemorySecureStore, createMemoryStorage } from './memory-storage';
 
 function createMemoryNetwork() {
@@ -50,6 +51,7 @@ export function createMemoryDevice() {
   return {
     appState: createMemoryAppState(),
     crashReporter: createMemoryCrashReporter(),
+    files: createMemoryFiles(),
     identity: { deviceName: 'Pixel 9', platform: 'android' as const, appVersion: '1.0.0' },
     network: createMemoryNetwork(),
     random: {

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { AppState } from './app-state';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Identity } from './identity';
 import type { Links } from './links';
@@ -17,6 +18,7 @@ export interface DeviceServices {
   appState: AppState;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: Files;
   haptics: Haptics;
   identity: Identity;
   links: Links;

@@ -38,7 +38,7 @@ export interface SessionState {
 }
 
 export type SessionDevice = SyncDevice &
-  Pick<DeviceServices, 'identity' | 'random' | 'secureStore' | 'storage'>;
+  Pick<DeviceServices, 'files' | 'identity' | 'random' | 'secureStore' | 'storage'>;
 
 interface LocalSessionOptions {
   device: SessionDevice;
@@ -61,6 +61,7 @@ export class LocalSession {
 
   async restore(): Promise<void> {
     const { secureStore, storage, random } = this.options.device;
+    this.removeTemporaryFiles();
     this.credentials = await loadCredentials(secureStore);
     this.deviceId = await loadDeviceId(secureStore, random);
     // A store without its key came from a backup. A key without its store outlived an uninstall.
@@ -119,6 +120,7 @@ export class LocalSession {
     this.credentials = null;
     this.publish({ status: 'signed-out', reason, email: reason && this.getEmail() });
     deleteAccountStorage(storage);
+    this.removeTemporaryFiles();
     if (credentials?.token && reason === null)
       await queueRevocation(secureStore, credentials.token);
     if (credentials) await removeCredentials(secureStore);
@@ -128,6 +130,16 @@ export class LocalSession {
   close(status: 'loading' | 'unavailable'): void {
     this.credentials = null;
     this.publish({ status });
+  }
+
+  /** A failure must not block a launch or a wipe. The next launch retries. */
+  private removeTemporaryFiles(): void {
+    const { files, crashReporter } = this.options.device;
+    try {
+      files.removeTemporaryFiles();
+    } catch (error) {
+      crashReporter.reportError(error);
+    }
   }
 
   private getEmail(): string | null {

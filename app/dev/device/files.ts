@@ -1,0 +1,42 @@
+import type { Files, PickedFile } from '@/device/files';
+
+const objectUrls: string[] = [];
+
+function saveBlob(blob: Blob, name: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = name;
+  link.click();
+  objectUrls.push(link.href);
+  return Promise.resolve();
+}
+
+export const files: Files = {
+  pickFile: () =>
+    new Promise<PickedFile | null>((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.oncancel = () => resolve(null);
+      input.onchange = () => {
+        const file = input.files?.[0];
+        resolve(
+          file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null,
+        );
+      };
+      input.click();
+    }),
+
+  shareText: ({ name, mimeType }, text) => saveBlob(new Blob([text], { type: mimeType }), name),
+
+  async download({ url, headers, name, onProgress, signal }) {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`The download failed with status ${response.status}`);
+    const blob = await response.blob();
+    onProgress?.(blob.size, blob.size);
+    return { share: () => saveBlob(blob, name) };
+  },
+
+  removeTemporaryFiles() {
+    objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+  },
+};

@@ -1,0 +1,57 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { FileDescription, Files } from '../files';
+
+// The cache directory is excluded from backups on both platforms.
+const getTemporaryDirectory = () => new Directory(Paths.cache, 'temporary-files');
+
+function createTemporaryFile(name: string): File {
+  const directory = getTemporaryDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, name);
+  if (file.exists) file.delete();
+  return file;
+}
+
+function shareFile(file: File, { name, mimeType }: FileDescription): Promise<void> {
+  return shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+export const files: Files = {
+  async pickFile() {
+    const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+    if (!file) return null;
+    // iOS returns a copy that the app must delete. Android returns the original's content:// URI.
+    if (file.uri.startsWith('file://')) await file.move(createTemporaryFile(file.name));
+    return { name: file.name, byteCount: file.size, readText: () => file.text() };
+  },
+
+  async shareText(description, text) {
+    const file = createTemporaryFile(description.name);
+    file.create();
+    file.write(text);
+    await shareFile(file, description);
+  },
+
+  async download({ url, headers, onProgress, signal, ...description }) {
+    const file = createTemporaryFile(description.name);
+    try {
+      await File.downloadFileAsync(url, file, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress?.(bytesWritten, totalBytes > 0 ? totalBytes : null),
+      });
+    } catch (error) {
+      // Android leaves a partial file.
+      if (file.exists) file.delete();
+      throw error;
+    }
+    return { share: () => shareFile(file, description) };
+  },
+
+  removeTemporaryFiles() {
+    const directory = getTemporaryDirectory();
+    if (directory.exists) directory.delete();
+  },
+};

@@ -1,0 +1,27 @@
+import type { DownloadRequest, FileDescription, PickedFile } from '@/device/files';
+
+/** Set `nextPickedFile` before a pick. `sharedFiles` lists what reached the share sheet. */
+export function createMemoryFiles() {
+  const files = {
+    nextPickedFile: null as { name: string; text: string } | null,
+    sharedFiles: [] as { name: string; text?: string }[],
+    temporaryFileNames: [] as string[],
+    async pickFile(): Promise<PickedFile | null> {
+      if (!files.nextPickedFile) return null;
+      const { name, text } = files.nextPickedFile;
+      return { name, byteCount: Buffer.byteLength(text), readText: async () => text };
+    },
+    async shareText({ name }: FileDescription, text: string) {
+      files.temporaryFileNames.push(name);
+      files.sharedFiles.push({ name, text });
+    },
+    async download({ name }: DownloadRequest) {
+      files.temporaryFileNames.push(name);
+      return { share: async () => void files.sharedFiles.push({ name }) };
+    },
+    removeTemporaryFiles() {
+      files.temporaryFileNames = [];
+    },
+  };
+  return files;
+}
