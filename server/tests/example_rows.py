@@ -32,4 +32,36 @@ EXAMPLE_ROWS = {
             "utc_offset_minutes": -480,
         },
     ),
+    "workout": (
+        EXAMPLE_UUID,
+        {
+            "type": "run",
+            "name": MARKER,
+            "minutes": 5,
+            "kcal": 70,
+            "distance_m": 1000.8,
+            "started_at": "2026-03-01T07:00:00.000Z",
+            "utc_offset_minutes": 60,
+            "route_summary": {
+                "moving_seconds": 300.0,
+                "elapsed_seconds": 360.0,
+                "outline": [[50, 100], [50, 0]],
+                "best_efforts": {"one_km": 300.0},
+                "has_estimated_times": False,
+            },
+            "route": [
+                {"lat": 52.5, "lng": 13.4, "t": 1772348400000, "alt": 34.5},
+                {"lat": 52.509, "lng": 13.4, "t": 1772348700000},
+                {"lat": 52.51, "lng": 13.4, "t": 1772348760000, "segment_start": True},
+            ],
+        },
+    ),
+    "step_day": (
+        f"2026-03-01:{EXAMPLE_UUID}",
+        {"date": "2026-03-01", "device_id": EXAMPLE_UUID, "steps": 6240, "is_partial": False},
+    ),
+    "movement_settings": (
+        "movement_settings",
+        {"step_goal": 8000, "auto_pause": True, "spoken_splits": False},
+    ),
 }

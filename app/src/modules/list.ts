@@ -1,6 +1,7 @@
 import { moodModule } from '@/screens/mood/module';
+import { movementModule } from '@/screens/movement/module';
 
 import type { TrackingModule } from './types';
 
 /** In the order in which Today, Trends, onboarding and the add sheet show them. */
-export const MODULES: TrackingModule[] = [moodModule];
+export const MODULES: TrackingModule[] = [moodModule, movementModule];

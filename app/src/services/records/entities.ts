@@ -27,6 +27,13 @@ const TIMED_ENTRY = {
 export const ENTITIES = {
   profile: {},
   mood_entry: TIMED_ENTRY,
+  workout: {
+    getDate: (data) => getLocalDate(data.started_at, data.utc_offset_minutes),
+    getSortKey: (data) => data.started_at,
+    lazyField: 'route',
+  },
+  step_day: { getDate: (data) => data.date },
+  movement_settings: {},
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }
