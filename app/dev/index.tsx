@@ -16,6 +16,7 @@ import { random } from './device/random';
 import { secureStore } from './device/secure-store';
 import { storage } from './device/storage';
 import './preview.css';
+import './text-input-state';
 
 const device: DeviceServices = {
   appState,

@@ -8,8 +8,14 @@ body * {
   --color-default-hover: var(--default);
 }
 
-/* A phone draws no focus outline; TextField draws its own border. */
+/* A phone draws no focus outline or resize handle; TextField draws its own border. */
 input,
 textarea {
   outline: none;
+  resize: none;
+}
+
+/* React Native's default, without which a browser squeezes icons and charts. */
+svg {
+  flex-shrink: 0;
 }

@@ -37,7 +37,7 @@ export function BarChart({ bars, color, scale, ...frameProps }: BarChartProps) {
         const columnWidth = width / bars.length;
         const barWidth = Math.min(MAXIMUM_BAR_WIDTH, columnWidth * BAR_SHARE_OF_COLUMN);
         return (
-          <View className={PLOT_CLASS_NAME}>
+          <View className={PLOT_CLASS_NAME} style={{ marginLeft: (columnWidth - barWidth) / 2 }}>
             <BarPlot
               {...BARE_PLOT_PROPS}
               disablePress
@@ -51,7 +51,7 @@ export function BarChart({ bars, color, scale, ...frameProps }: BarChartProps) {
               barWidth={barWidth}
               barBorderRadius={barWidth / 3.5}
               spacing={columnWidth - barWidth}
-              initialSpacing={(columnWidth - barWidth) / 2}
+              initialSpacing={0}
             />
           </View>
         );

@@ -5,9 +5,10 @@ export const BARE_PLOT_PROPS = {
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
   xAxisThickness: 0,
+  yAxisExtraHeight: 10,
   endSpacing: 0,
   disableScroll: true,
 };
 
-/** gifted-charts draws the plot 10 points below the top of its container. */
+/** Moves the plot up by `yAxisExtraHeight`, the room for a point on the top rule. */
 export const PLOT_CLASS_NAME = 'pointer-events-none absolute inset-x-0 -top-2.5';

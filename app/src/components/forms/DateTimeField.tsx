@@ -16,7 +16,7 @@ export function DateTimeField({ error, ...props }: DateTimePickerProps & { error
     <View className="gap-1.5">
       <View
         className={cn(
-          'min-h-13 flex-row flex-wrap items-center justify-between gap-x-3 rounded-2xl px-4 py-1',
+          'min-h-13 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-2xl px-4 py-1',
           background,
         )}
       >
