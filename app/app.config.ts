@@ -60,6 +60,7 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],
     ['expo-secure-store', { configureAndroidBackup: true }],
     [
       'expo-splash-screen',

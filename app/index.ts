@@ -9,6 +9,7 @@ import { haptics } from '@/device/native/haptics';
 import { identity } from '@/device/native/identity';
 import { links } from '@/device/native/links';
 import { locale } from '@/device/native/locale';
+import { selectMapView } from '@/device/native/map';
 import { network } from '@/device/native/network';
 import { createPulseCamera } from '@/device/native/pulse-camera';
 import { random } from '@/device/native/random';
@@ -26,6 +27,7 @@ const device: DeviceServices = {
   identity,
   links,
   locale,
+  MapView: selectMapView(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY),
   network,
   pulseCamera: createPulseCamera(),
   random,

@@ -10,6 +10,7 @@ import { haptics } from './device/haptics';
 import { identity } from './device/identity';
 import { links } from './device/links';
 import { locale } from './device/locale';
+import { MapView } from './device/map';
 import { network } from './device/network';
 import { pulseCamera } from './device/pulse-camera';
 import { random } from './device/random';
@@ -27,6 +28,7 @@ const device: DeviceServices = {
   identity,
   links,
   locale,
+  MapView,
   network,
   pulseCamera,
   random,

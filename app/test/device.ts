@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@/device/services';
+import { OutlineMap } from '@/device/map-drawing/OutlineMap';
 import { createEmitter } from '@/lib/events/emitter';
 import { TestDateTimePicker } from './date-time-picker';
 import { createMemoryDevice } from './memory-device';
@@ -25,6 +26,7 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
     haptics: { play: jest.fn() },
     links: createTestLinks(),
     locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' as const },
+    MapView: OutlineMap,
     pulseCamera: createTestPulseCamera(),
   } satisfies DeviceServices;
   return Object.assign(device, overrides);

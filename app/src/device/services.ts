@@ -7,6 +7,7 @@ import type { Haptics } from './haptics';
 import type { Identity } from './identity';
 import type { Links } from './links';
 import type { Locale } from './locale';
+import type { MapViewProps } from './map';
 import type { Network } from './network';
 import type { PulseCamera } from './pulse-camera';
 import type { Random } from './random';
@@ -23,6 +24,7 @@ export interface DeviceServices {
   identity: Identity;
   links: Links;
   locale: Locale;
+  MapView: ComponentType<MapViewProps>;
   network: Network;
   pulseCamera: PulseCamera;
   random: Random;

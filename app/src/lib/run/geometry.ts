@@ -49,6 +49,15 @@ export function getOffset(origin: Coordinate, point: Coordinate): Offset {
   };
 }
 
+/** The inverse of `getOffset`. */
+export function addOffset(origin: Coordinate, { x, y }: Offset): Coordinate {
+  const metersPerLongitudeDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return {
+    lat: origin.lat + y / METERS_PER_DEGREE,
+    lng: wrapLongitude(origin.lng + x / metersPerLongitudeDegree),
+  };
+}
+
 export function interpolate(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
