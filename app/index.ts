@@ -7,6 +7,7 @@ import { DateTimePicker } from '@/device/native/date-time-picker';
 import { files } from '@/device/native/files';
 import { haptics } from '@/device/native/haptics';
 import { identity } from '@/device/native/identity';
+import { keepAwake } from '@/device/native/keep-awake';
 import { links } from '@/device/native/links';
 import { locale } from '@/device/native/locale';
 import { selectMapView } from '@/device/native/map';
@@ -25,6 +26,7 @@ const device: DeviceServices = {
   files,
   haptics,
   identity,
+  keepAwake,
   links,
   locale,
   MapView: selectMapView(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY),

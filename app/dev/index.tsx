@@ -8,6 +8,7 @@ import { DateTimePicker } from './device/date-time-picker';
 import { files } from './device/files';
 import { haptics } from './device/haptics';
 import { identity } from './device/identity';
+import { keepAwake } from './device/keep-awake';
 import { links } from './device/links';
 import { locale } from './device/locale';
 import { MapView } from './device/map';
@@ -26,6 +27,7 @@ const device: DeviceServices = {
   files,
   haptics,
   identity,
+  keepAwake,
   links,
   locale,
   MapView,

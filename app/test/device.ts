@@ -2,6 +2,7 @@ import type { DeviceServices } from '@/device/services';
 import { OutlineMap } from '@/device/map-drawing/OutlineMap';
 import { createEmitter } from '@/lib/events/emitter';
 import { TestDateTimePicker } from './date-time-picker';
+import { createTestKeepAwake } from './keep-awake';
 import { createMemoryDevice } from './memory-device';
 import { createTestPulseCamera } from './pulse-camera';
 
@@ -24,6 +25,7 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
     ...createMemoryDevice(),
     DateTimePicker: TestDateTimePicker,
     haptics: { play: jest.fn() },
+    keepAwake: createTestKeepAwake(),
     links: createTestLinks(),
     locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' as const },
     MapView: OutlineMap,

@@ -5,6 +5,7 @@ import type { DateTimePickerProps } from './date-time-picker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Identity } from './identity';
+import type { KeepAwake } from './keep-awake';
 import type { Links } from './links';
 import type { Locale } from './locale';
 import type { MapViewProps } from './map';
@@ -22,6 +23,7 @@ export interface DeviceServices {
   files: Files;
   haptics: Haptics;
   identity: Identity;
+  keepAwake: KeepAwake;
   links: Links;
   locale: Locale;
   MapView: ComponentType<MapViewProps>;

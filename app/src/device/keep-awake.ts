@@ -1,0 +1,4 @@
+export interface KeepAwake {
+  /** Keeps the display on until the returned function is called. Locks are independent. */
+  acquireLock(): () => void;
+}
