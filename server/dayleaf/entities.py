@@ -3,6 +3,8 @@
 from dayleaf.mood.entities import MOOD_ENTRY
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
 from dayleaf.profile.entities import PROFILE
+from dayleaf.sleep.entities import SLEEP_ENTRY
+from dayleaf.vitals.entities import VITAL_READING, VITALS_SETTINGS
 
 # A parent precedes its children: a push is applied in this order.
 ENTITIES = (
@@ -11,6 +13,9 @@ ENTITIES = (
     WORKOUT,
     STEP_DAY,
     MOVEMENT_SETTINGS,
+    SLEEP_ENTRY,
+    VITAL_READING,
+    VITALS_SETTINGS,
 )
 
 ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}

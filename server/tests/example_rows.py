@@ -32,6 +32,30 @@ EXAMPLE_ROWS = {
             "utc_offset_minutes": -480,
         },
     ),
+    "sleep_entry": (
+        EXAMPLE_UUID,
+        {
+            "bed_at": "2026-02-28T22:30:00.000Z",
+            "wake_at": "2026-03-01T06:00:00.000Z",
+            "quality": 4,
+            "bed_utc_offset_minutes": 60,
+            "utc_offset_minutes": 60,
+        },
+    ),
+    "vital_reading": (
+        EXAMPLE_UUID,
+        {
+            "type": "bp",
+            "value1": 118,
+            "value2": 76,
+            "unit": "mmHg",
+            "context": "resting",
+            "source": "manual",
+            "at": "2026-03-01T06:12:00.000Z",
+            "utc_offset_minutes": 60,
+        },
+    ),
+    "vitals_settings": ("vitals_settings", {"glucose_unit": "mg/dL"}),
     "workout": (
         EXAMPLE_UUID,
         {

@@ -34,6 +34,12 @@ export const ENTITIES = {
   },
   step_day: { getDate: (data) => data.date },
   movement_settings: {},
+  sleep_entry: {
+    getDate: (data) => getLocalDate(data.wake_at, data.utc_offset_minutes),
+    getSortKey: (data) => data.wake_at,
+  },
+  vital_reading: TIMED_ENTRY,
+  vitals_settings: {},
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }
