@@ -1,6 +1,6 @@
 """The registry of synced entities."""
 
-from dayleaf.mood.entities import MOOD_ENTRY
+from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
 from dayleaf.profile.entities import PROFILE
 from dayleaf.sleep.entities import SLEEP_ENTRY
@@ -9,6 +9,7 @@ from dayleaf.vitals.entities import VITAL_READING, VITALS_SETTINGS
 # A parent precedes its children: a push is applied in this order.
 ENTITIES = (
     PROFILE,
+    MOOD_TAG,
     MOOD_ENTRY,
     WORKOUT,
     STEP_DAY,

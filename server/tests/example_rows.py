@@ -21,6 +21,10 @@ EXAMPLE_ROWS = {
             "disclaimer_accepted_at": "2026-03-01T08:00:00.000Z",
         },
     ),
+    "mood_tag": (
+        EXAMPLE_UUID,
+        {"key": MARKER, "name": MARKER, "icon": MARKER, "position": 3, "is_archived": True},
+    ),
     "mood_entry": (
         EXAMPLE_UUID,
         {

@@ -22,6 +22,8 @@ from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.export.archive import RecordBatches, stream_archive
+from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
+from dayleaf.mood.export import resolve_tag_names
 from dayleaf.profile.entities import PROFILE, ProfileData
 from dayleaf.profile.service import load_profile
 from dayleaf.sync.entity import Entity
@@ -57,6 +59,9 @@ async def start_export(
     for entity in ENTITIES:
         if entity is not PROFILE:
             batches_by_name[entity.name] = _read_entity(database, user_id, cipher, entity)
+    batches_by_name[MOOD_ENTRY.name] = resolve_tag_names(
+        batches_by_name[MOOD_ENTRY.name], _read_entity(database, user_id, cipher, MOOD_TAG)
+    )
     for name, exported_table in EXPORTED_TABLES.items():
         batches_by_name[name] = _read_table(database, user_id, exported_table)
     return stream_archive(batches_by_name)

@@ -32,3 +32,23 @@ MOOD_ENTRY = Entity(
         "utc_offset_minutes": SmallInteger(),
     },
 )
+
+
+class MoodTagData(EntityData):
+    """A tag that the member added or changed. Entries hold its `key`, which never changes."""
+
+    key: TagName
+    name: TagName
+    icon: str = Field(min_length=1, max_length=40)
+    position: int = Field(ge=0, le=1_000_000)
+    is_archived: bool
+
+
+MOOD_TAG = Entity(
+    name="mood_tag",
+    table_name="mood_tags",
+    module="mood",
+    key=UuidKey(),
+    data_model=MoodTagData,
+    columns={},
+)

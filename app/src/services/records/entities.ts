@@ -26,6 +26,7 @@ const TIMED_ENTRY = {
 /** Rows are pushed in this order, so a parent entity precedes its children. */
 export const ENTITIES = {
   profile: {},
+  mood_tag: {},
   mood_entry: TIMED_ENTRY,
   workout: {
     getDate: (data) => getLocalDate(data.started_at, data.utc_offset_minutes),
