@@ -1,5 +1,6 @@
 """The registry of synced entities."""
 
+from dayleaf.calm.entities import SESSION
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
 from dayleaf.profile.entities import PROFILE
@@ -17,6 +18,7 @@ ENTITIES = (
     SLEEP_ENTRY,
     VITAL_READING,
     VITALS_SETTINGS,
+    SESSION,
 )
 
 ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}

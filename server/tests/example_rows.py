@@ -92,4 +92,14 @@ EXAMPLE_ROWS = {
         "movement_settings",
         {"step_goal": 8000, "auto_pause": True, "spoken_splits": False},
     ),
+    "session": (
+        EXAMPLE_UUID,
+        {
+            "kind": "breath",
+            "pattern": "box",
+            "minutes": 5,
+            "started_at": "2026-03-01T07:00:00.000Z",
+            "utc_offset_minutes": 60,
+        },
+    ),
 }

@@ -1,7 +1,8 @@
+import { calmModule } from '@/screens/calm/module';
 import { moodModule } from '@/screens/mood/module';
 import { movementModule } from '@/screens/movement/module';
 
 import type { TrackingModule } from './types';
 
 /** In the order in which Today, Trends, onboarding and the add sheet show them. */
-export const MODULES: TrackingModule[] = [moodModule, movementModule];
+export const MODULES: TrackingModule[] = [moodModule, movementModule, calmModule];

@@ -23,16 +23,18 @@ const TIMED_ENTRY = {
   getSortKey: (data: LocalInstant) => data.at,
 };
 
+const STARTED_ENTRY = {
+  getDate: (data: { started_at: string; utc_offset_minutes: number }) =>
+    getLocalDate(data.started_at, data.utc_offset_minutes),
+  getSortKey: (data: { started_at: string }) => data.started_at,
+};
+
 /** Rows are pushed in this order, so a parent entity precedes its children. */
 export const ENTITIES = {
   profile: {},
   mood_tag: {},
   mood_entry: TIMED_ENTRY,
-  workout: {
-    getDate: (data) => getLocalDate(data.started_at, data.utc_offset_minutes),
-    getSortKey: (data) => data.started_at,
-    lazyField: 'route',
-  },
+  workout: { ...STARTED_ENTRY, lazyField: 'route' },
   step_day: { getDate: (data) => data.date },
   movement_settings: {},
   sleep_entry: {
@@ -41,6 +43,7 @@ export const ENTITIES = {
   },
   vital_reading: TIMED_ENTRY,
   vitals_settings: {},
+  session: STARTED_ENTRY,
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }

@@ -1,0 +1,46 @@
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { ListGroup } from '@/components/ListGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { type SessionKind, sumMinutes } from '@/lib/calm/sessions';
+import { formatCount } from '@/lib/numbers/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useHasRecords } from '@/stores/records';
+
+import { useRecentSessions } from '../hooks/useRecentSessions';
+import { SessionRow } from './SessionRow';
+import { WeekMinutesChart } from './WeekMinutesChart';
+
+const ROW_COUNT = 3;
+
+export function RecentSessions({ kind }: { kind: SessionKind }) {
+  const navigation = useAppNavigation();
+  const sessions = useRecentSessions(kind, 7);
+  if (!useHasRecords(['session'])) return null;
+  return (
+    <>
+      <SectionHeader
+        title="Last 7 days"
+        action={{ label: 'See all', onPress: () => navigation.navigate('SessionHistory') }}
+      />
+      <Card>
+        <Figure
+          value={String(sumMinutes(sessions))}
+          unit="min"
+          caption={formatCount(sessions.length, 'session')}
+        />
+        {sessions.length > 0 && <WeekMinutesChart sessions={sessions} />}
+      </Card>
+      {sessions.length > 0 && (
+        <ListGroup>
+          {sessions
+            .slice(-ROW_COUNT)
+            .reverse()
+            .map((session) => (
+              <SessionRow key={session.id} session={session} />
+            ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { getMonthRange } from '@/lib/time/calendar';
+import type { EntityName, LocalRecord } from '@/services/records/entities';
+
+import { useRecordMonths, useRecordSelector } from './records';
+
+const PAGE_RECORD_COUNT = 60;
+const LAST_DATE = '9999-12-31';
+
+interface PagedRecords<E extends EntityName> {
+  /** Oldest first. */
+  records: readonly LocalRecord<E>[];
+  loadMore: () => void;
+}
+
+/** Reads whole months, newest first, until they hold a page of records; `loadMore` adds a page. */
+export function usePagedRecords<E extends EntityName>(entity: E): PagedRecords<E> {
+  const [minimumCount, setMinimumCount] = useState(PAGE_RECORD_COUNT);
+  const months = useRecordMonths(entity);
+  const records = useRecordSelector((store) => {
+    let firstDate = LAST_DATE;
+    let recordCount = 0;
+    for (const month of [...months].reverse()) {
+      if (recordCount >= minimumCount) break;
+      const { fromDate, toDate } = getMonthRange(month);
+      recordCount += store.listRange(entity, fromDate, toDate).length;
+      firstDate = fromDate;
+    }
+    return store.listRange(entity, firstDate, LAST_DATE);
+  });
+  return { records, loadMore: () => setMinimumCount(records.length + PAGE_RECORD_COUNT) };
+}

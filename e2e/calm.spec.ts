@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+
+import { expect, pullRecords, signInAsNewMember, test } from './support';
+
+async function startSession(page: Page, tileName: string) {
+  // In the past, so that no stamp is ahead of the server after the clock is moved on.
+  await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
+  const email = await signInAsNewMember(page, { modules: ['calm'] });
+  await page.getByRole('button', { name: new RegExp(`^${tileName}`) }).click();
+  await page.getByRole('button', { name: /^Start/ }).click();
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  return email;
+}
+
+test('a breathing session that ends in the background saves its planned length', async ({
+  page,
+}) => {
+  const email = await startSession(page, 'Breathe');
+
+  await page.clock.fastForward('30:00');
+
+  await expect(page.getByRole('heading', { name: '3 minutes for you' })).toBeVisible();
+  await expect
+    .poll(() => pullRecords(email, 'session'))
+    .toMatchObject([{ kind: 'breath', pattern: 'box', minutes: 3 }]);
+});
+
+test('a focus session that is left early saves the time spent, without its pause', async ({
+  page,
+}) => {
+  await startSession(page, 'Focus');
+  await page.clock.fastForward('02:00');
+  await page.getByRole('button', { name: 'Pause' }).click();
+  await page.clock.fastForward('10:00');
+  await page.getByRole('button', { name: 'Resume' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: /^Focus .* 2 min$/ })).toBeVisible();
+});
+
+test('a deleted session comes back with Undo', async ({ page }) => {
+  const data = {
+    kind: 'focus',
+    pattern: null,
+    minutes: 5,
+    started_at: '2026-03-10T12:00:00.000Z',
+    utc_offset_minutes: 0,
+  } as const;
+  await signInAsNewMember(page, { modules: ['calm'], records: [{ entity: 'session', data }] });
+  await page.getByRole('button', { name: /^Focus/ }).click();
+  await page.getByRole('button', { name: 'See all' }).click();
+  await page.getByRole('button', { name: /5 min$/ }).click();
+  await page.getByRole('button', { name: 'Delete session' }).click();
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByRole('button', { name: /5 min$/ })).toBeVisible();
+});
