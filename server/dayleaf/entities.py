@@ -1,8 +1,10 @@
 """The registry of synced entities."""
 
 from dayleaf.calm.entities import SESSION
+from dayleaf.habits.entities import HABIT, HABIT_CHECK
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
+from dayleaf.nutrition.entities import MEAL_ENTRY, WATER_ENTRY, WATER_GOAL
 from dayleaf.profile.entities import PROFILE
 from dayleaf.sleep.entities import SLEEP_ENTRY
 from dayleaf.vitals.entities import VITAL_READING, VITALS_SETTINGS
@@ -19,6 +21,11 @@ ENTITIES = (
     VITAL_READING,
     VITALS_SETTINGS,
     SESSION,
+    MEAL_ENTRY,
+    WATER_ENTRY,
+    WATER_GOAL,
+    HABIT,
+    HABIT_CHECK,
 )
 
 ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}

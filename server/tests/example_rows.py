@@ -102,4 +102,33 @@ EXAMPLE_ROWS = {
             "utc_offset_minutes": 60,
         },
     ),
+    "meal_entry": (
+        EXAMPLE_UUID,
+        {
+            "meal": "lunch",
+            "text": MARKER,
+            "kcal": 520,
+            "at": "2026-03-01T12:30:00.000Z",
+            "utc_offset_minutes": 60,
+        },
+    ),
+    "water_entry": (
+        EXAMPLE_UUID,
+        {"ml": 250, "at": "2026-03-01T09:00:00.000Z", "utc_offset_minutes": 60},
+    ),
+    "water_goal": ("2026-03-01", {"effective_from": "2026-03-01", "goal_ml": 2500}),
+    "habit": (
+        EXAMPLE_UUID,
+        {
+            "name": MARKER,
+            "weekdays": [1, 3, 5],
+            "remind_at": "07:30",
+            "archived": False,
+            "schedules": [
+                {"effective_from": "2026-02-01", "weekdays": [6, 7]},
+                {"effective_from": "2026-03-02", "weekdays": [1, 3, 5]},
+            ],
+        },
+    ),
+    "habit_check": (f"{EXAMPLE_UUID}:2026-03-01", {"habit_id": EXAMPLE_UUID, "date": "2026-03-01"}),
 }

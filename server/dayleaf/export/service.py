@@ -24,6 +24,7 @@ from dayleaf.entities import ENTITIES
 from dayleaf.export.archive import RecordBatches, stream_archive
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.mood.export import resolve_tag_names
+from dayleaf.nutrition.service import read_water_days
 from dayleaf.profile.entities import PROFILE, ProfileData
 from dayleaf.profile.service import load_profile
 from dayleaf.sync.entity import Entity
@@ -62,6 +63,7 @@ async def start_export(
     batches_by_name[MOOD_ENTRY.name] = resolve_tag_names(
         batches_by_name[MOOD_ENTRY.name], _read_entity(database, user_id, cipher, MOOD_TAG)
     )
+    batches_by_name["water_day"] = read_water_days(database, user_id)
     for name, exported_table in EXPORTED_TABLES.items():
         batches_by_name[name] = _read_table(database, user_id, exported_table)
     return stream_archive(batches_by_name)

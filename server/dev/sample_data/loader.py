@@ -11,7 +11,7 @@ from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
 from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, get_current_stamp
-from dev.sample_data import calm, mood, sleep, vitals
+from dev.sample_data import calm, habits, mood, nutrition, sleep, vitals
 from dev.sample_data.profile import create_profile_row
 from dev.sample_data.year import SampleRow, SampleYear
 
@@ -19,6 +19,8 @@ from dev.sample_data.year import SampleRow, SampleYear
 GENERATORS: dict[str, Callable[[SampleYear, Random], Iterable[SampleRow]]] = {
     "mood": mood.generate_rows,
     "sleep": sleep.generate_rows,
+    "nutrition": nutrition.generate_rows,
+    "habits": habits.generate_rows,
     "vitals": vitals.generate_rows,
     "calm": calm.generate_rows,
 }

@@ -44,6 +44,11 @@ export const ENTITIES = {
   vital_reading: TIMED_ENTRY,
   vitals_settings: {},
   session: STARTED_ENTRY,
+  meal_entry: TIMED_ENTRY,
+  water_entry: TIMED_ENTRY,
+  water_goal: { getDate: (data) => data.effective_from },
+  habit: {},
+  habit_check: { getDate: (data) => data.date },
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }
