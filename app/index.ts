@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';
 import { appState } from '@/device/native/app-state';
+import { clipboard } from '@/device/native/clipboard';
 import { createCrashReporter } from '@/device/native/crash-reporter';
 import { DateTimePicker } from '@/device/native/date-time-picker';
 import { files } from '@/device/native/files';
@@ -21,6 +22,7 @@ import { parseConfig } from '@/services/config';
 
 const device: DeviceServices = {
   appState,
+  clipboard,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   DateTimePicker,
   files,

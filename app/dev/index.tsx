@@ -3,6 +3,7 @@ import { App } from '@/App';
 import type { DeviceServices } from '@/device/services';
 import { parseConfig } from '@/services/config';
 import { appState } from './device/app-state';
+import { clipboard } from './device/clipboard';
 import { crashReporter } from './device/crash-reporter';
 import { DateTimePicker } from './device/date-time-picker';
 import { files } from './device/files';
@@ -22,6 +23,7 @@ import './text-input-state';
 
 const device: DeviceServices = {
   appState,
+  clipboard,
   crashReporter,
   DateTimePicker,
   files,

@@ -23,6 +23,7 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
 ) {
   const device = {
     ...createMemoryDevice(),
+    clipboard: { copyText: jest.fn(async (_text: string) => undefined) },
     DateTimePicker: TestDateTimePicker,
     haptics: { play: jest.fn() },
     keepAwake: createTestKeepAwake(),

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppState } from './app-state';
+import type { Clipboard } from './clipboard';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { Files } from './files';
@@ -18,6 +19,7 @@ import type { DeviceStorage } from './storage';
 /** Every device capability that the app uses. An entry point supplies the implementations. */
 export interface DeviceServices {
   appState: AppState;
+  clipboard: Clipboard;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   files: Files;

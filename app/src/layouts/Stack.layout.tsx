@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { BackHeader } from '@/components/BackHeader';
 
 import { PageLayout, type PageLayoutProps } from './Page.layout';
 
@@ -20,15 +17,7 @@ export function StackLayout({ title, action, ...pageProps }: StackLayoutProps) {
   return (
     <PageLayout
       {...pageProps}
-      header={
-        <View className="flex-row items-center gap-3 px-4 pt-2 pb-3">
-          <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
-          <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-center">
-            {title}
-          </Text>
-          <View className="min-w-11 items-end">{action}</View>
-        </View>
-      }
+      header={<BackHeader title={title} action={action} onBack={() => navigation.goBack()} />}
     />
   );
 }

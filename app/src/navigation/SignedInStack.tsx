@@ -6,6 +6,7 @@ import {
 
 import { useColor } from '@/components/theme/colors';
 import { MODULES } from '@/modules/list';
+import { accountRoutes } from '@/screens/account/routes';
 import { addRoutes } from '@/screens/add/routes';
 import { todayRoutes } from '@/screens/today/routes';
 import { youRoutes } from '@/screens/you/routes';
@@ -16,6 +17,7 @@ import type { StackParameters } from './types';
 const Stack = createNativeStackNavigator<StackParameters>();
 
 const ROUTES = [
+  ...accountRoutes,
   ...addRoutes,
   ...todayRoutes,
   ...youRoutes,

@@ -13,11 +13,17 @@ export function useCloseForm(): () => void {
 
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
+  /** What would be lost, where it is not typed text. */
+  message?: string;
   onKeepEditing?: () => void;
 }
 
 /** Asks before the current route is left while `hasUnsavedChanges` is true. */
-export function DiscardGuard({ hasUnsavedChanges, onKeepEditing }: DiscardGuardProps) {
+export function DiscardGuard({
+  hasUnsavedChanges,
+  message = "What you entered here hasn't been saved.",
+  onKeepEditing,
+}: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
@@ -30,7 +36,7 @@ export function DiscardGuard({ hasUnsavedChanges, onKeepEditing }: DiscardGuardP
     <ConfirmDialog
       isOpen
       title="Discard your changes?"
-      message="What you entered here hasn't been saved."
+      message={message}
       action={{
         label: 'Discard',
         onPress: () => {

@@ -2,7 +2,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { AccountNotices } from '@/components/account/AccountNotices';
 import { Notice } from '@/components/feedback/Notice';
 import { IconButton } from '@/components/IconButton';
 import { TabLayout } from '@/layouts/Tab.layout';
@@ -35,6 +36,7 @@ export function TodayScreen() {
       action={<SyncButton />}
     >
       <SyncNotices />
+      <AccountNotices />
       {isFirstUse && <FirstEntryCard />}
       {modules.map(
         ({ id, TodayCard }) => TodayCard && <TodayCard key={id} isFirstUse={isFirstUse} />,

@@ -10,6 +10,8 @@ import { StackLayout } from '@/layouts/Stack.layout';
 import { useProfile } from '@/stores/profile';
 import { useAccount } from '@/stores/session';
 
+import { AccountRows } from './components/AccountRows';
+
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
@@ -37,6 +39,7 @@ export function SettingsScreen() {
           <UnitsControl value={profile.units} onChange={(units) => updateProfile({ units })} />
         </Card>
       )}
+      <AccountRows />
     </StackLayout>
   );
 }

@@ -1,9 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 
+import { AccountNotices } from '@/components/account/AccountNotices';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
@@ -15,7 +18,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useProfile } from '@/stores/profile';
 import { useAccount } from '@/stores/session';
 
-import { SignOutButton } from './components/SignOutButton';
+import { AccountRows } from './components/AccountRows';
 
 const ROLE_LABELS = {
   member: 'Your account',
@@ -31,6 +34,8 @@ export function YouScreen() {
   const enabledCount = useEnabledModules().length;
   return (
     <TabLayout overline={ROLE_LABELS[role]} title="You">
+      {/* A member sees these on Today, which staff do not have. */}
+      {role !== 'member' && <AccountNotices />}
       <Card
         glow={{ color: 'accent' }}
         accessibilityLabel={`Edit profile: ${name}, ${email}`}
@@ -73,7 +78,13 @@ export function YouScreen() {
           onPress={() => navigation.navigate('About')}
         />
       </ListGroup>
-      <SignOutButton />
+      <AccountRows />
+      <Button
+        variant="secondary"
+        icon={LogOut}
+        label="Sign out"
+        onPress={() => navigation.navigate('SignOut', {})}
+      />
     </TabLayout>
   );
 }

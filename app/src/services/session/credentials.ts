@@ -15,6 +15,8 @@ const credentialsSchema = z.object({
   storeKey: z.string(),
   /** Null after the session expired. */
   token: z.string().nullable(),
+  /** The token of the expired session. It proves that this device is not a new one. */
+  expiredToken: z.string().optional(),
   /** Device time at which the token was issued, in epoch milliseconds. */
   tokenIssuedAt: z.number(),
 });

@@ -78,9 +78,14 @@ export class LocalSession {
 
   /** Keeps the stored records only if they belong to `account`. */
   async begin(account: Account, token: string): Promise<void> {
-    const { storage, random } = this.options.device;
+    const { secureStore, storage, random } = this.options.device;
     const keptKey = this.credentials?.accountId === account.id ? this.credentials.storeKey : null;
-    if (keptKey === null) deleteAccountStorage(storage);
+    if (keptKey === null) {
+      deleteAccountStorage(storage);
+      // The previous account would otherwise still list this device as one that can approve.
+      const expiredToken = this.credentials?.expiredToken;
+      if (expiredToken) await queueRevocation(secureStore, expiredToken);
+    }
     const storeKey = keptKey ?? createStoreKey(random);
     const tokenIssuedAt = this.options.getDeviceTime();
     await this.replaceCredentials({ accountId: account.id, storeKey, token, tokenIssuedAt });
@@ -107,8 +112,8 @@ export class LocalSession {
 
   /** Signs out, but keeps the records and the queue for the same account's next sign-in. */
   async expire(): Promise<void> {
-    if (!this.credentials) return;
-    this.credentials = { ...this.credentials, token: null };
+    if (!this.credentials?.token) return;
+    this.credentials = { ...this.credentials, token: null, expiredToken: this.credentials.token };
     this.publish({ status: 'signed-out', reason: 'expired', email: this.getEmail() });
     await saveCredentials(this.options.device.secureStore, this.credentials);
   }

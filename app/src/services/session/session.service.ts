@@ -1,15 +1,21 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { createApiClient, getData, type ApiClient, type Fetch } from '../api/client';
 import { ApiError } from '../api/errors';
+import type { Account, Schemas } from '../api/types';
 import type { AppConfig } from '../config';
 import { LocalSession, type SessionDevice, type SessionState } from './local-session';
+import {
+  clearPendingApproval,
+  savePendingApproval,
+  type PendingApproval,
+} from './pending-approval';
 import { sendRevocations } from './revocation-queue';
 
 const RENEWAL_INTERVAL_MS = 24 * 60 * 60_000;
 // Allows a row of several megabytes on a slow connection.
 const SYNC_TIMEOUT_MS = 120_000;
 
-type SignInProof = { token: string } | { email: string; code: string };
+export type SignInProof = { token: string } | { email: string; code: string };
 
 /** Methods that call the server reject with an ApiError. */
 export interface SessionService {
@@ -21,7 +27,17 @@ export interface SessionService {
   /** Does nothing while signed in, so a stray link cannot replace the account. */
   signInWithToken(token: string): Promise<void>;
   signInWithCode(email: string, code: string): Promise<void>;
+  /** For a `proof` that was answered with `approval_required`. */
+  signInWithRecoveryCode(proof: SignInProof, recoveryCode: string): Promise<void>;
+  /** Spends `proof`, and stores the request so that it outlives a restart. */
+  requestApproval(proof: SignInProof): Promise<PendingApproval>;
+  /** Signs in if the request was approved. */
+  pollApproval(approvalToken: string): Promise<PendingApproval>;
+  /** Completes the address change of a member who lost the mailbox, and signs in. */
+  confirmRecovery(confirmation: Omit<Schemas['RecoveryConfirmation'], 'device'>): Promise<void>;
   joinEmployer(code: string): Promise<void>;
+  /** Publishes an account that a route returned. */
+  updateAccount(account: Account): void;
   refreshAccount(): Promise<void>;
   /** Wipes this device at once, unsynced records included, and revokes the session when online. */
   signOut(): Promise<void>;
@@ -41,11 +57,18 @@ export interface SessionServiceOptions {
 export function createSessionService(options: SessionServiceOptions): SessionService {
   const { device, config, fetch, getDeviceTime = () => Date.now() } = options;
   const getToken = (): string | null => local.credentials?.token ?? null;
-  const getStatus = () => local.state.getState().session.status;
+  const getExpiredToken = (): string | null => local.credentials?.expiredToken ?? null;
+  const getSession = () => local.state.getState().session;
+  const getStatus = () => getSession().status;
   const connection = { baseUrl: config.apiUrl, network: device.network, fetch };
   const authorization = { getToken, onUnauthorized: handleUnauthorized };
   const api = createApiClient({ ...connection, ...authorization });
   const syncApi = createApiClient({ ...connection, ...authorization, timeoutMs: SYNC_TIMEOUT_MS });
+  const expiredApi = createApiClient({
+    ...connection,
+    ...authorization,
+    getToken: getExpiredToken,
+  });
   const local: LocalSession = new LocalSession({ device, syncApi, getDeviceTime });
   let lastTransition: Promise<unknown> = Promise.resolve();
   let isMaintaining = false;
@@ -63,7 +86,7 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
 
   function handleUnauthorized(error: ApiError, token: string): void {
     runTransition(async () => {
-      if (token !== getToken()) return;
+      if (token !== getToken() && token !== getExpiredToken()) return;
       if (error.code === 'session_revoked') await local.wipe('revoked');
       else if (error.code === 'session_expired' || error.code === 'unauthenticated') {
         await local.expire();
@@ -81,20 +104,50 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
     }
   }
 
-  function signIn(proof: SignInProof): Promise<void> {
+  function getDeviceIdentity(): Schemas['DeviceIdentity'] {
+    const { deviceName: name, platform } = device.identity;
+    return { id: local.deviceId, name, platform };
+  }
+
+  function signIn(requestSignIn: () => Promise<Schemas['SignIn']>): Promise<void> {
     return runTransition(async () => {
       await restoreIfNeeded();
       if (getStatus() === 'signed-in') return;
       if (getStatus() === 'unavailable') throw new Error('The stored session cannot be read');
-      const { deviceName: name, platform } = device.identity;
-      const body = { ...proof, device: { id: local.deviceId, name, platform } };
-      const { account, session_token } = await getData(api.POST('/auth/verify', { body }));
+      const { account, session_token } = await requestSignIn();
       await local.begin(account, session_token);
+      await clearPendingApproval(device.secureStore);
+      void revokeQueuedTokens();
     });
   }
 
+  /** The expired token exempts a returning device from the second factor. */
+  function verifyProof(proof: SignInProof, recoveryCode?: string): Promise<void> {
+    return signIn(() => {
+      const body = { ...proof, recovery_code: recoveryCode, device: getDeviceIdentity() };
+      return getData(expiredApi.POST('/auth/verify', { body }));
+    });
+  }
+
+  async function requestApproval(proof: SignInProof): Promise<PendingApproval> {
+    const body = { ...proof, device: getDeviceIdentity() };
+    const approval = await getData(api.POST('/auth/approval', { body }));
+    await savePendingApproval(device.secureStore, approval);
+    return approval;
+  }
+
+  async function pollApproval(approvalToken: string): Promise<PendingApproval> {
+    const body = { approval_token: approvalToken };
+    const { sign_in, ...progress } = await getData(api.POST('/auth/approval/poll', { body }));
+    if (sign_in) await signIn(async () => sign_in);
+    return { ...body, ...progress };
+  }
+
   async function refreshAccount(): Promise<void> {
-    local.updateAccount(await getData(api.GET('/account')));
+    const sessionAtRequest = getSession();
+    const account = await getData(api.GET('/account'));
+    // An account that was published during the request is newer than this reply.
+    if (getSession() === sessionAtRequest) local.updateAccount(account);
   }
 
   async function renewTokenIfDue(): Promise<void> {
@@ -120,6 +173,9 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
     await revokeQueuedTokens();
     if (getStatus() === 'signed-in') {
       await renewTokenIfDue().then(refreshAccount).catch(reportUnexpectedError);
+    } else if (getExpiredToken() !== null) {
+      // Answered with session_revoked, which wipes, if the session was revoked after it expired.
+      await expiredApi.GET('/account').catch(reportUnexpectedError);
     }
     isMaintaining = false;
   }
@@ -136,11 +192,20 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
     async requestLink(email) {
       await api.POST('/auth/link', { body: { email } });
     },
-    signInWithToken: (token) => signIn({ token }),
-    signInWithCode: (email, code) => signIn({ email, code }),
+    signInWithToken: (token) => verifyProof({ token }),
+    signInWithCode: (email, code) => verifyProof({ email, code }),
+    signInWithRecoveryCode: verifyProof,
+    requestApproval,
+    pollApproval,
+    confirmRecovery: (confirmation) =>
+      signIn(() => {
+        const body = { ...confirmation, device: getDeviceIdentity() };
+        return getData(api.POST('/auth/recovery/confirm', { body }));
+      }),
     async joinEmployer(code) {
       local.updateAccount(await getData(api.POST('/profile/join', { body: { code } })));
     },
+    updateAccount: (account) => local.updateAccount(account),
     refreshAccount,
     async signOut() {
       await runTransition(() => local.wipe(null));

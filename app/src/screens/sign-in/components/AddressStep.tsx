@@ -16,10 +16,10 @@ import { Text } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
 import { emailSchema } from '@/lib/profile/email';
 import { getErrorMessage } from '@/services/api/error-messages';
+import { savePendingEmployerCode } from '@/services/session/pending-employer-code';
 import { useDevice } from '@/stores/device';
 import { useSessionService } from '@/stores/session';
 
-import { savePendingEmployerCode } from '../pending-employer-code';
 import { SignInIllustration } from './SignInIllustration';
 
 const addressSchema = z.object({ email: emailSchema, employerCode: z.string().trim() });

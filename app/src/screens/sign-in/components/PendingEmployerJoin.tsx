@@ -7,7 +7,10 @@ import { hasErrorCode } from '@/services/api/errors';
 import { useDevice } from '@/stores/device';
 import { useAccount, useSessionService } from '@/stores/session';
 
-import { clearPendingEmployerCode, readPendingEmployerCode } from '../pending-employer-code';
+import {
+  clearPendingEmployerCode,
+  readPendingEmployerCode,
+} from '@/services/session/pending-employer-code';
 
 /** Sends the employer code that was entered at sign-in, and reports a failure. */
 export function PendingEmployerJoin() {

@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
+import { Notice } from '@/components/feedback/Notice';
+import { formatCount } from '@/lib/numbers/format';
+import { hasErrorCode } from '@/services/api/errors';
+import { useAccount } from '@/stores/session';
+
+import type { SignOutCheck } from '../hooks/useSignOutCheck';
+
+interface UnsyncedNoticeProps {
+  unsyncedCount: number;
+  isSyncing: boolean;
+}
+
+export function UnsyncedNotice({ unsyncedCount, isSyncing }: UnsyncedNoticeProps) {
+  if (isSyncing) return <Notice icon={RefreshCw} message="Syncing your latest changes first…" />;
+  if (unsyncedCount === 0) return null;
+  const subject = formatCount(unsyncedCount, 'change has', 'changes have');
+  return (
+    <Notice
+      icon={CircleAlert}
+      color="danger"
+      message={`${subject} not synced yet and will be lost. Stay signed in to keep everything.`}
+    />
+  );
+}
+
+export function SignOutCheckNotice({ check }: { check: SignOutCheck }) {
+  const hasRecoveryCode = useAccount().protection === 'on';
+  switch (check.status) {
+    case 'checking':
+      return <Notice icon={RefreshCw} message="Checking that you can get back in…" />;
+    case 'safe': {
+      if (!check.approverName) return null;
+      const alternative = hasRecoveryCode ? ', or your recovery code' : '';
+      return (
+        <Notice
+          icon={Smartphone}
+          message={`To sign in here again you'll need approval from ${check.approverName}${alternative}.`}
+        />
+      );
+    }
+    case 'needs-code':
+      return (
+        <Notice
+          icon={KeyRound}
+          color="mood"
+          message="This is the only phone you've used lately, so you'll need your recovery code to get back in. Enter it to check that you still have it."
+        />
+      );
+    case 'needs-choice':
+      return (
+        <Notice
+          icon={ShieldAlert}
+          color="mood"
+          message="This is the only phone you've used lately, and your e-mail alone won't get you back in. Settle that first; it takes a minute."
+        />
+      );
+    case 'unreachable': {
+      const cause = hasErrorCode(check.error, 'offline')
+        ? "You're offline"
+        : "Dayleaf isn't answering";
+      const risk = hasRecoveryCode
+        ? "If it can't wait, enter your recovery code. We can't verify it now, and without the right one you could lose your account."
+        : 'If you sign out now with no other phone signed in, getting back in takes 7 days.';
+      return (
+        <Notice
+          icon={CloudOff}
+          color="danger"
+          message={`${cause}, so we can't check that you can get back in. It's safest to wait. ${risk}`}
+        />
+      );
+    }
+  }
+}
