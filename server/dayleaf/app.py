@@ -23,7 +23,11 @@ from dayleaf.mail.mailer import Mailer
 from dayleaf.middleware.request_limits import RequestLimitsMiddleware
 from dayleaf.middleware.request_log import RequestLogMiddleware
 from dayleaf.middleware.response_headers import ResponseHeadersMiddleware
+from dayleaf.notices.router import router as notices_router
 from dayleaf.protection.router import router as protection_router
+from dayleaf.push.dispatcher import PushDispatcher
+from dayleaf.push.gateway import PushGateway
+from dayleaf.push.router import router as push_router
 from dayleaf.settings import Settings
 from dayleaf.sync.router import router as sync_router
 
@@ -35,6 +39,8 @@ ROUTERS = (
     employers_router,
     protection_router,
     devices_router,
+    notices_router,
+    push_router,
     sync_router,
     access_records_router,
     export_router,
@@ -54,9 +60,13 @@ async def check_database(database: Database, master_cipher: Cipher) -> None:
         raise
 
 
-def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings, mailer: Mailer, *, push_gateway: PushGateway | None = None
+) -> FastAPI:
     database = Database(settings.database_url, settings.database_pool_size)
     master_cipher = parse_master_key(settings.master_key.get_secret_value())
+    push_dispatcher = PushDispatcher(push_gateway)
+    database.commit_listeners.append(push_dispatcher.dispatch_queued)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
@@ -65,6 +75,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
             with schedule_jobs(database):
                 yield
         finally:
+            await push_dispatcher.wait_until_idle()
             await database.close()
 
     app = FastAPI(
@@ -81,6 +92,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.database = database
     app.state.mailer = mailer
     app.state.master_cipher = master_cipher
+    app.state.push_dispatcher = push_dispatcher
     add_error_handlers(app)
     # The middleware added last runs first.
     app.add_middleware(GZipMiddleware, compresslevel=1)

@@ -1,7 +1,7 @@
 """The engine, the declarative base, and the transactions that row-level security depends on."""
 
 import enum
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
@@ -31,6 +31,7 @@ ENTER_REQUEST_ROLE = text(
     " set_config('dayleaf.user_id', :user_id, true)"
 )
 ENTER_MAINTENANCE = text("SELECT set_config('dayleaf.maintenance', 'on', true)")
+SELECT_USER_ID = text("SELECT coalesce(current_setting('dayleaf.user_id', true), '')")
 SET_LOCAL = text("SELECT set_config(:name, :value, true)")
 
 
@@ -70,6 +71,14 @@ class Database:
     def __init__(self, database_url: str, pool_size: int = 5) -> None:
         self.engine = create_engine(database_url, pool_size)
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.commit_listeners: list[Callable[[AsyncSession], None]] = []
+
+    @asynccontextmanager
+    async def _begin(self) -> AsyncIterator[AsyncSession]:
+        async with self._create_session() as session, session.begin():
+            yield session
+        for listener in self.commit_listeners:
+            listener(session)
 
     @asynccontextmanager
     async def begin_request(self, user_id: UUID | None = None) -> AsyncIterator[AsyncSession]:
@@ -77,7 +86,7 @@ class Database:
 
         It commits on success and on CountedAttemptError, and rolls back on any other exception.
         """
-        async with self._create_session() as session, session.begin():
+        async with self._begin() as session:
             await session.execute(ENTER_REQUEST_ROLE, {"user_id": str(user_id or "")})
             try:
                 yield session
@@ -88,7 +97,7 @@ class Database:
     @asynccontextmanager
     async def begin_maintenance(self) -> AsyncIterator[AsyncSession]:
         """Open a transaction that sees every row. For jobs and the CLI, never for a request."""
-        async with self._create_session() as session, session.begin():
+        async with self._begin() as session:
             await session.execute(ENTER_MAINTENANCE)
             yield session
 
@@ -99,6 +108,20 @@ class Database:
 async def set_user_id(session: AsyncSession, user_id: UUID) -> None:
     """Scope the rest of the transaction to the rows of user_id."""
     await session.execute(SET_LOCAL, {"name": "dayleaf.user_id", "value": str(user_id)})
+
+
+@asynccontextmanager
+async def switch_user(session: AsyncSession, user_id: UUID) -> AsyncIterator[None]:
+    """Scope the block to the rows of user_id. Use it only after the caller's right is proved.
+
+    An exception leaves the scope in place, so it must end the transaction.
+    """
+    await session.flush()
+    previous_user_id = await session.scalar(SELECT_USER_ID)
+    await set_user_id(session, user_id)
+    yield
+    await session.flush()
+    await session.execute(SET_LOCAL, {"name": "dayleaf.user_id", "value": previous_user_id})
 
 
 async def set_lookup_key(session: AsyncSession, lookup_key: str) -> None:

@@ -3,11 +3,19 @@
 import base64
 import re
 import sys
+from collections.abc import Callable
 from email.utils import parseaddr
 from typing import Annotated, Literal, Self, TypeVar
 from urllib.parse import urlsplit
 
-from pydantic import Field, SecretStr, ValidationError, field_validator, model_validator
+from pydantic import (
+    Field,
+    ImportString,
+    SecretStr,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from dayleaf.encryption.cipher import parse_master_key
@@ -113,6 +121,9 @@ def refuse_placeholder(secret: bytes) -> None:
 
 
 class ProductionSettings(Settings, SmtpSettings):
+    # `package.module:name` of a class or function that takes no arguments.
+    push_gateway: ImportString[Callable[[], object]] | None = None
+
     @field_validator("public_url")
     @classmethod
     def require_https(cls, public_url: str) -> str:

@@ -5,5 +5,6 @@ pytest_plugins = [
     "tests.fixtures.commands",
     "tests.fixtures.logs",
     "tests.fixtures.populated_member",
+    "tests.fixtures.push",
     "tests.fixtures.sign_in",
 ]

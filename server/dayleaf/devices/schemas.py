@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import BaseModel, ConfigDict, Field
 
 from dayleaf.auth.models import Platform
+from dayleaf.notices.schemas import UpdateNotice
 
 
 class DeviceEvent(BaseModel):
@@ -35,3 +36,4 @@ class PendingApproval(DeviceEvent):
 class Notices(BaseModel):
     sign_ins: list[SignInNotice]
     approvals: list[PendingApproval]
+    updates: list[UpdateNotice] = Field(description="Bookings and consultations, newest first.")

@@ -11,6 +11,7 @@ from dayleaf.auth.models import DeviceApproval, DeviceSession
 from dayleaf.auth.sessions import match_active_sessions
 from dayleaf.devices.schemas import Notices, PendingApproval, SignedInDevice, SignInNotice
 from dayleaf.errors import ApiError, ErrorCode
+from dayleaf.notices.service import list_updates
 
 MAX_NOTICE_COUNT = 50
 
@@ -56,6 +57,7 @@ async def list_notices(session: AsyncSession, caller: Caller) -> Notices:
     return Notices(
         sign_ins=[SignInNotice.model_validate(row) for row in sign_ins],
         approvals=[PendingApproval.model_validate(row) for row in approvals],
+        updates=await list_updates(session, caller.user_id, MAX_NOTICE_COUNT),
     )
 
 

@@ -24,6 +24,7 @@ from dayleaf.entities import ENTITIES
 from dayleaf.export.archive import RecordBatches, stream_archive
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.mood.export import resolve_tag_names
+from dayleaf.notices.models import Notice
 from dayleaf.nutrition.service import read_water_days
 from dayleaf.profile.entities import PROFILE, ProfileData
 from dayleaf.profile.service import load_profile
@@ -47,6 +48,7 @@ EXPORTED_TABLES = {
     "email_change": ExportedTable(EmailChange, ("code_hash",)),
     "access_record": ExportedTable(AccessRecord, ("staff_id",)),
     "module_erasure": ExportedTable(ModuleErasure),
+    "notice": ExportedTable(Notice),
 }
 
 

@@ -95,6 +95,8 @@ ROUTE_CASES = {
     "DELETE /account/devices/{session_id}": RouteCase(allow_owner(204, refusal=404)),
     "GET /account/notices": RouteCase(allow_signed_in(200)),
     "POST /account/notices/{session_id}/read": RouteCase(allow_owner(204, refusal=404)),
+    "DELETE /account/notices/updates/{notice_id}": RouteCase(allow_signed_in(204)),
+    "PUT /account/push-token": RouteCase(allow_signed_in(200), {"token": "abc"}),
     "POST /account/approvals/{approval_id}/approve": RouteCase(
         allow_owner(204, refusal=404), {"code": "{confirmation_code}"}
     ),

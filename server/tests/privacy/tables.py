@@ -31,6 +31,12 @@ EXAMPLE_TABLE_ROWS = {
         "expires_at": EXAMPLE_TIME,
     },
     "module_erasures": {"module": "mood", "erased_at": datetime(2020, 1, 1, tzinfo=UTC)},
+    "notices": {
+        "id": UUID(EXAMPLE_UUID),
+        "kind": "report_ready",
+        "resource_id": UUID(EXAMPLE_UUID),
+        "created_at": EXAMPLE_TIME,
+    },
 }
 
 # Tables without a member's id, with the reason for each. Every other table is a member table.

@@ -36,6 +36,7 @@ async def scenario(populated_member, employer, outbox, request_mail, request_app
         "recovery_code": recovery_code,
         "email_change_code": outbox.list_mails(change["new_email"])[0].code,
         "approval_id": notices["approvals"][0]["id"],
+        "notice_id": notices["updates"][0]["id"],
         "approval_token": approval["approval_token"],
         "confirmation_code": approval["confirmation_code"],
         "link_token": (await request_mail(owner.email)).token,
