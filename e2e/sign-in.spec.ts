@@ -57,9 +57,11 @@ test('an unknown employer code is reported and does not block sign-in', async ({
   await requestLink(page, email);
 
   await openMailedLink(page, (await waitForMail(email)).link);
-  await page.getByRole('button', { name: 'Continue without it' }).click();
+  await finishOnboarding(page);
 
-  await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText("We don't recognise that employer code");
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
 });
 
 test('onboarding cannot finish until the medical notice is accepted', async ({ page, email }) => {

@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
 
+import { useAccountPrompt } from '@/screens/account/hooks/useAccountPrompt';
 import { TodayScreen } from '@/screens/today/Today.screen';
 import { TrendsScreen } from '@/screens/trends/Trends.screen';
 import { YouScreen } from '@/screens/you/You.screen';
@@ -27,6 +28,7 @@ const TABS_BY_ROLE = {
 export function RoleTabs() {
   const { role } = useAccount();
   const tabs = TABS_BY_ROLE[role];
+  useAccountPrompt();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, freezeOnBlur: true }}

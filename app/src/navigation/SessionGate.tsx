@@ -1,7 +1,6 @@
 import { useThemePreference } from '@/components/theme/useThemePreference';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { RestoringScreen } from '@/screens/onboarding/Restoring.screen';
-import { PendingEmployerJoin } from '@/screens/sign-in/components/PendingEmployerJoin';
 import { useSignInLink } from '@/screens/sign-in/hooks/useSignInLink';
 import { SignInScreen } from '@/screens/sign-in/SignIn.screen';
 import { StoreUnavailableScreen } from '@/screens/sign-in/StoreUnavailable.screen';
@@ -23,12 +22,7 @@ export function SessionGate() {
     case 'signed-out':
       return <SignInScreen link={link} reason={session.reason} previousEmail={session.email} />;
     case 'signed-in':
-      return (
-        <>
-          <ProfileGate key={session.account.id} />
-          <PendingEmployerJoin />
-        </>
-      );
+      return <ProfileGate key={session.account.id} />;
   }
 }
 

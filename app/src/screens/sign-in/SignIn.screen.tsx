@@ -1,9 +1,21 @@
 import { useState } from 'react';
 
+import { hasErrorCode } from '@/services/api/errors';
+import type { SignInProof } from '@/services/session/session.service';
+
 import { AddressStep } from './components/AddressStep';
+import { ApprovalStep } from './components/ApprovalStep';
 import { CodeStep } from './components/CodeStep';
 import { LinkStep } from './components/LinkStep';
+import { LostMailboxStep } from './components/LostMailboxStep';
+import { SecondFactorStep } from './components/SecondFactorStep';
+import { usePendingApproval } from './hooks/usePendingApproval';
 import type { SignInLinkState } from './hooks/useSignInLink';
+
+type Step =
+  | { name: 'address' | 'code' }
+  | { name: 'second-factor'; proof: SignInProof }
+  | { name: 'lost-mailbox'; oldEmail: string };
 
 interface SignInScreenProps {
   link: SignInLinkState;
@@ -14,28 +26,58 @@ interface SignInScreenProps {
 
 export function SignInScreen({ link, reason, previousEmail }: SignInScreenProps) {
   const [values, setValues] = useState({ email: previousEmail ?? '', employerCode: '' });
-  const [isLinkSent, setIsLinkSent] = useState(false);
+  const [step, setStep] = useState<Step>({ name: 'address' });
+  const { approval, setApproval, discardApproval } = usePendingApproval();
 
-  if (link.isVerifying || link.error) {
+  function restart() {
+    link.dismiss();
+    setStep({ name: 'address' });
+  }
+
+  function renderSecondFactorStep(proof: SignInProof) {
     return (
-      <LinkStep
-        link={link}
-        onRestart={() => {
-          link.dismiss();
-          setIsLinkSent(false);
+      <SecondFactorStep
+        proof={proof}
+        onApprovalRequested={(request) => {
+          setApproval(request);
+          restart();
         }}
+        onRestart={restart}
       />
     );
   }
-  if (isLinkSent) return <CodeStep email={values.email} onBack={() => setIsLinkSent(false)} />;
-  return (
-    <AddressStep
-      defaultValues={values}
-      reason={reason}
-      onSent={(sentValues) => {
-        setValues(sentValues);
-        setIsLinkSent(true);
-      }}
-    />
-  );
+
+  // A link can arrive during any step, and replaces it.
+  if (link.token && hasErrorCode(link.error, 'approval_required')) {
+    return renderSecondFactorStep({ token: link.token });
+  }
+  if (link.isVerifying || link.error) return <LinkStep link={link} onRestart={restart} />;
+  if (approval) return <ApprovalStep request={approval} onRestart={discardApproval} />;
+
+  switch (step.name) {
+    case 'second-factor':
+      return renderSecondFactorStep(step.proof);
+    case 'lost-mailbox':
+      return <LostMailboxStep oldEmail={step.oldEmail} onBack={restart} />;
+    case 'code':
+      return (
+        <CodeStep
+          email={values.email}
+          onSecondFactorRequired={(proof) => setStep({ name: 'second-factor', proof })}
+          onBack={restart}
+        />
+      );
+    case 'address':
+      return (
+        <AddressStep
+          defaultValues={values}
+          reason={reason}
+          onSent={(sentValues) => {
+            setValues(sentValues);
+            setStep({ name: 'code' });
+          }}
+          onLostMailbox={(oldEmail) => setStep({ name: 'lost-mailbox', oldEmail })}
+        />
+      );
+  }
 }

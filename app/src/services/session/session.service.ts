@@ -35,7 +35,6 @@ export interface SessionService {
   pollApproval(approvalToken: string): Promise<PendingApproval>;
   /** Completes the address change of a member who lost the mailbox, and signs in. */
   confirmRecovery(confirmation: Omit<Schemas['RecoveryConfirmation'], 'device'>): Promise<void>;
-  joinEmployer(code: string): Promise<void>;
   /** Publishes an account that a route returned. */
   updateAccount(account: Account): void;
   refreshAccount(): Promise<void>;
@@ -202,9 +201,6 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
         const body = { ...confirmation, device: getDeviceIdentity() };
         return getData(api.POST('/auth/recovery/confirm', { body }));
       }),
-    async joinEmployer(code) {
-      local.updateAccount(await getData(api.POST('/profile/join', { body: { code } })));
-    },
     updateAccount: (account) => local.updateAccount(account),
     refreshAccount,
     async signOut() {

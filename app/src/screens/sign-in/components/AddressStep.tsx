@@ -2,17 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building-2';
 import Info from 'lucide-react-native/icons/info';
-import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { EmailField } from '@/components/account/EmailField';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { FieldError } from '@/components/forms/FieldError';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { PageLayout } from '@/layouts/Page.layout';
 import { emailSchema } from '@/lib/profile/email';
 import { getErrorMessage } from '@/services/api/error-messages';
@@ -27,7 +28,8 @@ const addressSchema = z.object({ email: emailSchema, employerCode: z.string().tr
 type AddressValues = z.infer<typeof addressSchema>;
 
 const REASON_MESSAGES = {
-  expired: 'Sign in again to keep syncing. Your entries are still on this phone.',
+  expired:
+    'Sign in again to keep syncing. Your entries are still on this phone, until a different account signs in.',
   revoked: 'This phone was signed out, and your records were removed from it.',
 };
 
@@ -35,13 +37,14 @@ interface AddressStepProps {
   defaultValues: AddressValues;
   reason: keyof typeof REASON_MESSAGES | null;
   onSent: (values: AddressValues) => void;
+  onLostMailbox: (typedEmail: string) => void;
 }
 
-export function AddressStep({ defaultValues, reason, onSent }: AddressStepProps) {
+export function AddressStep({ defaultValues, reason, onSent, onLostMailbox }: AddressStepProps) {
   const { secureStore } = useDevice();
   const sessionService = useSessionService();
   const [hasEmployerCode, setHasEmployerCode] = useState(defaultValues.employerCode !== '');
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(addressSchema),
     defaultValues,
   });
@@ -67,6 +70,14 @@ export function AddressStep({ defaultValues, reason, onSent }: AddressStepProps)
               onPress={() => setHasEmployerCode(true)}
             />
           )}
+          <Touchable
+            className="-mb-2 min-h-11 justify-center"
+            onPress={() => onLostMailbox(getValues('email'))}
+          >
+            <Text variant="caption" className="text-center underline">
+              {"I can't get into my mailbox"}
+            </Text>
+          </Touchable>
         </>
       }
     >
@@ -80,17 +91,12 @@ export function AddressStep({ defaultValues, reason, onSent }: AddressStepProps)
         </Text>
       </View>
       {reason && <Notice icon={Info} message={REASON_MESSAGES[reason]} />}
-      <FormTextField
+      <EmailField
         control={control}
         name="email"
         isLabelHidden
         label="E-mail address"
         placeholder="E-mail address"
-        icon={Mail}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={requestLink}
       />

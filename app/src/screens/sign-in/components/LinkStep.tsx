@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { AppMark } from '@/components/brand/AppMark';
 import { StateCard } from '@/components/feedback/StateCard';
 import { Text } from '@/components/Text';
-import { PageLayout } from '@/layouts/Page.layout';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { hasErrorCode } from '@/services/api/errors';
 
 import type { SignInLinkState } from '../hooks/useSignInLink';
+import { StatusPage } from './StatusPage';
 
 interface LinkStepProps {
   link: SignInLinkState;
@@ -19,11 +19,9 @@ interface LinkStepProps {
 /** A mailed link that is being verified, or that failed. */
 export function LinkStep(props: LinkStepProps) {
   return (
-    <PageLayout>
-      <View className="flex-1 justify-center">
-        <LinkStatus {...props} />
-      </View>
-    </PageLayout>
+    <StatusPage>
+      <LinkStatus {...props} />
+    </StatusPage>
   );
 }
 

@@ -3,9 +3,10 @@ import { useEffect } from 'react';
 
 import { parseSignInToken } from '@/lib/links/sign-in-link';
 import { useDevice } from '@/stores/device';
-import { useSessionService } from '@/stores/session';
+import { useSession, useSessionService } from '@/stores/session';
 
 export interface SignInLinkState {
+  token: string | undefined;
   isVerifying: boolean;
   error: Error | null;
   retry: () => void;
@@ -29,7 +30,14 @@ export function useSignInLink(): SignInLinkState {
     return links.subscribe(handleUrl);
   }, [links, mutate]);
 
+  // A link's error would otherwise reappear after a sign-in by another way and a sign-out.
+  const isSignedIn = useSession().status === 'signed-in';
+  useEffect(() => {
+    if (isSignedIn) reset();
+  }, [isSignedIn, reset]);
+
   return {
+    token: variables,
     isVerifying: isPending,
     error,
     retry: () => variables && mutate(variables),

@@ -1,0 +1,146 @@
+import {
+  captureScreen,
+  createEmailAddress,
+  expect,
+  getApiClient,
+  signInAsNewMember,
+  test,
+} from '../support';
+import {
+  createProtectedAccount,
+  EMPLOYER_CODE,
+  enterForeground,
+  fillRecoveryCode,
+  openNewSignInLink,
+  openYouRow,
+  pressButton,
+  readDisplayedCode,
+  requestApproval,
+  signInAsProtectedMember,
+  signInAsSponsoredMember,
+} from '../support/account';
+
+const WRONG_RECOVERY_CODE = 'AAAAA-AAAAA-AAAAA-AAAAA';
+
+test('joining an employer', async ({ page }) => {
+  await signInAsNewMember(page, { profile: { name: 'Member' } });
+  await openYouRow(page, 'Employer');
+  await captureScreen(page, 'employer-none');
+
+  await pressButton(page, 'Add an employer code');
+  await page.getByLabel('Employer code').fill('UNKNOWN');
+  await pressButton(page, 'Join');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'employer-wrong-code');
+
+  await page.getByLabel('Employer code').fill(EMPLOYER_CODE);
+  await pressButton(page, 'Join');
+  await expect(page.getByText('Is this a work address?')).toBeVisible();
+  await expect(page.getByText('You joined through')).toHaveCount(0);
+  await captureScreen(page, 'protection-choice');
+
+  await pressButton(page, 'Decide later');
+  await captureScreen(page, 'employer-joined', { fullHeight: true });
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Leave employer');
+  await pressButton(page, 'Leave');
+  await captureScreen(page, 'employer-leave-offline');
+});
+
+test('turning protection on', async ({ page }) => {
+  await signInAsNewMember(page, { profile: { name: 'Member' } });
+  await openYouRow(page, 'Sign-in protection');
+  await captureScreen(page, 'protection-off');
+
+  await pressButton(page, 'Turn on protection');
+  const code = await readDisplayedCode(page, 'Your code');
+  await captureScreen(page, 'recovery-code');
+
+  await pressButton(page, "I've saved it");
+  await fillRecoveryCode(page, code);
+  await captureScreen(page, 'recovery-code-confirm');
+
+  await pressButton(page, 'Confirm code');
+  await expect(page.getByText('Your code is ready')).toBeVisible();
+  await captureScreen(page, 'recovery-code-done');
+
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'protection-on');
+});
+
+test('changing address', async ({ page }) => {
+  await signInAsNewMember(page, { profile: { name: 'Member' } });
+  await openYouRow(page, 'E-mail address');
+  await page.getByLabel('New address').fill(createEmailAddress());
+  await page.getByRole('radio', { name: 'Personal' }).click();
+  await captureScreen(page, 'change-email');
+
+  await pressButton(page, 'Send me a code');
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await captureScreen(page, 'change-email-code');
+});
+
+test('a protected account on a new phone', async ({ page }) => {
+  const { email } = await createProtectedAccount();
+  await openNewSignInLink(page, email);
+  await fillRecoveryCode(page, WRONG_RECOVERY_CODE);
+  await pressButton(page, 'Sign in with the code');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-second-factor');
+
+  await pressButton(page, 'Ask for approval');
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
+  await captureScreen(page, 'sign-in-approval');
+
+  const client = await getApiClient(email);
+  const { data: notices } = await client.GET('/account/notices');
+  const params = { path: { approval_id: notices!.approvals[0]!.id } };
+  await client.POST('/account/approvals/{approval_id}/deny', { params });
+  await expect(page.getByText('The request was denied')).toBeVisible();
+  await captureScreen(page, 'sign-in-approval-denied');
+
+  await pressButton(page, 'Start again');
+  await pressButton(page, "I can't get into my mailbox");
+  await captureScreen(page, 'sign-in-lost-mailbox');
+});
+
+test('approving a phone', async ({ page, openPhone }) => {
+  const email = await signInAsSponsoredMember(page);
+  const secondPhone = await openPhone();
+  const approvalCode = await requestApproval(secondPhone, email);
+  await captureScreen(secondPhone, 'sign-in-approval-wait');
+
+  await expect(page.getByText('iPhone 16 wants to sign in')).toBeVisible({ timeout: 15_000 });
+  await captureScreen(page, 'today-approval');
+
+  await pressButton(page, 'Allow');
+  await page.getByLabel('Code on the new phone').fill(approvalCode);
+  await captureScreen(page, 'approve-device');
+
+  await pressButton(page, 'Allow sign-in');
+  await expect(secondPhone.getByRole('button', { name: 'Decide later' })).toBeVisible();
+  await enterForeground(page);
+  await expect(page.getByText('New sign-in on iPhone 16')).toBeVisible();
+  await captureScreen(page, 'today-new-sign-in');
+
+  await pressButton(page, 'Not me');
+  await expect(page.getByText('Pixel 9')).toBeVisible();
+  await captureScreen(page, 'devices');
+
+  await page.context().setOffline(true);
+  await enterForeground(page);
+  await captureScreen(page, 'devices-offline');
+});
+
+test('signing out the last phone', async ({ page }) => {
+  await signInAsProtectedMember(page, { isOnlyDevice: true });
+  await openYouRow(page, 'Sign out');
+  await expect(page.getByRole('textbox', { name: 'Recovery code' })).toBeVisible();
+  await captureScreen(page, 'sign-out-last-phone');
+
+  await page.context().setOffline(true);
+  await enterForeground(page);
+  await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeVisible();
+  await captureScreen(page, 'sign-out-offline');
+});
