@@ -1,7 +1,7 @@
-import { Toast, useToast } from 'heroui-native';
+import { useToast } from 'heroui-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { getErrorMessage } from '@/services/api/error-messages';
 
@@ -30,12 +30,9 @@ export function useToasts(): Toasts {
     toast.hide('all');
     toast.show({
       duration: action || isError ? LONG_DURATION_MS : DURATION_MS,
+      // HeroUI's Toast renders its children twice, so a screen reader would find two buttons.
       component: (props) => (
-        <Toast
-          {...props}
-          placement="bottom"
-          className="min-h-14 flex-row items-center gap-3 border border-separator py-1.5"
-        >
+        <View className="absolute inset-x-0 bottom-0 min-h-14 flex-row items-center gap-3 rounded-3xl border border-separator bg-overlay px-4 py-1.5 shadow-overlay">
           <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'danger' : 'accent'} />
           <Text className="flex-1 py-1.5 font-medium">{message}</Text>
           {action && (
@@ -50,7 +47,7 @@ export function useToasts(): Toasts {
               }}
             />
           )}
-        </Toast>
+        </View>
       ),
     });
   }
