@@ -1,6 +1,7 @@
 """The registry of synced entities."""
 
 from dayleaf.calm.entities import SESSION
+from dayleaf.cycle.entities import CYCLE_DAY, PREGNANCY
 from dayleaf.habits.entities import HABIT, HABIT_CHECK
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
@@ -26,6 +27,8 @@ ENTITIES = (
     WATER_GOAL,
     HABIT,
     HABIT_CHECK,
+    CYCLE_DAY,
+    PREGNANCY,
 )
 
 ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}

@@ -131,4 +131,18 @@ EXAMPLE_ROWS = {
         },
     ),
     "habit_check": (f"{EXAMPLE_UUID}:2026-03-01", {"habit_id": EXAMPLE_UUID, "date": "2026-03-01"}),
+    "cycle_day": (
+        "2026-03-01",
+        {
+            "date": "2026-03-01",
+            "flow": "light",
+            "symptoms": [MARKER],
+            "bbt_c": 36.55,
+            "ovulation_test": "negative",
+        },
+    ),
+    "pregnancy": (
+        EXAMPLE_UUID,
+        {"due_date": "2026-03-01", "active": False, "ended_on": "2026-03-04"},
+    ),
 }

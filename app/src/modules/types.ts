@@ -32,6 +32,8 @@ export interface TrackingModule {
   description: string;
   icon: LucideIcon;
   color: ColorName;
+  /** Onboarding leaves the module off until the member turns it on. */
+  isOffByDefault?: boolean;
   /** The entities that hold the member's entries; settings are not among them. */
   entities: EntityName[];
   routes: RouteDefinition[];

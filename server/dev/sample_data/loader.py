@@ -11,7 +11,7 @@ from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
 from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, get_current_stamp
-from dev.sample_data import calm, habits, mood, nutrition, sleep, vitals
+from dev.sample_data import calm, cycle, habits, mood, nutrition, sleep, vitals
 from dev.sample_data.profile import create_profile_row
 from dev.sample_data.year import SampleRow, SampleYear
 
@@ -23,6 +23,7 @@ GENERATORS: dict[str, Callable[[SampleYear, Random], Iterable[SampleRow]]] = {
     "habits": habits.generate_rows,
     "vitals": vitals.generate_rows,
     "calm": calm.generate_rows,
+    "cycle": cycle.generate_rows,
 }
 
 

@@ -16,6 +16,7 @@ import { ProfileFields, useProfileForm } from '@/components/profile/ProfileField
 import { UnitsControl } from '@/components/profile/UnitsControl';
 import { Text } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
+import { toModuleFields } from '@/lib/profile/module-fields';
 import { useModules } from '@/modules';
 import { useDevice } from '@/stores/device';
 import { PROFILE_ID } from '@/stores/profile';
@@ -37,7 +38,9 @@ export function OnboardingScreen() {
   const form = useProfileForm();
   const [stepIndex, setStepIndex] = useState(0);
   const [units, setUnits] = useState(() => locale.getDefaultUnits());
-  const [enabledIds, setEnabledIds] = useState(() => modules.map(({ id }) => id));
+  const [enabledIds, setEnabledIds] = useState(() =>
+    modules.filter(({ isOffByDefault }) => !isOffByDefault).map(({ id }) => id),
+  );
   const [hasAccepted, setHasAccepted] = useState(false);
   const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
   const { title, subtitle } = STEPS[stepIndex] ?? STEPS[0];
@@ -51,8 +54,7 @@ export function OnboardingScreen() {
     saveRecord('profile', PROFILE_ID, {
       ...values,
       units,
-      modules: enabledIds,
-      cycle_enabled: false,
+      ...toModuleFields(enabledIds),
       theme: 'system',
       disclaimer_accepted_at: new Date().toISOString(),
     });

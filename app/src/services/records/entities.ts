@@ -49,6 +49,8 @@ export const ENTITIES = {
   water_goal: { getDate: (data) => data.effective_from },
   habit: {},
   habit_check: { getDate: (data) => data.date },
+  cycle_day: { getDate: (data) => data.date },
+  pregnancy: {},
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }

@@ -1,0 +1,32 @@
+import { countDaysBetween, shiftDate } from '../time/calendar';
+
+export const PREGNANCY_DAY_COUNT = 280;
+const DAYS_FROM_CONCEPTION = 266;
+
+export interface Pregnancy {
+  due_date: string;
+  /** Null while the pregnancy continues. */
+  ended_on: string | null;
+}
+
+/** Returns the completed weeks and days, counted from 280 days before `dueDate`. */
+export function getGestationalAge(
+  dueDate: string,
+  today: string,
+): { weeks: number; days: number; daysToGo: number } {
+  const daysToGo = countDaysBetween(today, dueDate);
+  const dayCount = Math.max(0, PREGNANCY_DAY_COUNT - daysToGo);
+  return { weeks: Math.floor(dayCount / 7), days: dayCount % 7, daysToGo };
+}
+
+export function overlapsPregnancy(
+  fromDate: string,
+  toDate: string,
+  pregnancies: Pregnancy[],
+): boolean {
+  return pregnancies.some(
+    ({ due_date, ended_on }) =>
+      shiftDate(due_date, -DAYS_FROM_CONCEPTION) < toDate &&
+      (ended_on === null || ended_on > fromDate),
+  );
+}

@@ -1,0 +1,112 @@
+import { parseISO } from 'date-fns';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { useCloseForm } from '@/components/feedback/DiscardGuard';
+import { useToasts } from '@/components/feedback/useToasts';
+import { DateTimeField } from '@/components/forms/DateTimeField';
+import { useRecordActions } from '@/components/hooks/useRecordActions';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { SheetLayout } from '@/layouts/Sheet.layout';
+import { PREGNANCY_DAY_COUNT } from '@/lib/cycle/pregnancy';
+import { shiftDate, toCalendarDate } from '@/lib/time/calendar';
+import { useToday } from '@/stores/clock';
+import { useDevice } from '@/stores/device';
+
+import { useCycle } from './hooks/useCycle';
+
+const MAXIMUM_OVERDUE_DAY_COUNT = 28;
+
+export function PregnancySheet() {
+  const today = useToday();
+  const { random } = useDevice();
+  const { current, pregnancy } = useCycle();
+  const [saved] = useState(pregnancy);
+  const [dueDate, setDueDate] = useState(
+    saved?.data.due_date ?? shiftDate(current?.lastStart ?? today, PREGNANCY_DAY_COUNT),
+  );
+  const [isEnding, setIsEnding] = useState(false);
+  const [endDate, setEndDate] = useState(today);
+  const { saveRecord, removeRecord } = useRecordActions();
+  const { showMessage } = useToasts();
+  const closeForm = useCloseForm();
+
+  function savePregnancy() {
+    const data = { due_date: dueDate, active: true, ended_on: null };
+    if (saveRecord('pregnancy', saved?.id ?? random.createUuid(), data, 'Due date saved'))
+      closeForm();
+  }
+
+  if (saved && isEnding) {
+    const { id, data } = saved;
+    const endPregnancy = () => {
+      if (!saveRecord('pregnancy', id, { ...data, active: false, ended_on: endDate })) return;
+      showMessage('Pregnancy mode is off', {
+        label: 'Undo',
+        onPress: () => saveRecord('pregnancy', id, data),
+      });
+      closeForm();
+    };
+    return (
+      <SheetLayout
+        title="Turn off pregnancy mode"
+        footer={<Button label="Turn off" onPress={endPregnancy} />}
+      >
+        <Text className="text-muted">
+          You don&apos;t need to give a reason. Estimates start again when you next log a period,
+          and these weeks stay out of your averages.
+        </Text>
+        <DateTimeField
+          label="Last day"
+          mode="date"
+          value={parseISO(endDate)}
+          minimumDate={parseISO(shiftDate(data.due_date, -PREGNANCY_DAY_COUNT))}
+          maximumDate={parseISO(today)}
+          onChange={(date) => setEndDate(toCalendarDate(date))}
+        />
+      </SheetLayout>
+    );
+  }
+  return (
+    <SheetLayout
+      title="Pregnancy mode"
+      action={
+        saved && (
+          <IconButton
+            icon={Trash}
+            color="danger"
+            label="Delete this record"
+            onPress={() => removeRecord('pregnancy', saved.id, 'Record deleted') && closeForm()}
+          />
+        )
+      }
+      footer={
+        <>
+          <Button label={saved ? 'Save due date' : 'Turn on'} onPress={savePregnancy} />
+          {saved && (
+            <Button
+              isCompact
+              variant="plain"
+              label="Turn off pregnancy mode"
+              onPress={() => setIsEnding(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <Text className="text-muted">
+        Dayleaf counts the weeks from your due date, and pauses cycle estimates.
+      </Text>
+      <DateTimeField
+        label="Due date"
+        mode="date"
+        value={parseISO(dueDate)}
+        minimumDate={parseISO(shiftDate(today, -MAXIMUM_OVERDUE_DAY_COUNT))}
+        maximumDate={parseISO(shiftDate(today, PREGNANCY_DAY_COUNT))}
+        onChange={(date) => setDueDate(toCalendarDate(date))}
+      />
+    </SheetLayout>
+  );
+}

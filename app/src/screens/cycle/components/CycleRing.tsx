@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Text } from '@/components/Text';
+import { type ColorName, useColors } from '@/components/theme/colors';
+import { shiftDate } from '@/lib/time/calendar';
+
+import type { CurrentCycle } from '../hooks/useCycle';
+
+const SIZE = 232;
+const RADIUS = 102;
+const MAXIMUM_DOT_RADIUS = 7;
+
+function getDayColor(date: string, cycle: CurrentCycle): ColorName {
+  if (date <= cycle.periodEnd) return 'cycle';
+  return date >= cycle.fertileStart && date <= cycle.fertileEnd ? 'calm' : 'separator';
+}
+
+/** One dot per day of the cycle, clockwise from the top, with a ring around today. */
+export function CycleRing({ cycle }: { cycle: CurrentCycle }) {
+  const getColor = useColors(['cycle', 'calm', 'separator', 'foreground']);
+  const dayCount = Math.max(cycle.cycleLength, cycle.cycleDay);
+  const dotRadius = Math.min(MAXIMUM_DOT_RADIUS, (2.2 * RADIUS) / dayCount);
+  const getCenter = (index: number) => {
+    const angle = (2 * Math.PI * index) / dayCount;
+    return { cx: SIZE / 2 + RADIUS * Math.sin(angle), cy: SIZE / 2 - RADIUS * Math.cos(angle) };
+  };
+  return (
+    <View className="items-center justify-center self-center" style={{ width: SIZE, height: SIZE }}>
+      <View aria-hidden className="absolute inset-0">
+        <Svg width={SIZE} height={SIZE}>
+          {Array.from({ length: dayCount }, (_, index) => (
+            <Circle
+              key={index}
+              {...getCenter(index)}
+              r={dotRadius}
+              fill={getColor(getDayColor(shiftDate(cycle.lastStart, index), cycle))}
+            />
+          ))}
+          <Circle
+            {...getCenter(cycle.cycleDay - 1)}
+            r={dotRadius + 4}
+            fill="none"
+            stroke={getColor('foreground')}
+            strokeWidth={2.5}
+          />
+        </Svg>
+      </View>
+      <Text variant="display">Day {cycle.cycleDay}</Text>
+      <Text maxFontSizeMultiplier={1.3} className="max-w-40 text-center text-muted">
+        {cycle.summary}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import { expect, pullRecords, signIn, signInAsNewMember, test, type TestRecord } from './support';
+import { finishOnboarding } from './support/onboarding';
+
+function createPeriodDay(date: string): TestRecord {
+  const data = { date, flow: 'medium' as const, symptoms: [], bbt_c: null, ovulation_test: null };
+  return { entity: 'cycle_day', id: date, data };
+}
+
+async function openCycle(page: Page, now: string, records: TestRecord[]) {
+  await page.clock.install({ time: new Date(now) });
+  const email = await signInAsNewMember(page, { modules: ['cycle'], records });
+  await page.getByRole('button', { name: /^Cycle/ }).click();
+  return email;
+}
+
+test(
+  'two period starts predict the next period and the fertile window',
+  { tag: '@acceptance-4' },
+  async ({ page }) => {
+    await openCycle(page, '2026-01-30T17:00:00Z', [createPeriodDay('2026-01-01')]);
+
+    await page.getByRole('button', { name: /^29 January/ }).click();
+    await page.getByRole('checkbox', { name: 'Medium' }).click();
+    await page.getByRole('button', { name: 'Save day' }).click();
+
+    await expect(page.getByText('26 Feb', { exact: true })).toBeVisible();
+    await expect(page.getByText('7–13 Feb')).toBeVisible();
+  },
+);
+
+test('a new member sees no cycle tracking until turning it on', async ({ page, email }) => {
+  await signIn(page, email);
+  await finishOnboarding(page);
+  await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Cycle/ })).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await page.getByRole('button', { name: /^What you track/ }).click();
+  await page.getByRole('switch', { name: /^Cycle/ }).click();
+
+  await expect.poll(() => pullRecords(email, 'profile')).toMatchObject([{ cycle_enabled: true }]);
+});
+
+test('pregnancy mode shows the weeks in place of estimates', async ({ page }) => {
+  await openCycle(page, '2026-02-20T17:00:00Z', [createPeriodDay('2026-01-01')]);
+
+  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await page.getByRole('button', { name: 'Turn on' }).click();
+
+  await expect(page.getByText('7 weeks', { exact: true })).toBeVisible();
+  await expect(page.getByText('Next period')).toHaveCount(0);
+});
+
+for (const timezoneId of ['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Tongatapu']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('a cycle day keeps its date', async ({ page }) => {
+      await openCycle(page, '2026-03-10T12:00:00Z', [createPeriodDay('2026-03-01')]);
+
+      await expect(page.getByRole('button', { name: '1 March, Period, logged' })).toBeVisible();
+      await expect(page.getByText('29 Mar', { exact: true })).toBeVisible();
+    });
+  });
+}
