@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'app.dayleaf';
 const LIGHT_BACKGROUND = '#F3F5F2';
 const DARK_BACKGROUND = '#070908';
+const LOCATION_PURPOSE =
+  'Dayleaf uses your location to map a run and measure its distance and pace, and at no other time.';
 
 // The host of the server's PUBLIC_URL. Both platforms verify app links over HTTPS only.
 const publicUrl = process.env.PUBLIC_URL ?? process.env.EXPO_PUBLIC_API_URL;
@@ -22,6 +24,8 @@ const config: ExpoConfig = {
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: {
+      // Spoken splits with the screen locked. The expo-location plugin adds the `location` mode.
+      UIBackgroundModes: ['audio'],
       // Local networking lets a development build reach `npm run dev -- --lan` over HTTP.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -29,6 +33,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // expo-task-manager schedules persisted jobs, which crash without RECEIVE_BOOT_COMPLETED.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -58,6 +64,17 @@ const config: ExpoConfig = {
           'Dayleaf records no sound. Heart-rate scans work without the microphone.',
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        // Never requested, but the App Store requires a text for each API that expo-location links.
+        locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: LOCATION_PURPOSE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],

@@ -11,14 +11,17 @@ import { identity } from '@/device/native/identity';
 import { keepAwake } from '@/device/native/keep-awake';
 import { links } from '@/device/native/links';
 import { locale } from '@/device/native/locale';
+import { location } from '@/device/native/location';
 import { selectMapView } from '@/device/native/map';
 import { network } from '@/device/native/network';
 import { createPulseCamera } from '@/device/native/pulse-camera';
 import { random } from '@/device/native/random';
 import { secureStore } from '@/device/native/secure-store';
+import { speech } from '@/device/native/speech';
 import { storage } from '@/device/native/storage';
 import type { DeviceServices } from '@/device/services';
 import { parseConfig } from '@/services/config';
+import { ensureRunRecorder } from '@/services/run/run-recorder';
 
 const device: DeviceServices = {
   appState,
@@ -31,11 +34,13 @@ const device: DeviceServices = {
   keepAwake,
   links,
   locale,
+  location,
   MapView: selectMapView(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY),
   network,
   pulseCamera: createPulseCamera(),
   random,
   secureStore,
+  speech,
   storage,
 };
 
@@ -43,5 +48,8 @@ const config = parseConfig(
   { apiUrl: process.env.EXPO_PUBLIC_API_URL },
   { allowsCleartext: __DEV__ },
 );
+
+// The system can start the app for a batch of fixes alone, and then renders nothing.
+ensureRunRecorder(device);
 
 registerRootComponent(() => createElement(App, { device, config }));

@@ -12,11 +12,13 @@ import { identity } from './device/identity';
 import { keepAwake } from './device/keep-awake';
 import { links } from './device/links';
 import { locale } from './device/locale';
+import { location } from './device/location';
 import { MapView } from './device/map';
 import { network } from './device/network';
 import { pulseCamera } from './device/pulse-camera';
 import { random } from './device/random';
 import { secureStore } from './device/secure-store';
+import { speech } from './device/speech';
 import { storage } from './device/storage';
 import './preview.css';
 import './text-input-state';
@@ -32,11 +34,13 @@ const device: DeviceServices = {
   keepAwake,
   links,
   locale,
+  location,
   MapView,
   network,
   pulseCamera,
   random,
   secureStore,
+  speech,
   storage,
 };
 

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { AppStateName } from '@/device/app-state';
 import { createEmitter } from '@/lib/events/emitter';
 import { createMemoryFiles } from './files';
+import { createMemoryLocation, createMemorySpeech } from './location';
 import { createMemorySecureStore, createMemoryStorage } from './memory-storage';
 
 function createMemoryNetwork() {
@@ -53,12 +54,14 @@ export function createMemoryDevice() {
     crashReporter: createMemoryCrashReporter(),
     files: createMemoryFiles(),
     identity: { deviceName: 'Pixel 9', platform: 'android' as const, appVersion: '1.0.0' },
+    location: createMemoryLocation(),
     network: createMemoryNetwork(),
     random: {
       createUuid: (): string => randomUUID(),
       createBytes: (byteCount: number) => new Uint8Array(randomBytes(byteCount)),
     },
     secureStore: createMemorySecureStore(),
+    speech: createMemorySpeech(),
     storage: createMemoryStorage(),
   };
 }

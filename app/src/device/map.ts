@@ -34,5 +34,7 @@ export interface MapViewProps {
   markers: readonly MapMarker[];
   theme: 'light' | 'dark';
   colors: MapColors;
+  /** Points at the bottom that other views cover. The map's logo and legal link stay above them. */
+  bottomInset?: number;
   onDrag?(): void;
 }

@@ -9,11 +9,13 @@ import type { Identity } from './identity';
 import type { KeepAwake } from './keep-awake';
 import type { Links } from './links';
 import type { Locale } from './locale';
+import type { Location } from './location';
 import type { MapViewProps } from './map';
 import type { Network } from './network';
 import type { PulseCamera } from './pulse-camera';
 import type { Random } from './random';
 import type { SecureStore } from './secure-store';
+import type { Speech } from './speech';
 import type { DeviceStorage } from './storage';
 
 /** Every device capability that the app uses. An entry point supplies the implementations. */
@@ -28,10 +30,12 @@ export interface DeviceServices {
   keepAwake: KeepAwake;
   links: Links;
   locale: Locale;
+  location: Location;
   MapView: ComponentType<MapViewProps>;
   network: Network;
   pulseCamera: PulseCamera;
   random: Random;
   secureStore: SecureStore;
+  speech: Speech;
   storage: DeviceStorage;
 }

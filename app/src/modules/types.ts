@@ -38,6 +38,8 @@ export interface TrackingModule {
   entities: EntityName[];
   routes: RouteDefinition[];
   addActions: AddAction[];
+  /** Leads back to something in progress. It tops Today even while the module is turned off. */
+  OngoingCard?: ComponentType;
   /** A full-width card above the tiles. `isFirstUse` is true until anything has been logged. */
   TodayCard?: ComponentType<{ isFirstUse: boolean }>;
   /** Renders one or more ModuleTiles. */

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { AppConfig } from './config';
 import { followCrashReportSetting } from './crash-reports';
+import { ensureRunRecorder, type RunDevice, type RunRecorder } from './run/run-recorder';
 import {
   createSessionService,
   type SessionService,
@@ -13,14 +14,16 @@ export interface Services {
   config: AppConfig;
   deviceValues: ValueStore<'device'>;
   queryClient: QueryClient;
+  runRecorder: RunRecorder;
   session: SessionService;
   /** Returns the function that stops the services. */
   start(): () => void;
 }
 
-export function createServices(options: SessionServiceOptions): Services {
+export function createServices(options: SessionServiceOptions & { device: RunDevice }): Services {
   const { device, config } = options;
   const deviceValues = openDeviceValues(device.storage);
+  const runRecorder = ensureRunRecorder(device);
   const session = createSessionService(options);
   // The API client detects a missing connection and fails at once, so queries never pause or retry.
   const requestDefaults = { networkMode: 'always', retry: false } as const;
@@ -38,13 +41,15 @@ export function createServices(options: SessionServiceOptions): Services {
         const wasSignedIn = previousState.session.status === 'signed-in';
         if (wasSignedIn && state.session.status !== 'signed-in') queryClient.clear();
       }),
+      session.state.subscribe((state) => runRecorder.handleSessionChange(state)),
       session.start(),
     ];
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
+      runRecorder.detachAccount();
       queryClient.clear();
     };
   }
 
-  return { config, deviceValues, queryClient, session, start };
+  return { config, deviceValues, queryClient, runRecorder, session, start };
 }

@@ -1,4 +1,4 @@
-import { type ComponentType, memo, useEffect, useRef } from 'react';
+import { type ComponentType, memo, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { type LatLng, Marker, Polyline, type Region } from 'react-native-maps';
 import Svg from 'react-native-svg';
@@ -44,6 +44,8 @@ const Lines = memo(function Lines({ lines, color }: { lines: readonly MapLine[];
 function PlatformMap(props: MapViewProps) {
   const { region, cameraMode, lines, pendingLines = [], markers, theme, colors, onDrag } = props;
   const mapRef = useRef<NativeMapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const padding = { top: 0, right: 0, bottom: props.bottomInset ?? 0, left: 0 };
   const isFixed = cameraMode === 'fixed';
   const { lat, lng } = region.center;
 
@@ -56,14 +58,15 @@ function PlatformMap(props: MapViewProps) {
   return (
     <View style={[StyleSheet.absoluteFill, { pointerEvents: isFixed ? 'none' : 'auto' }]}>
       <NativeMapView
-        // Android reads userInterfaceStyle only when it creates the view.
-        key={theme}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         userInterfaceStyle={theme}
         initialRegion={toNativeRegion(region)}
         region={isFixed ? toNativeRegion(region) : undefined}
         mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
+        // Android dereferences its map for the padding without checking that it exists yet.
+        mapPadding={isReady ? padding : undefined}
+        onMapReady={() => setIsReady(true)}
         onPanDrag={onDrag}
         loadingEnabled
         loadingBackgroundColor={colors.background}
@@ -92,7 +95,12 @@ function PlatformMap(props: MapViewProps) {
   );
 }
 
+/** Android reads `userInterfaceStyle` only when it creates the view. */
+function ThemeKeyedMap(props: MapViewProps) {
+  return <PlatformMap key={props.theme} {...props} />;
+}
+
 /** Google Maps crashes on mounting without an API key. Apple Maps needs none. */
 export function selectMapView(androidApiKey: string | undefined): ComponentType<MapViewProps> {
-  return Platform.OS === 'android' && !androidApiKey ? OutlineMap : PlatformMap;
+  return Platform.OS === 'android' && !androidApiKey ? OutlineMap : ThemeKeyedMap;
 }

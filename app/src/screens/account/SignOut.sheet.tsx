@@ -1,13 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import Route from 'lucide-react-native/icons/route';
 import { useEffect } from 'react';
 
 import { RecoveryCodeField, useRecoveryCodeForm } from '@/components/account/RecoveryCodeField';
 import { Button, type ButtonProps } from '@/components/Button';
+import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
 import { getErrorMessage } from '@/services/api/error-messages';
+import { useHasActiveRun } from '@/stores/run';
 import { useAccount, useSessionService } from '@/stores/session';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
 
@@ -21,6 +24,7 @@ export function SignOutSheet() {
   const { protection } = useAccount();
   const { showError } = useToasts();
   const check = useSignOutCheck(hasConfirmedCode);
+  const hasActiveRun = useHasActiveRun();
   const form = useRecoveryCodeForm();
 
   const syncService = useSyncService();
@@ -45,7 +49,7 @@ export function SignOutSheet() {
     else codeCheck.mutate(recoveryCode, { onSuccess: signOut });
   });
 
-  const losesChanges = unsyncedCount > 0 && !isSyncing;
+  const losesChanges = hasActiveRun || (unsyncedCount > 0 && !isSyncing);
   const safeLabel = isUnreachable ? 'Sign out anyway' : 'Sign out';
   const signOutButton: ButtonProps = {
     label: losesChanges ? 'Sign out and lose changes' : safeLabel,
@@ -92,6 +96,13 @@ export function SignOutSheet() {
       <Text className="text-muted">
         Your synced records stay in your account, and are removed from this phone.
       </Text>
+      {hasActiveRun && (
+        <Notice
+          icon={Route}
+          color="danger"
+          message="Your run in progress will be lost. Finish it first to keep it."
+        />
+      )}
       <UnsyncedNotice unsyncedCount={unsyncedCount} isSyncing={isSyncing} />
       <SignOutCheckNotice check={check} />
       {asksForCode && <RecoveryCodeField control={form.control} name="recoveryCode" />}

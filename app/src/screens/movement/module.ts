@@ -1,9 +1,11 @@
 import Footprints from 'lucide-react-native/icons/footprints';
+import Route from 'lucide-react-native/icons/route';
 
 import type { TrackingModule } from '@/modules';
 
 import { MovementTile } from './components/MovementTile';
 import { MovementTrendCards } from './components/MovementTrendCards';
+import { ActiveRunCard } from './recording/components/ActiveRunCard';
 import { movementRoutes } from './routes';
 
 export const movementModule: TrackingModule = {
@@ -14,7 +16,8 @@ export const movementModule: TrackingModule = {
   color: 'movement',
   entities: ['workout', 'step_day'],
   routes: movementRoutes,
-  addActions: [],
+  addActions: [{ label: 'Run', icon: Route, open: (navigation) => navigation.replace('Run') }],
+  OngoingCard: ActiveRunCard,
   TodayTiles: MovementTile,
   TrendCards: MovementTrendCards,
 };

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { formatCount } from '@/lib/numbers/format';
 import { formatDate } from '@/lib/time/format';
-import { useEnabledModules } from '@/modules';
+import { useEnabledModules, useModules } from '@/modules';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCurrentMinute, useToday } from '@/stores/clock';
 import { useHasRecords } from '@/stores/records';
@@ -26,6 +26,7 @@ function getGreeting(hour: number): string {
 export function TodayScreen() {
   const today = useToday();
   const hour = new Date(useCurrentMinute()).getHours();
+  const allModules = useModules();
   const modules = useEnabledModules();
   const entities = useMemo(() => modules.flatMap((module) => module.entities), [modules]);
   const isFirstUse = !useHasRecords(entities);
@@ -36,6 +37,7 @@ export function TodayScreen() {
       action={<SyncButton />}
     >
       <SyncNotices />
+      {allModules.map(({ id, OngoingCard }) => OngoingCard && <OngoingCard key={id} />)}
       <AccountNotices />
       {isFirstUse && <FirstEntryCard />}
       {modules.map(

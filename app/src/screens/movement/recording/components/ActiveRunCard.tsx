@@ -1,0 +1,70 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Play from 'lucide-react-native/icons/play';
+import Route from 'lucide-react-native/icons/route';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CardHeader } from '@/components/CardHeader';
+import { Figure } from '@/components/Figure';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { getDistanceUnitLabel } from '@/lib/run/format';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useProfile } from '@/stores/profile';
+import { type RunSnapshot, useActiveRun } from '@/stores/run';
+
+import { useRunActions } from '../hooks/useRunActions';
+import { type RunReadout, useRunReadout } from '../hooks/useRunReadout';
+import { NO_PACE } from './RunFigures';
+import { WriteFailureNotice } from './WriteFailureNotice';
+
+const HEADINGS: Record<RunReadout['status'], { title: string; subtitle: string }> = {
+  recording: { title: 'Run in progress', subtitle: 'Recording your route' },
+  'auto-paused': { title: 'Run auto-paused', subtitle: 'It continues when you move' },
+  paused: { title: 'Run paused', subtitle: 'Open it to resume or finish' },
+  interrupted: { title: 'Your run was interrupted', subtitle: 'Everything up to then is safe' },
+};
+
+/** The way back to the run in progress. Renders nothing without one. */
+export function ActiveRunCard() {
+  const run = useActiveRun();
+  return run && <RunCard run={run} />;
+}
+
+function RunCard({ run }: { run: RunSnapshot }) {
+  const navigation = useAppNavigation();
+  const actions = useRunActions('push');
+  const readout = useRunReadout(run);
+  const unitLabel = getDistanceUnitLabel(useProfile().units);
+
+  function resumeRun() {
+    actions.resume();
+    navigation.navigate('Run');
+  }
+
+  return (
+    <Card className="border border-movement">
+      <Touchable onPress={() => navigation.navigate('Run')} className="gap-3">
+        <CardHeader
+          {...HEADINGS[readout.status]}
+          icon={Route}
+          color="movement"
+          trailing={<Icon icon={ChevronRight} color="muted" size={18} />}
+        />
+        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+          <Figure value={readout.distance} unit={unitLabel} caption="Distance" />
+          <Figure value={readout.time} caption="Time" />
+          <Figure value={readout.averagePace ?? NO_PACE} unit={`/${unitLabel}`} caption="Pace" />
+        </View>
+      </Touchable>
+      {run.hasWriteFailure && <WriteFailureNotice />}
+      {run.status === 'interrupted' && (
+        <View className="flex-row gap-2">
+          <Button label="Resume" icon={Play} className="flex-1" onPress={resumeRun} />
+          <Button label="Save run" variant="secondary" className="flex-1" onPress={actions.save} />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,152 @@
+import type { Page } from '@playwright/test';
+import { expect, pullRecords, test } from './support';
+import {
+  advanceSeconds,
+  holdStopButton,
+  openRunScreen,
+  setLocationScenario,
+  signInAsRunner,
+  startRun,
+} from './support/run';
+
+// The stand-in runs at 3 m/s, and the clock also runs in real time, so the last digit is left open.
+const getFigure = (page: Page, name: RegExp) => page.getByRole('group', { name });
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+test('a run that is paused and reloaded mid-run is recovered and saved once', async ({ page }) => {
+  const email = await signInAsRunner(page, {});
+  await openRunScreen(page);
+  await getButton(page, 'Continue').click();
+  await startRun(page, 335);
+  await getButton(page, 'Pause').click();
+  await advanceSeconds(page, 600);
+  await getButton(page, 'Resume').click();
+  await advanceSeconds(page, 335);
+  await expect(getFigure(page, /^Distance: 2\.0\d kilometres/)).toBeVisible();
+
+  await page.reload();
+  await advanceSeconds(page, 600);
+  await expect(page.getByText('Your run was interrupted')).toBeVisible();
+  await getButton(page, 'Resume').click();
+  await advanceSeconds(page, 335);
+  await expect(getFigure(page, /^Time: 1[67]:/)).toBeVisible();
+  await holdStopButton(page);
+
+  await expect(page.getByText('Moving time')).toBeVisible();
+  await expect
+    .poll(() => pullRecords(email, 'workout'))
+    .toMatchObject([{ type: 'run', minutes: 17, distance_m: expect.closeTo(3050, -2) }]);
+});
+
+test('an interrupted run is saved from Today', async ({ page }) => {
+  const email = await signInAsRunner(page);
+  await openRunScreen(page);
+  await startRun(page, 335);
+  await page.reload();
+
+  await getButton(page, 'Save run').click();
+
+  await expect.poll(() => pullRecords(email, 'workout')).toHaveLength(1);
+});
+
+test('denied location shows the reason and a settings link', async ({ page }) => {
+  await signInAsRunner(page, { answer: 'blocked' });
+  await openRunScreen(page);
+  await getButton(page, 'Continue').click();
+
+  await expect(page.getByText(/can't draw your route or measure distance/)).toBeVisible();
+  await Promise.all([
+    page.waitForEvent('console', (message) => message.text().includes('system settings')),
+    getButton(page, 'Open settings').click(),
+  ]);
+});
+
+test('the run screen opens on return from turning on precise location', async ({ page }) => {
+  await signInAsRunner(page, { access: 'approximate' });
+  await openRunScreen(page);
+  await expect(page.getByText('Precise location is off')).toBeVisible();
+
+  await setLocationScenario(page, { access: 'granted' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByText('GPS strong')).toBeVisible();
+});
+
+test('a run goes on behind Today, even with Movement turned off', async ({ page }) => {
+  await signInAsRunner(page, { access: 'granted' }, 'imperial');
+  await openRunScreen(page);
+  await startRun(page, 0);
+  await getButton(page, 'Minimise run').click();
+  await getButton(page, 'You').click();
+  await page.getByRole('button', { name: 'What you track' }).click();
+  await page.getByRole('switch', { name: /^Movement/ }).click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Today').click();
+  await advanceSeconds(page, 540);
+
+  await page.getByRole('button', { name: /Run in progress/ }).click();
+
+  await expect(getFigure(page, /^Distance: 1\.0\d miles/)).toBeVisible();
+});
+
+test('auto-pause stops the clock while the runner stands', async ({ page }) => {
+  await signInAsRunner(page);
+  await openRunScreen(page);
+  await page.getByRole('switch', { name: /^Auto-pause/ }).click();
+  await startRun(page, 125);
+
+  await setLocationScenario(page, { speed: 0 });
+  await advanceSeconds(page, 300);
+
+  await expect(page.getByText('Auto-paused', { exact: true })).toBeVisible();
+  await expect(getFigure(page, /^Time: 2:/)).toBeVisible();
+});
+
+test('a short press on stop finishes the run through a question', async ({ page }) => {
+  const email = await signInAsRunner(page);
+  await openRunScreen(page);
+  await startRun(page, 100);
+
+  await getButton(page, 'Hold to stop').click();
+  await getButton(page, 'Save run').click();
+
+  await expect.poll(() => pullRecords(email, 'workout')).toHaveLength(1);
+});
+
+test('a run without distance shows no pace and can be discarded', async ({ page }) => {
+  await signInAsRunner(page, { access: 'granted', speed: 0 });
+  await openRunScreen(page);
+  await startRun(page, 60);
+  await expect(getFigure(page, /^Average pace: none/)).toBeVisible();
+
+  await holdStopButton(page);
+  await getButton(page, 'Discard run').click();
+
+  await expect(page.getByText('Log your first entry')).toBeVisible();
+  await expect(page.getByText('Run in progress')).toBeHidden();
+});
+
+test('a dragged map can be recentred', async ({ page }) => {
+  await signInAsRunner(page);
+  await openRunScreen(page);
+  await page.getByRole('img', { name: /^Map of your position/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(80, 160, { steps: 3 });
+  await page.mouse.up();
+
+  await getButton(page, 'Recentre map').click();
+
+  await expect(getButton(page, 'Recentre map')).toBeHidden();
+});
+
+test('signing out warns of a run in progress', async ({ page }) => {
+  await signInAsRunner(page);
+  await openRunScreen(page);
+  await startRun(page, 0);
+  await getButton(page, 'Minimise run').click();
+
+  await getButton(page, 'You').click();
+  await getButton(page, 'Sign out').click();
+
+  await expect(page.getByText(/Your run in progress will be lost/)).toBeVisible();
+});
