@@ -21,7 +21,9 @@ export function CycleRing({ cycle }: { cycle: CurrentCycle }) {
   const getColor = useColors(['cycle', 'calm', 'muted', 'foreground']);
   const dayCount = Math.max(cycle.cycleLength, cycle.cycleDay);
   const dotRadius = Math.min(MAXIMUM_DOT_RADIUS, (2.2 * RADIUS) / dayCount);
-  const dayColors = Array.from({ length: dayCount }, (_, index) => getDayColor(shiftDate(cycle.lastStart, index), cycle));
+  const dayColors = Array.from({ length: dayCount }, (_, index) =>
+    getDayColor(shiftDate(cycle.lastStart, index), cycle),
+  );
   const getCenter = (index: number) => {
     const angle = (2 * Math.PI * index) / dayCount;
     return { cx: SIZE / 2 + RADIUS * Math.sin(angle), cy: SIZE / 2 - RADIUS * Math.cos(angle) };
@@ -30,7 +32,13 @@ export function CycleRing({ cycle }: { cycle: CurrentCycle }) {
     <View className="items-center justify-center self-center" style={{ width: SIZE, height: SIZE }}>
       <View aria-hidden className="absolute inset-0">
         <Svg width={SIZE} height={SIZE}>
-          {dayColors.map((color, index) => (<Circle key={index} {...getCenter(index)} r={dotRadius} fill={getColor(color)} fillOpacity={color === 'muted' ? 0.28 : 1} />))}
+          {dayColors.map((color, index) => (
+            <Circle
+              key={index}
+              {...getCenter(index)}
+              r={dotRadius}
+              fill={getColor(color)}
+              fillOpacity={color === 'muted' ? 0.28 : 1}
             />
           ))}
           <Circle
