@@ -36,6 +36,8 @@ const config: ExpoConfig = {
     // expo-task-manager schedules persisted jobs, which crash without RECEIVE_BOOT_COMPLETED.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
+      // expo-screen-capture declares it for screenshot detection, which the app does not use.
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -78,6 +80,10 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Dayleaf uses Face ID to unlock the app when you turn on the app lock.' },
+    ],
     ['expo-secure-store', { configureAndroidBackup: true }],
     [
       'expo-splash-screen',

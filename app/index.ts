@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';
 import { appState } from '@/device/native/app-state';
+import { authenticator } from '@/device/native/authenticator';
 import { clipboard } from '@/device/native/clipboard';
 import { createCrashReporter } from '@/device/native/crash-reporter';
 import { DateTimePicker } from '@/device/native/date-time-picker';
@@ -19,12 +20,14 @@ import { random } from '@/device/native/random';
 import { secureStore } from '@/device/native/secure-store';
 import { speech } from '@/device/native/speech';
 import { storage } from '@/device/native/storage';
+import { switcherCover } from '@/device/native/switcher-cover';
 import type { DeviceServices } from '@/device/services';
 import { parseConfig } from '@/services/config';
 import { ensureRunRecorder } from '@/services/run/run-recorder';
 
 const device: DeviceServices = {
   appState,
+  authenticator,
   clipboard,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   DateTimePicker,
@@ -42,6 +45,7 @@ const device: DeviceServices = {
   secureStore,
   speech,
   storage,
+  switcherCover,
 };
 
 const config = parseConfig(

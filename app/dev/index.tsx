@@ -3,6 +3,7 @@ import { App } from '@/App';
 import type { DeviceServices } from '@/device/services';
 import { parseConfig } from '@/services/config';
 import { appState } from './device/app-state';
+import { authenticator } from './device/authenticator';
 import { clipboard } from './device/clipboard';
 import { crashReporter } from './device/crash-reporter';
 import { DateTimePicker } from './device/date-time-picker';
@@ -20,11 +21,13 @@ import { random } from './device/random';
 import { secureStore } from './device/secure-store';
 import { speech } from './device/speech';
 import { storage } from './device/storage';
+import { switcherCover } from './device/switcher-cover';
 import './preview.css';
 import './text-input-state';
 
 const device: DeviceServices = {
   appState,
+  authenticator,
   clipboard,
   crashReporter,
   DateTimePicker,
@@ -42,6 +45,7 @@ const device: DeviceServices = {
   secureStore,
   speech,
   storage,
+  switcherCover,
 };
 
 const config = parseConfig({ apiUrl: process.env.EXPO_PUBLIC_API_URL }, { allowsCleartext: true });

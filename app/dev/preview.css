@@ -19,3 +19,36 @@ textarea {
 svg {
   flex-shrink: 0;
 }
+
+.system-prompt {
+  width: 280px;
+  margin: auto;
+  padding: 20px 20px 12px;
+  border-radius: 28px;
+  background: var(--color-surface);
+  color: var(--color-foreground);
+  font:
+    15px/1.4 system-ui,
+    sans-serif;
+  text-align: center;
+}
+
+.system-prompt::backdrop {
+  background: rgb(0 0 0 / 40%);
+}
+
+.system-prompt h2 {
+  font-size: 17px;
+  font-weight: 600;
+}
+
+.system-prompt p {
+  margin: 4px 0 12px;
+}
+
+.system-prompt button {
+  width: 100%;
+  min-height: 44px;
+  color: var(--color-accent);
+  font-weight: 600;
+}

@@ -1,3 +1,4 @@
+import type { AuthenticationResult } from '@/device/authenticator';
 import type { DeviceServices } from '@/device/services';
 import { OutlineMap } from '@/device/map-drawing/OutlineMap';
 import { createEmitter } from '@/lib/events/emitter';
@@ -23,6 +24,10 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
 ) {
   const device = {
     ...createMemoryDevice(),
+    authenticator: {
+      isAvailable: jest.fn(async () => true),
+      authenticate: jest.fn(async (): Promise<AuthenticationResult> => 'success'),
+    },
     clipboard: { copyText: jest.fn(async (_text: string) => undefined) },
     DateTimePicker: TestDateTimePicker,
     haptics: { play: jest.fn() },
@@ -31,6 +36,7 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
     locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' as const },
     MapView: OutlineMap,
     pulseCamera: createTestPulseCamera(),
+    switcherCover: { blocksScreenshots: false, setEnabled: jest.fn(async () => undefined) },
   } satisfies DeviceServices;
   return Object.assign(device, overrides);
 }

@@ -15,6 +15,7 @@ from dayleaf.database import DATABASE_ERRORS
 from dayleaf.encryption.service import WrongMasterKeyError
 from dayleaf.logs import configure_logging
 from dayleaf.settings import Settings
+from dev.access_records import router as access_records_router
 from dev.database import create_database, describe_connection_error
 from dev.logins import create_test_logins
 from dev.outbox import PrintingOutbox
@@ -31,6 +32,7 @@ def create_dev_app(settings: Settings, preview_url: str) -> FastAPI:
     app = create_app(settings, outbox)
     app.include_router(create_dev_router(outbox, preview_url))
     app.include_router(sample_data_router)
+    app.include_router(access_records_router)
     preview_port = urlsplit(preview_url).port
     app.add_middleware(
         CORSMiddleware,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppState } from './app-state';
+import type { Authenticator } from './authenticator';
 import type { Clipboard } from './clipboard';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
@@ -17,10 +18,12 @@ import type { Random } from './random';
 import type { SecureStore } from './secure-store';
 import type { Speech } from './speech';
 import type { DeviceStorage } from './storage';
+import type { SwitcherCover } from './switcher-cover';
 
 /** Every device capability that the app uses. An entry point supplies the implementations. */
 export interface DeviceServices {
   appState: AppState;
+  authenticator: Authenticator;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
@@ -38,4 +41,5 @@ export interface DeviceServices {
   secureStore: SecureStore;
   speech: Speech;
   storage: DeviceStorage;
+  switcherCover: SwitcherCover;
 }

@@ -1,6 +1,8 @@
+import { AppLockGate } from '@/components/lock/AppLockGate';
 import { useThemePreference } from '@/components/theme/useThemePreference';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { RestoringScreen } from '@/screens/onboarding/Restoring.screen';
+import { GoodbyeGate, PendingDeletionGate } from '@/screens/privacy/components/DeletionGates';
 import { useSignInLink } from '@/screens/sign-in/hooks/useSignInLink';
 import { SignInScreen } from '@/screens/sign-in/SignIn.screen';
 import { StoreUnavailableScreen } from '@/screens/sign-in/StoreUnavailable.screen';
@@ -20,17 +22,31 @@ export function SessionGate() {
     case 'unavailable':
       return <StoreUnavailableScreen />;
     case 'signed-out':
-      return <SignInScreen link={link} reason={session.reason} previousEmail={session.email} />;
+      return (
+        <GoodbyeGate removalAt={session.removalAt}>
+          <SignInScreen link={link} reason={session.reason} previousEmail={session.email} />
+        </GoodbyeGate>
+      );
     case 'signed-in':
-      return <ProfileGate key={session.account.id} />;
+      return <AccountGate key={session.account.id} />;
   }
+}
+
+function AccountGate() {
+  useThemePreference(useOptionalProfile()?.theme ?? 'system');
+  return (
+    <AppLockGate>
+      <PendingDeletionGate>
+        <ProfileGate />
+      </PendingDeletionGate>
+    </AppLockGate>
+  );
 }
 
 function ProfileGate() {
   const account = useAccount();
   const profile = useOptionalProfile();
   const { hasCompletedFirstSync } = useSyncStatus();
-  useThemePreference(profile?.theme ?? 'system');
 
   // Onboarding before the first pull would overwrite the profile that the server holds.
   if (account.has_profile && !hasCompletedFirstSync) return <RestoringScreen />;

@@ -4,10 +4,13 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
+import { DeferWhileLocked } from '@/components/lock/DeferWhileLocked';
+import { LockCover } from '@/components/lock/LockCover';
 import { useColor } from '@/components/theme/colors';
 import { MODULES } from '@/modules/list';
 import { accountRoutes } from '@/screens/account/routes';
 import { addRoutes } from '@/screens/add/routes';
+import { privacyRoutes } from '@/screens/privacy/routes';
 import { todayRoutes } from '@/screens/today/routes';
 import { youRoutes } from '@/screens/you/routes';
 
@@ -19,6 +22,7 @@ const Stack = createNativeStackNavigator<StackParameters>();
 const ROUTES = [
   ...accountRoutes,
   ...addRoutes,
+  ...privacyRoutes,
   ...todayRoutes,
   ...youRoutes,
   ...MODULES.flatMap((module) => module.routes),
@@ -41,7 +45,12 @@ export function SignedInStack() {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <DeferWhileLocked fallback={<LockCover />}>{children}</DeferWhileLocked>
+        )}
+      >
         <Stack.Screen name="Tabs" component={RoleTabs} />
         {ROUTES.map(({ name, component, presentation = 'screen' }) => (
           <Stack.Screen

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { AppLockService, type AppLockDevice } from './app-lock/app-lock.service';
 import type { AppConfig } from './config';
 import { followCrashReportSetting } from './crash-reports';
 import { ensureRunRecorder, type RunDevice, type RunRecorder } from './run/run-recorder';
@@ -11,6 +12,7 @@ import { openDeviceValues, type ValueStore } from './storage/value-store';
 
 /** The services that live as long as the app. Those of the account are in `session.state`. */
 export interface Services {
+  appLock: AppLockService;
   config: AppConfig;
   deviceValues: ValueStore<'device'>;
   queryClient: QueryClient;
@@ -20,11 +22,14 @@ export interface Services {
   start(): () => void;
 }
 
-export function createServices(options: SessionServiceOptions & { device: RunDevice }): Services {
+export function createServices(
+  options: SessionServiceOptions & { device: AppLockDevice & RunDevice },
+): Services {
   const { device, config } = options;
   const deviceValues = openDeviceValues(device.storage);
   const runRecorder = ensureRunRecorder(device);
   const session = createSessionService(options);
+  const appLock = new AppLockService(device, session.state);
   // The API client detects a missing connection and fails at once, so queries never pause or retry.
   const requestDefaults = { networkMode: 'always', retry: false } as const;
   const queryClient = new QueryClient({
@@ -41,6 +46,7 @@ export function createServices(options: SessionServiceOptions & { device: RunDev
         const wasSignedIn = previousState.session.status === 'signed-in';
         if (wasSignedIn && state.session.status !== 'signed-in') queryClient.clear();
       }),
+      appLock.start(),
       session.state.subscribe((state) => runRecorder.handleSessionChange(state)),
       session.start(),
     ];
@@ -51,5 +57,5 @@ export function createServices(options: SessionServiceOptions & { device: RunDev
     };
   }
 
-  return { config, deviceValues, queryClient, runRecorder, session, start };
+  return { appLock, config, deviceValues, queryClient, runRecorder, session, start };
 }

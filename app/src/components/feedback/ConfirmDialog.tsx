@@ -3,6 +3,7 @@ import { Modal, ScrollView, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
+import { DeferWhileLocked } from '../lock/DeferWhileLocked';
 import { Text } from '../Text';
 
 interface ConfirmDialogProps {
@@ -28,30 +29,32 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   if (!isOpen) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <ScrollView
-        className="bg-backdrop"
-        contentContainerClassName="grow justify-center px-6 py-16"
+    <DeferWhileLocked>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="fade"
+        aria-label={title}
+        onRequestClose={onCancel}
       >
-        <Card className="gap-2 rounded-4xl p-5">
-          <Text variant="section" role="heading">
-            {title}
-          </Text>
-          <Text className="text-muted">{message}</Text>
-          {children}
-          <View className="mt-3 gap-2">
-            {action && <Button variant="danger" {...action} />}
-            <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-          </View>
-        </Card>
-      </ScrollView>
-    </Modal>
+        <ScrollView
+          className="bg-backdrop"
+          contentContainerClassName="grow justify-center px-6 py-16"
+        >
+          <Card className="gap-2 rounded-4xl p-5">
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            <Text className="text-muted">{message}</Text>
+            {children}
+            <View className="mt-3 gap-2">
+              {action && <Button variant="danger" {...action} />}
+              <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+            </View>
+          </Card>
+        </ScrollView>
+      </Modal>
+    </DeferWhileLocked>
   );
 }

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { getErrorMessage } from '@/services/api/error-messages';
+import { useAppLock } from '@/stores/app-lock';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -24,6 +25,7 @@ interface Toasts {
 
 export function useToasts(): Toasts {
   const { toast } = useToast();
+  const appLock = useAppLock();
 
   function showToast(message: string, isError: boolean, action?: ToastAction) {
     AccessibilityInfo.announceForAccessibility(message);
@@ -53,7 +55,7 @@ export function useToasts(): Toasts {
   }
 
   return {
-    showMessage: (message, action) => showToast(message, false, action),
-    showError: (error) => showToast(getErrorMessage(error), true),
+    showMessage: (message, action) => appLock.runWhenOpen(() => showToast(message, false, action)),
+    showError: (error) => appLock.runWhenOpen(() => showToast(getErrorMessage(error), true)),
   };
 }

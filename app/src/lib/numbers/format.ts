@@ -9,3 +9,9 @@ export function formatInteger(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns "12 kB" or "3.4 MB". */
+export function formatByteCount(byteCount: number): string {
+  const kilobyteCount = Math.ceil(byteCount / 1000);
+  return kilobyteCount < 1000 ? `${kilobyteCount} kB` : `${(byteCount / 1e6).toFixed(1)} MB`;
+}

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useUpdateProfile } from '@/components/hooks/useUpdateProfile';
+import { DataRows } from '@/components/privacy/DataRows';
 import { UnitsControl } from '@/components/profile/UnitsControl';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { useProfile } from '@/stores/profile';
@@ -40,6 +41,7 @@ export function SettingsScreen() {
         </Card>
       )}
       <AccountRows />
+      <DataRows />
     </StackLayout>
   );
 }

@@ -3,12 +3,14 @@ import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
 import { AccountNotices } from '@/components/account/AccountNotices';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
@@ -53,6 +55,14 @@ export function YouScreen() {
         </View>
         <Icon icon={ChevronRight} color="muted" size={18} />
       </Card>
+      <ListGroup>
+        <ListRow
+          leading={<IconBadge icon={ShieldCheck} size={44} isSolid />}
+          title="Privacy"
+          subtitle="Who can see what, app lock and your data"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </ListGroup>
       <ListGroup>
         {role === 'member' && (
           <ListRow

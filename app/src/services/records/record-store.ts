@@ -52,6 +52,8 @@ export interface RecordStore {
   ): void;
   remove(entity: EntityName, id: string): void;
   removeMany(entity: EntityName, ids: readonly string[]): void;
+  /** Deletes the rows whose content the server may not hold: queued, rejected and corrupt ones. */
+  removeUnsynced(entity: EntityName): void;
   listRejected(): readonly RejectedRecord[];
   retryRejected(entity: EntityName, id: string): void;
   /** Gives up a rejected edit. The next sync restores the server's version, if there is one. */
@@ -140,6 +142,12 @@ export function createRecordStore(tables: readonly RowTable[], clock: SyncClock)
     writeEdits(entity, deletions);
   }
 
+  function removeUnsynced(entity: EntityName) {
+    const { table } = getEntity(entity);
+    removeMany(entity, [...table.getPendingVersions().keys()]);
+    table.removeQuarantinedRows();
+  }
+
   const listRange = <E extends EntityName>(entity: E, fromDate?: string, toDate?: string) =>
     getEntity(entity).queries.listRange(fromDate, toDate) as readonly LocalRecord<E>[];
 
@@ -156,6 +164,7 @@ export function createRecordStore(tables: readonly RowTable[], clock: SyncClock)
     saveMany: writeEdits,
     remove: (entity, id) => removeMany(entity, [id]),
     removeMany,
+    removeUnsynced,
     listRejected: () => (rejectedRecords ??= tables.flatMap(listRejectedRows)),
     retryRejected: (entity, id) => resolveRejection(entity, id, 'queued'),
     discardRejected: (entity, id) => resolveRejection(entity, id, 'discarded'),

@@ -163,6 +163,12 @@ export class RowTable {
     }
   }
 
+  removeQuarantinedRows(): void {
+    const prefix = `corrupt/${this.getRowKey('')}`;
+    const keys = this.storage.getAllKeys().filter((key) => key.startsWith(prefix));
+    keys.forEach((key) => this.storage.remove(key));
+  }
+
   private prepareWrite(id: string, { version, data }: RowWrite): PreparedWrite {
     const previous = this.getRow(id);
     const tombstone: StoredRow = { version, data: null, date: UNDATED, lazySlot: null };

@@ -28,7 +28,13 @@ export type Session =
   | { status: 'loading' }
   /** The keychain or the store cannot be read. Nothing was changed, so `restore` can be retried. */
   | { status: 'unavailable' }
-  | { status: 'signed-out'; reason: null | 'expired' | 'revoked'; email: string | null }
+  | {
+      status: 'signed-out';
+      reason: null | 'expired' | 'revoked';
+      email: string | null;
+      /** Set after this device requested the account's deletion: when the server removes it. */
+      removalAt?: string;
+    }
   | { status: 'signed-in'; account: Account };
 
 export interface SessionState {
@@ -119,11 +125,11 @@ export class LocalSession {
   }
 
   /** Deletes the store first: if the keychain then fails, the next launch completes the wipe. */
-  async wipe(reason: 'revoked' | null): Promise<void> {
+  async wipe(reason: 'revoked' | null, removalAt?: string): Promise<void> {
     const { secureStore, storage } = this.options.device;
     const { credentials } = this;
     this.credentials = null;
-    this.publish({ status: 'signed-out', reason, email: reason && this.getEmail() });
+    this.publish({ status: 'signed-out', reason, email: reason && this.getEmail(), removalAt });
     deleteAccountStorage(storage);
     this.removeTemporaryFiles();
     if (credentials?.token && reason === null)

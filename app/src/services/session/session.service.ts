@@ -40,6 +40,10 @@ export interface SessionService {
   refreshAccount(): Promise<void>;
   /** Wipes this device at once, unsynced records included, and revokes the session when online. */
   signOut(): Promise<void>;
+  /** Schedules the account's removal, which signs every device out, and wipes this one. */
+  deleteAccount(): Promise<void>;
+  /** Undoes `deleteAccount`, after a new sign-in. */
+  cancelAccountDeletion(): Promise<void>;
   /** Reads the stored session, if the status is `loading` or `unavailable`. Never rejects. */
   restore(): Promise<void>;
   /** Restores the session and keeps it renewed. Returns the function that stops the service. */
@@ -206,6 +210,17 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
     async signOut() {
       await runTransition(() => local.wipe(null));
       void revokeQueuedTokens();
+    },
+    async deleteAccount() {
+      // One transition, so that a concurrent `session_revoked` reply cannot wipe first.
+      await runTransition(async () => {
+        const { removal_at } = await getData(api.POST('/account/delete'));
+        await local.wipe(null, removal_at);
+      });
+      void revokeQueuedTokens();
+    },
+    async cancelAccountDeletion() {
+      local.updateAccount(await getData(api.POST('/account/restore')));
     },
     restore,
     start() {

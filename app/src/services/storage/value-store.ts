@@ -14,7 +14,10 @@ export interface ValueKey<Scope extends ValueScope, Value> {
   schema: ZodType<Value>;
 }
 
-/** Declares a value that is encrypted, never synced, and wiped with the account's records. */
+/**
+ * Declares a value that is encrypted, never synced, and wiped with the account's records. A value
+ * named `<module id>/…` is also removed when that module is erased.
+ */
 export function defineAccountValue<Value>(
   name: string,
   schema: ZodType<Value>,
@@ -36,6 +39,8 @@ export interface ValueStore<Scope extends ValueScope> {
   /** Throws StorageWriteError when the write fails. */
   set<Value>(key: ValueKey<Scope, Value>, value: Value): void;
   remove(key: ValueKey<Scope, unknown>): void;
+  /** Removes every value whose name starts with `namePrefix`. */
+  removeByPrefix(namePrefix: string): void;
   subscribe(listener: () => void): () => void;
 }
 
@@ -64,6 +69,12 @@ export function createValueStore<Scope extends ValueScope>(
     remove(key) {
       storage.remove(getStorageKey(key));
       parsedValues.delete(key.name);
+      changes.emit();
+    },
+    removeByPrefix(namePrefix) {
+      const keyPrefix = getStorageKey({ name: namePrefix });
+      const keys = storage.getAllKeys().filter((key) => key.startsWith(keyPrefix));
+      keys.forEach((key) => storage.remove(key));
       changes.emit();
     },
     subscribe: changes.subscribe,

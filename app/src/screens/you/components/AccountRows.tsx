@@ -1,6 +1,6 @@
-import Building from 'lucide-react-native/icons/building-2';
 import Mail from 'lucide-react-native/icons/mail';
 
+import { EmployerRow } from '@/components/account/EmployerRow';
 import { ProtectionRow } from '@/components/account/ProtectionRow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -9,18 +9,10 @@ import { useAccount } from '@/stores/session';
 
 export function AccountRows() {
   const navigation = useAppNavigation();
-  const { role, employer_name: employerName } = useAccount();
+  const { role } = useAccount();
   return (
     <ListGroup>
-      {role === 'member' && (
-        <ListRow
-          icon={Building}
-          color="medications"
-          title="Employer"
-          subtitle={employerName ? `Provided by ${employerName}` : 'Add an employer code'}
-          onPress={() => navigation.navigate('Employer')}
-        />
-      )}
+      {role === 'member' && <EmployerRow />}
       <ListRow
         icon={Mail}
         color="nutrition"

@@ -1,0 +1,143 @@
+import { useQuery } from '@tanstack/react-query';
+import Bug from 'lucide-react-native/icons/bug';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { useToasts } from '@/components/feedback/useToasts';
+import { SegmentedControl } from '@/components/forms/SegmentedControl';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { ListGroup } from '@/components/ListGroup';
+import { formatCount } from '@/lib/numbers/format';
+import { COVER_ENABLED, LOCK_TIMEOUT_MS } from '@/services/app-lock/settings';
+import { useAppLock, useIsCoverEnabled } from '@/stores/app-lock';
+import { useCrashReportSetting } from '@/stores/crash-reports';
+import { useDevice } from '@/stores/device';
+import { useAccountValue, useAccountValueStore } from '@/stores/values';
+
+const MINUTE_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = MINUTE_MS;
+const TIMEOUT_OPTIONS = [
+  { value: 0, label: 'At once' },
+  ...[1, 5, 15].map((minutes) => ({ value: minutes * MINUTE_MS, label: `${minutes} min` })),
+];
+
+export function PhoneSettings() {
+  const { crashReporter } = useDevice();
+  return (
+    <ListGroup>
+      <AppLockSetting />
+      <CoverSetting />
+      {crashReporter.isConfigured && <CrashReportSetting />}
+    </ListGroup>
+  );
+}
+
+/** Returns a function that runs a storage write and shows its failure. */
+function useSaveSetting(): (write: () => void) => void {
+  const { showError } = useToasts();
+  return (write) => {
+    try {
+      write();
+    } catch (error) {
+      showError(error);
+    }
+  };
+}
+
+function describeLock(timeoutMs: number | null, hasPasscode: boolean): string {
+  if (timeoutMs === null) return 'Face, fingerprint or passcode';
+  if (!hasPasscode) return 'Paused until this phone has a passcode';
+  if (timeoutMs === 0) return 'As soon as you leave';
+  return `After ${formatCount(timeoutMs / MINUTE_MS, 'minute')} away`;
+}
+
+function AppLockSetting() {
+  const appLock = useAppLock();
+  const { authenticator } = useDevice();
+  const values = useAccountValueStore();
+  const timeoutMs = useAccountValue(LOCK_TIMEOUT_MS);
+  const saveSetting = useSaveSetting();
+  const [needsPasscode, setNeedsPasscode] = useState(false);
+  // A query, because queries reload on the return from the system settings.
+  const { data: hasPasscode = true } = useQuery({
+    queryKey: ['has-passcode'],
+    queryFn: () => authenticator.isAvailable(),
+  });
+  const saveTimeout = (value: number) => saveSetting(() => values.set(LOCK_TIMEOUT_MS, value));
+
+  async function changeLock(isOn: boolean) {
+    const result = await appLock.authenticate(isOn ? 'Turn on app lock' : 'Turn off app lock');
+    if (result === 'failed') return;
+    if (!isOn) saveSetting(() => values.remove(LOCK_TIMEOUT_MS));
+    else if (result === 'unavailable') setNeedsPasscode(true);
+    else saveTimeout(DEFAULT_TIMEOUT_MS);
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon={Lock}
+        color="medications"
+        title="App lock"
+        subtitle={describeLock(timeoutMs, hasPasscode)}
+        isOn={timeoutMs !== null}
+        onChange={(isOn) => void changeLock(isOn)}
+      />
+      {timeoutMs !== null && hasPasscode && (
+        <View className="pb-3">
+          <SegmentedControl
+            label="Lock after"
+            options={TIMEOUT_OPTIONS}
+            value={timeoutMs}
+            onChange={saveTimeout}
+          />
+        </View>
+      )}
+      <ConfirmDialog
+        isOpen={needsPasscode}
+        title="Set a passcode first"
+        message="App lock uses your phone's own screen lock. Set one in your phone's settings, then come back."
+        cancelLabel="OK"
+        onCancel={() => setNeedsPasscode(false)}
+      />
+    </>
+  );
+}
+
+function CoverSetting() {
+  const { blocksScreenshots } = useDevice().switcherCover;
+  const values = useAccountValueStore();
+  const isLockOn = useAccountValue(LOCK_TIMEOUT_MS) !== null;
+  const isEnabled = useIsCoverEnabled();
+  const saveSetting = useSaveSetting();
+  const description = isLockOn ? 'Always on with app lock' : 'Covers the screen when you leave';
+  return (
+    <SwitchRow
+      icon={EyeOff}
+      color="calm"
+      title="Hide in app switcher"
+      subtitle={blocksScreenshots ? `${description}, and blocks screenshots` : description}
+      isOn={isEnabled}
+      isDisabled={isLockOn}
+      onChange={(isOn) => saveSetting(() => values.set(COVER_ENABLED, isOn))}
+    />
+  );
+}
+
+function CrashReportSetting() {
+  const { isEnabled, setEnabled } = useCrashReportSetting();
+  const saveSetting = useSaveSetting();
+  return (
+    <SwitchRow
+      icon={Bug}
+      color="sleep"
+      title="Send crash reports"
+      subtitle="What broke, never what you log"
+      isOn={isEnabled}
+      onChange={(isOn) => saveSetting(() => setEnabled(isOn))}
+    />
+  );
+}

@@ -1,0 +1,156 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building-2';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+
+import type { ColorName } from '@/components/theme/colors';
+
+import type { Statement } from './components/StatementList';
+
+export type PartyId = 'employer' | 'lab' | 'professionals' | 'dayleaf';
+
+/** Someone who might see a member's data. docs/privacy.md names the test for each statement. */
+export interface Party {
+  title: string;
+  summary: string;
+  icon: LucideIcon;
+  color: ColorName;
+  headline: string;
+  message: string;
+  sections: { title: string; kind: 'visible' | 'never' | 'note'; statements: Statement[] }[];
+}
+
+const STAFF_SECTIONS: Party['sections'] = [
+  {
+    title: "They can't see",
+    kind: 'never',
+    statements: [
+      { title: 'Anything you log', detail: 'Moods, journal, routes, sleep and all the rest' },
+      { title: 'Your profile', detail: 'Your name, e-mail address or employer' },
+      { title: 'That you use Dayleaf', detail: 'They have no list of members to search' },
+    ],
+  },
+  {
+    title: 'Good to know',
+    kind: 'note',
+    statements: [
+      {
+        title: 'You can check',
+        detail: 'If staff ever open or change something of yours, Access history shows it.',
+      },
+    ],
+  },
+];
+
+export const PARTIES: Record<PartyId, Party> = {
+  employer: {
+    title: 'Your employer',
+    summary: 'We tell them nothing about you',
+    icon: Building,
+    color: 'accent',
+    headline: 'Nothing about you',
+    message: 'An employer can pay for Dayleaf, but has no login and gets no report on any person.',
+    sections: [
+      {
+        title: 'They can see',
+        kind: 'visible',
+        statements: [
+          {
+            title: 'Roughly how many people joined',
+            detail: 'One number, rounded down to the nearest 5, and hidden below 10',
+          },
+        ],
+      },
+      {
+        title: 'We never tell them',
+        kind: 'never',
+        statements: [
+          { title: 'Whether you joined', detail: 'No names and no e-mail addresses' },
+          { title: 'When you use Dayleaf', detail: 'No activity, and no last-seen date' },
+          { title: 'Anything you log', detail: 'Not even as a team average' },
+        ],
+      },
+      {
+        title: 'Good to know',
+        kind: 'note',
+        statements: [
+          {
+            title: 'A work mailbox is theirs',
+            detail:
+              'They could see sign-in e-mails sent there, and so learn that you use Dayleaf. A personal address avoids that.',
+          },
+          { title: 'If you leave, you keep everything', detail: 'Your account is yours.' },
+        ],
+      },
+    ],
+  },
+  lab: {
+    title: 'The lab',
+    summary: 'None of your records',
+    icon: FlaskConical,
+    color: 'calm',
+    headline: 'None of your records',
+    message: 'Lab staff have their own Dayleaf accounts, which give them no way into yours.',
+    sections: STAFF_SECTIONS,
+  },
+  professionals: {
+    title: 'Professionals',
+    summary: 'None of your records',
+    icon: Stethoscope,
+    color: 'sleep',
+    headline: 'None of your records',
+    message:
+      'Health professionals have their own Dayleaf accounts, which give them no way into yours.',
+    sections: STAFF_SECTIONS,
+  },
+  dayleaf: {
+    title: 'Dayleaf',
+    summary: 'Our server can decrypt your records',
+    icon: Leaf,
+    color: 'mood',
+    headline: 'Our server can decrypt your records',
+    message:
+      'That is how they reach a new phone and your export. They are not end-to-end encrypted.',
+    sections: [
+      {
+        title: 'We hold',
+        kind: 'visible',
+        statements: [
+          {
+            title: 'Your words and routes',
+            detail: 'Stored encrypted, with a key for your account that our server keeps',
+          },
+          {
+            title: 'Scores, measurements and times',
+            detail: 'Stored without that extra encryption',
+          },
+          {
+            title: 'Account details',
+            detail: 'Your e-mail address, any employer and the models of your phones',
+          },
+        ],
+      },
+      {
+        title: 'Your records are never',
+        kind: 'never',
+        statements: [
+          { title: 'Sold', detail: 'Not to anyone, in any form' },
+          { title: 'Used for advertising', detail: 'The app has no ads and no ad trackers' },
+          { title: 'Put in logs or crash reports', detail: 'Those say only which code ran' },
+        ],
+      },
+      {
+        title: 'Good to know',
+        kind: 'note',
+        statements: [
+          {
+            title: 'The people who run the server',
+            detail:
+              'Someone with direct access to it and its keys could read records, and Access history would not show that.',
+          },
+        ],
+      },
+    ],
+  },
+};

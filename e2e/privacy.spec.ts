@@ -1,0 +1,121 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { strFromU8, unzipSync } from 'fflate';
+
+import { createMoodEntry } from '../app/test/mood-entry';
+import { callDevRoute, expect, pullRecords, signIn, signInAsNewMember, test } from './support';
+import { deleteAccount, openPrivacy } from './support/privacy';
+
+function signInWithJournal(page: Page): Promise<string> {
+  return signInAsNewMember(page, {
+    profile: { name: 'Member' },
+    records: [{ entity: 'mood_entry', data: createMoodEntry({ journal: 'MARKER' }) }],
+  });
+}
+
+/** The preview's stand-ins keep the store and the keychain in localStorage. */
+const dumpPhone = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+
+test('Privacy says that the server can decrypt records and never sells them', async ({ page }) => {
+  await signInWithJournal(page);
+
+  await openPrivacy(page);
+
+  await expect(page.getByText('Our server can decrypt your records')).toBeVisible();
+  await expect(page.getByText('They are never sold or used for advertising.')).toBeVisible();
+});
+
+test('Privacy counts the signed-in devices', async ({ page }) => {
+  await signInWithJournal(page);
+
+  await openPrivacy(page);
+
+  await expect(page.getByRole('button', { name: /^Devices/ })).toContainText('2 signed in');
+});
+
+test('staff are offered only what applies to them', async ({ page }) => {
+  await signIn(page, 'operator@example.com');
+
+  await openPrivacy(page);
+
+  await expect(page.getByRole('button', { name: /^Export data/ })).toBeVisible();
+  await expect(page.getByText(/employer|Access history|Erase records|Delete account/i)).toHaveCount(
+    0,
+  );
+});
+
+test('the access history loads older pages while scrolling', async ({ page }) => {
+  const email = await signInWithJournal(page);
+  await callDevRoute('/access-records', { email, record_count: 60 });
+  await openPrivacy(page);
+  await page.getByRole('button', { name: /^Access history/ }).click();
+  await page
+    .getByText(/^Test Operator · Today/)
+    .first()
+    .hover();
+
+  const [response] = await Promise.all([
+    page.waitForResponse(/access-records\?cursor=/),
+    page.mouse.wheel(0, 10_000),
+  ]);
+
+  expect((await response.json()).records).toHaveLength(10);
+});
+
+test('the export is a ZIP of JSON files', { tag: '@acceptance-11' }, async ({ page }) => {
+  const email = await signInWithJournal(page);
+  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await page.getByRole('button', { name: /^Settings/ }).click();
+  await page.getByRole('button', { name: /^Export data/ }).click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export my data' }).click(),
+  ]);
+
+  const files = Object.entries(unzipSync(await readFile(await download.path())));
+  const recordsByFile = files.map(([name, bytes]) => [name, JSON.parse(strFromU8(bytes))]);
+  expect(download.suggestedFilename()).toMatch(/^dayleaf-export-\d{4}-\d\d-\d\d\.zip$/);
+  expect(Object.fromEntries(recordsByFile)).toMatchObject({
+    'profile.json': [{ email, name: 'Member' }],
+    'mood_entry.json': [{ journal: 'MARKER' }],
+  });
+});
+
+test('erasing a module clears it on the server and on the phone', async ({ page }) => {
+  const email = await signInWithJournal(page);
+  await openPrivacy(page);
+  await page.getByRole('button', { name: /^Erase records/ }).click();
+  expect(await dumpPhone(page)).toContain('MARKER');
+
+  await page.getByRole('button', { name: /^Mood/ }).click();
+  await page.getByRole('button', { name: 'Erase for good' }).click();
+
+  await expect(page.getByText('Mood records erased').first()).toBeVisible();
+  expect(await pullRecords(email, 'mood_entry')).toEqual([]);
+  expect(await dumpPhone(page)).not.toContain('MARKER');
+});
+
+test('deleting the account wipes the phone and gives the removal date', async ({ page }) => {
+  await signInWithJournal(page);
+  await openPrivacy(page);
+
+  await deleteAccount(page);
+
+  await expect(page.getByText(/will be removed on \d{1,2} \w+ \d{4}/)).toBeVisible();
+  expect(await dumpPhone(page)).not.toContain('MARKER');
+});
+
+test('signing in before the removal can undo the deletion', async ({ page, openPhone }) => {
+  const email = await signInWithJournal(page);
+  await openPrivacy(page);
+  await deleteAccount(page);
+  await expect(page.getByRole('heading', { name: 'Take care' })).toBeVisible();
+  const secondPhone = await openPhone();
+  await signIn(secondPhone, email);
+
+  await secondPhone.getByRole('button', { name: 'Keep my account' }).click();
+
+  await expect(secondPhone.getByRole('button', { name: 'Add an entry' })).toBeVisible();
+  expect(await dumpPhone(secondPhone)).toContain('MARKER');
+});
