@@ -3,6 +3,7 @@
 from dayleaf.calm.entities import SESSION
 from dayleaf.cycle.entities import CYCLE_DAY, PREGNANCY
 from dayleaf.habits.entities import HABIT, HABIT_CHECK
+from dayleaf.medications.entities import DOSE_LOG, MEDICATION
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
 from dayleaf.nutrition.entities import MEAL_ENTRY, WATER_ENTRY, WATER_GOAL
@@ -29,6 +30,8 @@ ENTITIES = (
     HABIT_CHECK,
     CYCLE_DAY,
     PREGNANCY,
+    MEDICATION,
+    DOSE_LOG,
 )
 
 ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}

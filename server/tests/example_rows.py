@@ -145,4 +145,26 @@ EXAMPLE_ROWS = {
         EXAMPLE_UUID,
         {"due_date": "2026-03-01", "active": False, "ended_on": "2026-03-04"},
     ),
+    "medication": (
+        EXAMPLE_UUID,
+        {
+            "name": MARKER,
+            "dose": MARKER,
+            "times": ["08:00", "20:00"],
+            "start": "2026-02-01",
+            "end": "2026-04-01",
+            "created_at": "2026-02-01T07:00:00.000Z",
+            "past_schedules": [{"until": "2026-02-10", "dose": MARKER, "times": ["09:00"]}],
+        },
+    ),
+    "dose_log": (
+        f"{EXAMPLE_UUID}:2026-03-01:08:00",
+        {
+            "medication_id": EXAMPLE_UUID,
+            "date": "2026-03-01",
+            "time": "08:00",
+            "scheduled_at": "2026-03-01T07:00:00.000Z",
+            "status": "taken",
+        },
+    ),
 }

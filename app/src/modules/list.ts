@@ -1,9 +1,16 @@
 import { calmModule } from '@/screens/calm/module';
 import { cycleModule } from '@/screens/cycle/module';
+import { medicationsModule } from '@/screens/medications/module';
 import { moodModule } from '@/screens/mood/module';
 import { movementModule } from '@/screens/movement/module';
 
 import type { TrackingModule } from './types';
 
 /** In the order in which Today, Trends, onboarding and the add sheet show them. */
-export const MODULES: TrackingModule[] = [moodModule, movementModule, calmModule, cycleModule];
+export const MODULES: TrackingModule[] = [
+  moodModule,
+  movementModule,
+  calmModule,
+  medicationsModule,
+  cycleModule,
+];

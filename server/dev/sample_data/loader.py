@@ -11,7 +11,7 @@ from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
 from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, get_current_stamp
-from dev.sample_data import calm, cycle, habits, mood, nutrition, sleep, vitals
+from dev.sample_data import calm, cycle, habits, medications, mood, nutrition, sleep, vitals
 from dev.sample_data.profile import create_profile_row
 from dev.sample_data.year import SampleRow, SampleYear
 
@@ -24,6 +24,7 @@ GENERATORS: dict[str, Callable[[SampleYear, Random], Iterable[SampleRow]]] = {
     "vitals": vitals.generate_rows,
     "calm": calm.generate_rows,
     "cycle": cycle.generate_rows,
+    "medications": medications.generate_rows,
 }
 
 

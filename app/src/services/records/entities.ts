@@ -51,6 +51,8 @@ export const ENTITIES = {
   habit_check: { getDate: (data) => data.date },
   cycle_day: { getDate: (data) => data.date },
   pregnancy: {},
+  medication: {},
+  dose_log: { getDate: (data) => data.date },
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }

@@ -1,0 +1,159 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { parseISO } from 'date-fns';
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useCloseForm } from '@/components/feedback/DiscardGuard';
+import { Notice } from '@/components/feedback/Notice';
+import { Chip } from '@/components/forms/Chip';
+import { DateTimeField } from '@/components/forms/DateTimeField';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { useRecordActions } from '@/components/hooks/useRecordActions';
+import { IconButton } from '@/components/IconButton';
+import { SheetLayout } from '@/layouts/Sheet.layout';
+import { medicationFormSchema } from '@/lib/medications/medication-form';
+import {
+  editMedication,
+  hasScheduleChanged,
+  type MedicationEdit,
+} from '@/lib/medications/schedule';
+import { suggestMedicationNames } from '@/lib/medications/suggest-names';
+import { shiftDate, toCalendarDate } from '@/lib/time/calendar';
+import { useRouteParameters } from '@/navigation/hooks';
+import { useToday } from '@/stores/clock';
+import { useDevice } from '@/stores/device';
+import { useRecordsInRange, useRecordStore } from '@/stores/records';
+
+import { DoseTimesField } from './components/DoseTimesField';
+
+const DEFAULT_COURSE_DAY_COUNT = 7;
+
+export function MedicationSheet() {
+  const { medicationId } = useRouteParameters<'Medication'>();
+  const { random } = useDevice();
+  const today = useToday();
+  const store = useRecordStore();
+  const [id] = useState(() => medicationId ?? random.createUuid());
+  const [saved] = useState(() => store.get('medication', id)?.data);
+  const { control, formState, handleSubmit, setValue } = useForm<MedicationEdit>({
+    resolver: zodResolver(medicationFormSchema),
+    defaultValues: saved ?? { name: '', dose: '', times: ['08:00'], start: today, end: null },
+  });
+  const [name, dose, times, start, end] = useWatch({
+    control,
+    name: ['name', 'dose', 'times', 'start', 'end'],
+  });
+  const { saveRecord, removeRecord } = useRecordActions();
+  const closeForm = useCloseForm();
+  const suggestions = formState.dirtyFields.name ? suggestMedicationNames(name) : [];
+  const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
+
+  // Once a dose is logged today, a new schedule starting today could ask for a second one.
+  const hasLogToday = useRecordsInRange('dose_log', today, today).some(
+    ({ data }) => data.medication_id === id,
+  );
+  const effectiveDate = hasLogToday ? shiftDate(today, 1) : today;
+
+  const saveMedication = handleSubmit((edit) => {
+    const data = saved
+      ? editMedication(saved, edit, effectiveDate)
+      : { ...edit, created_at: new Date().toISOString(), past_schedules: [] };
+    if (saveRecord('medication', id, data, 'Medication saved')) closeForm();
+  });
+
+  function deleteMedication() {
+    if (removeRecord('medication', id, 'Medication and its history deleted')) closeForm();
+  }
+
+  return (
+    <SheetLayout
+      title={saved ? 'Edit medication' : 'Add a medication'}
+      hasUnsavedChanges={formState.isDirty}
+      action={
+        saved && (
+          <IconButton
+            icon={Trash}
+            color="danger"
+            label="Delete medication"
+            onPress={deleteMedication}
+          />
+        )
+      }
+      footer={<Button label="Save medication" onPress={saveMedication} />}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Medicine or supplement"
+        autoCorrect={false}
+      />
+      {suggestions.length > 0 && (
+        <View role="group" aria-label="Suggestions" className="flex-row flex-wrap gap-2">
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              onPress={() => setValue('name', suggestion, changeOptions)}
+            />
+          ))}
+        </View>
+      )}
+      <FormTextField
+        control={control}
+        name="dose"
+        label="Amount"
+        placeholder="Such as 200 mg or 1 tablet"
+        autoCapitalize="none"
+      />
+      <DoseTimesField
+        times={times}
+        error={formState.errors.times?.message}
+        onChange={(newTimes) => setValue('times', newTimes, changeOptions)}
+      />
+      {saved && hasScheduleChanged(saved, { dose, times }) && (
+        <Notice
+          icon={Info}
+          message={`This applies from ${hasLogToday ? 'tomorrow' : 'today'}. Earlier doses stay as they were.`}
+        />
+      )}
+      <View>
+        <DateTimeField
+          label="First day"
+          mode="date"
+          value={parseISO(start)}
+          onChange={(date) => setValue('start', toCalendarDate(date), changeOptions)}
+        />
+        <View className="px-1">
+          <SwitchRow
+            title="Has a last day"
+            isOn={end !== null}
+            onChange={(isOn) =>
+              setValue(
+                'end',
+                isOn
+                  ? shiftDate(start > today ? start : today, DEFAULT_COURSE_DAY_COUNT - 1)
+                  : null,
+                changeOptions,
+              )
+            }
+          />
+        </View>
+        {end !== null && (
+          <DateTimeField
+            label="Last day"
+            mode="date"
+            value={parseISO(end)}
+            error={formState.errors.end?.message}
+            onChange={(date) => setValue('end', toCalendarDate(date), changeOptions)}
+          />
+        )}
+      </View>
+    </SheetLayout>
+  );
+}
