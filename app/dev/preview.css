@@ -1,6 +1,6 @@
 /* Switch animates the `start` style property, which Reanimated does not apply in a browser. */
 [role='switch'][aria-checked='true'] .switch__thumb {
-  inset-inline-start: 18px;
+  inset-inline-start: 18px !important;
 }
 
 /* Button passes --color-default-hover to a colour parser that rejects an unresolved color-mix(). */

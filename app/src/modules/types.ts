@@ -3,8 +3,10 @@ import type { ComponentType } from 'react';
 
 import type { ColorName } from '@/components/theme/colors';
 import type { AppNavigation, RouteDefinition } from '@/navigation/types';
+import type { ErasableModuleId } from '@/services/api/types';
 import type { EntityName } from '@/services/records/entities';
 import type { RecordStore } from '@/services/records/record-store';
+import type { Services } from '@/services/services';
 
 export interface AddAction {
   label: string;
@@ -26,8 +28,8 @@ export interface MoodFactor {
 }
 
 export interface TrackingModule {
-  /** Stored in the profile's `modules`. */
-  id: string;
+  /** Stored in the profile's `modules`, and equal to the `module` of its entities on the server. */
+  id: ErasableModuleId;
   title: string;
   description: string;
   icon: LucideIcon;
@@ -46,5 +48,7 @@ export interface TrackingModule {
   TodayTiles: ComponentType;
   /** Renders one or more TrendCards. */
   TrendCards: ComponentType;
+  /** Called when the module is erased. Discards whatever is still being recorded in memory. */
+  stopRecording?: (services: Services) => void;
   listMoodFactors?: (store: RecordStore, fromDate: string, toDate: string) => MoodFactor[];
 }

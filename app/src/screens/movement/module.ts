@@ -19,5 +19,6 @@ export const movementModule: TrackingModule = {
   addActions: [{ label: 'Run', icon: Route, open: (navigation) => navigation.replace('Run') }],
   OngoingCard: ActiveRunCard,
   TodayTiles: MovementTile,
+  stopRecording: ({ runRecorder }) => runRecorder.discard(),
   TrendCards: MovementTrendCards,
 };

@@ -38,7 +38,7 @@ export function OnboardingScreen() {
   const form = useProfileForm();
   const [stepIndex, setStepIndex] = useState(0);
   const [units, setUnits] = useState(() => locale.getDefaultUnits());
-  const [enabledIds, setEnabledIds] = useState(() =>
+  const [enabledIds, setEnabledIds] = useState<string[]>(() =>
     modules.filter(({ isOffByDefault }) => !isOffByDefault).map(({ id }) => id),
   );
   const [hasAccepted, setHasAccepted] = useState(false);

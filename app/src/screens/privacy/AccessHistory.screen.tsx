@@ -99,7 +99,8 @@ function AccessRow({ record, isFirst, isLast }: AccessRowProps) {
       className={cn(
         'mx-4 bg-surface px-4',
         isFirst && 'rounded-t-3xl pt-1',
-        isLast && 'rounded-b-3xl pb-1',
+        // The overlap hides the gap that a fractional row height leaves.
+        isLast ? 'rounded-b-3xl pb-1' : '-mb-px pb-px',
       )}
     >
       {!isFirst && <View className="h-px bg-separator" />}

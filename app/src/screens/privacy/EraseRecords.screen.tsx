@@ -14,7 +14,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { eraseModule } from '@/services/account-data/erase-module';
 import { useDevice } from '@/stores/device';
 import { useHasRecords } from '@/stores/records';
-import { useSessionService } from '@/stores/session';
+import { useServices } from '@/stores/services';
 
 import { RequestError } from './components/RequestError';
 
@@ -61,11 +61,11 @@ function ModuleRow({ module, onPress }: { module: TrackingModule; onPress: () =>
 }
 
 function EraseDialog({ module, onClose }: { module: TrackingModule; onClose: () => void }) {
-  const sessionService = useSessionService();
+  const services = useServices();
   const { files } = useDevice();
   const { showMessage } = useToasts();
   const erasure = useMutation({
-    mutationFn: () => eraseModule(module, sessionService, files),
+    mutationFn: () => eraseModule(services, files, module),
     onSuccess() {
       onClose();
       showMessage(`${module.title} records erased`);

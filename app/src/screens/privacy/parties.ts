@@ -137,7 +137,7 @@ export const PARTIES: Record<PartyId, Party> = {
         statements: [
           { title: 'Sold', detail: 'Not to anyone, in any form' },
           { title: 'Used for advertising', detail: 'The app has no ads and no ad trackers' },
-          { title: 'Put in logs or crash reports', detail: 'Those say only which code ran' },
+          { title: 'Put in logs or crash reports', detail: 'Those hold only technical details' },
         ],
       },
       {

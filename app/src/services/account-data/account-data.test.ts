@@ -19,7 +19,7 @@ let app;
 const saveJournal = () =>
   app.records.save('mood_entry', 'a', createMoodEntry({ journal: 'MARKER' }));
 const getSession = () => app.session.state.getState().session;
-const eraseMood = () => eraseModule(MOOD_MODULE, app.session, device.files);
+const eraseMood = () => eraseModule(app, device.files, MOOD_MODULE);
 const exportData = () =>
   downloadExport(app, device.files, {
     fileName: 'export.zip',

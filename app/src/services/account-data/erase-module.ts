@@ -1,21 +1,26 @@
 import type { Files } from '@/device/files';
-import type { Schemas } from '../api/types';
+import type { ErasableModuleId } from '../api/types';
 import type { EntityName } from '../records/entities';
-import type { SessionService } from '../session/session.service';
+import type { Services } from '../services';
 
-type ErasableModuleId = Schemas['ModuleErasureRequest']['module'];
+export interface ErasableModule {
+  id: ErasableModuleId;
+  entities: readonly EntityName[];
+  stopRecording?: (services: Services) => void;
+}
 
 /**
  * Erases a module's records on the server, then what only this device holds: unsynced rows, account
  * values named `<module id>/…` and exported files. A rejected request changes nothing here.
  */
 export async function eraseModule(
-  module: { id: string; entities: readonly EntityName[] },
-  session: SessionService,
+  services: Services,
   files: Files,
+  module: ErasableModule,
 ): Promise<void> {
-  const { records, values, sync } = session.state.getState().accountServices;
-  await session.api.POST('/account/erase', { body: { module: module.id as ErasableModuleId } });
+  const { records, values, sync } = services.session.state.getState().accountServices;
+  await services.session.api.POST('/account/erase', { body: { module: module.id } });
+  module.stopRecording?.(services);
   module.entities.forEach((entity) => records.removeUnsynced(entity));
   values.removeByPrefix(`${module.id}/`);
   files.removeTemporaryFiles();

@@ -33,9 +33,9 @@ const chunkSchema = z.array(
   ]),
 );
 
-const HEADER = defineAccountValue('run/header', headerSchema);
+const HEADER = defineAccountValue('movement/run/header', headerSchema);
 const getChunkKey = (index: number) =>
-  defineAccountValue<RecordingEvent[]>(`run/chunk/${index}`, chunkSchema);
+  defineAccountValue<RecordingEvent[]>(`movement/run/chunk/${index}`, chunkSchema);
 
 export type RunStart = Omit<z.infer<typeof headerSchema>, 'lastChunkIndex' | 'isEnded'>;
 

@@ -89,7 +89,7 @@ describe('after the process is killed', () => {
   });
 
   it('recovers the rest of a log that has an unreadable chunk', async () => {
-    phone.getAccountEntries().set('value/run/chunk/4', '{"truncated');
+    phone.getAccountEntries().set('value/movement/run/chunk/4', '{"truncated');
 
     await relaunchApp();
 

@@ -2,11 +2,15 @@ import type { ZodType } from 'zod';
 import type { DeviceStorage, StorageInstance } from '@/device/storage';
 import { createEmitter } from '@/lib/events/emitter';
 import { parseJson } from '@/lib/json/parse-json';
+import type { ErasableModuleId } from '../api/types';
 import { createStorageHandle } from './storage-handle';
 
 const DEVICE_INSTANCE_ID = 'device';
 
 export type ValueScope = 'account' | 'device';
+
+/** Erasing a module removes the values under its id, so any value that holds its data goes there. */
+type AccountValueName = `${ErasableModuleId | 'app-lock' | 'session' | 'sync'}/${string}`;
 
 export interface ValueKey<Scope extends ValueScope, Value> {
   scope: Scope;
@@ -14,12 +18,9 @@ export interface ValueKey<Scope extends ValueScope, Value> {
   schema: ZodType<Value>;
 }
 
-/**
- * Declares a value that is encrypted, never synced, and wiped with the account's records. A value
- * named `<module id>/…` is also removed when that module is erased.
- */
+/** Declares a value that is encrypted, never synced, and wiped with the account's records. */
 export function defineAccountValue<Value>(
-  name: string,
+  name: AccountValueName,
   schema: ZodType<Value>,
 ): ValueKey<'account', Value> {
   return { scope: 'account', name, schema };
