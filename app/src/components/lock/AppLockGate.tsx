@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useIsCoverEnabled, useLockStatus } from '@/stores/app-lock';
@@ -35,9 +34,7 @@ function CoverLayer({ isLocked }: { isLocked: boolean }) {
   if (Platform.OS === 'ios') {
     return (
       <FullWindowOverlay>
-        <GestureHandlerRootView>
-          <LockCover />
-        </GestureHandlerRootView>
+        <LockCover />
       </FullWindowOverlay>
     );
   }
