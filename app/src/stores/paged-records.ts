@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { getMonthRange } from '@/lib/time/calendar';
 import type { EntityName, LocalRecord } from '@/services/records/entities';
@@ -14,20 +14,29 @@ interface PagedRecords<E extends EntityName> {
   loadMore: () => void;
 }
 
-/** Reads whole months, newest first, until they hold a page of records; `loadMore` adds a page. */
-export function usePagedRecords<E extends EntityName>(entity: E): PagedRecords<E> {
+const includeAll = () => true;
+
+/**
+ * Reads whole months, newest first, until they hold a page of the records that `isIncluded`
+ * accepts; `loadMore` adds a page.
+ */
+export function usePagedRecords<E extends EntityName>(
+  entity: E,
+  isIncluded: (record: LocalRecord<E>) => boolean = includeAll,
+): PagedRecords<E> {
   const [minimumCount, setMinimumCount] = useState(PAGE_RECORD_COUNT);
   const months = useRecordMonths(entity);
-  const records = useRecordSelector((store) => {
+  const loadedRecords = useRecordSelector((store) => {
     let firstDate = LAST_DATE;
     let recordCount = 0;
     for (const month of [...months].reverse()) {
       if (recordCount >= minimumCount) break;
       const { fromDate, toDate } = getMonthRange(month);
-      recordCount += store.listRange(entity, fromDate, toDate).length;
+      recordCount += store.listRange(entity, fromDate, toDate).filter(isIncluded).length;
       firstDate = fromDate;
     }
     return store.listRange(entity, firstDate, LAST_DATE);
   });
+  const records = useMemo(() => loadedRecords.filter(isIncluded), [loadedRecords, isIncluded]);
   return { records, loadMore: () => setMinimumCount(records.length + PAGE_RECORD_COUNT) };
 }
