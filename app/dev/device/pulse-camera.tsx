@@ -67,10 +67,10 @@ function Scanner({ style, onProgress, onFinish }: PulseScannerProps) {
     <View style={style} aria-hidden>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMid slice">
         <Defs>
-          <RadialGradient id="fingertip-glow" cx="44%" cy="40%" r="72%">
-            <Stop offset="0" stopColor="#FF6A3D" />
-            <Stop offset="0.35" stopColor="#EE2B1C" />
-            <Stop offset="0.75" stopColor="#A30D14" />
+          <RadialGradient id="fingertip-glow" cx="50%" cy="54%" r="85%">
+            <Stop offset="0" stopColor="#F5402A" />
+            <Stop offset="0.4" stopColor="#E3281F" />
+            <Stop offset="0.75" stopColor="#B5121A" />
             <Stop offset="1" stopColor="#5E060E" />
           </RadialGradient>
         </Defs>

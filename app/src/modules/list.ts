@@ -3,6 +3,8 @@ import { cycleModule } from '@/screens/cycle/module';
 import { medicationsModule } from '@/screens/medications/module';
 import { moodModule } from '@/screens/mood/module';
 import { movementModule } from '@/screens/movement/module';
+import { sleepModule } from '@/screens/sleep/module';
+import { vitalsModule } from '@/screens/vitals/module';
 
 import type { TrackingModule } from './types';
 
@@ -10,6 +12,8 @@ import type { TrackingModule } from './types';
 export const MODULES: TrackingModule[] = [
   moodModule,
   movementModule,
+  sleepModule,
+  vitalsModule,
   calmModule,
   medicationsModule,
   cycleModule,

@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { format, parseISO } from 'date-fns';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useCloseForm } from '@/components/feedback/DiscardGuard';
+import { DateTimeField } from '@/components/forms/DateTimeField';
+import { useRecordActions } from '@/components/hooks/useRecordActions';
+import { IconButton } from '@/components/IconButton';
+import { SheetLayout } from '@/layouts/Sheet.layout';
+import { getDurationMinutes, type SleepEntry } from '@/lib/sleep/entry';
+import {
+  createSleepFormSchema,
+  prefillSleepForm,
+  type SleepFormValues,
+  toSleepEntry,
+  toSleepFormValues,
+} from '@/lib/sleep/sleep-form';
+import { groupSleepDays } from '@/lib/sleep/statistics';
+import { getMonthRange, toCalendarDate } from '@/lib/time/calendar';
+import { useRouteParameters } from '@/navigation/hooks';
+import type { RecordStore } from '@/services/records/record-store';
+import { useDevice } from '@/stores/device';
+import { useRecordStore } from '@/stores/records';
+
+import { QualityPicker } from './components/QualityPicker';
+import { SleepDial } from './components/SleepDial';
+
+// A time picker takes a whole Date. No time zone skips an hour on this date.
+const TIME_PICKER_DATE = '2021-01-15';
+
+function findLatestNight(store: RecordStore): SleepEntry | null {
+  const month = store.listMonths('sleep_entry').at(-1);
+  if (!month) return null;
+  const { fromDate, toDate } = getMonthRange(month);
+  const records = store.listRange('sleep_entry', fromDate, toDate);
+  return groupSleepDays(records.map(({ data }) => data)).at(-1)?.mainEntry ?? null;
+}
+
+export function SleepEntrySheet() {
+  const { entryId } = useRouteParameters<'SleepEntry'>();
+  const { random } = useDevice();
+  const store = useRecordStore();
+  const { saveRecord, removeRecord } = useRecordActions();
+  const closeForm = useCloseForm();
+  const [id] = useState(() => entryId ?? random.createUuid());
+  const [savedEntry] = useState(() => store.getFullData('sleep_entry', id));
+  const [defaultValues] = useState(() =>
+    savedEntry
+      ? toSleepFormValues(savedEntry)
+      : prefillSleepForm(findLatestNight(store), new Date()),
+  );
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(
+      createSleepFormSchema({
+        savedEntry,
+        getCurrentTime: Date.now,
+        listOtherEntries: (fromDate, toDate) =>
+          store
+            .listRange('sleep_entry', fromDate, toDate)
+            .filter((record) => record.id !== id)
+            .map(({ data }) => data),
+      }),
+    ),
+  });
+  const values = { ...defaultValues, ...useWatch({ control: form.control }) };
+
+  function changeValues(changes: Partial<SleepFormValues>) {
+    form.reset({ ...values, ...changes }, { keepDefaultValues: true });
+  }
+
+  const saveEntry = form.handleSubmit((entry) => {
+    if (saveRecord('sleep_entry', id, entry, 'Sleep saved')) closeForm();
+  });
+
+  function deleteEntry() {
+    if (removeRecord('sleep_entry', id, 'Sleep deleted')) closeForm();
+  }
+
+  return (
+    <SheetLayout
+      title={savedEntry ? 'Edit sleep' : 'Log sleep'}
+      hasUnsavedChanges={form.formState.isDirty}
+      action={
+        savedEntry && (
+          <IconButton icon={Trash} color="danger" label="Delete sleep" onPress={deleteEntry} />
+        )
+      }
+      footer={<Button label="Save sleep" onPress={saveEntry} />}
+    >
+      <View className="items-center">
+        <SleepDial
+          bedTime={values.bedTime}
+          wakeTime={values.wakeTime}
+          minutes={Math.max(0, getDurationMinutes(toSleepEntry(values, savedEntry)))}
+        />
+      </View>
+      <View className="gap-2">
+        <DateTimeField
+          label="Woke up on"
+          mode="date"
+          value={parseISO(values.wakeDate)}
+          maximumDate={new Date()}
+          onChange={(date) => changeValues({ wakeDate: toCalendarDate(date) })}
+        />
+        <DateTimeField
+          label="Bedtime"
+          mode="time"
+          value={parseISO(`${TIME_PICKER_DATE}T${values.bedTime}`)}
+          onChange={(date) => changeValues({ bedTime: format(date, 'HH:mm') })}
+        />
+        <DateTimeField
+          label="Wake time"
+          mode="time"
+          value={parseISO(`${TIME_PICKER_DATE}T${values.wakeTime}`)}
+          error={form.formState.errors.wakeTime?.message}
+          onChange={(date) => changeValues({ wakeTime: format(date, 'HH:mm') })}
+        />
+      </View>
+      <QualityPicker value={values.quality} onChange={(quality) => changeValues({ quality })} />
+    </SheetLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { formatRelativeDate } from '@/lib/time/format';
+import { getLocalTime } from '@/lib/time/local-time';
+import { getReadingDate } from '@/lib/vitals/statistics';
+import { formatValues } from '@/lib/vitals/units';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useToday } from '@/stores/clock';
+
+import type { ReadingRecord } from '../hooks/useReadings';
+import { useDisplayUnits } from '../hooks/useVitalUnits';
+import { CONTEXT_LABELS, TYPE_ICONS } from '../vital-labels';
+
+interface ReadingRowProps {
+  record: ReadingRecord;
+  showsDate?: boolean;
+}
+
+export function ReadingRow({ record: { id, data }, showsDate = false }: ReadingRowProps) {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const formatTime = useTimeFormat();
+  const unit = useDisplayUnits()[data.type];
+  const time = formatTime(getLocalTime(data.at, data.utc_offset_minutes));
+  const estimateLabel = data.source === 'camera' ? ' · estimate' : '';
+  return (
+    <ListRow
+      icon={TYPE_ICONS[data.type]}
+      color="vitals"
+      title={`${formatValues(data, unit)} ${unit.label}${estimateLabel}`}
+      subtitle={data.context ? `${time} · ${CONTEXT_LABELS[data.context]}` : time}
+      trailing={
+        showsDate && (
+          <Text variant="caption">{formatRelativeDate(getReadingDate(data), today)}</Text>
+        )
+      }
+      onPress={() => navigation.navigate('VitalReading', { readingId: id })}
+    />
+  );
+}
