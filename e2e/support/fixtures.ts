@@ -1,4 +1,10 @@
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { createEmailAddress } from './api';
 import { APP_API_HOST } from './environment';
 
@@ -42,7 +48,7 @@ interface Fixtures {
   /** Lets this test cause page or console errors that match `pattern`. */
   allowError: (pattern: RegExp) => void;
   /** Opens a blank page on a further device, which has its own storage and network state. */
-  openPhone: () => Promise<Page>;
+  openPhone: (options?: BrowserContextOptions) => Promise<Page>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -67,8 +73,8 @@ export const test = base.extend<Fixtures>({
 
   openPhone: async ({ browser, errorLog }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async () => {
-      const context = await browser.newContext();
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
       contexts.push(context);
       errorLog.watchContext(context);
       return context.newPage();

@@ -8,14 +8,16 @@ import { useToday } from '@/stores/clock';
 import { ListGroup } from './ListGroup';
 import { SectionHeader } from './SectionHeader';
 
-interface HistoryListProps<Item> {
+export interface HistoryListProps<Item> {
   /** Oldest first, as the record store lists them. */
   items: readonly Item[];
   /** Returns the yyyy-MM-dd date under which `item` is listed. */
   getDate: (item: Item) => string;
   /** Returns a ListRow. */
   renderRow: (item: Item) => ReactNode;
-  emptyState: ReactElement;
+  /** Cards that scroll with the list. */
+  header?: ReactNode;
+  emptyState?: ReactElement;
   onEndReached?: () => void;
 }
 
@@ -24,6 +26,7 @@ export function HistoryList<Item extends { id: string }>({
   items,
   getDate,
   renderRow,
+  header,
   emptyState,
   onEndReached,
 }: HistoryListProps<Item>) {
@@ -44,6 +47,9 @@ export function HistoryList<Item extends { id: string }>({
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header ? <View className="gap-3 px-4 pb-1">{header}</View> : null}
       ListEmptyComponent={<View className="px-4">{emptyState}</View>}
       ListFooterComponent={<View className="pb-safe-offset-2" />}
       renderItem={({ item: [date, dayItems] }) => (

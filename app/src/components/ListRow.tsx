@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates a subtitle of unbounded length. */
+  subtitleLineCount?: number;
   icon?: LucideIcon;
   color?: ColorName;
   /** Drawn in place of the icon. */
@@ -38,6 +40,7 @@ export function ListRow({ onPress, ...contentProps }: ListRowProps) {
 export function ListRowContent({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   color,
   leading,
@@ -50,7 +53,11 @@ export function ListRowContent({
         <Text variant="label" className={cn(color === 'danger' && 'text-danger')}>
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </>

@@ -1,12 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getMonthRange, getWeekday, listDates, shiftMonth } from '@/lib/time/calendar';
 import { formatDate } from '@/lib/time/format';
 
-import { IconButton } from './IconButton';
+import { PeriodHeader } from './PeriodHeader';
 import { Text } from './Text';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
@@ -31,22 +29,12 @@ export function MonthCalendar({
   const { fromDate, toDate } = getMonthRange(month);
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-2">
-        <Text variant="heading" role="heading" className="flex-1">
-          {formatDate(month, 'MMMM yyyy')}
-        </Text>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous month"
-          onPress={() => onMonthChange(shiftMonth(month, -1))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label="Next month"
-          isDisabled={maximumMonth !== undefined && month >= maximumMonth}
-          onPress={() => onMonthChange(shiftMonth(month, 1))}
-        />
-      </View>
+      <PeriodHeader
+        title={formatDate(month, 'MMMM yyyy')}
+        unit="month"
+        isLatest={maximumMonth !== undefined && month >= maximumMonth}
+        onShift={(monthCount) => onMonthChange(shiftMonth(month, monthCount))}
+      />
       <View className="flex-row flex-wrap gap-y-1">
         {WEEKDAY_INITIALS.map((initial, index) => (
           <View key={index} aria-hidden className={COLUMN_CLASS_NAME}>

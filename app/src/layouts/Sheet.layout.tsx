@@ -28,6 +28,8 @@ interface SheetLayoutProps {
   footer?: ReactNode;
   /** Asks before closing. After a save, close with useCloseForm. */
   hasUnsavedChanges?: boolean;
+  /** Called when the member confirms that the changes are to be discarded. */
+  onDiscard?: () => void;
 }
 
 /** The root of a route whose presentation is 'sheet'. Going back closes it. */
@@ -37,6 +39,7 @@ export function SheetLayout({
   action,
   footer,
   hasUnsavedChanges = false,
+  onDiscard,
 }: SheetLayoutProps) {
   const navigation = useNavigation();
   const sheetRef = useRef<BottomSheet>(null);
@@ -106,6 +109,7 @@ export function SheetLayout({
       </IsOnSurfaceContext>
       <DiscardGuard
         hasUnsavedChanges={hasUnsavedChanges}
+        onDiscard={onDiscard}
         onKeepEditing={() => sheetRef.current?.expand()}
       />
     </View>

@@ -16,6 +16,7 @@ interface DiscardGuardProps {
   /** What would be lost, where it is not typed text. */
   message?: string;
   onKeepEditing?: () => void;
+  onDiscard?: () => void;
 }
 
 /** Asks before the current route is left while `hasUnsavedChanges` is true. */
@@ -23,6 +24,7 @@ export function DiscardGuard({
   hasUnsavedChanges,
   message = "What you entered here hasn't been saved.",
   onKeepEditing,
+  onDiscard,
 }: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -41,6 +43,7 @@ export function DiscardGuard({
         label: 'Discard',
         onPress: () => {
           setBlockedAction(null);
+          onDiscard?.();
           navigation.dispatch(blockedAction);
         },
       }}

@@ -1,6 +1,8 @@
+import type { MOOD_SCORES } from '@/lib/mood/entry';
+
 import type { ColorName } from '../theme/colors';
 
-export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
+export { MOOD_SCORES } from '@/lib/mood/entry';
 
 export type MoodScore = (typeof MOOD_SCORES)[number];
 
