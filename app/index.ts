@@ -49,7 +49,11 @@ const device: DeviceServices = {
 };
 
 const config = parseConfig(
-  { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+  {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    helpLineName: process.env.EXPO_PUBLIC_HELP_LINE_NAME,
+    helpLinePhone: process.env.EXPO_PUBLIC_HELP_LINE_PHONE,
+  },
   { allowsCleartext: __DEV__ },
 );
 

@@ -48,6 +48,14 @@ const device: DeviceServices = {
   switcherCover,
 };
 
-const config = parseConfig({ apiUrl: process.env.EXPO_PUBLIC_API_URL }, { allowsCleartext: true });
+const config = parseConfig(
+  {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    helpLineName: 'Support line',
+    // A number that is reserved for fiction.
+    helpLinePhone: '+1 202 555 0142',
+  },
+  { allowsCleartext: true },
+);
 
 registerRootComponent(() => <App device={device} config={config} />);

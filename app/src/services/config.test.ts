@@ -20,3 +20,30 @@ it.each(['http://api.example.com', 'api.example.com', '', undefined])(
     );
   },
 );
+
+describe('help line', () => {
+  const parseHelpLine = (helpLineName?: string, helpLinePhone?: string) =>
+    parseConfig(
+      { apiUrl: 'https://api.example.com', helpLineName, helpLinePhone },
+      { allowsCleartext: false },
+    ).helpLine;
+
+  it('is read from its name and phone number', () => {
+    expect(parseHelpLine('Support', '116 123')).toEqual({
+      name: 'Support',
+      phoneNumber: '116 123',
+    });
+  });
+
+  it('is optional', () => {
+    expect(parseHelpLine()).toBeUndefined();
+  });
+
+  it.each([
+    ['Support', undefined],
+    [undefined, '988'],
+    ['Support', 'call us'],
+  ])('refuses the name %p with the phone number %p', (name, phoneNumber) => {
+    expect(() => parseHelpLine(name, phoneNumber)).toThrow('EXPO_PUBLIC_HELP_LINE_PHONE');
+  });
+});

@@ -16,6 +16,7 @@ const REJECTION_REASONS = {
   extra_fields: 'The row has more columns than the header.',
   invalid_date: 'The date is missing or can’t be read.',
   invalid_time: 'The time is missing or can’t be read.',
+  future_date: 'The date is in the future.',
   missing_mood: 'The mood is missing.',
   journal_too_long: 'The note is too long for one journal entry.',
 } as const;

@@ -1,5 +1,5 @@
 import { getLocalDate, getLocalTime } from '../time/local-time';
-import { buildImportedEntries, planDaylioImport } from './import-plan';
+import { buildImportedEntries, planDaylioImport, rejectFutureEntries } from './import-plan';
 import { parseDaylioCsv } from './parse-daylio-csv';
 
 const MORNING = '2024-03-25,08:00,good,walk,Morning';
@@ -155,5 +155,16 @@ describe('content', () => {
       alreadyImportedCount: 0,
       rejectedRows: [{ line: 2, code: 'journal_too_long' }],
     });
+  });
+});
+
+test('a row dated after today is rejected', () => {
+  const file = parseDaylioCsv(
+    'full_date,time,mood,activities,note\n2024-03-26,08:00,good\n2024-03-25,08:00,good',
+  );
+
+  expect(rejectFutureEntries(file, '2024-03-25')).toMatchObject({
+    entries: [{ line: 3 }],
+    rejectedRows: [{ line: 2, code: 'future_date' }],
   });
 });

@@ -59,6 +59,16 @@ function selectNewRows(
   });
 }
 
+export function rejectFutureEntries(file: DaylioFile, today: string): DaylioFile {
+  const futureRows = file.entries
+    .filter((entry) => entry.date > today)
+    .map((entry) => rejectRow(entry.line, 'future_date'));
+  return {
+    entries: file.entries.filter((entry) => entry.date <= today),
+    rejectedRows: [...file.rejectedRows, ...futureRows],
+  };
+}
+
 /** Decides what an import of `file` adds to `storedEntries`, which is keyed by entry id. */
 export function planDaylioImport(
   file: DaylioFile,

@@ -1,5 +1,6 @@
+import openApi from '../../../../server/openapi.json';
 import { createMoodRecord } from '../../../test/mood-record';
-import { groupMoodDays, selectMoodDays } from './entry';
+import { groupMoodDays, MOOD_ENTRY_LIMITS, selectMoodDays } from './entry';
 
 test('a day has the mean score and the distinct tags of its entries', () => {
   const days = groupMoodDays([
@@ -29,4 +30,16 @@ test('a range includes both of its ends', () => {
     { date: '2027-01-04' },
     { date: '2027-01-05' },
   ]);
+});
+
+test("the limits equal the server's", () => {
+  const { tags, feelings, journal } = openApi.components.schemas.MoodEntryData.properties;
+
+  expect(MOOD_ENTRY_LIMITS).toEqual({
+    tagCount: tags.maxItems,
+    tagLength: tags.items.maxLength,
+    feelingCount: feelings.maxItems,
+    feelingLength: feelings.items.maxLength,
+    journalLength: journal.anyOf[0].maxLength,
+  });
 });

@@ -49,6 +49,13 @@ describe('searchMoodEntries', () => {
     ]);
   });
 
+  test('a renamed tag is found by its current name only', () => {
+    const getTagName = (key) => (key === 'Outdoors' ? 'Nature' : key);
+
+    expect(searchMoodEntries([walk], { query: 'nature', getTagName })).toEqual([walk]);
+    expect(searchMoodEntries([walk], { query: 'outdoors', getTagName })).toEqual([]);
+  });
+
   test('an edited entry is searched by its new text', () => {
     searchMoodEntries([walk], { query: 'walk' });
 

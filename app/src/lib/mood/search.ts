@@ -26,6 +26,8 @@ export interface MoodSearch {
   scores?: readonly number[];
   /** An entry needs all of these tags. */
   tags?: readonly string[];
+  /** Returns the current name of a tag key, which is what `query` is matched against. */
+  getTagName?: (key: string) => string;
 }
 
 /** UTF-16 offsets; `end` is exclusive. */
@@ -62,23 +64,37 @@ function compileQuery(query: string): RegExp[] {
 function getFoldedText(entry: MoodRecord): string {
   let folded = foldedTextByEntry.get(entry);
   if (folded === undefined) {
-    folded = foldText([entry.journal ?? '', ...entry.tags, ...entry.feelings].join('\n'));
+    folded = foldText([entry.journal ?? '', ...entry.feelings].join('\n'));
     foldedTextByEntry.set(entry, folded);
   }
   return folded;
 }
 
+/** Tag names are matched apart from the cached text, because a rename replaces no entry. */
+function createWordMatcher(pattern: RegExp, getTagName: (key: string) => string) {
+  const isMatchByKey = new Map<string, boolean>();
+  function matchesTag(key: string): boolean {
+    let isMatch = isMatchByKey.get(key);
+    if (isMatch === undefined) {
+      isMatch = pattern.test(foldText(getTagName(key)));
+      isMatchByKey.set(key, isMatch);
+    }
+    return isMatch;
+  }
+  return (entry: MoodRecord) => pattern.test(getFoldedText(entry)) || entry.tags.some(matchesTag);
+}
+
 /** Returns the matching entries in their input order. An empty query or filter matches all. */
 export function searchMoodEntries<Entry extends MoodRecord>(
   entries: readonly Entry[],
-  { query, scores = [], tags = [] }: MoodSearch,
+  { query, scores = [], tags = [], getTagName = (key) => key }: MoodSearch,
 ): Entry[] {
-  const patterns = compileQuery(query);
+  const matchers = compileQuery(query).map((pattern) => createWordMatcher(pattern, getTagName));
   return entries.filter(
     (entry) =>
       (scores.length === 0 || scores.includes(entry.score)) &&
       tags.every((tag) => entry.tags.includes(tag)) &&
-      patterns.every((pattern) => pattern.test(getFoldedText(entry))),
+      matchers.every((matchesWord) => matchesWord(entry)),
   );
 }
 
