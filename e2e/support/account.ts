@@ -96,7 +96,9 @@ export async function expireSession(page: Page): Promise<void> {
 export async function saveJournal(page: Page, journal: string): Promise<void> {
   await pressButton(page, 'Check in');
   await page.getByRole('radio', { name: 'Good' }).click();
+  await pressButton(page, 'Write a note');
   await page.getByRole('textbox', { name: 'Journal' }).fill(journal);
+  await pressButton(page, 'Done');
   await pressButton(page, 'Save check-in');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }

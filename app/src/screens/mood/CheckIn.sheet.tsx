@@ -1,77 +1,87 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
-import { DateTimeField } from '@/components/forms/DateTimeField';
-import { TextField } from '@/components/forms/TextField';
+import { Chip } from '@/components/forms/Chip';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
-import { toLocalInstant, toWallClockDate } from '@/lib/time/local-time';
+import { toMoodRecord, type ValidCheckInValues } from '@/lib/mood/check-in-form';
+import { toLocalInstant } from '@/lib/time/local-time';
 import { useRouteParameters } from '@/navigation/hooks';
 import { useDevice } from '@/stores/device';
 import { useRecord } from '@/stores/records';
 
-import { MoodScorePicker } from './components/MoodScorePicker';
+import { CheckInFields } from './components/check-in/CheckInFields';
+import { JournalEditor } from './components/check-in/JournalEditor';
+import { SupportOffer } from './components/check-in/SupportOffer';
+import { useCheckInForm } from './hooks/useCheckInForm';
 
-const MAXIMUM_JOURNAL_LENGTH = 50_000;
+const VERY_LOW_SCORE = 1;
 
 export function CheckInSheet() {
   const parameters = useRouteParameters<'CheckIn'>();
+  const isEditing = parameters.entryId !== undefined;
   const { random } = useDevice();
   const [id] = useState(() => parameters.entryId ?? random.createUuid());
   const saved = useRecord('mood_entry', id)?.data;
-  const [score, setScore] = useState(saved?.score ?? parameters.score ?? null);
-  const [journal, setJournal] = useState(saved?.journal ?? '');
-  const [instant, setInstant] = useState(() => saved ?? toLocalInstant(new Date()));
+  const form = useCheckInForm(parameters, saved);
+  const [step, setStep] = useState<'fields' | 'journal' | 'support'>('fields');
   const { saveRecord, removeRecord } = useRecordActions();
   const closeForm = useCloseForm();
+  const instant = form.values.instant ?? (isEditing ? saved : undefined);
 
-  function saveEntry() {
-    if (score === null) return;
-    const entry = {
-      score,
-      tags: saved?.tags ?? [],
-      feelings: saved?.feelings ?? [],
-      journal: journal.trim() || null,
-      at: instant.at,
-      utc_offset_minutes: instant.utc_offset_minutes,
-    };
-    if (saveRecord('mood_entry', id, entry, 'Check-in saved')) closeForm();
+  function saveEntry(values: ValidCheckInValues) {
+    const entry = toMoodRecord(values, saved, toLocalInstant(new Date()));
+    const offersSupport = !isEditing && entry.score === VERY_LOW_SCORE;
+    if (!saveRecord('mood_entry', id, entry, offersSupport ? undefined : 'Check-in saved')) return;
+    form.removeDraft();
+    if (offersSupport) setStep('support');
+    else closeForm();
   }
 
   function deleteEntry() {
-    if (removeRecord('mood_entry', id, 'Check-in deleted')) closeForm();
+    if (!removeRecord('mood_entry', id, 'Check-in deleted')) return;
+    form.removeDraft();
+    closeForm();
   }
 
+  if (step === 'support') return <SupportOffer />;
+  if (step === 'journal') return <JournalEditor form={form} onClose={() => setStep('fields')} />;
   return (
     <SheetLayout
-      title="How are you feeling?"
-      hasUnsavedChanges={journal !== (saved?.journal ?? '')}
+      title={instant ? 'How did you feel?' : 'How are you feeling?'}
+      hasUnsavedChanges={isEditing ? form.isChanged : form.draftStatus === 'failed'}
+      onDiscard={form.removeDraft}
       action={
-        parameters.entryId && (
+        isEditing ? (
           <IconButton icon={Trash} color="danger" label="Delete check-in" onPress={deleteEntry} />
+        ) : (
+          !instant && (
+            <Chip
+              icon={Calendar}
+              label="Now"
+              accessibilityLabel="Now, change the time"
+              onPress={() => form.setField('instant', toLocalInstant(new Date()))}
+            />
+          )
         )
       }
-      footer={<Button label="Save check-in" isDisabled={score === null} onPress={saveEntry} />}
+      footer={
+        <Button
+          label="Save check-in"
+          isDisabled={form.values.score === null}
+          onPress={form.handleSubmit(saveEntry)}
+        />
+      }
     >
-      <MoodScorePicker value={score} onChange={setScore} />
-      <DateTimeField
-        label="When"
-        mode="datetime"
-        value={toWallClockDate(instant)}
-        maximumDate={new Date()}
-        onChange={(date) => setInstant(toLocalInstant(date))}
-      />
-      <TextField
-        multiline
-        isLabelHidden
-        label="Journal"
-        placeholder="Add a note, if you like"
-        maxLength={MAXIMUM_JOURNAL_LENGTH}
-        value={journal}
-        onChangeText={setJournal}
+      <CheckInFields
+        key={form.resetCount}
+        form={form}
+        instant={instant}
+        onOpenJournal={() => setStep('journal')}
       />
     </SheetLayout>
   );

@@ -4,7 +4,7 @@ import type { TrackingModule } from '@/modules';
 
 import { MoodTile } from './components/MoodTile';
 import { MoodTodayCard } from './components/MoodTodayCard';
-import { MoodTrendCard } from './components/MoodTrendCard';
+import { MoodTrendCards } from './components/MoodTrendCards';
 import { moodRoutes } from './routes';
 
 export const moodModule: TrackingModule = {
@@ -13,12 +13,12 @@ export const moodModule: TrackingModule = {
   description: 'Check-ins, a journal and patterns',
   icon: Smile,
   color: 'mood',
-  entities: ['mood_entry'],
+  entities: ['mood_entry', 'mood_tag'],
   routes: moodRoutes,
   addActions: [
     { label: 'Check in', icon: Smile, open: (navigation) => navigation.replace('CheckIn', {}) },
   ],
   TodayCard: MoodTodayCard,
   TodayTiles: MoodTile,
-  TrendCards: MoodTrendCard,
+  TrendCards: MoodTrendCards,
 };

@@ -1,13 +1,42 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+
+import { Notice } from '@/components/feedback/Notice';
 import { MoodPromptCard } from '@/components/mood/MoodPromptCard';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useRecordSelector } from '@/stores/records';
+import { useAccountValue } from '@/stores/values';
+
+import { CHECK_IN_DRAFTS, NEW_ENTRY_DRAFT_KEY } from '../check-in-drafts';
 
 export function MoodTodayCard({ isFirstUse }: { isFirstUse: boolean }) {
   const navigation = useAppNavigation();
-  if (isFirstUse) return null;
   return (
-    <MoodPromptCard
-      question="How are you feeling?"
-      onSelect={(score) => navigation.navigate('CheckIn', { score })}
+    <>
+      {!isFirstUse && (
+        <MoodPromptCard
+          question="How are you feeling?"
+          onSelect={(score) => navigation.navigate('CheckIn', { score })}
+        />
+      )}
+      <DraftNotice />
+    </>
+  );
+}
+
+function DraftNotice() {
+  const navigation = useAppNavigation();
+  const draftKeys = Object.keys(useAccountValue(CHECK_IN_DRAFTS) ?? {});
+  const draftKey = useRecordSelector((store) =>
+    draftKeys.find((key) => key === NEW_ENTRY_DRAFT_KEY || store.get('mood_entry', key)),
+  );
+  if (draftKey === undefined) return null;
+  const entryId = draftKey === NEW_ENTRY_DRAFT_KEY ? undefined : draftKey;
+  return (
+    <Notice
+      icon={NotebookPen}
+      color="mood"
+      message="Continue your unsaved note"
+      onPress={() => navigation.navigate('CheckIn', { entryId })}
     />
   );
 }

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { type CheckInValues, checkInValuesSchema } from '@/lib/mood/check-in-form';
+import { StorageWriteError } from '@/services/storage/errors';
+import { defineAccountValue, type ValueStore } from '@/services/storage/value-store';
+
+export const NEW_ENTRY_DRAFT_KEY = 'new';
+
+/** Keyed by the id of the entry that is being edited, or by NEW_ENTRY_DRAFT_KEY. */
+export const CHECK_IN_DRAFTS = defineAccountValue(
+  'mood/check_in_drafts',
+  z.record(z.string(), checkInValuesSchema),
+);
+
+/** Null `values` removes the draft. Returns false when the device refuses the write. */
+export function writeDraft(
+  store: ValueStore<'account'>,
+  draftKey: string,
+  values: CheckInValues | null,
+): boolean {
+  const { [draftKey]: previousDraft, ...otherDrafts } = store.get(CHECK_IN_DRAFTS) ?? {};
+  try {
+    if (values) store.set(CHECK_IN_DRAFTS, { ...otherDrafts, [draftKey]: values });
+    else if (previousDraft) store.set(CHECK_IN_DRAFTS, otherDrafts);
+    return true;
+  } catch (error) {
+    if (error instanceof StorageWriteError) return false;
+    throw error;
+  }
+}

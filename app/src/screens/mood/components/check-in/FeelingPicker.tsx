@@ -1,0 +1,55 @@
+import { cn } from 'heroui-native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { getMoodColor } from '@/components/mood/mood-scores';
+import { Text } from '@/components/Text';
+import { useColor } from '@/components/theme/colors';
+import { Touchable } from '@/components/Touchable';
+import { listFeelings } from '@/lib/mood/feelings';
+
+import { toggleItem } from '../../toggle-item';
+
+interface FeelingPickerProps {
+  score: number;
+  value: string[];
+  onChange: (feelings: string[]) => void;
+}
+
+export function FeelingPicker({ score, value, onChange }: FeelingPickerProps) {
+  const backgroundColor = useColor(getMoodColor(score));
+  // Fixed at mount, so that a word does not move when it is pressed.
+  const [feelings] = useState(() => listFeelings(score, value));
+  return (
+    <View className="-mx-5 -my-1">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="group" aria-label="Feelings" className="flex-row gap-2 px-5 py-1">
+          {feelings.map((feeling) => {
+            const isSelected = value.includes(feeling);
+            return (
+              <Touchable
+                key={feeling}
+                role="checkbox"
+                aria-checked={isSelected}
+                hitSlop={4}
+                onPress={() => onChange(toggleItem(value, feeling))}
+                className="min-h-9 justify-center overflow-hidden rounded-full px-3.5"
+              >
+                <View
+                  className="absolute inset-0"
+                  style={{ backgroundColor, opacity: isSelected ? 1 : 0.16 }}
+                />
+                <Text
+                  className={cn('font-semibold text-[14px]', isSelected && 'text-score-foreground')}
+                >
+                  {feeling}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

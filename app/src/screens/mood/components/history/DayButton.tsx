@@ -1,0 +1,52 @@
+import { cn } from 'heroui-native';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { getMoodLabel } from '@/components/mood/mood-scores';
+import { MoodFace } from '@/components/mood/MoodFace';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatDate } from '@/lib/time/format';
+import { useAppNavigation } from '@/navigation/hooks';
+
+interface DayButtonProps {
+  date: string;
+  today: string;
+  /** Null for a day without a check-in. */
+  mean: number | null;
+  /** The date-fns pattern of the text under the face. */
+  labelPattern: string;
+}
+
+export function DayButton({ date, today, mean, labelPattern }: DayButtonProps) {
+  const navigation = useAppNavigation();
+  const isFuture = date > today && mean === null;
+  return (
+    <Touchable
+      aria-label={`${formatDate(date, 'EEEE d MMMM')}, ${mean === null ? 'no check-in' : getMoodLabel(mean)}`}
+      disabled={isFuture}
+      onPress={() => navigation.navigate('MoodDay', { date })}
+      className="w-full items-center gap-0.5 py-0.5"
+    >
+      {mean === null ? (
+        <View className="size-8.5 items-center justify-center rounded-[13px] bg-inset">
+          {!isFuture && <Icon icon={Plus} color="muted" size={14} />}
+        </View>
+      ) : (
+        <MoodFace score={mean} size={34} />
+      )}
+      <View className={cn('rounded-full px-1.5', date === today && 'bg-foreground')}>
+        <Text
+          maxFontSizeMultiplier={1.2}
+          className={cn(
+            'text-xs tabular-nums',
+            date === today ? 'font-semibold text-background' : 'text-muted',
+          )}
+        >
+          {formatDate(date, labelPattern)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

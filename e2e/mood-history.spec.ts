@@ -1,0 +1,142 @@
+import { expect, pullRecords, test } from './support';
+import { pressButton } from './support/account';
+import {
+  chooseImportFile,
+  createCheckIn,
+  DAYLIO_CSV,
+  openMood,
+  startOnFixedDate,
+} from './support/mood';
+
+test('a pattern shows both means and day counts, also on Trends', async ({ page }) => {
+  const checkIns = Array.from({ length: 60 }, (_, daysAgo) => {
+    const isOutdoors = daysAgo % 3 === 0 || daysAgo % 10 === 1;
+    const score = (isOutdoors ? 4 : 2) + (daysAgo % 4 === 0 ? 1 : 0);
+    return createCheckIn(daysAgo, { score, tags: isOutdoors ? ['Outdoors'] : [] });
+  });
+  await startOnFixedDate(page, checkIns);
+
+  await pressButton(page, 'Trends');
+
+  await expect(page.getByRole('button', { name: /^Brighter on days outdoors/ })).toContainText(
+    /With · 24 days4\.2Without · 36 days2\.3/,
+  );
+});
+
+test('with too little data, Patterns says how much more it needs', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(1)]);
+  await openMood(page);
+  await expect(page.getByText('Patterns need at least 13 more days')).toBeVisible();
+
+  await pressButton(page, 'Check in');
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await pressButton(page, 'Save check-in');
+
+  await expect(page.getByText('Patterns need at least 12 more days')).toBeVisible();
+});
+
+test('the average follows the range, and counts each day once', async ({ page }) => {
+  const checkIns = [5, 5, 5].map((score) => createCheckIn(1, { score }));
+  await startOnFixedDate(page, [...checkIns, createCheckIn(60, { score: 1 })]);
+  await openMood(page);
+
+  await page.getByRole('radio', { name: '90 days' }).click();
+
+  await expect(page.getByRole('img', { name: /last 90 days: 3\.0 of 5/ })).toBeVisible();
+});
+
+test('the weekly review compares the week with the one before', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(1, { score: 5 }), createCheckIn(7)]);
+  await openMood(page);
+
+  await pressButton(page, /^Weekly review/);
+
+  await expect(page.getByText('2.0 higher than the week before')).toBeVisible();
+});
+
+test('a missed day of an earlier year can be filled in from the calendar', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(1)]);
+  await openMood(page, 'Calendar');
+  await pressButton(page, 'Previous year');
+  await pressButton(page, /^June 2025/);
+  await pressButton(page, 'Monday 2 June, no check-in');
+
+  await pressButton(page, 'Add a check-in');
+  await page.getByRole('radio', { name: 'Great' }).click();
+  await pressButton(page, 'Save check-in');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Monday 2 June, Great' })).toBeVisible();
+});
+
+test('the journal recalls this day of an earlier year', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(730, { score: 5, journal: 'First swim' })]);
+
+  await openMood(page, 'Journal');
+
+  await expect(page.getByRole('button', { name: '2 years ago · Great First swim' })).toBeVisible();
+});
+
+test('the timeline draws few rows at once, and scrolls to the first entry', async ({ page }) => {
+  const checkIns = Array.from({ length: 60 }, (_, index) => createCheckIn(index * 7));
+  await startOnFixedDate(page, [...checkIns, createCheckIn(500, { journal: 'The first' })]);
+  await openMood(page, 'Journal');
+  await page.getByRole('heading', { name: 'Today' }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('The first')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+
+  expect(await page.getByRole('button', { name: /^Okay \d/ }).count()).toBeLessThan(40);
+});
+
+test('search ignores case and accents, and filters by score and tag', async ({ page }) => {
+  await startOnFixedDate(page, [
+    createCheckIn(1, { score: 4, tags: ['Work'], journal: 'Café with the team' }),
+    createCheckIn(2, { score: 4, journal: 'Café alone' }),
+    createCheckIn(3, { score: 2, tags: ['Work'], journal: 'Café was shut' }),
+    createCheckIn(4, { score: 4, tags: ['Work'], journal: 'Tea' }),
+  ]);
+  await openMood(page);
+  await pressButton(page, 'Search');
+
+  await page.getByRole('textbox').fill('CAFE');
+  await page.getByRole('checkbox', { name: 'Good', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Work' }).click();
+
+  await expect(page.getByRole('button', { name: /^(Good|Low) \d/ })).toHaveText([
+    /Café with the team/,
+  ]);
+});
+
+test('a Daylio file is previewed and imported, and a second import adds nothing', async ({
+  page,
+}) => {
+  const email = await startOnFixedDate(page);
+  await openMood(page);
+  await pressButton(page, /^Import from Daylio/);
+
+  await chooseImportFile(page, DAYLIO_CSV);
+  await expect(page.getByText('Line 4')).toBeVisible();
+  await page.getByRole('radiogroup', { name: 'Face for dreamy' }).getByLabel('Low').click();
+  await pressButton(page, 'Import 3 check-ins');
+  await pressButton(page, 'Done');
+
+  await expect
+    .poll(() => pullRecords(email, 'mood_entry'))
+    .toContainEqual(expect.objectContaining({ score: 2, feelings: ['dreamy'], tags: ['Reading'] }));
+  await pressButton(page, /^Import from Daylio/);
+  await chooseImportFile(page, DAYLIO_CSV);
+  await expect(page.getByText('Nothing new in this file')).toBeVisible();
+});
+
+test('another kind of file gets a clear message', async ({ page }) => {
+  await startOnFixedDate(page);
+  await openMood(page);
+  await pressButton(page, /^Import from Daylio/);
+
+  await chooseImportFile(page, 'name,amount\nrent,900');
+
+  await expect(page.getByText(/This isn’t a Daylio CSV export/)).toBeVisible();
+});

@@ -1,0 +1,117 @@
+import { captureScreen, expect, signInWithSampleData, test } from '../support';
+import { pressButton } from '../support/account';
+import {
+  chooseImportFile,
+  createCheckIn,
+  DAYLIO_CSV,
+  openMood,
+  startOnFixedDate,
+  writeNote,
+} from '../support/mood';
+
+test('check-in', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(1)]);
+  await pressButton(page, 'Good');
+  for (const name of ['Calm', 'Outdoors', 'Friends']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await writeNote(page, 'Walked by the river before work. The cold air cleared my head.');
+  await captureScreen(page, 'mood-journal-editor');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'mood-check-in');
+
+  await page.reload();
+  await pressButton(page, 'Continue your unsaved note');
+  await captureScreen(page, 'mood-check-in-draft');
+
+  await pressButton(page, 'Discard');
+  await page.getByRole('radio', { name: 'Awful' }).click();
+  await pressButton(page, 'Save check-in');
+  await captureScreen(page, 'mood-support');
+});
+
+test('tags', async ({ page }) => {
+  await startOnFixedDate(page);
+  await pressButton(page, 'Check in');
+  await captureScreen(page, 'mood-check-in-empty');
+  await pressButton(page, 'New tag');
+  await page.getByLabel('Tag name').fill('work');
+  await page.getByLabel('Tag name').press('Enter');
+  await captureScreen(page, 'mood-new-tag');
+
+  await pressButton(page, 'Edit tags');
+  await pressButton(page, 'Edit Coffee');
+  await captureScreen(page, 'mood-tag-form');
+  await pressButton(page, 'Archive tag');
+  await expect(page.getByText('Tag archived')).toHaveCount(0);
+  await captureScreen(page, 'mood-tags', { fullHeight: true });
+});
+
+test('patterns', async ({ page }) => {
+  await signInWithSampleData(page);
+  await openMood(page);
+  await captureScreen(page, 'mood-patterns', { fullHeight: true });
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await captureScreen(page, 'mood-patterns-year');
+
+  await pressButton(page, /^Outdoors,/);
+  await captureScreen(page, 'mood-tag');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Weekly review/);
+  await pressButton(page, 'Previous week');
+  await captureScreen(page, 'mood-weekly-review', { fullHeight: true });
+  await pressButton(page, /^Brightest day/);
+  await captureScreen(page, 'mood-day');
+});
+
+test('history', async ({ page }) => {
+  await signInWithSampleData(page);
+  await openMood(page, 'Calendar');
+  await pressButton(page, 'Previous month');
+  await pressButton(page, 'Previous year');
+  await captureScreen(page, 'mood-calendar', { fullHeight: true });
+  await page.getByRole('radio', { name: 'Journal' }).click();
+  await captureScreen(page, 'mood-journal');
+
+  await pressButton(page, 'Search');
+  await page.getByRole('textbox').fill('cafe');
+  await page.getByRole('checkbox', { name: 'Good', exact: true }).click();
+  await captureScreen(page, 'mood-search');
+  await page.getByRole('textbox').fill('zeppelin');
+  await captureScreen(page, 'mood-search-empty');
+});
+
+test('few entries', async ({ page }) => {
+  await startOnFixedDate(page, [
+    createCheckIn(365, { score: 5, journal: 'First warm day of the year. Ate lunch outside.' }),
+    createCheckIn(4, { score: 4, tags: ['Outdoors'], feelings: ['Calm'] }),
+    createCheckIn(3),
+  ]);
+  await openMood(page);
+  await captureScreen(page, 'mood-patterns-shortfall');
+  await pressButton(page, /^Weekly review/);
+  await captureScreen(page, 'mood-weekly-review-empty');
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Journal' }).click();
+  await captureScreen(page, 'mood-on-this-day');
+  await pressButton(page, /^Good/);
+  await captureScreen(page, 'mood-check-in-edit');
+});
+
+test('import', async ({ page }) => {
+  await startOnFixedDate(page);
+  await openMood(page);
+  await captureScreen(page, 'mood-empty');
+  await pressButton(page, /^Import from Daylio/);
+  await captureScreen(page, 'mood-import');
+
+  await chooseImportFile(page, 'name,amount\nrent,900');
+  await expect(page.getByText("This file can't be imported")).toBeVisible();
+  await captureScreen(page, 'mood-import-failed');
+  await chooseImportFile(page, DAYLIO_CSV);
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await captureScreen(page, 'mood-import-preview');
+  await pressButton(page, 'Import 3 check-ins');
+  await expect(page.getByText('3 check-ins imported')).toBeVisible();
+  await captureScreen(page, 'mood-import-finished');
+});
