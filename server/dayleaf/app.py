@@ -8,6 +8,7 @@ from dayleaf.access_records.router import router as access_records_router
 from dayleaf.accounts.router import router as accounts_router
 from dayleaf.app_links.router import router as app_links_router
 from dayleaf.auth.router import router as auth_router
+from dayleaf.bookings.router import router as bookings_router
 from dayleaf.database import DATABASE_ERRORS, Database, describe_database_error
 from dayleaf.devices.router import router as devices_router
 from dayleaf.employers.router import router as employers_router
@@ -18,16 +19,21 @@ from dayleaf.errors import ErrorResponse, add_error_handlers
 from dayleaf.export.router import router as export_router
 from dayleaf.health.router import router as health_router
 from dayleaf.jobs import schedule_jobs
+from dayleaf.lab_console.router import router as lab_console_router
+from dayleaf.labs.router import router as labs_router
 from dayleaf.logs import get_logger
 from dayleaf.mail.mailer import Mailer
 from dayleaf.middleware.request_limits import RequestLimitsMiddleware
 from dayleaf.middleware.request_log import RequestLogMiddleware
 from dayleaf.middleware.response_headers import ResponseHeadersMiddleware
 from dayleaf.notices.router import router as notices_router
+from dayleaf.payments.gateway import PaymentGateway
+from dayleaf.payments.router import router as payments_router
 from dayleaf.protection.router import router as protection_router
 from dayleaf.push.dispatcher import PushDispatcher
 from dayleaf.push.gateway import PushGateway
 from dayleaf.push.router import router as push_router
+from dayleaf.reminders.router import router as reminders_router
 from dayleaf.settings import Settings
 from dayleaf.sync.router import router as sync_router
 
@@ -45,6 +51,11 @@ ROUTERS = (
     access_records_router,
     export_router,
     erasure_router,
+    labs_router,
+    bookings_router,
+    payments_router,
+    reminders_router,
+    lab_console_router,
 )
 
 logger = get_logger(__name__)
@@ -61,7 +72,11 @@ async def check_database(database: Database, master_cipher: Cipher) -> None:
 
 
 def create_app(
-    settings: Settings, mailer: Mailer, *, push_gateway: PushGateway | None = None
+    settings: Settings,
+    mailer: Mailer,
+    *,
+    payment_gateway: PaymentGateway | None = None,
+    push_gateway: PushGateway | None = None,
 ) -> FastAPI:
     database = Database(settings.database_url, settings.database_pool_size)
     master_cipher = parse_master_key(settings.master_key.get_secret_value())
@@ -92,6 +107,7 @@ def create_app(
     app.state.database = database
     app.state.mailer = mailer
     app.state.master_cipher = master_cipher
+    app.state.payment_gateway = payment_gateway
     app.state.push_dispatcher = push_dispatcher
     add_error_handlers(app)
     # The middleware added last runs first.

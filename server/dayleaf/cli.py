@@ -3,14 +3,16 @@
 import asyncio
 import sys
 from collections.abc import Awaitable, Callable
+from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 from uuid import UUID
 
 import typer
-from pydantic import ValidationError
+from pydantic import BaseModel, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import Role
+from dayleaf.bookings.queries import list_unscheduled_bookings
 from dayleaf.codes import format_code
 from dayleaf.database import DATABASE_ERRORS, Database, describe_database_error
 from dayleaf.employers import service as employers
@@ -19,6 +21,8 @@ from dayleaf.encryption.cipher import parse_master_key
 from dayleaf.encryption.service import WrongMasterKeyError
 from dayleaf.errors import ApiError
 from dayleaf.fields import normalize_email
+from dayleaf.labs import catalogue as lab_catalogue
+from dayleaf.labs.schedule import LabSchedule, save_schedule
 from dayleaf.settings import (
     DatabaseSettings,
     EncryptionSettings,
@@ -28,6 +32,7 @@ from dayleaf.settings import (
 from dayleaf.staff import service as staff
 
 Result = TypeVar("Result")
+Document = TypeVar("Document", bound=BaseModel)
 
 
 def parse_email(typed_email: str) -> str:
@@ -38,6 +43,7 @@ def parse_email(typed_email: str) -> str:
 
 
 EmailArgument = Annotated[str, typer.Argument(callback=parse_email)]
+FileArgument = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -61,6 +67,20 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -
         sys.exit("; ".join(f"{detail['loc'][0]}: {detail['msg']}" for detail in error.errors()))
     except DATABASE_ERRORS as error:
         sys.exit(f"Cannot use DATABASE_URL: {describe_database_error(error)}")
+
+
+def read_json_file(path: Path, model: type[Document]) -> Document:
+    """Parse the file, or exit with one line for each invalid field."""
+    try:
+        return model.model_validate_json(path.read_text(encoding="utf-8-sig"))
+    except UnicodeDecodeError:
+        sys.exit(f"{path.name}: is not UTF-8")
+    except ValidationError as error:
+        lines = [
+            f"{'.'.join(map(str, detail['loc'])) or path.name}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        sys.exit("\n".join(lines))
 
 
 @cli.command()
@@ -142,6 +162,25 @@ def rotate_master_key() -> None:
         lambda session: encryption.rotate_master_key(session, old_cipher, new_cipher)
     )
     typer.echo(f"Rewrapped {key_count} member keys. Set MASTER_KEY to the new key.")
+
+
+@cli.command()
+def import_catalogue(path: FileArgument) -> None:
+    """Replace the lab's tests and packages from a JSON file. Bookings keep their prices."""
+    catalogue = read_json_file(path, lab_catalogue.Catalogue)
+    run_in_transaction(lambda session: lab_catalogue.import_catalogue(session, catalogue))
+    typer.echo(f"Imported {len(catalogue.tests)} tests and packages.")
+
+
+@cli.command()
+def set_lab_hours(path: FileArgument) -> None:
+    """Replace the lab's hours, closures and capacity from a JSON file. Bookings stay."""
+    schedule = read_json_file(path, LabSchedule)
+    run_in_transaction(lambda session: save_schedule(session, schedule))
+    typer.echo(f"Set the hours of {schedule.name} in {schedule.time_zone}.")
+    for booking in run_in_transaction(lambda session: list_unscheduled_bookings(session, schedule)):
+        local_start = booking.slot_start.astimezone(schedule.time_zone)
+        typer.echo(f"Booking {booking.id} at {local_start:%Y-%m-%d %H:%M} is outside them.")
 
 
 if __name__ == "__main__":

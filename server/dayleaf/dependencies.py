@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dayleaf.database import Database
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.mail.mailer import Mailer
+from dayleaf.payments.gateway import PaymentGateway
 from dayleaf.push.gateway import PushGateway
 from dayleaf.settings import Settings
 
@@ -30,6 +31,10 @@ async def get_master_cipher(connection: HTTPConnection) -> Cipher:
     return cast(Cipher, connection.app.state.master_cipher)
 
 
+async def get_payment_gateway(connection: HTTPConnection) -> PaymentGateway | None:
+    return cast(PaymentGateway | None, connection.app.state.payment_gateway)
+
+
 async def get_push_gateway(connection: HTTPConnection) -> PushGateway | None:
     return cast(PushGateway | None, connection.app.state.push_dispatcher.gateway)
 
@@ -37,6 +42,7 @@ async def get_push_gateway(connection: HTTPConnection) -> PushGateway | None:
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppDatabase = Annotated[Database, Depends(get_database)]
 AppMailer = Annotated[Mailer, Depends(get_mailer)]
+AppPaymentGateway = Annotated[PaymentGateway | None, Depends(get_payment_gateway)]
 AppPushGateway = Annotated[PushGateway | None, Depends(get_push_gateway)]
 MasterCipher = Annotated[Cipher, Depends(get_master_cipher)]
 

@@ -35,6 +35,32 @@ class ErrorCode(StrEnum):
     EMAIL_UNCHANGED = "email_unchanged"
     CODE_INVALID = "code_invalid"
     EMPLOYER_CODE_INVALID = "employer_code_invalid"
+    BOOKING_UNAVAILABLE = "booking_unavailable"
+    TEST_UNAVAILABLE = "test_unavailable"
+    TEST_REPEATED = "test_repeated"
+    PRICE_CHANGED = "price_changed"
+    SLOT_UNAVAILABLE = "slot_unavailable"
+    TOO_MANY_UNPAID_BOOKINGS = "too_many_unpaid_bookings"
+    IDEMPOTENCY_KEY_REUSED = "idempotency_key_reused"
+    ACCOUNT_DELETION_PENDING = "account_deletion_pending"
+    HOLD_EXPIRED = "hold_expired"
+    PAYMENT_PROCESSING = "payment_processing"
+    PAYMENT_UNAVAILABLE = "payment_unavailable"
+    PAYMENT_EVENT_INVALID = "payment_event_invalid"
+    BOOKING_PAID = "booking_paid"
+    BOOKING_UNPAID = "booking_unpaid"
+    BOOKING_CANCELLED = "booking_cancelled"
+    BOOKING_COMPLETE = "booking_complete"
+    SAMPLE_COLLECTED = "sample_collected"
+    SAMPLE_NOT_COLLECTED = "sample_not_collected"
+    SLOT_STARTED = "slot_started"
+    RESCHEDULE_TOO_LATE = "reschedule_too_late"
+    RESCHEDULE_LIMIT_REACHED = "reschedule_limit_reached"
+    REFUND_CHANGED = "refund_changed"
+    STATUS_CHANGED = "status_changed"
+    REPORT_NOT_READY = "report_not_ready"
+    REPORT_INVALID = "report_invalid"
+    NAME_MISMATCH = "name_mismatch"
 
 
 STATUS_BY_CODE = {
@@ -58,6 +84,32 @@ STATUS_BY_CODE = {
     ErrorCode.EMAIL_UNCHANGED: 422,
     ErrorCode.CODE_INVALID: 400,
     ErrorCode.EMPLOYER_CODE_INVALID: 422,
+    ErrorCode.BOOKING_UNAVAILABLE: 409,
+    ErrorCode.TEST_UNAVAILABLE: 409,
+    ErrorCode.TEST_REPEATED: 422,
+    ErrorCode.PRICE_CHANGED: 409,
+    ErrorCode.SLOT_UNAVAILABLE: 409,
+    ErrorCode.TOO_MANY_UNPAID_BOOKINGS: 409,
+    ErrorCode.IDEMPOTENCY_KEY_REUSED: 409,
+    ErrorCode.ACCOUNT_DELETION_PENDING: 409,
+    ErrorCode.HOLD_EXPIRED: 409,
+    ErrorCode.PAYMENT_PROCESSING: 409,
+    ErrorCode.PAYMENT_UNAVAILABLE: 503,
+    ErrorCode.PAYMENT_EVENT_INVALID: 400,
+    ErrorCode.BOOKING_PAID: 409,
+    ErrorCode.BOOKING_UNPAID: 409,
+    ErrorCode.BOOKING_CANCELLED: 409,
+    ErrorCode.BOOKING_COMPLETE: 409,
+    ErrorCode.SAMPLE_COLLECTED: 409,
+    ErrorCode.SAMPLE_NOT_COLLECTED: 409,
+    ErrorCode.SLOT_STARTED: 409,
+    ErrorCode.RESCHEDULE_TOO_LATE: 409,
+    ErrorCode.RESCHEDULE_LIMIT_REACHED: 409,
+    ErrorCode.REFUND_CHANGED: 409,
+    ErrorCode.STATUS_CHANGED: 409,
+    ErrorCode.REPORT_NOT_READY: 409,
+    ErrorCode.REPORT_INVALID: 422,
+    ErrorCode.NAME_MISMATCH: 422,
 }
 
 

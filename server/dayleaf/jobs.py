@@ -11,11 +11,13 @@ from sqlalchemy.orm import class_mapper
 
 from dayleaf.accounts.models import EmailChange
 from dayleaf.auth.models import DeviceApproval, SignInToken
+from dayleaf.bookings.service import cancel_expired_holds
 from dayleaf.clock import get_current_time
 from dayleaf.database import Database
 from dayleaf.erasure.service import remove_deleted_accounts
 from dayleaf.logs import get_logger
 from dayleaf.rate_limits.models import RateLimitWindow
+from dayleaf.reminders.service import send_visit_reminders
 
 # Must be idempotent: processes whose schedules are offset each run it in turn.
 Job = Callable[[AsyncSession], Awaitable[object]]
@@ -38,6 +40,8 @@ async def delete_expired_rows(session: AsyncSession) -> None:
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_rows: timedelta(minutes=10),
     remove_deleted_accounts: timedelta(hours=1),
+    cancel_expired_holds: timedelta(seconds=30),
+    send_visit_reminders: timedelta(minutes=1),
 }
 
 

@@ -7,8 +7,16 @@ from fastapi import FastAPI
 from dayleaf.app import create_app
 from dayleaf.logs import configure_logging
 from dayleaf.mail.smtp import SmtpMailer
+from dayleaf.payments.gateway import PaymentGateway
 from dayleaf.push.gateway import PushGateway
 from dayleaf.settings import ProductionSettings, load_settings
+
+
+def create_payment_gateway(settings: ProductionSettings) -> PaymentGateway | None:
+    gateway = settings.payment_gateway() if settings.payment_gateway else None
+    if gateway is None or isinstance(gateway, PaymentGateway):
+        return gateway
+    sys.exit("PAYMENT_GATEWAY: must return an object that implements PaymentGateway")
 
 
 def create_push_gateway(settings: ProductionSettings) -> PushGateway | None:
@@ -21,4 +29,9 @@ def create_push_gateway(settings: ProductionSettings) -> PushGateway | None:
 def create_production_app() -> FastAPI:
     settings = load_settings(ProductionSettings)
     configure_logging()
-    return create_app(settings, SmtpMailer(settings), push_gateway=create_push_gateway(settings))
+    return create_app(
+        settings,
+        SmtpMailer(settings),
+        payment_gateway=create_payment_gateway(settings),
+        push_gateway=create_push_gateway(settings),
+    )

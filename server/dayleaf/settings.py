@@ -72,6 +72,7 @@ class Settings(EncryptionSettings):
 
     app_id: str = "app.dayleaf"
     app_link_url: str = "dayleaf://sign-in"
+    payment_return_url_prefixes: list[str] = ["dayleaf://"]
     apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
     android_certificate_fingerprints: Annotated[list[CertificateFingerprint], NoDecode] = []
 
@@ -122,6 +123,7 @@ def refuse_placeholder(secret: bytes) -> None:
 
 class ProductionSettings(Settings, SmtpSettings):
     # `package.module:name` of a class or function that takes no arguments.
+    payment_gateway: ImportString[Callable[[], object]] | None = None
     push_gateway: ImportString[Callable[[], object]] | None = None
 
     @field_validator("public_url")

@@ -1,4 +1,4 @@
-"""The dev entry point: the production app with an outbox, test logins and CORS for the preview."""
+"""The dev entry point: the production app with an outbox, fake payments, test logins and CORS."""
 
 import argparse
 import asyncio
@@ -17,6 +17,10 @@ from dayleaf.logs import configure_logging
 from dayleaf.settings import Settings
 from dev.access_records import router as access_records_router
 from dev.database import create_database, describe_connection_error
+from dev.labs.checkout import router as checkout_router
+from dev.labs.fake_gateway import FakePaymentGateway
+from dev.labs.router import router as labs_router
+from dev.labs.sample_lab import load_sample_lab
 from dev.logins import create_test_logins
 from dev.outbox import PrintingOutbox
 from dev.router import create_dev_router
@@ -29,18 +33,26 @@ PER_IP_LIMIT = 1_000_000
 
 def create_dev_app(settings: Settings, preview_url: str) -> FastAPI:
     outbox = PrintingOutbox(preview_url)
-    app = create_app(settings, outbox)
+    preview_port = urlsplit(preview_url).port
+    preview_origins = [
+        preview_url,
+        f"http://localhost:{preview_port}",
+        f"http://127.0.0.1:{preview_port}",
+    ]
+    return_url_prefixes = [
+        *settings.payment_return_url_prefixes,
+        *(f"{origin}/" for origin in preview_origins),
+    ]
+    settings = settings.model_copy(update={"payment_return_url_prefixes": return_url_prefixes})
+    app = create_app(settings, outbox, payment_gateway=FakePaymentGateway(settings.public_url))
     app.include_router(create_dev_router(outbox, preview_url))
     app.include_router(sample_data_router)
     app.include_router(access_records_router)
-    preview_port = urlsplit(preview_url).port
+    app.include_router(checkout_router)
+    app.include_router(labs_router)
     app.add_middleware(
         CORSMiddleware,
-        allow_origins=[
-            preview_url,
-            f"http://localhost:{preview_port}",
-            f"http://127.0.0.1:{preview_port}",
-        ],
+        allow_origins=preview_origins,
         allow_methods=["*"],
         allow_headers=["*"],
         expose_headers=["*"],
@@ -60,6 +72,8 @@ async def serve_api(arguments: argparse.Namespace) -> None:
     try:
         await create_database(settings.database_url)
         await create_test_logins(app.state.database, app.state.master_cipher)
+        async with app.state.database.begin_maintenance() as session:
+            await load_sample_lab(session)
     except (WrongMasterKeyError, *DATABASE_ERRORS) as error:
         sys.exit(describe_connection_error(settings.database_url, error))
     config = uvicorn.Config(app, host=arguments.host, port=arguments.port)

@@ -3,6 +3,7 @@ pytest_plugins = [
     "tests.fixtures.callers",
     "tests.fixtures.clock",
     "tests.fixtures.commands",
+    "tests.fixtures.labs",
     "tests.fixtures.logs",
     "tests.fixtures.populated_member",
     "tests.fixtures.push",

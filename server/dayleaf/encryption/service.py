@@ -1,6 +1,7 @@
 """Per-member data keys, wrapped by the master key."""
 
 import secrets
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, update
@@ -56,6 +57,17 @@ async def load_member_cipher(session: AsyncSession, master_cipher: Cipher, user_
         )
         wrapped_key = (await session.execute(SELECT_WRAPPED_KEY, {"user_id": user_id})).scalar_one()
     return Cipher(master_cipher.decrypt(wrapped_key, context))
+
+
+async def load_member_ciphers(
+    session: AsyncSession, master_cipher: Cipher, user_ids: Collection[UUID]
+) -> dict[UUID, Cipher]:
+    """Return the ciphers of those members whose key exists and is visible to the caller."""
+    keys = await session.scalars(select(MemberKey).where(MemberKey.user_id.in_(user_ids)))
+    return {
+        key.user_id: Cipher(master_cipher.decrypt(key.wrapped_key, _get_key_context(key.user_id)))
+        for key in keys
+    }
 
 
 async def rotate_master_key(session: AsyncSession, old_cipher: Cipher, new_cipher: Cipher) -> int:

@@ -24,7 +24,7 @@ async def erase_module_records(
 
 @router.post("/delete")
 async def delete_account(member: CurrentMember, session: CallerTransaction) -> ScheduledDeletion:
-    """Sign every device out, and schedule the removal of the account and all its records."""
+    """Cancel upcoming bookings, sign every device out, and schedule the account's removal."""
     account = await lock_account(session, member.user_id)
     return ScheduledDeletion(removal_at=await request_deletion(session, account))
 

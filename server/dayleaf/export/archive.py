@@ -1,4 +1,4 @@
-"""Writes a ZIP of JSON arrays as a stream, holding one batch of records at a time."""
+"""Writes a ZIP of JSON arrays and attachments as a stream, holding one batch or file at a time."""
 
 import asyncio
 import io
@@ -32,14 +32,20 @@ class ChunkBuffer(io.RawIOBase):
         return b"".join(chunks)
 
 
-async def stream_archive(batches_by_name: Mapping[str, RecordBatches]) -> AsyncIterator[bytes]:
+def create_entry(path: str) -> ZipInfo:
+    info = ZipInfo(path, get_current_time().timetuple()[:6])
+    info.compress_type = ZIP_DEFLATED
+    info.external_attr = OWNER_READ_WRITE
+    return info
+
+
+async def stream_archive(
+    batches_by_name: Mapping[str, RecordBatches], attachments: AsyncIterable[tuple[str, bytes]]
+) -> AsyncIterator[bytes]:
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w") as archive:
         for name, batches in batches_by_name.items():
-            info = ZipInfo(f"{name}.json", get_current_time().timetuple()[:6])
-            info.compress_type = ZIP_DEFLATED
-            info.external_attr = OWNER_READ_WRITE
-            with archive.open(info, "w") as file:
+            with archive.open(create_entry(f"{name}.json"), "w") as file:
                 file.write(b"[")
                 separator = "\n"
                 async for batch in batches:
@@ -48,4 +54,7 @@ async def stream_archive(batches_by_name: Mapping[str, RecordBatches]) -> AsyncI
                     separator = ",\n"
                     yield buffer.drain_bytes()
                 file.write(b"\n]\n")
+        async for path, content in attachments:
+            await asyncio.to_thread(archive.writestr, create_entry(path), content)
+            yield buffer.drain_bytes()
     yield buffer.drain_bytes()

@@ -17,6 +17,8 @@ from dayleaf.access_records.models import AccessRecord
 from dayleaf.accounts.models import Account, EmailChange
 from dayleaf.accounts.service import describe_account
 from dayleaf.auth.models import DeviceApproval, DeviceSession
+from dayleaf.bookings.export import read_booking_files, read_booking_records
+from dayleaf.bookings.models import BookingReport
 from dayleaf.database import Base, Database
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_cipher
@@ -26,8 +28,10 @@ from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.mood.export import resolve_tag_names
 from dayleaf.notices.models import Notice
 from dayleaf.nutrition.service import read_water_days
+from dayleaf.payments.models import Payment
 from dayleaf.profile.entities import PROFILE, ProfileData
 from dayleaf.profile.service import load_profile
+from dayleaf.reminders.models import Reminder, VisitPreferences
 from dayleaf.sync.entity import Entity
 from dayleaf.sync.models import ModuleErasure
 from dayleaf.sync.reader import build_page_query, load_page, merge_json_objects, render_data
@@ -49,6 +53,10 @@ EXPORTED_TABLES = {
     "access_record": ExportedTable(AccessRecord, ("staff_id",)),
     "module_erasure": ExportedTable(ModuleErasure),
     "notice": ExportedTable(Notice),
+    "payment": ExportedTable(Payment, ("checkout_url",)),
+    "booking_report": ExportedTable(BookingReport, ("encrypted_content",)),
+    "reminder": ExportedTable(Reminder),
+    "visit_preferences": ExportedTable(VisitPreferences),
 }
 
 
@@ -68,7 +76,8 @@ async def start_export(
     batches_by_name["water_day"] = read_water_days(database, user_id)
     for name, exported_table in EXPORTED_TABLES.items():
         batches_by_name[name] = _read_table(database, user_id, exported_table)
-    return stream_archive(batches_by_name)
+    batches_by_name["booking"] = read_booking_records(database, user_id, cipher)
+    return stream_archive(batches_by_name, read_booking_files(database, user_id, cipher))
 
 
 async def _yield_record(record_json: str) -> AsyncIterator[list[str]]:

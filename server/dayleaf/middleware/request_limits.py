@@ -1,12 +1,17 @@
 """Limits on a request body's size and JSON nesting, applied before it is parsed."""
 
+from fnmatch import fnmatchcase
+
 from starlette.requests import ClientDisconnect, Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from dayleaf.errors import ApiError, ErrorCode, render_error
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
-MAX_BODY_BYTES_BY_PATH = {"/sync": 8 * 1024 * 1024}
+MAX_BODY_BYTES_BY_PATH_PATTERN = {
+    "/sync": 8 * 1024 * 1024,
+    "/lab-console/bookings/*/report": 20 * 1024 * 1024,
+}
 MAX_JSON_DEPTH = 32
 
 BRACES_TO_BRACKETS = bytes.maketrans(b"{}", b"[]")
@@ -26,8 +31,15 @@ def is_within_depth(json_text: bytes, max_depth: int) -> bool:
     return not brackets
 
 
+def get_max_body_bytes(path: str) -> int:
+    for pattern, max_bytes in MAX_BODY_BYTES_BY_PATH_PATTERN.items():
+        if fnmatchcase(path, pattern):
+            return max_bytes
+    return DEFAULT_MAX_BODY_BYTES
+
+
 async def read_checked_body(request: Request) -> bytes:
-    max_bytes = MAX_BODY_BYTES_BY_PATH.get(request.scope["path"], DEFAULT_MAX_BODY_BYTES)
+    max_bytes = get_max_body_bytes(request.scope["path"])
     buffer = bytearray()
     async for chunk in request.stream():
         buffer += chunk

@@ -12,6 +12,7 @@ from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
 from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, get_current_stamp
 from dev.sample_data import calm, cycle, habits, medications, mood, nutrition, sleep, vitals
+from dev.sample_data.bookings import load_sample_bookings
 from dev.sample_data.profile import create_profile_row
 from dev.sample_data.year import SampleRow, SampleYear
 
@@ -61,4 +62,5 @@ async def load_sample_data(
             stale_ids = await find_sample_ids(writer, entity) - {write.id for write in writes}
             writes += [RowWrite(row_id, stamp, None) for row_id in stale_ids]
             await writer.write_rows(entity, writes, SERVER_DEVICE_ID)
+    await load_sample_bookings(database, master_cipher, account.id)
     return len(rows)

@@ -1,7 +1,10 @@
 """For every route in the OpenAPI file: a request aimed at the owner, and each caller's status."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
+from dev.labs.sample_lab import render_sample_report
+from tests.example_rows import MARKER
+from tests.fixtures.labs import create_booking_request
 from tests.fixtures.sign_in import JOIN_CODE, create_device
 from tests.sync.helpers import create_deletion, create_example_change
 
@@ -40,6 +43,16 @@ def allow_owner(status, refusal):
     return expect_statuses(status, signed_out=401, another_member=refusal, staff=refusal)
 
 
+def allow_owning_member(status):
+    """The request names a row of the owner, on a route that is closed to staff."""
+    return expect_statuses(status, signed_out=401, another_member=404, staff=403)
+
+
+def create_console_case(body=None, **fields):
+    statuses = expect_statuses(403, signed_out=401, another_member=403, staff=403)
+    return RouteCase(statuses | {"operator": 200}, body, rightful_caller="operator", **fields)
+
+
 @dataclass(frozen=True)
 class RouteCase:
     """In the path and in the top-level strings of `body`, {name} is a value of the scenario.
@@ -51,6 +64,12 @@ class RouteCase:
     statuses: dict[str, int]
     body: dict | None = None
     secret_field: str | None = None
+    # The only caller who may see or change the owner's data on this route.
+    rightful_caller: str = "owner"
+    # Path parameters that take the scenario's value of another name.
+    path_keys: dict[str, str] = field(default_factory=dict)
+    content: bytes | None = None
+    headers: dict[str, str] | None = None
 
 
 PROOF = {"token": "{link_token}", "device": create_device()}
@@ -59,6 +78,8 @@ RECOVERY = {"email": "{email}", **RECOVERY_CODE}
 EMAIL_CHANGE = {"new_email": "other@example.com", "is_personal": True}
 # Names the id of the owner's row.
 DELETION = create_deletion(create_example_change("mood_entry"))
+SLOT = {"slot_start": "{slot_start}"}
+REPORTED_BOOKING = {"booking_id": "reported_booking_id"}
 
 ROUTE_CASES = {
     "GET /health": RouteCase(allow_everyone(200)),
@@ -108,5 +129,44 @@ ROUTE_CASES = {
     "GET /export": RouteCase(allow_signed_in(200)),
     "POST /account/erase": RouteCase(allow_members(200), {"module": "mood"}),
     "POST /account/delete": RouteCase(allow_members(200)),
+    "GET /account/deletion-preview": RouteCase(allow_members(200)),
+    "PUT /account/visit-reminders": RouteCase(
+        allow_members(204), {"time_zone": "UTC", "is_enabled": True, "scheduled_visits": []}
+    ),
+    "GET /lab": RouteCase(allow_members(200)),
+    "GET /lab/tests": RouteCase(allow_signed_in(200)),
+    "GET /lab/slots": RouteCase(allow_signed_in(200)),
+    "POST /bookings": RouteCase(allow_members(200), create_booking_request(**SLOT)),
+    "GET /bookings": RouteCase(allow_members(200)),
+    "GET /bookings/{booking_id}": RouteCase(allow_owning_member(200)),
+    "GET /bookings/{booking_id}/refund-quote": RouteCase(allow_owning_member(200)),
+    "GET /bookings/{booking_id}/receipt": RouteCase(allow_owning_member(200)),
+    "GET /bookings/{booking_id}/report": RouteCase(
+        allow_owning_member(200), path_keys=REPORTED_BOOKING
+    ),
+    "POST /bookings/{booking_id}/cancel": RouteCase(
+        allow_owning_member(200), {"reason": "travel", "expected_refund_minor": 6400}
+    ),
+    "POST /bookings/{booking_id}/reschedule": RouteCase(allow_owning_member(200), SLOT),
+    "POST /bookings/{booking_id}/checkout": RouteCase(
+        allow_owning_member(200),
+        {"return_url": "dayleaf://payment"},
+        path_keys={"booking_id": "unpaid_booking_id"},
+    ),
+    "POST /payments/events": RouteCase(allow_everyone(400), {"outcome": "succeeded"}),
+    "GET /lab-console/summary": create_console_case(),
+    "GET /lab-console/bookings": create_console_case(),
+    "GET /lab-console/bookings/{booking_id}": create_console_case(),
+    "POST /lab-console/bookings/{booking_id}/advance": create_console_case(
+        {"status": "sample_collected"}
+    ),
+    "POST /lab-console/bookings/{booking_id}/move": create_console_case(SLOT),
+    "PUT /lab-console/bookings/{booking_id}/report": create_console_case(
+        path_keys=REPORTED_BOOKING,
+        content=render_sample_report(),
+        headers={"X-Confirmed-Name": MARKER},
+    ),
+    "GET /lab-console/refunds": create_console_case(),
+    "POST /lab-console/refunds/{payment_id}": create_console_case({"status": "refunded"}),
     "POST /account/restore": RouteCase(allow_members(200)),
 }

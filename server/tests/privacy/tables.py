@@ -43,8 +43,11 @@ EXAMPLE_TABLE_ROWS = {
 SHARED_TABLES = {
     "alembic_version": "the schema revision",
     "employers": "names and join codes, with no reference to a member",
+    "lab_schedules": "the lab's opening hours",
+    "lab_tests": "the catalogue",
     "master_key_checks": "an empty message encrypted under the master key",
     "rate_limit_windows": "counters keyed by an HMAC",
+    "retained_payments": "payments of removed accounts, with no reference to a member",
     "sign_in_tokens": "keyed by address, before an account exists; expires in 15 minutes",
 }
 
@@ -59,13 +62,37 @@ PLAINTEXT_COLUMNS = {
     "access_records": {"staff_name"},
     "accounts": {"email"},
     "alembic_version": {"version_num"},
+    "bookings": {"lab_time_zone", "currency"},
     # The app sends the phone's model as device_name.
     "device_approvals": {"device_name", "confirmation_code"},
     "device_sessions": {"device_name"},
     "email_changes": {"new_email"},
     "employers": {"name", "join_code"},
+    "lab_schedules": {"document"},
+    "lab_tests": {
+        "name",
+        "category",
+        "description",
+        "contents",
+        "included_test_ids",
+        "prep",
+        "currency",
+    },
     "module_erasures": {"module"},
+    "payments": {"reference", "currency", "checkout_url"},
+    "reminders": {"scheduling_session_ids"},
+    "retained_payments": {"reference", "currency"},
     "sign_in_tokens": {"email"},
+    # Only a name from the IANA database is stored.
+    "visit_preferences": {"time_zone"},
+}
+
+# The only commands that reach another account's rows when the caller is a lab operator.
+OPERATOR_COMMANDS = {
+    "bookings": {"SELECT", "UPDATE"},
+    "payments": {"SELECT", "UPDATE"},
+    # Wrapped, and only of members who have a booking.
+    "member_keys": {"SELECT"},
 }
 
 

@@ -7,17 +7,27 @@ from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
 from dayleaf.accounts.models import Account, Role
-from tests.privacy.tables import count_member_rows, get_owner_column, list_member_tables
+from tests.privacy.tables import (
+    OPERATOR_COMMANDS,
+    count_member_rows,
+    get_owner_column,
+    list_member_tables,
+)
 
 INSUFFICIENT_PRIVILEGE = "42501"
 
 
 @pytest.fixture(params=[*Role, "anonymous"])
-async def other_user_id(request, database):
+def other_role(request):
+    return request.param
+
+
+@pytest.fixture
+async def other_user_id(other_role, database):
     """Another caller, whose only row is its account."""
-    if request.param == "anonymous":
+    if other_role == "anonymous":
         return None
-    account = Account(id=uuid4(), email="other@example.com", role=request.param)
+    account = Account(id=uuid4(), email="other@example.com", role=other_role)
     async with database.begin_maintenance() as session:
         session.add(account)
     return account.id
@@ -79,9 +89,12 @@ async def test_the_owner_reads_a_row_of_every_member_table(database, populated_m
     ["SELECT * FROM {table}", "UPDATE {table} SET {owner} = {owner}", "DELETE FROM {table}"],
 )
 async def test_another_caller_reads_and_changes_no_row(
-    database, populated_member, other_user_id, template
+    database, populated_member, other_user_id, other_role, template
 ):
+    granted_commands = OPERATOR_COMMANDS if other_role is Role.LAB_OPERATOR else {}
     for name in await list_member_tables(database):
+        if template.split()[0] in granted_commands.get(name, ()):
+            continue
         statement = template.format(table=name, owner=get_owner_column(name))
         own_row_count = int(name == "accounts" and other_user_id is not None)
         assert await count_affected_rows(database, other_user_id, statement) <= own_row_count, name
