@@ -105,7 +105,7 @@ test('a revoked phone wipes its records', async ({ page, openPhone }) => {
   await pressButton(page, 'Not me');
   await pressButton(page, 'Sign out iPhone 16');
   await pressButton(page, 'Sign it out');
-  await expect(page.getByText('iPhone 16 was signed out').first()).toBeVisible();
+  await expect(page.getByText('iPhone 16 was signed out')).toBeVisible();
   await enterForeground(secondPhone);
 
   await expect(secondPhone.getByText(/This phone was signed out/)).toBeVisible();
@@ -161,7 +161,7 @@ test.describe('signing out the last phone of a protected account', () => {
 
   test('offers a new code, which then signs in', async ({ page }) => {
     await openYouRow(page, 'Sign out');
-    await pressButton(page, 'Lost it? Get a new code');
+    await pressButton(page, 'Lost the code? Get a new one');
     const newCode = await saveRecoveryCode(page);
     await pressButton(page, 'Continue to sign out');
     await pressSheetButton(page, 'Sign out');
@@ -174,12 +174,32 @@ test.describe('signing out the last phone of a protected account', () => {
     await expect(getTodayTab(page)).toBeVisible();
   });
 
-  test('is refused offline without a code', async ({ page }) => {
+  test('offline, needs the code that this phone saved', async ({ page }) => {
+    await openYouRow(page, 'Sign-in protection');
+    await pressButton(page, 'Get a new recovery code');
+    const newCode = await saveRecoveryCode(page);
+    await page.reload();
+    await pressButton(page, 'You');
     await page.context().setOffline(true);
-    await openYouRow(page, 'Sign out');
+    await pressButton(page, 'Sign out');
 
+    await fillRecoveryCode(page, recoveryCode);
+    await pressSheetButton(page, 'Sign out anyway');
+    await expect(page.getByRole('alert')).toContainText("That isn't the code this phone last used");
+    await fillRecoveryCode(page, newCode);
     await pressSheetButton(page, 'Sign out anyway');
 
-    await expect(page.getByRole('alert')).toHaveText('A recovery code has 20 letters and digits.');
+    await expect(getSignInButton(page)).toBeVisible();
+  });
+
+  test('offline, is not offered on a phone that never saw the code', async ({ page }) => {
+    await page.context().setOffline(true);
+
+    await openYouRow(page, 'Sign out');
+
+    await expect(page.getByText(/Signing out has to wait for a connection/)).toBeVisible();
+    await expect(page.getByRole('dialog').getByRole('button', { name: /^Sign out/ })).toHaveCount(
+      0,
+    );
   });
 });

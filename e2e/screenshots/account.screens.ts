@@ -28,6 +28,8 @@ test('joining an employer', async ({ page }) => {
   await captureScreen(page, 'employer-none');
 
   await pressButton(page, 'Add an employer code');
+  await captureScreen(page, 'employer-code');
+
   await page.getByLabel('Employer code').fill('UNKNOWN');
   await pressButton(page, 'Join');
   await expect(page.getByRole('alert')).toBeVisible();
@@ -67,6 +69,11 @@ test('turning protection on', async ({ page }) => {
 
   await pressButton(page, 'Done');
   await captureScreen(page, 'protection-on');
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'sign-out-offline-code');
 });
 
 test('changing address', async ({ page }) => {
@@ -105,6 +112,30 @@ test('a protected account on a new phone', async ({ page }) => {
   await captureScreen(page, 'sign-in-lost-mailbox');
 });
 
+test('an expired approval request', async ({ page }) => {
+  const { email } = await createProtectedAccount();
+  await page.route('**/auth/approval/poll', (route) =>
+    route.fulfill({ status: 400, json: { code: 'approval_invalid', message: 'Expired.' } }),
+  );
+  await openNewSignInLink(page, email);
+  await pressButton(page, 'Ask for approval');
+  await expect(page.getByText('The request has expired')).toBeVisible();
+  await captureScreen(page, 'sign-in-approval-expired');
+});
+
+test('too many employer codes', async ({ page }) => {
+  const client = await getApiClient(await signInAsNewMember(page, { profile: { name: 'Member' } }));
+  for (let attempt = 0; attempt < 10; attempt += 1) {
+    await expect(client.POST('/profile/join', { body: { code: 'UNKNOWN' } })).rejects.toThrow();
+  }
+  await openYouRow(page, 'Employer');
+  await pressButton(page, 'Add an employer code');
+  await page.getByLabel('Employer code').fill(EMPLOYER_CODE);
+  await pressButton(page, 'Join');
+  await expect(page.getByRole('alert')).toContainText('Too many attempts. Try again in');
+  await captureScreen(page, 'employer-rate-limited');
+});
+
 test('approving a phone', async ({ page, openPhone }) => {
   const email = await signInAsSponsoredMember(page);
   const secondPhone = await openPhone();
@@ -141,6 +172,6 @@ test('signing out the last phone', async ({ page }) => {
 
   await page.context().setOffline(true);
   await enterForeground(page);
-  await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'sign-out-offline');
 });

@@ -9,6 +9,7 @@ export function EmailField<Values extends FieldValues, Output>(
   return (
     <FormTextField
       icon={Mail}
+      placeholder="name@example.com"
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"

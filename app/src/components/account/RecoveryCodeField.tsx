@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { type FieldValues, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -21,7 +20,7 @@ export function RecoveryCodeField<Values extends FieldValues, Output>(
     <FormTextField
       label="Recovery code"
       placeholder="20 letters and digits"
-      icon={KeyRound}
+
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

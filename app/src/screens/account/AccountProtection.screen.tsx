@@ -100,14 +100,14 @@ function ProtectionChoice({ onIssueCode, onConfirmPersonal }: ProtectionChoicePr
         <ListRow
           icon={Mail}
           title="Move to a personal address"
-          subtitle="Recommended. It stays yours if you change jobs"
+          subtitle="Recommended. No more e-mails from us at work, and it outlasts the job"
           onPress={() => navigation.navigate('ChangeEmail', { isPersonal: true })}
         />
         <ListRow
           icon={KeyRound}
           color="sleep"
           title="Save a recovery code"
-          subtitle="Keep this address. A new phone will need the code too"
+          subtitle="Your employer could see our e-mails, but couldn't sign in as you"
           onPress={onIssueCode}
         />
         <ListRow
@@ -136,7 +136,7 @@ function ProtectionRules({ title }: { title: string }) {
         <ListRow
           icon={MailX}
           color="nutrition"
-          title="You can lose the mailbox"
+          title="If you lose the mailbox"
           subtitle="The code moves your account to a new address"
         />
         <ListRow

@@ -26,21 +26,11 @@ type Device = Schemas['SignedInDevice'];
 
 export function DevicesScreen() {
   const { data: devices, error, refetch } = useSignedInDevices();
-  const { protection } = useAccount();
   return (
     <StackLayout title="Devices">
       <DeviceNotices showsSignIns={false} />
       {error && <ErrorCard error={error} onRetry={refetch} />}
       {!error && (devices ? <DeviceList devices={devices} /> : <ListSkeleton rowCount={2} />)}
-      <SectionHeader isSmall title="Don't recognise one?" />
-      <Text variant="caption" className="-mt-2 px-1">
-        {protection === 'on'
-          ? 'Sign it out, then get a new recovery code so that it stays out.'
-          : 'Sign it out, then save a recovery code so that your e-mail alone lets no one in.'}
-      </Text>
-      <ListGroup>
-        <ProtectionRow />
-      </ListGroup>
     </StackLayout>
   );
 }
@@ -77,9 +67,27 @@ function DeviceList({ devices }: { devices: Device[] }) {
           />
         )}
       </ListGroup>
+      <UnknownDeviceHelp />
       {deviceToRevoke && (
         <RevokeDialog device={deviceToRevoke} onClose={() => setDeviceToRevoke(null)} />
       )}
+    </>
+  );
+}
+
+function UnknownDeviceHelp() {
+  const { protection } = useAccount();
+  return (
+    <>
+      <SectionHeader isSmall title="Don't recognise one?" />
+      <Text variant="caption" className="-mt-2 px-1">
+        {protection === 'on'
+          ? 'Sign it out, then get a new recovery code so that it stays out.'
+          : 'Sign it out, then save a recovery code so that it stays out.'}
+      </Text>
+      <ListGroup>
+        <ProtectionRow />
+      </ListGroup>
     </>
   );
 }

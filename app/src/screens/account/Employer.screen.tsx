@@ -40,31 +40,31 @@ export function EmployerScreen() {
           <Button label="Add an employer code" onPress={enterCode} />
         </IntroCard>
       )}
-      <SectionHeader isSmall title="With or without an employer" />
+      <SectionHeader isSmall title="What you can count on" />
       <ListGroup>
         <ListRow
           icon={EyeOff}
           color="sleep"
-          title="They learn nothing about you"
-          subtitle="Not your records, your name, or that you joined"
+          title="We tell employers nothing about you"
+          subtitle="Not even that you joined"
         />
         <ListRow
           icon={Users}
           color="calm"
           title="They get one rounded number"
-          subtitle="How many people joined, once there are at least 10"
+          subtitle="The total who joined, from 10 people up"
         />
         <ListRow
           icon={LayoutGrid}
           color="mood"
-          title="The app is the same"
+          title="The app is the same either way"
           subtitle="Every feature, and the same protection"
         />
         <ListRow
           icon={BookHeart}
           color="vitals"
           title="Your records stay with you"
-          subtitle="If you change jobs, or they stop offering Dayleaf"
+          subtitle="If you leave, or they stop offering it"
         />
       </ListGroup>
       {employerName ? (

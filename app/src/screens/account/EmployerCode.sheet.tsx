@@ -67,7 +67,7 @@ export function EmployerCodeSheet() {
         control={form.control}
         name="code"
         label="Employer code"
-        hint="Your employer never sees your records, or that you joined."
+        hint="We tell your employer nothing about you."
         icon={Building}
         autoCapitalize="characters"
         autoCorrect={false}

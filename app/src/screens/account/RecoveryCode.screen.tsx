@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import { CodeDisplay } from '@/components/account/CodeDisplay';
 import { Button } from '@/components/Button';
@@ -102,11 +103,13 @@ function DoneStep() {
         )
       }
     >
-      <StateCard
-        icon={ShieldCheck}
-        title="Your code is ready"
-        message="A new phone now needs your e-mail link and this code, or approval from a signed-in phone. No earlier code works."
-      />
+      <View className="flex-1 justify-center">
+        <StateCard
+          icon={ShieldCheck}
+          title="Your code is ready"
+          message="After the e-mailed link, a new phone now needs this code or your approval. No earlier code works."
+        />
+      </View>
     </StackLayout>
   );
 }

@@ -3,25 +3,29 @@ import Route from 'lucide-react-native/icons/route';
 import { useEffect } from 'react';
 
 import { RecoveryCodeField, useRecoveryCodeForm } from '@/components/account/RecoveryCodeField';
-import { Button, type ButtonProps } from '@/components/Button';
+import type { ButtonProps } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
-import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
+import { useRouteParameters } from '@/navigation/hooks';
 import { getErrorMessage } from '@/services/api/error-messages';
+import { isKnownRecoveryCode } from '@/services/session/known-recovery-code';
 import { useHasActiveRun } from '@/stores/run';
-import { useAccount, useSessionService } from '@/stores/session';
+import { useSessionService } from '@/stores/session';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
+import { useAccountValueStore } from '@/stores/values';
 
+import { SignOutActions } from './components/SignOutActions';
 import { SignOutCheckNotice, UnsyncedNotice } from './components/SignOutNotices';
 import { useSignOutCheck } from './hooks/useSignOutCheck';
 
+const UNKNOWN_CODE_MESSAGE = "That isn't the code this phone last used. Check it, or reconnect.";
+
 export function SignOutSheet() {
-  const navigation = useAppNavigation();
   const { hasConfirmedCode = false } = useRouteParameters<'SignOut'>();
   const sessionService = useSessionService();
-  const { protection } = useAccount();
+  const values = useAccountValueStore();
   const { showError } = useToasts();
   const check = useSignOutCheck(hasConfirmedCode);
   const hasActiveRun = useHasActiveRun();
@@ -42,11 +46,12 @@ export function SignOutSheet() {
     onError: (error) => form.setError('recoveryCode', { message: getErrorMessage(error) }),
   });
   const isUnreachable = check.status === 'unreachable';
-  const asksForCode = check.status === 'needs-code' || (isUnreachable && protection === 'on');
+  const asksForCode =
+    check.status === 'needs-code' || (isUnreachable && check.fallback === 'known-code');
   const submitCode = form.handleSubmit(({ recoveryCode }) => {
-    // Without the server only the code's format is checked, which the notice says.
-    if (isUnreachable) signOut();
-    else codeCheck.mutate(recoveryCode, { onSuccess: signOut });
+    if (!isUnreachable) codeCheck.mutate(recoveryCode, { onSuccess: signOut });
+    else if (isKnownRecoveryCode(values, recoveryCode)) signOut();
+    else form.setError('recoveryCode', { message: UNKNOWN_CODE_MESSAGE });
   });
 
   const losesChanges = hasActiveRun || (unsyncedCount > 0 && !isSyncing);
@@ -58,41 +63,11 @@ export function SignOutSheet() {
     onPress: asksForCode ? submitCode : signOut,
   };
 
-  function renderFooter() {
-    switch (check.status) {
-      case 'needs-choice':
-        return (
-          <Button
-            label="Choose how to get back in"
-            onPress={() => navigation.replace('AccountProtection')}
-          />
-        );
-      case 'needs-code':
-        return (
-          <>
-            <Button {...signOutButton} />
-            <Button
-              isCompact
-              variant="plain"
-              label="Lost it? Get a new code"
-              onPress={() => navigation.replace('RecoveryCode', { isSigningOut: true })}
-            />
-          </>
-        );
-      case 'unreachable':
-        return (
-          <>
-            <Button label="Try again" isBusy={check.isRetrying} onPress={check.retry} />
-            <Button {...signOutButton} isCompact variant="danger-plain" />
-          </>
-        );
-      default:
-        return <Button {...signOutButton} />;
-    }
-  }
-
   return (
-    <SheetLayout title="Sign out of this phone?" footer={renderFooter()}>
+    <SheetLayout
+      title="Sign out of this phone?"
+      footer={<SignOutActions check={check} signOutButton={signOutButton} />}
+    >
       <Text className="text-muted">
         Your synced records stay in your account, and are removed from this phone.
       </Text>

@@ -29,6 +29,15 @@ it("rejects with the server's error code", async () => {
   await expect(api.GET('/account')).rejects.toMatchObject({ code: 'rate_limited' });
 });
 
+it('reads the delay of a rate limit', async () => {
+  const { api, server } = createClient();
+  const response = createErrorResponse(429, 'rate_limited');
+  response.headers.set('Retry-After', '90');
+  server.setHandler('GET /account', () => response);
+
+  await expect(api.GET('/account')).rejects.toMatchObject({ retryAfterSeconds: 90 });
+});
+
 it.each([
   [502, 'internal_error'],
   [413, 'request_too_large'],

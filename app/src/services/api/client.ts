@@ -24,7 +24,10 @@ export interface ApiClientOptions {
 
 async function readError(response: Response): Promise<ApiError> {
   const body = parseJson(await response.text()) as Partial<Schemas['ErrorResponse']> | undefined;
-  if (typeof body?.code === 'string') return new ApiError(body.code, body.message);
+  if (typeof body?.code === 'string') {
+    const retryAfterSeconds = Number(response.headers.get('Retry-After')) || undefined;
+    return new ApiError(body.code, body.message, retryAfterSeconds);
+  }
   // A proxy in front of the server replies without a code.
   const code = response.status === 413 ? 'request_too_large' : 'internal_error';
   return new ApiError(code, `HTTP status ${response.status}`);

@@ -1,6 +1,7 @@
+import { formatMinutes } from '@/lib/time/format';
 import type { RejectionCode } from '../records/stored-row';
 import { StorageWriteError } from '../storage/errors';
-import { ApiError, type ApiErrorCode } from './errors';
+import { ApiError, hasErrorCode, type ApiErrorCode } from './errors';
 
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 const UNAVAILABLE_MESSAGE = 'Dayleaf is having trouble right now. Please try again in a moment.';
@@ -67,6 +68,10 @@ const MESSAGE_BY_REJECTION_CODE: Partial<Record<RejectionCode, string>> = {
 /** Returns the text to show to the member. It never contains the error's own message. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof StorageWriteError) return STORAGE_MESSAGE;
+  if (hasErrorCode(error, 'rate_limited') && error.retryAfterSeconds) {
+    const delay = formatMinutes(Math.ceil(error.retryAfterSeconds / 60));
+    return `Too many attempts. Try again in ${delay}.`;
+  }
   // A newer server can send a code that this build does not know.
   return (error instanceof ApiError && MESSAGE_BY_CODE[error.code]) || GENERIC_MESSAGE;
 }

@@ -6,10 +6,13 @@ export type ApiErrorCode = ServerErrorCode | 'offline' | 'timeout';
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ApiErrorCode;
+  /** The Retry-After header of a `rate_limited` reply. */
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(code: ApiErrorCode, message: string = code) {
+  constructor(code: ApiErrorCode, message: string = code, retryAfterSeconds?: number) {
     super(message);
     this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

@@ -3,6 +3,7 @@ import { createApiClient, getData, type ApiClient, type Fetch } from '../api/cli
 import { ApiError } from '../api/errors';
 import type { Account, Schemas } from '../api/types';
 import type { AppConfig } from '../config';
+import { saveKnownRecoveryCode } from './known-recovery-code';
 import { LocalSession, type SessionDevice, type SessionState } from './local-session';
 import {
   clearPendingApproval,
@@ -112,13 +113,19 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
     return { id: local.deviceId, name, platform };
   }
 
-  function signIn(requestSignIn: () => Promise<Schemas['SignIn']>): Promise<void> {
+  function signIn(
+    requestSignIn: () => Promise<Schemas['SignIn']>,
+    recoveryCode?: string,
+  ): Promise<void> {
     return runTransition(async () => {
       await restoreIfNeeded();
       if (getStatus() === 'signed-in') return;
       if (getStatus() === 'unavailable') throw new Error('The stored session cannot be read');
       const { account, session_token } = await requestSignIn();
       await local.begin(account, session_token);
+      if (recoveryCode) {
+        saveKnownRecoveryCode(local.state.getState().accountServices.values, recoveryCode);
+      }
       await clearPendingApproval(device.secureStore);
       void revokeQueuedTokens();
     });
@@ -129,7 +136,7 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
     return signIn(() => {
       const body = { ...proof, recovery_code: recoveryCode, device: getDeviceIdentity() };
       return getData(expiredApi.POST('/auth/verify', { body }));
-    });
+    }, recoveryCode);
   }
 
   async function requestApproval(proof: SignInProof): Promise<PendingApproval> {
@@ -204,7 +211,7 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
       signIn(() => {
         const body = { ...confirmation, device: getDeviceIdentity() };
         return getData(api.POST('/auth/recovery/confirm', { body }));
-      }),
+      }, confirmation.recovery_code),
     updateAccount: (account) => local.updateAccount(account),
     refreshAccount,
     async signOut() {

@@ -6,6 +6,8 @@ import { IntroCard } from '@/components/IntroCard';
 import { StepLayout } from '@/layouts/Step.layout';
 import { normalizeRecoveryCode } from '@/lib/account/recovery-code';
 import { getErrorMessage } from '@/services/api/error-messages';
+import { saveKnownRecoveryCode } from '@/services/session/known-recovery-code';
+import { useAccountValueStore } from '@/stores/values';
 
 import { useAccountMutation } from '../hooks/useAccountMutation';
 
@@ -16,10 +18,14 @@ interface ConfirmCodeStepProps {
 }
 
 export function ConfirmCodeStep({ issuedCode, onBack, onConfirmed }: ConfirmCodeStepProps) {
+  const values = useAccountValueStore();
   const form = useRecoveryCodeForm();
-  const confirmation = useAccountMutation((api) =>
-    api.POST('/account/recovery-code/confirm', { body: { recovery_code: issuedCode } }),
-  );
+  const confirmation = useAccountMutation(async (api) => {
+    const body = { recovery_code: issuedCode };
+    const reply = await api.POST('/account/recovery-code/confirm', { body });
+    saveKnownRecoveryCode(values, issuedCode);
+    return reply;
+  });
   const showFieldError = (message: string) => form.setError('recoveryCode', { message });
   const confirmCode = form.handleSubmit(({ recoveryCode }) => {
     // Compared here, because the server also accepts the previous code and then keeps that one.

@@ -10,7 +10,13 @@ import { formatCount } from '@/lib/numbers/format';
 import { hasErrorCode } from '@/services/api/errors';
 import { useAccount } from '@/stores/session';
 
-import type { SignOutCheck } from '../hooks/useSignOutCheck';
+import type { OfflineFallback, SignOutCheck } from '../hooks/useSignOutCheck';
+
+const FALLBACK_MESSAGES: Record<OfflineFallback, string> = {
+  'known-code': "If it can't wait, enter your newest recovery code.",
+  wait: 'If you sign out now with no other phone signed in, getting back in takes 7 days.',
+  none: 'Signing out has to wait for a connection, or you could lose your account.',
+};
 
 interface UnsyncedNoticeProps {
   unsyncedCount: number;
@@ -65,14 +71,11 @@ export function SignOutCheckNotice({ check }: { check: SignOutCheck }) {
       const cause = hasErrorCode(check.error, 'offline')
         ? "You're offline"
         : "Dayleaf isn't answering";
-      const risk = hasRecoveryCode
-        ? "If it can't wait, enter your recovery code. We can't verify it now, and without the right one you could lose your account."
-        : 'If you sign out now with no other phone signed in, getting back in takes 7 days.';
       return (
         <Notice
           icon={CloudOff}
-          color="danger"
-          message={`${cause}, so we can't check that you can get back in. It's safest to wait. ${risk}`}
+          color="mood"
+          message={`${cause}, so we can't check that you can get back in. ${FALLBACK_MESSAGES[check.fallback]}`}
         />
       );
     }

@@ -1,7 +1,12 @@
 import { findApprover } from '@/lib/account/approver';
+import { RECOVERY_CODE_DIGEST } from '@/services/session/known-recovery-code';
 import { useSignedInDevices } from '@/stores/account-devices';
 import { useCurrentMinute } from '@/stores/clock';
 import { useAccount } from '@/stores/session';
+import { useAccountValue } from '@/stores/values';
+
+/** What allows a sign-out without the server: a code that this device can check, or the 7-day wait. */
+export type OfflineFallback = 'known-code' | 'wait' | 'none';
 
 /** Whether the member could sign in again after signing this device out. */
 export type SignOutCheck =
@@ -11,10 +16,17 @@ export type SignOutCheck =
   | { status: 'needs-code' }
   /** This is the last device, and the protection choice is open. */
   | { status: 'needs-choice' }
-  | { status: 'unreachable'; error: Error; isRetrying: boolean; retry: () => void };
+  | {
+      status: 'unreachable';
+      fallback: OfflineFallback;
+      error: Error;
+      isRetrying: boolean;
+      retry: () => void;
+    };
 
 export function useSignOutCheck(hasConfirmedCode: boolean): SignOutCheck {
   const { protection } = useAccount();
+  const isCodeKnown = useAccountValue(RECOVERY_CODE_DIGEST) !== null;
   const now = useCurrentMinute();
   const {
     data: devices = [],
@@ -25,7 +37,11 @@ export function useSignOutCheck(hasConfirmedCode: boolean): SignOutCheck {
   } = useSignedInDevices();
 
   if (protection === 'off' || hasConfirmedCode) return { status: 'safe' };
-  if (error) return { status: 'unreachable', error, isRetrying: isFetching, retry: refetch };
+  if (error) {
+    const codeFallback = isCodeKnown ? 'known-code' : 'none';
+    const fallback = protection === 'on' ? codeFallback : 'wait';
+    return { status: 'unreachable', fallback, error, isRetrying: isFetching, retry: refetch };
+  }
   // A cached list can hold a device that has signed out since.
   if (!isFetchedAfterMount || devices.length === 0) return { status: 'checking' };
   const approver = findApprover(devices, now);

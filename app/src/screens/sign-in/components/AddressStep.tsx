@@ -107,7 +107,7 @@ export function AddressStep({ defaultValues, reason, onSent, onLostMailbox }: Ad
           isLabelHidden
           label="Employer code"
           placeholder="Employer code"
-          hint="Your employer never sees your records, or that you joined."
+          hint="We tell your employer nothing about you."
           icon={Building}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -105,7 +105,7 @@ function NoOtherPhoneHelp({ automaticApprovalAt }: { automaticApprovalAt: string
           icon={CalendarClock}
           color="sleep"
           title="No other phone?"
-          subtitle={`If none of your phones is used for 7 days, this one is let in: ${formatTimestamp(automaticApprovalAt)}. You can close the app, but come back within a week of that time.`}
+          subtitle={`If none of your phones is used for 7 days, this one gets in (${formatTimestamp(automaticApprovalAt)}). Open Dayleaf in the week after that.`}
         />
       ) : (
         <ListRow

@@ -78,7 +78,7 @@ export function SecondFactorStep({ proof, onApprovalRequested, onRestart }: Seco
           icon={Smartphone}
           color="sleep"
           title="No code at hand?"
-          subtitle="A phone that is already signed in can approve this one. If you have neither, ask anyway and we'll show what you can do."
+          subtitle="A signed-in phone can approve this one. If you never saved a code, start here too."
         />
         <Button
           variant="secondary"
