@@ -37,8 +37,8 @@ async function readError(response: Response): Promise<ApiError> {
 async function bufferJsonBody(response: Response): Promise<Response> {
   const isJson = response.headers.get('Content-Type')?.includes('application/json');
   if (!isJson || response.status === 204) return response;
-  const headers = { 'Content-Type': 'application/json' };
-  return new Response(await response.text(), { status: response.status, headers });
+  const { status, headers } = response;
+  return new Response(await response.text(), { status, headers });
 }
 
 async function sendRequest(request: Request, options: ApiClientOptions): Promise<Response> {
