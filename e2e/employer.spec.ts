@@ -15,6 +15,7 @@ import {
   openNewSignInLink,
   openYouRow,
   pressButton,
+  readDisplayedCode,
   saveJournal,
   saveRecoveryCode,
   signInAsProtectedMember,
@@ -96,6 +97,20 @@ test('a saved recovery code signs a new phone in', async ({ page, openPhone }) =
   await pressButton(secondPhone, 'Sign in with the code');
 
   await expect(secondPhone.getByRole('button', { name: 'Today', exact: true })).toBeVisible();
+});
+
+test('the recovery code can be copied', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signInAsNewMember(page);
+  await openYouRow(page, 'Sign-in protection');
+  await pressButton(page, 'Turn on protection');
+  const displayedCode = await readDisplayedCode(page, 'Your code');
+
+  await pressButton(page, 'Copy code');
+
+  await expect(page.getByText('Code copied')).toBeVisible();
+  const copiedText = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copiedText.replaceAll('-', '')).toBe(displayedCode);
 });
 
 test('the previous recovery code does not confirm a new one', async ({ page }) => {

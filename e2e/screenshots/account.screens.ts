@@ -130,6 +130,8 @@ test('too many employer codes', async ({ page }) => {
   }
   await openYouRow(page, 'Employer');
   await pressButton(page, 'Add an employer code');
+  // A click waits for the sheet to stop moving.
+  await page.getByLabel('Employer code').click();
   await page.getByLabel('Employer code').fill(EMPLOYER_CODE);
   await pressButton(page, 'Join');
   await expect(page.getByRole('alert')).toContainText('Too many attempts. Try again in');
@@ -146,9 +148,9 @@ test('approving a phone', async ({ page, openPhone }) => {
   await captureScreen(page, 'today-approval');
 
   await pressButton(page, 'Allow');
-  await page.getByLabel('Code on the new phone').fill(approvalCode);
   await captureScreen(page, 'approve-device');
 
+  await page.getByLabel('Code on the new phone').fill(approvalCode);
   await pressButton(page, 'Allow sign-in');
   await expect(secondPhone.getByRole('button', { name: 'Decide later' })).toBeVisible();
   await enterForeground(page);

@@ -100,7 +100,7 @@ function ProtectionChoice({ onIssueCode, onConfirmPersonal }: ProtectionChoicePr
         <ListRow
           icon={Mail}
           title="Move to a personal address"
-          subtitle="Recommended. No more e-mails from us at work, and it outlasts the job"
+          subtitle="Recommended. It stays yours if you change jobs"
           onPress={() => navigation.navigate('ChangeEmail', { isPersonal: true })}
         />
         <ListRow
