@@ -32,7 +32,8 @@ test('a run that is paused and reloaded mid-run is recovered and saved once', as
   await expect(getFigure(page, /^Time: 1[67]:/)).toBeVisible();
   await holdStopButton(page);
 
-  await expect(page.getByText('Moving time')).toBeVisible();
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await expect(page.getByText(/^3\.0\d/).last()).toBeVisible();
   await expect
     .poll(() => pullRecords(email, 'workout'))
     .toMatchObject([{ type: 'run', minutes: 17, distance_m: expect.closeTo(3050, -2) }]);

@@ -6,7 +6,7 @@ import { BLOCK_METERS, GRID_ANGLE_DEGREES, GRID_ORIGIN } from './street-grid';
 
 const PALETTES = {
   light: { land: '#E6EBE3', block: '#DFE5DC', street: '#FFF', park: '#CBE3C4', water: '#BFDBEE' },
-  dark: { land: '#111513', block: '#141917', street: '#262C29', park: '#14291E', water: '#11283A' },
+  dark: { land: '#0A0D0C', block: '#0D110F', street: '#202623', park: '#14291E', water: '#11283A' },
 };
 
 // One repeating tile, in blocks. Row 12 is the grid's origin, and y points south.

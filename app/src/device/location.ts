@@ -20,7 +20,7 @@ export interface Location {
    * then starts a new one without any view, so the entry point must reach this at module scope.
    */
   defineTask(receiveFixes: (fixes: Fix[]) => Promise<void>): void;
-  /** Starts updates that continue with the screen locked. Rejects unless the app is in the foreground. */
+  /** Starts updates that continue with the screen locked. Needs the foreground and granted access. */
   startUpdates(): Promise<void>;
   /** Does nothing when no updates are running. */
   stopUpdates(): Promise<void>;

@@ -47,7 +47,9 @@ export function createServices(
         if (wasSignedIn && state.session.status !== 'signed-in') queryClient.clear();
       }),
       appLock.start(),
-      session.state.subscribe((state) => runRecorder.handleSessionChange(state)),
+      session.state.subscribe((state) =>
+        runRecorder.handleSessionChange(state.session, state.accountServices),
+      ),
       session.start(),
     ];
     return () => {

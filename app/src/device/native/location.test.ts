@@ -33,6 +33,7 @@ async function runTask(body) {
 
 beforeEach(() => {
   mockIsStarted = false;
+  ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
 });
 
 test.each([
@@ -90,6 +91,12 @@ test('updates continue through stops and with the screen locked', async () => {
     pausesUpdatesAutomatically: false,
     foregroundService: { killServiceOnDestroy: false },
   });
+});
+
+test('starting updates with location off rejects', async () => {
+  ExpoLocation.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+
+  await expect(location.startUpdates()).rejects.toThrow('services_off');
 });
 
 test('stopping without running updates succeeds', async () => {

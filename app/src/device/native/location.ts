@@ -82,7 +82,12 @@ export const location: Location = {
     });
   },
   startUpdates: () =>
-    runTransition(() => ExpoLocation.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS)),
+    runTransition(async () => {
+      // With location off, Android reports success and then never delivers a fix.
+      const access = await getAccess();
+      if (access !== 'granted') throw new Error(`Location access must be granted, got ${access}`);
+      await ExpoLocation.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
+    }),
   stopUpdates: () =>
     runTransition(async () => {
       // Stopping a task that is not registered rejects.

@@ -6,7 +6,7 @@ import type { Fix } from '@/lib/run/fix';
 import { getUtcOffsetMinutes } from '@/lib/time/local-time';
 import type { AccountServices } from '../session/account-services';
 import { accessAccountValues } from '../session/account-storage';
-import type { SessionState } from '../session/local-session';
+import type { Session } from '../session/local-session';
 import type { ValueStore } from '../storage/value-store';
 import { ActiveRun, type RunSnapshot } from './active-run';
 import { createRunLog, readRunEvents, readRunStart, removeRunLog } from './run-log';
@@ -17,6 +17,8 @@ export const COUNTDOWN_MS = 3000;
 const MAX_RESTART_GAP_MS = 5 * 60_000;
 /** Ends the location updates of a run that was forgotten. */
 const MAX_SEGMENT_MS = 24 * 60 * 60_000;
+
+type RunAccount = Pick<AccountServices, 'records' | 'values'>;
 
 export type RunDevice = Pick<
   DeviceServices,
@@ -30,7 +32,7 @@ export type RunDevice = Pick<
 export class RunRecorder {
   readonly state = createStore<{ run: RunSnapshot | null }>(() => ({ run: null }));
   private run: ActiveRun | null = null;
-  private account: AccountServices | null = null;
+  private account: RunAccount | null = null;
 
   constructor(
     private readonly device: RunDevice,
@@ -40,9 +42,9 @@ export class RunRecorder {
   }
 
   /** Recovers the account's run at sign-in, and abandons it when the account leaves the device. */
-  handleSessionChange({ session, accountServices }: SessionState): void {
+  handleSessionChange(session: Session, account: RunAccount): void {
     if (session.status === 'signed-in') {
-      if (accountServices !== this.account) this.attachAccount(accountServices);
+      if (account !== this.account) this.attachAccount(account);
       return;
     }
     this.detachAccount();
@@ -112,12 +114,12 @@ export class RunRecorder {
     this.clearRun();
   }
 
-  private getAccount(): AccountServices {
+  private getAccount(): RunAccount {
     if (!this.account) throw new Error('RunRecorder requires a signed-in account');
     return this.account;
   }
 
-  private attachAccount(account: AccountServices): void {
+  private attachAccount(account: RunAccount): void {
     const { records, values } = account;
     this.account = account;
     const start = readRunStart(values);

@@ -44,7 +44,7 @@ function RunCard({ run }: { run: RunSnapshot }) {
   }
 
   return (
-    <Card className="border border-movement">
+    <Card>
       <Touchable onPress={() => navigation.navigate('Run')} className="gap-3">
         <CardHeader
           {...HEADINGS[readout.status]}

@@ -23,7 +23,7 @@ export function ReadyPanel({ hasSignal, onStart }: { hasSignal: boolean; onStart
         <Text className="text-muted">
           {hasSignal
             ? 'You can lock your phone once you start.'
-            : 'Open sky helps. Distance counts once GPS is found.'}
+            : 'It is quickest outdoors, under open sky.'}
         </Text>
       </View>
       <View>

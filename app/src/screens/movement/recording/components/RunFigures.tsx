@@ -7,7 +7,7 @@ import { useProfile } from '@/stores/profile';
 
 import type { RunReadout } from '../hooks/useRunReadout';
 
-export const NO_PACE = '–:––';
+export const NO_PACE = '-:--';
 
 export function RunFigures({ readout }: { readout: RunReadout }) {
   const { units } = useProfile();
