@@ -127,6 +127,20 @@ test('a run without distance shows no pace and can be discarded', async ({ page 
   await expect(page.getByText('Run in progress')).toBeHidden();
 });
 
+test('a run without distance can be saved as a duration', async ({ page }) => {
+  const email = await signInAsRunner(page, { access: 'granted', speed: 0 });
+  await openRunScreen(page);
+  await startRun(page, 580);
+
+  await holdStopButton(page);
+  await getButton(page, 'Save the time only').click();
+
+  await expect(page.getByText('Run saved without a route')).toBeVisible();
+  await expect
+    .poll(() => pullRecords(email, 'workout'))
+    .toMatchObject([{ minutes: 10, route: null }]);
+});
+
 test('a dragged map can be recentred', async ({ page }) => {
   await signInAsRunner(page);
   await openRunScreen(page);

@@ -55,7 +55,7 @@ function RunCard({ run }: { run: RunSnapshot }) {
         <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
           <Figure value={readout.distance} unit={unitLabel} caption="Distance" />
           <Figure value={readout.time} caption="Time" />
-          <Figure value={readout.averagePace ?? NO_PACE} unit={`/${unitLabel}`} caption="Pace" />
+          <Figure value={readout.averagePace ?? NO_PACE} caption={`Avg /${unitLabel}`} />
         </View>
       </Touchable>
       {run.hasWriteFailure && <WriteFailureNotice />}

@@ -9,7 +9,7 @@ export interface RunActions {
   start(): void;
   pause(): void;
   resume(): void;
-  /** Opens the summary once the workout is stored. */
+  /** Opens the summary once the workout is stored. A run without a route has no summary. */
   save(): void;
   discard(onDiscarded?: () => void): void;
 }
@@ -19,7 +19,7 @@ export function useRunActions(summaryTransition: 'replace' | 'push'): RunActions
   const recorder = useRunRecorder();
   const navigation = useAppNavigation();
   const { haptics } = useDevice();
-  const { showError } = useToasts();
+  const { showError, showMessage } = useToasts();
 
   async function runAction(effect: HapticEffect, action: () => Promise<void> | void) {
     try {
@@ -37,8 +37,13 @@ export function useRunActions(summaryTransition: 'replace' | 'push'): RunActions
     resume: () => void runAction('impact', () => recorder.resume()),
     save: () =>
       void runAction('success', () => {
+        const hasRoute = recorder.state.getState().run?.hasDistance;
         const workoutId = recorder.save();
-        if (workoutId) navigation[summaryTransition]('RunSummary', { workoutId, isNew: true });
+        if (!workoutId) return;
+        if (hasRoute)
+          return navigation[summaryTransition]('RunSummary', { workoutId, isNew: true });
+        showMessage('Run saved without a route');
+        if (summaryTransition === 'replace') navigation.goBack();
       }),
     discard: (onDiscarded) =>
       void runAction('selection', () => {
