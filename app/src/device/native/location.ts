@@ -2,6 +2,7 @@ import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
+import { createSerialQueue } from '@/lib/events/serial-queue';
 import type { Fix } from '@/lib/run/fix';
 import type { Location, LocationAccess } from '../location';
 
@@ -49,14 +50,8 @@ async function getAccess(): Promise<LocationAccess> {
   return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
 }
 
-let lastTransition: Promise<unknown> = Promise.resolve();
-
 /** Runs starts and stops one at a time, so that a slow stop cannot end a later start. */
-function runTransition(transition: () => Promise<void>): Promise<void> {
-  const result = lastTransition.then(transition);
-  lastTransition = result.catch(() => undefined);
-  return result;
-}
+const runTransition = createSerialQueue();
 
 export const location: Location = {
   getAccess,

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { createSerialQueue } from '@/lib/events/serial-queue';
 import { createApiClient, getData, type ApiClient, type Fetch } from '../api/client';
 import { ApiError } from '../api/errors';
 import type { Account, Schemas } from '../api/types';
@@ -74,15 +75,10 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
     getToken: getExpiredToken,
   });
   const local: LocalSession = new LocalSession({ device, syncApi, getDeviceTime });
-  let lastTransition: Promise<unknown> = Promise.resolve();
   let isMaintaining = false;
 
   /** Runs changes of the stored session one at a time. */
-  function runTransition(transition: () => Promise<void> | void): Promise<void> {
-    const result = lastTransition.then(transition);
-    lastTransition = result.catch(() => undefined);
-    return result;
-  }
+  const runTransition = createSerialQueue();
 
   function reportUnexpectedError(error: unknown): void {
     if (!(error instanceof ApiError)) device.crashReporter.reportError(error);
