@@ -70,7 +70,7 @@ test('a new entry is prefilled from the last night, and can be backdated', async
   await page.getByLabel('Woke up on').fill('2026-03-28');
   await page.getByRole('button', { name: 'Save sleep' }).click();
 
-  await expect(page.getByRole('button', { name: /0:30–7:00 · Good Yesterday/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Good 0:30–7:00 Yesterday/ })).toBeVisible();
 });
 
 test('an overlapping night is refused, and closing the form then asks first', async ({ page }) => {
@@ -93,7 +93,7 @@ test('a night is edited from the history', async ({ page }) => {
   await page.getByLabel('Wake time').fill('07:45');
   await page.getByRole('button', { name: 'Save sleep' }).click();
 
-  await expect(page.getByRole('button', { name: /^8 h 15 min 23:30–7:45/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^8 h 15 min · Okay 23:30–7:45/ })).toBeVisible();
 });
 
 test('deleting a night can be undone', async ({ page }) => {

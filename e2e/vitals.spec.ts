@@ -34,7 +34,7 @@ test(
   { tag: '@acceptance-2' },
   async ({ page }) => {
     await openVitals(page);
-    await openForm(page, 'Pressure');
+    await openForm(page, 'BP');
 
     await page.getByRole('textbox', { name: 'Systolic' }).fill('90');
     await page.getByRole('textbox', { name: 'Diastolic' }).fill('120');
@@ -49,7 +49,7 @@ test(
 
 test('a corrected blood pressure loses its error and reaches Today', async ({ page }) => {
   await openVitals(page);
-  await openForm(page, 'Pressure');
+  await openForm(page, 'BP');
   await page.getByRole('textbox', { name: 'Systolic' }).fill('118');
   await page.getByRole('textbox', { name: 'Diastolic' }).fill('126');
   await saveReading(page);

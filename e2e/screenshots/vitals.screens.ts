@@ -38,7 +38,7 @@ test('vitals on first use', async ({ page }) => {
   await page.getByRole('radio', { name: 'Pulse' }).click();
   await captureScreen(page, 'vitals-form-heart-rate');
 
-  await page.getByRole('radio', { name: 'Pressure' }).click();
+  await page.getByRole('radio', { name: 'BP' }).click();
   await page.getByRole('textbox', { name: 'Systolic' }).fill('90');
   await page.getByRole('textbox', { name: 'Diastolic' }).fill('120');
   await page.getByRole('button', { name: 'Save reading' }).click();

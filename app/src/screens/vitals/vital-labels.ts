@@ -15,7 +15,7 @@ export const TYPE_LABELS: Record<VitalType, string> = {
 
 const SHORT_TYPE_LABELS: Record<VitalType, string> = {
   ...TYPE_LABELS,
-  bp: 'Pressure',
+  bp: 'BP',
   hr: 'Pulse',
 };
 

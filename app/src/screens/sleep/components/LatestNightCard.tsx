@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { cn } from 'heroui-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
@@ -13,9 +14,14 @@ import { getQualityText } from '../sleep-qualities';
 import { QualityMoon } from './QualityMoon';
 import { SleepDial } from './SleepDial';
 
+// In points at the default text size. A narrower screen shows the times under the dial.
+const MINIMUM_ROW_WIDTH = 375;
+
 export function LatestNightCard({ day }: { day: SleepDay }) {
   const today = useToday();
   const formatTime = useTimeFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= MINIMUM_ROW_WIDTH;
   const { mainEntry } = day;
   const bedTime = getBedTime(mainEntry);
   const wakeTime = getWakeTime(mainEntry);
@@ -31,9 +37,9 @@ export function LatestNightCard({ day }: { day: SleepDay }) {
           <Text className="font-medium">{getQualityText(mainEntry.quality).description}</Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center justify-around gap-3">
+      <View className={cn('items-center justify-around gap-3', isRow && 'flex-row')}>
         <SleepDial bedTime={bedTime} wakeTime={wakeTime} minutes={minutes} />
-        <View className="gap-4">
+        <View className={cn('gap-4', !isRow && 'w-full flex-row flex-wrap justify-around')}>
           <Figure value={formatTime(bedTime)} caption="Bedtime" />
           <Figure value={formatTime(wakeTime)} caption="Woke up" />
         </View>

@@ -4,10 +4,10 @@ import { ChartFrame } from '@/components/charts/ChartFrame';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
 import { getDateAxisLabels } from '@/lib/charts/date-labels';
 import { formatCount } from '@/lib/numbers/format';
-import { getBedTime, getDurationMinutes, getWakeTime } from '@/lib/sleep/entry';
+import { formatHours, getBedTime, getDurationMinutes, getWakeTime } from '@/lib/sleep/entry';
 import { computeClockScale, computeNightSpans } from '@/lib/sleep/night-spans';
 import type { SleepDay, SleepSummary } from '@/lib/sleep/statistics';
-import { formatMinutes, formatRelativeDate } from '@/lib/time/format';
+import { formatDate } from '@/lib/time/format';
 import { useToday } from '@/stores/clock';
 
 import { useHourFormat } from '../hooks/useHourFormat';
@@ -37,7 +37,7 @@ export function NightsChart({ dates, days, summary, height }: NightsChartProps) 
     const entry = days.find((day) => day.date === date)?.mainEntry;
     if (!entry) return 'Not logged';
     const times = `${formatTime(getBedTime(entry))}–${formatTime(getWakeTime(entry))}`;
-    return `${times} · ${formatMinutes(getDurationMinutes(entry))}`;
+    return `${times} · ${formatHours(getDurationMinutes(entry))} h`;
   }
 
   return (
@@ -57,7 +57,7 @@ export function NightsChart({ dates, days, summary, height }: NightsChartProps) 
       formatAxisValue={(tick) => formatHour(-tick)}
       columns={dates.map((date, index) => ({
         axisLabel: axisLabels[index],
-        detail: `${formatRelativeDate(date, today)} · ${describeNight(date)}`,
+        detail: `${formatDate(date, 'd MMM')} · ${describeNight(date)}`,
       }))}
       renderPlot={({ width }) => {
         const columnWidth = width / dates.length;

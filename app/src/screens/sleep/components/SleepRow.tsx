@@ -24,8 +24,8 @@ export function SleepRow({ record: { id, data }, showsDate = false }: SleepRowPr
   const times = `${formatTime(getBedTime(data))}–${formatTime(getWakeTime(data))}`;
   return (
     <ListRow
-      title={formatMinutes(getDurationMinutes(data))}
-      subtitle={`${times} · ${getQualityText(data.quality).label}`}
+      title={`${formatMinutes(getDurationMinutes(data))} · ${getQualityText(data.quality).label}`}
+      subtitle={times}
       leading={
         <View className="size-9 items-center justify-center">
           <QualityMoon quality={data.quality} size={34} />

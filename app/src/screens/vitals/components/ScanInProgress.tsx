@@ -50,11 +50,11 @@ export function ScanInProgress({ progress, onCancel, ...scannerProps }: ScanInPr
 
   return (
     <StackLayout
-      title="Measure with camera"
+      title="Measure pulse"
       footer={<Button variant="secondary" label="Cancel" onPress={onCancel} />}
     >
       <View className="grow items-center justify-center pb-6">
-        <View className="aspect-square w-full items-center justify-center">
+        <View className="size-80 items-center justify-center">
           <Glow color="vitals" origin="center" />
           <ProgressRing progress={fraction} color="vitals" size={RING_SIZE} strokeWidth={10}>
             <View className="overflow-hidden rounded-full bg-inset">
@@ -75,7 +75,7 @@ export function ScanInProgress({ progress, onCancel, ...scannerProps }: ScanInPr
           role="progressbar"
           aria-label={`${value} ${unit}`}
           aria-valuenow={Math.round(fraction * 100)}
-          className="-mt-6 items-center"
+          className="-mt-3 items-center"
         >
           <Text variant="display" className="tabular-nums">
             {value}

@@ -14,7 +14,7 @@ import { FingertipIllustration } from './FingertipIllustration';
 
 export function ScanInstructions({ onStart }: { onStart: () => void }) {
   return (
-    <StackLayout title="Measure with camera" footer={<Button label="Start" onPress={onStart} />}>
+    <StackLayout title="Measure pulse" footer={<Button label="Start" onPress={onStart} />}>
       <Card glow={{ color: 'vitals', origin: 'top' }} className="pb-0">
         <FingertipIllustration />
       </Card>
@@ -28,8 +28,8 @@ export function ScanInstructions({ onStart }: { onStart: () => void }) {
         <ListRow
           icon={Pointer}
           color="vitals"
-          title="Cover the back camera and flash"
-          subtitle="Use one fingertip, without pressing"
+          title="Cover the camera and flash"
+          subtitle="One fingertip on the back, lightly"
         />
         <ListRow
           icon={Timer}

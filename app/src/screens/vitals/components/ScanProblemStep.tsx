@@ -67,7 +67,7 @@ export function ScanProblemStep({ problem, onRetry }: ScanProblemStepProps) {
   }, [texts.title]);
 
   return (
-    <StackLayout title="Measure with camera">
+    <StackLayout title="Measure pulse">
       <StateCard
         {...texts}
         color="vitals"

@@ -49,7 +49,7 @@ export function ScanResult({ estimate, onMeasureAgain }: ScanResultProps) {
 
   return (
     <StackLayout
-      title="Measure with camera"
+      title="Measure pulse"
       footer={
         <>
           <Button label="Save estimate" onPress={saveEstimate} />

@@ -1,5 +1,6 @@
+import { cn } from 'heroui-native';
 import type { Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormTextField } from '@/components/forms/FormTextField';
 import type { VitalReading, VitalType } from '@/lib/vitals/reading';
@@ -7,6 +8,9 @@ import type { ReadingFormValues } from '@/lib/vitals/reading-form';
 import type { DisplayUnit } from '@/lib/vitals/units';
 
 import { TYPE_LABELS } from '../vital-labels';
+
+// Beyond this, three digits and the unit no longer fit in half of a narrow screen.
+const MAXIMUM_ROW_FONT_SCALE = 1.1;
 
 interface ValueFieldsProps {
   control: Control<ReadingFormValues, unknown, VitalReading>;
@@ -16,6 +20,7 @@ interface ValueFieldsProps {
 }
 
 export function ValueFields({ control, type, unit, hint }: ValueFieldsProps) {
+  const isRow = useWindowDimensions().fontScale <= MAXIMUM_ROW_FONT_SCALE;
   const fieldProps = {
     control,
     unit: unit.label,
@@ -30,14 +35,14 @@ export function ValueFields({ control, type, unit, hint }: ValueFieldsProps) {
     );
   }
   return (
-    <View className="flex-row gap-2">
-      <FormTextField {...fieldProps} name="bp" label="Systolic" className="flex-1" />
+    <View className={cn('gap-2', isRow && 'flex-row')}>
+      <FormTextField {...fieldProps} name="bp" label="Systolic" className={cn(isRow && 'flex-1')} />
       <FormTextField
         {...fieldProps}
         name="diastolic"
         dependentFields={['bp']}
         label="Diastolic"
-        className="flex-1"
+        className={cn(isRow && 'flex-1')}
       />
     </View>
   );
