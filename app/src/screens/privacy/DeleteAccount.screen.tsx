@@ -22,8 +22,8 @@ export function DeleteAccountScreen() {
   const { email, protection } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   const undoByProtection = {
-    off: `Sign in as ${email} to get everything back.`,
-    on: `Sign in as ${email} to get everything back. You'll need your recovery code.`,
+    off: `Sign in as ${email} to get your records back.`,
+    on: `Sign in as ${email} to get your records back. You'll need your recovery code.`,
     choice_required: `Sign in as ${email} within the first week. Without a recovery code, signing in takes 7 days.`,
   };
   return (
@@ -57,13 +57,15 @@ export function DeleteAccountScreen() {
           {
             icon: LogOut,
             title: 'Today',
-            detail: 'Every phone is signed out, and your records are removed from this one.',
+            detail:
+              'Every phone is signed out, and your records are removed from this one. Any upcoming lab visit is cancelled.',
           },
           { icon: Undo, title: 'If you change your mind', detail: undoByProtection[protection] },
           {
             icon: CalendarX,
             title: 'After 14 days',
-            detail: 'Everything is removed for good. Copies in our backups go as those expire.',
+            detail:
+              "Everything is removed for good, except any payment's reference, amount and date. Copies in our backups go as those expire.",
           },
         ]}
       />

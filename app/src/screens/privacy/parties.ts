@@ -10,6 +10,12 @@ import type { Statement } from './components/StatementList';
 
 export type PartyId = 'employer' | 'lab' | 'professionals' | 'dayleaf';
 
+interface PartySection {
+  title: string;
+  kind: 'visible' | 'never' | 'note';
+  statements: Statement[];
+}
+
 /** Someone who might see a member's data. docs/privacy.md names the test for each statement. */
 export interface Party {
   title: string;
@@ -18,30 +24,24 @@ export interface Party {
   color: ColorName;
   headline: string;
   message: string;
-  sections: { title: string; kind: 'visible' | 'never' | 'note'; statements: Statement[] }[];
+  sections: PartySection[];
 }
 
-const STAFF_SECTIONS: Party['sections'] = [
-  {
-    title: "They can't see",
-    kind: 'never',
-    statements: [
-      { title: 'Anything you log', detail: 'Moods, journal, routes, sleep and all the rest' },
-      { title: 'Your profile', detail: 'Your name, e-mail address or employer' },
-      { title: 'That you use Dayleaf', detail: 'They have no list of members to search' },
-    ],
-  },
-  {
-    title: 'Good to know',
-    kind: 'note',
-    statements: [
-      {
-        title: 'You can check',
-        detail: 'If staff ever open or change something of yours, Access history shows it.',
-      },
-    ],
-  },
-];
+const LOGGED_RECORDS: Statement = {
+  title: 'Anything you log',
+  detail: 'Moods, journal, routes, sleep and all the rest',
+};
+
+const ACCESS_HISTORY_SECTION: PartySection = {
+  title: 'Good to know',
+  kind: 'note',
+  statements: [
+    {
+      title: 'You can check',
+      detail: 'If staff ever open or change something of yours, Access history shows it.',
+    },
+  ],
+};
 
 export const PARTIES: Record<PartyId, Party> = {
   employer: {
@@ -87,12 +87,30 @@ export const PARTIES: Record<PartyId, Party> = {
   },
   lab: {
     title: 'The lab',
-    summary: 'None of your records',
+    summary: 'Only tests booked with them',
     icon: FlaskConical,
     color: 'calm',
-    headline: 'None of your records',
-    message: 'Lab staff have their own Dayleaf accounts, which give them no way into yours.',
-    sections: STAFF_SECTIONS,
+    headline: 'Only tests booked with them',
+    message: "Without a booking, the lab doesn't know that you use Dayleaf.",
+    sections: [
+      {
+        title: 'With a booking, they can see',
+        kind: 'visible',
+        statements: [
+          { title: 'The visit', detail: 'Its time, and the name, address and phone number on it' },
+          { title: 'The tests', detail: 'With their payment, and the report that the lab writes' },
+        ],
+      },
+      {
+        title: "They can't see",
+        kind: 'never',
+        statements: [
+          LOGGED_RECORDS,
+          { title: 'Your account', detail: 'Your e-mail address or employer' },
+        ],
+      },
+      ACCESS_HISTORY_SECTION,
+    ],
   },
   professionals: {
     title: 'Professionals',
@@ -102,7 +120,18 @@ export const PARTIES: Record<PartyId, Party> = {
     headline: 'None of your records',
     message:
       'Health professionals have their own Dayleaf accounts, which give them no way into yours.',
-    sections: STAFF_SECTIONS,
+    sections: [
+      {
+        title: "They can't see",
+        kind: 'never',
+        statements: [
+          LOGGED_RECORDS,
+          { title: 'Your profile', detail: 'Your name, e-mail address or employer' },
+          { title: 'That you use Dayleaf', detail: 'They have no list of members to search' },
+        ],
+      },
+      ACCESS_HISTORY_SECTION,
+    ],
   },
   dayleaf: {
     title: 'Dayleaf',
