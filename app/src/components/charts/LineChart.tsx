@@ -15,6 +15,8 @@ export interface LineSeries {
   values: (number | null)[];
   /** One colour per column, where points differ from the line. */
   pointColors?: ColorName[];
+  /** Fills the area under the line and hides its points, for a profile such as altitude. */
+  isArea?: boolean;
 }
 
 interface LineChartProps extends ChartAxisProps {
@@ -26,6 +28,17 @@ interface LineChartProps extends ChartAxisProps {
   isContinuous?: boolean;
 }
 
+function getAreaProps(color: string) {
+  return {
+    areaChart: true,
+    hideDataPoints: true,
+    startFillColor: color,
+    endFillColor: color,
+    startOpacity: 0.35,
+    endOpacity: 0.03,
+  };
+}
+
 export function LineChart({ series, scale, isContinuous = false, ...frameProps }: LineChartProps) {
   const getColor = useColors(series.flatMap((line) => [line.color, ...(line.pointColors ?? [])]));
   const axisScale = scale ?? computeAxisScale(series.flatMap((line) => line.values));
@@ -35,7 +48,7 @@ export function LineChart({ series, scale, isContinuous = false, ...frameProps }
       {...frameProps}
       scale={axisScale}
       renderPlot={({ width, height }) =>
-        series.map(({ color, values, pointColors }, seriesIndex) => (
+        series.map(({ color, values, pointColors, isArea }, seriesIndex) => (
           <View key={seriesIndex} className={PLOT_CLASS_NAME}>
             <LinePlot
               {...BARE_PLOT_PROPS}
@@ -53,6 +66,7 @@ export function LineChart({ series, scale, isContinuous = false, ...frameProps }
               dataPointsRadius={columnCount > DENSE_COLUMN_COUNT ? 2.25 : 3.75}
               interpolateMissingValues={isContinuous}
               extrapolateMissingValues={false}
+              {...(isArea && getAreaProps(getColor(color)))}
             />
           </View>
         ))

@@ -13,6 +13,13 @@ interface RecordActions {
     data: EntityData<Entity>,
     message?: string,
   ) => boolean;
+  /** Saves an edit that discards data, and shows `message` with an Undo button. */
+  replaceRecord: <Entity extends EntityName>(
+    entity: Entity,
+    id: string,
+    data: EntityData<Entity>,
+    message: string,
+  ) => boolean;
   /** Shows `message` with an Undo button. */
   removeRecord: (entity: EntityName, id: string, message: string) => boolean;
 }
@@ -33,6 +40,18 @@ export function useRecordActions(): RecordActions {
     }
   }
 
+  function writeWithUndo(entity: EntityName, id: string, message: string, write: () => void) {
+    return tryWrite(() => {
+      const data = store.getFullData(entity, id);
+      if (!data) return;
+      write();
+      showMessage(message, {
+        label: 'Undo',
+        onPress: () => tryWrite(() => store.save(entity, id, data)),
+      });
+    });
+  }
+
   return {
     saveRecord: (entity, id, data, message) =>
       tryWrite(() => {
@@ -41,15 +60,9 @@ export function useRecordActions(): RecordActions {
         haptics.play('success');
         showMessage(message);
       }),
+    replaceRecord: (entity, id, data, message) =>
+      writeWithUndo(entity, id, message, () => store.save(entity, id, data)),
     removeRecord: (entity, id, message) =>
-      tryWrite(() => {
-        const data = store.getFullData(entity, id);
-        if (!data) return;
-        store.remove(entity, id);
-        showMessage(message, {
-          label: 'Undo',
-          onPress: () => tryWrite(() => store.save(entity, id, data)),
-        });
-      }),
+      writeWithUndo(entity, id, message, () => store.remove(entity, id)),
   };
 }
