@@ -16,7 +16,7 @@ MAX_WORKOUT_MINUTES = 60 * 24 * 366
 MAX_EPOCH_MILLISECONDS = 7_258_118_400_000
 
 WorkoutType = Literal[
-    "run", "walk", "hike", "ride", "swim", "strength", "yoga", "cardio", "dance", "sport", "other"
+    "run", "walk", "hike", "ride", "swim", "strength", "yoga", "cardio", "sport", "other"
 ]
 Seconds = Annotated[float, Field(ge=0, le=MAX_WORKOUT_MINUTES * 60)]
 # x and y within a square of 100 units.

@@ -13,6 +13,8 @@ const MESSAGES = {
   malformed: 'This GPX file is damaged. Export it again.',
   no_track:
     'This GPX file has no recorded track. Export an activity, not a planned route or places.',
+  future_date: 'This activity is dated in the future, so it can’t be imported.',
+  implausible: 'The dates or distances in this file aren’t plausible. Export it again.',
   timing_required: 'This GPX file has no times. Enter the date and duration.',
 };
 

@@ -1,13 +1,19 @@
-import type { Schemas } from '@/services/api/types';
+import type { components } from '@/services/api/schema';
 
 import { getBestEfforts } from '../run/best-efforts';
 import { getThumbnailOutline } from '../run/outline';
 import { getCumulativeTotals, ZERO_TOTALS, type Route } from '../run/route';
+import { getLocalDate } from '../time/local-time';
 
-export type FullWorkout = Schemas['WorkoutData'];
+export type FullWorkout = components['schemas']['WorkoutData'];
 /** A workout as lists hold it, without its route. */
 export type Workout = Omit<FullWorkout, 'route'>;
 export type WorkoutType = Workout['type'];
+
+export interface WorkoutRecord {
+  id: string;
+  data: Workout;
+}
 
 export interface RouteWorkoutDetails {
   type: WorkoutType;
@@ -46,4 +52,26 @@ export function buildRouteWorkout(route: Route, details: RouteWorkoutDetails): F
     },
     route: [...route],
   };
+}
+
+/** Returns `workout` with `route` in place of its own, and with every figure derived again. */
+export function replaceRoute(workout: Workout, route: Route): FullWorkout {
+  return buildRouteWorkout(route, {
+    type: workout.type,
+    name: workout.name,
+    kcal: workout.kcal,
+    utcOffsetMinutes: workout.utc_offset_minutes,
+    hasEstimatedTimes: workout.route_summary?.has_estimated_times,
+  });
+}
+
+export function getWorkoutDate(workout: Workout): string {
+  return getLocalDate(workout.started_at, workout.utc_offset_minutes);
+}
+
+/** Returns epoch milliseconds. */
+export function getWorkoutSpan(workout: Workout): { startTime: number; endTime: number } {
+  const startTime = Date.parse(workout.started_at);
+  const seconds = workout.route_summary?.elapsed_seconds ?? workout.minutes * 60;
+  return { startTime, endTime: startTime + seconds * 1000 };
 }

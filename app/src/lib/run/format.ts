@@ -44,9 +44,12 @@ export function formatPace(secondsPerKilometer: number | null, units: Units): st
   return value === null ? null : `${value} /${getDistanceUnitLabel(units)}`;
 }
 
+/** Converts metres to metres or feet. */
+export function convertElevation(meters: number, units: Units): number {
+  return units === 'metric' ? meters : meters / METERS_PER_FOOT;
+}
+
 /** Returns "42 m" or "138 ft". */
 export function formatElevation(meters: number, units: Units): string {
-  return units === 'metric'
-    ? `${formatInteger(meters)} m`
-    : `${formatInteger(meters / METERS_PER_FOOT)} ft`;
+  return `${formatInteger(convertElevation(meters, units))} ${units === 'metric' ? 'm' : 'ft'}`;
 }

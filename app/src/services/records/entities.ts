@@ -1,3 +1,4 @@
+import { summarizeWorkoutMonth } from '@/lib/movement/totals';
 import { getLocalDate, type LocalInstant } from '@/lib/time/local-time';
 import type { PushedChange } from '../api/types';
 import type { RejectionCode } from './stored-row';
@@ -16,6 +17,8 @@ export interface EntityDefinition<Data> {
   getSortKey?(data: Data): string;
   /** A large, nullable field that is stored apart and read only by `getFullData`. */
   lazyField?: keyof Data & string;
+  /** Reduces a month's records, which lack the lazy field, to JSON that the store caches. */
+  summarizeMonth?(records: readonly { id: string; data: Data }[]): unknown;
 }
 
 const TIMED_ENTRY = {
@@ -34,7 +37,7 @@ export const ENTITIES = {
   profile: {},
   mood_tag: {},
   mood_entry: TIMED_ENTRY,
-  workout: { ...STARTED_ENTRY, lazyField: 'route' },
+  workout: { ...STARTED_ENTRY, lazyField: 'route', summarizeMonth: summarizeWorkoutMonth },
   step_day: { getDate: (data) => data.date },
   movement_settings: {},
   sleep_entry: {
@@ -57,6 +60,12 @@ export const ENTITIES = {
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }
   ? Field & keyof EntityData<E>
+  : never;
+
+export type MonthSummary<E extends EntityName> = (typeof ENTITIES)[E] extends {
+  summarizeMonth: (records: never) => infer Summary;
+}
+  ? { month: string; summary: Summary }
   : never;
 
 /** An entity's data without its lazy field. */

@@ -53,6 +53,18 @@ export class RecordQueries {
     );
   }
 
+  listMonthSummaries(): readonly { month: string; summary: unknown }[] {
+    const { definition, monthSummaries } = this.table;
+    const summarizeMonth = (month: string) =>
+      definition.summarizeMonth?.(this.listMonth(month, UNDATED, MAX_DATE));
+    return getOrCompute(this.results, 'summaries', () =>
+      this.table.listIndexedMonths().map((month) => ({
+        month,
+        summary: monthSummaries.getOrCompute(month, () => summarizeMonth(month)),
+      })),
+    );
+  }
+
   hasRecords(): boolean {
     return getOrCompute(this.results, 'exists', () =>
       this.table.listIndexedMonths().some((month) => this.hasRecordsInMonth(month)),

@@ -7,6 +7,7 @@ import {
   type EntityDefinition,
   type EntityName,
   type LocalRecord,
+  type MonthSummary,
   type RecordData,
   type RecordInput,
 } from './entities';
@@ -43,6 +44,8 @@ export interface RecordStore {
   listAll<E extends EntityName>(entity: E): readonly LocalRecord<E>[];
   /** The yyyy-MM months that hold a record. */
   listMonths(entity: EntityName): readonly string[];
+  /** Reads only the records of months that changed. A month can be empty after a deletion. */
+  listMonthSummaries<E extends EntityName>(entity: E): readonly MonthSummary<E>[];
   hasRecords(entity: EntityName): boolean;
   save<E extends EntityName>(entity: E, id: string, data: RecordInput<E>): void;
   /** Writes each index once. After a failure, some of `records` may have been saved. */
@@ -159,6 +162,8 @@ export function createRecordStore(tables: readonly RowTable[], clock: SyncClock)
     listRange,
     listAll: (entity) => listRange(entity),
     listMonths: (entity) => getEntity(entity).queries.listMonths(),
+    listMonthSummaries: <E extends EntityName>(entity: E) =>
+      getEntity(entity).queries.listMonthSummaries() as readonly MonthSummary<E>[],
     hasRecords: (entity) => getEntity(entity).queries.hasRecords(),
     save: (entity, id, data) => writeEdits(entity, [{ id, data }]),
     saveMany: writeEdits,

@@ -2,9 +2,10 @@ import type { StorageInstance } from '@/device/storage';
 import { createEmitter } from '@/lib/events/emitter';
 import { parseJson } from '@/lib/json/parse-json';
 import { getMonth } from '@/lib/time/calendar';
-import { StorageWriteError } from '../storage/errors';
+import { ignoreWriteError } from '../storage/errors';
 import { BucketIndex } from './bucket-index';
 import type { EntityDefinition } from './entities';
+import { MonthSummaries } from './month-summaries';
 import {
   getRejection,
   parseStoredRow,
@@ -46,6 +47,7 @@ const getQueueEntry = (id: string, row: StoredRow | undefined) =>
  */
 export class RowTable {
   readonly changes = createEmitter<TableChange>();
+  readonly monthSummaries: MonthSummaries;
   private readonly rows = new Map<string, StoredRow>();
   private readonly corruptIds = new Set<string>();
   private readonly dateIndex: BucketIndex;
@@ -57,6 +59,7 @@ export class RowTable {
     readonly entity: string,
     readonly definition: EntityDefinition<RowData>,
   ) {
+    this.monthSummaries = new MonthSummaries(storage, `summary/${entity}`);
     this.dateIndex = new BucketIndex({
       storage,
       key: `dates/${entity}`,
@@ -130,6 +133,10 @@ export class RowTable {
     const months = new Set<string>();
 
     this.quarantineCorruptRows(writesById.keys());
+    if (this.definition.summarizeMonth) {
+      const changedMonths = new Set(writes.flatMap(listChangedMonths));
+      changedMonths.forEach((month) => this.monthSummaries.invalidate(month));
+    }
     this.dateIndex.addEntries(dateEntries.added);
     this.queueIndex.addEntries(queueEntries.added);
     try {
@@ -249,13 +256,4 @@ function listChangedMonths({ previous, next }: PreparedWrite): string[] {
   const isUnchanged =
     previous.data === next.data && getRejection(previous)?.code === getRejection(next)?.code;
   return isUnchanged ? [] : [getMonth(previous.date), getMonth(next.date)];
-}
-
-/** For clean-up after the rows are committed, whose failure must not report the save as failed. */
-function ignoreWriteError(cleanUp: () => void): void {
-  try {
-    cleanUp();
-  } catch (error) {
-    if (!(error instanceof StorageWriteError)) throw error;
-  }
 }

@@ -2,3 +2,12 @@
 export class StorageWriteError extends Error {
   override readonly name = 'StorageWriteError';
 }
+
+/** For a clean-up or a cache, whose failure must not fail the operation that it belongs to. */
+export function ignoreWriteError(write: () => void): void {
+  try {
+    write();
+  } catch (error) {
+    if (!(error instanceof StorageWriteError)) throw error;
+  }
+}

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { formatInteger } from '../numbers/format';
+import { MAX_STEP_GOAL, MIN_STEP_GOAL } from './limits';
+import { createWholeNumberSchema } from './workout-form';
+
+export const stepGoalFormSchema = z.object({
+  step_goal: createWholeNumberSchema(
+    MIN_STEP_GOAL,
+    MAX_STEP_GOAL,
+    `Enter ${formatInteger(MIN_STEP_GOAL)} to ${formatInteger(MAX_STEP_GOAL)} steps.`,
+  ),
+});
