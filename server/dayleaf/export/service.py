@@ -26,6 +26,8 @@ from dayleaf.entities import ENTITIES
 from dayleaf.export.archive import RecordBatches, stream_archive
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.mood.export import resolve_tag_names
+from dayleaf.movement.entities import STEP_DAY
+from dayleaf.movement.service import read_step_days
 from dayleaf.notices.models import Notice
 from dayleaf.nutrition.service import read_water_days
 from dayleaf.payments.models import Payment
@@ -73,6 +75,8 @@ async def start_export(
     batches_by_name[MOOD_ENTRY.name] = resolve_tag_names(
         batches_by_name[MOOD_ENTRY.name], _read_entity(database, user_id, cipher, MOOD_TAG)
     )
+    batches_by_name["step_day_by_device"] = batches_by_name[STEP_DAY.name]
+    batches_by_name[STEP_DAY.name] = read_step_days(database, user_id)
     batches_by_name["water_day"] = read_water_days(database, user_id)
     for name, exported_table in EXPORTED_TABLES.items():
         batches_by_name[name] = _read_table(database, user_id, exported_table)

@@ -11,7 +11,17 @@ from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
 from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, get_current_stamp
-from dev.sample_data import calm, cycle, habits, medications, mood, nutrition, sleep, vitals
+from dev.sample_data import (
+    calm,
+    cycle,
+    habits,
+    medications,
+    mood,
+    movement,
+    nutrition,
+    sleep,
+    vitals,
+)
 from dev.sample_data.bookings import load_sample_bookings
 from dev.sample_data.profile import create_profile_row
 from dev.sample_data.year import SampleRow, SampleYear
@@ -19,6 +29,7 @@ from dev.sample_data.year import SampleRow, SampleYear
 # By module name; the sample profile enables exactly these modules.
 GENERATORS: dict[str, Callable[[SampleYear, Random], Iterable[SampleRow]]] = {
     "mood": mood.generate_rows,
+    "movement": movement.generate_rows,
     "sleep": sleep.generate_rows,
     "nutrition": nutrition.generate_rows,
     "habits": habits.generate_rows,
