@@ -34,7 +34,10 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which crash without RECEIVE_BOOT_COMPLETED.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.health.READ_STEPS',
+    ],
     blockedPermissions: [
       // expo-screen-capture declares it for screenshot detection, which the app does not use.
       'android.permission.READ_MEDIA_IMAGES',
@@ -85,6 +88,11 @@ const config: ExpoConfig = {
       { faceIDPermission: 'Dayleaf uses Face ID to unlock the app when you turn on the app lock.' },
     ],
     ['expo-secure-store', { configureAndroidBackup: true }],
+    [
+      'expo-sensors',
+      { motionPermission: 'Dayleaf reads your step count to show it against your daily goal.' },
+    ],
+    'react-native-health-connect',
     [
       'expo-splash-screen',
       {

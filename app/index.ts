@@ -19,6 +19,7 @@ import { createPulseCamera } from '@/device/native/pulse-camera';
 import { random } from '@/device/native/random';
 import { secureStore } from '@/device/native/secure-store';
 import { speech } from '@/device/native/speech';
+import { steps } from '@/device/native/steps';
 import { storage } from '@/device/native/storage';
 import { switcherCover } from '@/device/native/switcher-cover';
 import type { DeviceServices } from '@/device/services';
@@ -44,6 +45,7 @@ const device: DeviceServices = {
   random,
   secureStore,
   speech,
+  steps,
   storage,
   switcherCover,
 };

@@ -20,6 +20,7 @@ import { pulseCamera } from './device/pulse-camera';
 import { random } from './device/random';
 import { secureStore } from './device/secure-store';
 import { speech } from './device/speech';
+import { steps } from './device/steps';
 import { storage } from './device/storage';
 import { switcherCover } from './device/switcher-cover';
 import './preview.css';
@@ -44,6 +45,7 @@ const device: DeviceServices = {
   random,
   secureStore,
   speech,
+  steps,
   storage,
   switcherCover,
 };

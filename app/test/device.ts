@@ -6,6 +6,7 @@ import { TestDateTimePicker } from './date-time-picker';
 import { createTestKeepAwake } from './keep-awake';
 import { createMemoryDevice } from './memory-device';
 import { createTestPulseCamera } from './pulse-camera';
+import { createTestSteps } from './steps';
 
 function createTestLinks() {
   const incomingUrls = createEmitter<string>();
@@ -36,6 +37,7 @@ export function createTestDevice<Overrides extends Partial<DeviceServices> = obj
     locale: { uses24HourClock: () => true, getDefaultUnits: () => 'metric' as const },
     MapView: OutlineMap,
     pulseCamera: createTestPulseCamera(),
+    steps: createTestSteps(),
     switcherCover: { blocksScreenshots: false, setEnabled: jest.fn(async () => undefined) },
   } satisfies DeviceServices;
   return Object.assign(device, overrides);

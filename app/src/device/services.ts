@@ -17,6 +17,7 @@ import type { PulseCamera } from './pulse-camera';
 import type { Random } from './random';
 import type { SecureStore } from './secure-store';
 import type { Speech } from './speech';
+import type { Steps } from './steps';
 import type { DeviceStorage } from './storage';
 import type { SwitcherCover } from './switcher-cover';
 
@@ -40,6 +41,7 @@ export interface DeviceServices {
   random: Random;
   secureStore: SecureStore;
   speech: Speech;
+  steps: Steps;
   storage: DeviceStorage;
   switcherCover: SwitcherCover;
 }

@@ -2,11 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
 import type { ColorName } from '@/components/theme/colors';
+import type { DeviceServices } from '@/device/services';
 import type { AppNavigation, RouteDefinition } from '@/navigation/types';
 import type { ErasableModuleId } from '@/services/api/types';
 import type { EntityName } from '@/services/records/entities';
 import type { RecordStore } from '@/services/records/record-store';
 import type { Services } from '@/services/services';
+import type { AccountServices } from '@/services/session/account-services';
 
 export interface AddAction {
   label: string;
@@ -50,5 +52,7 @@ export interface TrackingModule {
   TrendCards: ComponentType;
   /** Called when the module is erased. Discards whatever is still being recorded in memory. */
   stopRecording?: (services: Services) => void;
+  /** Runs while the module is enabled, on any screen. Returns the function that stops it. */
+  startService?: (account: AccountServices, device: DeviceServices) => () => void;
   listMoodFactors?: (store: RecordStore, fromDate: string, toDate: string) => MoodFactor[];
 }

@@ -10,6 +10,7 @@ import { useOptionalProfile } from '@/stores/profile';
 import { useAccount, useSession } from '@/stores/session';
 import { useSyncStatus } from '@/stores/sync';
 
+import { ModuleServices } from './ModuleServices';
 import { SignedInStack } from './SignedInStack';
 
 /** Chooses the part of the app that the session allows. */
@@ -50,5 +51,11 @@ function ProfileGate() {
 
   // Onboarding before the first pull would overwrite the profile that the server holds.
   if (account.has_profile && !hasCompletedFirstSync) return <RestoringScreen />;
-  return profile ? <SignedInStack /> : <OnboardingScreen />;
+  if (!profile) return <OnboardingScreen />;
+  return (
+    <>
+      <SignedInStack />
+      <ModuleServices />
+    </>
+  );
 }

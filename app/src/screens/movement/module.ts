@@ -1,10 +1,13 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Route from 'lucide-react-native/icons/route';
 
 import type { TrackingModule } from '@/modules';
+import { startStepCounter } from '@/services/steps/step-counter.service';
 
 import { MovementTile } from './components/MovementTile';
 import { MovementTrendCards } from './components/MovementTrendCards';
+import { listMovementFactors } from './mood-factors';
 import { ActiveRunCard } from './recording/components/ActiveRunCard';
 import { movementRoutes } from './routes';
 
@@ -16,9 +19,14 @@ export const movementModule: TrackingModule = {
   color: 'movement',
   entities: ['workout', 'step_day'],
   routes: movementRoutes,
-  addActions: [{ label: 'Run', icon: Route, open: (navigation) => navigation.replace('Run') }],
+  addActions: [
+    { label: 'Run', icon: Route, open: (navigation) => navigation.replace('Run') },
+    { label: 'Workout', icon: Dumbbell, open: (navigation) => navigation.replace('Workout', {}) },
+  ],
   OngoingCard: ActiveRunCard,
   TodayTiles: MovementTile,
   stopRecording: ({ runRecorder }) => runRecorder.discard(),
   TrendCards: MovementTrendCards,
+  startService: startStepCounter,
+  listMoodFactors: listMovementFactors,
 };

@@ -1,0 +1,162 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { expect, pullRecords, test } from './support';
+import {
+  chooseFile,
+  createGpxFile,
+  getButton,
+  importRun,
+  openImport,
+  signInToMovement,
+} from './support/movement';
+
+function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+async function exportRun(page: Page): Promise<string> {
+  await getButton(page, 'Export as GPX').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share file').click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+test('counting steps fills in the last seven days', async ({ page }) => {
+  const email = await signInToMovement(page);
+
+  await getButton(page, 'Count my steps').click();
+
+  await expect(getVisibleText(page, 'of 8,000 steps')).toBeVisible();
+  await expect.poll(() => pullRecords(email, 'step_day')).toHaveLength(7);
+});
+
+test('denied steps lead to the settings', async ({ page }) => {
+  await signInToMovement(page, { stepScenario: 'denied' });
+
+  await getButton(page, 'Count my steps').click();
+
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+});
+
+test('the step goal can be changed', async ({ page }) => {
+  await signInToMovement(page);
+  await getButton(page, /^Goal 8,000/).click();
+
+  await page.getByLabel('Steps a day').fill('6500');
+  await getButton(page, 'Save goal').click();
+
+  await expect(getVisibleText(page, 'Goal 6,500')).toBeVisible();
+});
+
+test('a typed workout is listed and synced', async ({ page }) => {
+  const email = await signInToMovement(page);
+  await getButton(page, 'Add workout').click();
+
+  await page.getByRole('radio', { name: 'Strength' }).click();
+  await page.getByLabel('Duration').fill('40');
+  await page.getByLabel('Energy').fill('260');
+  await getButton(page, 'Save workout').click();
+
+  await expect(getButton(page, /Strength.*Today.*40.min.*260.kcal/)).toBeVisible();
+  await expect
+    .poll(() => pullRecords(email, 'workout'))
+    .toMatchObject([{ type: 'strength', minutes: 40, kcal: 260, route: null }]);
+});
+
+test('a faster run is marked as a record', async ({ page }) => {
+  await signInToMovement(page);
+  await importRun(page);
+  await getButton(page, 'Back').click();
+
+  await importRun(page, { startTime: Date.UTC(2025, 5, 1), secondsPerKilometer: 280 });
+
+  await expect(page.getByText('4:40, 20 seconds quicker than before')).toBeVisible();
+});
+
+test('a run that has just ended prompts a check-in', async ({ page }) => {
+  await signInToMovement(page);
+  await importRun(page, { startTime: Date.now() - 20 * 60_000 });
+
+  await getButton(page, 'Good').click();
+
+  await expect(page.getByRole('dialog').getByRole('radio', { name: 'Good' })).toBeChecked();
+});
+
+test('a renamed run keeps its route', async ({ page }) => {
+  const email = await signInToMovement(page);
+  await importRun(page);
+
+  await getButton(page, /^Edit details/).click();
+  await page.getByLabel('Name', { exact: true }).fill('River loop');
+  await getButton(page, 'Save workout').click();
+
+  await expect
+    .poll(() => pullRecords(email, 'workout'))
+    .toMatchObject([{ name: 'River loop', route: { length: 41 } }]);
+});
+
+test('trimming the end shortens the run', async ({ page }) => {
+  await signInToMovement(page);
+  await importRun(page);
+
+  await getButton(page, /^Trim/).click();
+  await getButton(page, 'Decrease end time').click({ clickCount: 3, delay: 50 });
+  await getButton(page, 'Save trim').click();
+
+  await expect(getButton(page, 'Save trim')).toBeHidden();
+  await expect(getVisibleText(page, '1.90')).toBeVisible();
+});
+
+test('undoing a deletion restores the run with its route', async ({ page }) => {
+  await signInToMovement(page);
+  await importRun(page);
+  await getButton(page, 'Delete run').click();
+
+  await getButton(page, 'Undo').click();
+  await getButton(page, /^Morning run/).click();
+
+  await expect(page.getByRole('img', { name: 'Map of the route' })).toBeVisible();
+});
+
+test('an export hides both ends by default', async ({ page }) => {
+  await signInToMovement(page);
+  await importRun(page);
+
+  const text = await exportRun(page);
+
+  const latitudes = [...text.matchAll(/lat="([\d.]+)"/g)].map((match) => Number(match[1]));
+  expect(Math.min(...latitudes)).toBeGreaterThan(52.50179);
+  expect(Math.max(...latitudes)).toBeLessThan(52.51619);
+});
+
+test('importing an export again is recognised as a duplicate', async ({ page }) => {
+  await signInToMovement(page);
+  await importRun(page);
+  const text = await exportRun(page);
+  await getButton(page, 'Back').click();
+
+  await openImport(page);
+  await chooseFile(page, text);
+
+  await expect(page.getByText('You already have this one')).toBeVisible();
+});
+
+test('a file without times takes a typed duration', async ({ page }) => {
+  await signInToMovement(page);
+  await openImport(page);
+  await chooseFile(page, createGpxFile({ startTime: null }));
+
+  await page.getByLabel('Duration').fill('12');
+  await getButton(page, 'Continue').click();
+
+  await expect(getVisibleText(page, '6:00')).toBeVisible();
+});
+
+test('a file of another format gets a clear message', async ({ page }) => {
+  await signInToMovement(page);
+  await openImport(page);
+
+  await chooseFile(page, 'date,steps\n2027-01-10,6240');
+
+  await expect(page.getByText(/This isn’t a GPX file/)).toBeVisible();
+});
