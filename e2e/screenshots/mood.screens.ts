@@ -74,6 +74,7 @@ test('history', async ({ page }) => {
   await captureScreen(page, 'mood-journal');
 
   await pressButton(page, 'Search');
+  await captureScreen(page, 'mood-search-start');
   await page.getByRole('textbox').fill('cafe');
   await page.getByRole('checkbox', { name: 'Good', exact: true }).click();
   await captureScreen(page, 'mood-search');
@@ -91,6 +92,9 @@ test('few entries', async ({ page }) => {
   await captureScreen(page, 'mood-patterns-shortfall');
   await pressButton(page, /^Weekly review/);
   await captureScreen(page, 'mood-weekly-review-empty');
+  await pressButton(page, 'Monday 9 March, no check-in');
+  await captureScreen(page, 'mood-day-empty');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Journal' }).click();
   await captureScreen(page, 'mood-on-this-day');
@@ -114,4 +118,27 @@ test('import', async ({ page }) => {
   await pressButton(page, 'Import 3 check-ins');
   await expect(page.getByText('3 check-ins imported')).toBeVisible();
   await captureScreen(page, 'mood-import-finished');
+});
+
+test('no pattern', async ({ page }) => {
+  const checkIns = Array.from({ length: 30 }, (_, daysAgo) =>
+    createCheckIn(daysAgo, { score: 2 + (daysAgo % 3), tags: daysAgo % 2 ? ['Coffee'] : [] }),
+  );
+  await startOnFixedDate(page, checkIns);
+  await openMood(page);
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await expect(page.getByText('No clear pattern yet')).toBeVisible();
+  await captureScreen(page, 'mood-patterns-none');
+});
+
+test('reading a slow file', async ({ page }) => {
+  await startOnFixedDate(page);
+  await openMood(page);
+  await pressButton(page, /^Import from Daylio/);
+  await page.evaluate(() => {
+    Blob.prototype.text = () => new Promise(() => {});
+  });
+  await chooseImportFile(page, DAYLIO_CSV);
+  await expect(page.getByText('Reading your file…')).toBeVisible();
+  await captureScreen(page, 'mood-import-reading');
 });

@@ -14,5 +14,5 @@ export const MOOD_RANGES = [
 
 /** Completes "the last …". */
 export function describeRange(dayCount: number): string {
-  return dayCount === YEAR_DAY_COUNT ? 'year' : `${dayCount} days`;
+  return dayCount === YEAR_DAY_COUNT ? '12 months' : `${dayCount} days`;
 }

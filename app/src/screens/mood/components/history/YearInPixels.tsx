@@ -48,7 +48,7 @@ export function YearInPixels({ onSelectMonth }: { onSelectMonth: (month: string)
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+      <View className="flex-row flex-wrap justify-around gap-x-1.5 gap-y-1">
         {MOOD_SCORES.map((score) => (
           <View key={score} className="flex-row items-center gap-1">
             <MoodFace score={score} size={16} />

@@ -18,7 +18,7 @@ export function ComparisonRows({ comparison, color }: ComparisonRowsProps) {
   const renderRow = (side: string, dayCount: number, mean: number, barColor: ColorName) => (
     <MeterRow
       label={`${side} · ${formatCount(dayCount, 'day')}`}
-      labelClassName="w-[42%]"
+      labelClassName="w-[42%] min-w-33"
       valueLabel={mean.toFixed(1)}
       fraction={mean / MOOD_BAR_SCALE.maximum}
       color={barColor}

@@ -1,6 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { memo, useDeferredValue, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
@@ -35,12 +35,14 @@ export function PatternsTab() {
     <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="gap-3 px-4 pb-2">
       <Card>
         <MemoizedChart days={days} dayCount={dayCount} />
-        <SegmentedControl
-          label="Period"
-          options={MOOD_RANGES}
-          value={selectedDayCount}
-          onChange={setSelectedDayCount}
-        />
+        <View className="-mx-2 -mb-2">
+          <SegmentedControl
+            label="Period"
+            options={MOOD_RANGES}
+            value={selectedDayCount}
+            onChange={setSelectedDayCount}
+          />
+        </View>
       </Card>
       <Patterns dayCount={Math.max(dayCount, MIN_PATTERN_DAY_COUNT)} />
       <ListGroup>
