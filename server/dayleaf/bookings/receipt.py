@@ -28,6 +28,8 @@ registerFont(REGULAR_FONT)
 registerFont(BOLD_FONT)
 # From Hebrew to the Indic and South-East Asian scripts, which need shaping or reordering.
 COMPLEX_SCRIPT_CODE_POINTS = range(0x0590, 0x1D00)
+# Transliteration lengthens text, and a table row must fit on one page.
+MAX_TEXT_LENGTH = 200
 
 # Lengths are in points.
 PAGE_MARGIN = 32
@@ -65,7 +67,8 @@ def _create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
     """Transliterate the characters that the font cannot draw."""
     characters = unicodedata.normalize("NFC", " ".join(text.split()))
     drawable_text = "".join(item if _is_drawable(item) else anyascii(item) for item in characters)
-    return Paragraph(escape("".join(filter(str.isprintable, drawable_text))), style)
+    printable_text = "".join(filter(str.isprintable, drawable_text))
+    return Paragraph(escape(printable_text[:MAX_TEXT_LENGTH]), style)
 
 
 def _create_table(rows: list[Row], column_widths: list[str]) -> Table:

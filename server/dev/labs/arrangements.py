@@ -45,6 +45,11 @@ DELAY_BY_STAGE = {
 }
 
 
+def get_default_slot_start() -> datetime:
+    """Return the first full hour that is over 48 hours away."""
+    return get_current_time().replace(minute=0, second=0, microsecond=0) + timedelta(hours=49)
+
+
 class Arrangement(BaseModel):
     state: Literal[
         "pending_payment",
@@ -61,7 +66,7 @@ class Arrangement(BaseModel):
         "refunded",
     ] = "confirmed"
     # Opening hours and capacity do not apply.
-    slot_start: Timestamp = Field(default_factory=lambda: get_current_time() + timedelta(hours=48))
+    slot_start: Timestamp = Field(default_factory=get_default_slot_start)
     test_codes: list[str] = ["blood-count", "vitamin-d"]
     contact: Contact = Contact(
         name="Member",

@@ -7,6 +7,7 @@
   <link rel="icon" href="/icon.png">
   <style>
     {% include "page.css" %}
+    body { font-family: Inter, -apple-system, Roboto, Arial, sans-serif; }
     main { max-width: 400px; margin: 0 auto; }
     header { margin-bottom: 28px; text-align: center; }
     img { margin-bottom: 12px; border-radius: 16px; }
