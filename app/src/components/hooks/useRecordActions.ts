@@ -1,4 +1,5 @@
 import type { EntityData, EntityName } from '@/services/records/entities';
+import { removeWithUndo, saveWithUndo } from '@/services/records/undoable-writes';
 import { useDevice } from '@/stores/device';
 import { useRecordStore } from '@/stores/records';
 
@@ -13,14 +14,14 @@ interface RecordActions {
     data: EntityData<Entity>,
     message?: string,
   ) => boolean;
-  /** Saves an edit that discards data, and shows `message` with an Undo button. */
-  replaceRecord: <Entity extends EntityName>(
+  /** Shows `message` with an Undo button. */
+  saveRecordWithUndo: <Entity extends EntityName>(
     entity: Entity,
     id: string,
     data: EntityData<Entity>,
     message: string,
   ) => boolean;
-  /** Shows `message` with an Undo button. */
+  /** Shows `message` with an Undo button, which also restores the record's children. */
   removeRecord: (entity: EntityName, id: string, message: string) => boolean;
 }
 
@@ -40,16 +41,8 @@ export function useRecordActions(): RecordActions {
     }
   }
 
-  function writeWithUndo(entity: EntityName, id: string, message: string, write: () => void) {
-    return tryWrite(() => {
-      const data = store.getFullData(entity, id);
-      if (!data) return;
-      write();
-      showMessage(message, {
-        label: 'Undo',
-        onPress: () => tryWrite(() => store.save(entity, id, data)),
-      });
-    });
+  function offerUndo(message: string, undo: () => void): void {
+    showMessage(message, { label: 'Undo', onPress: () => tryWrite(undo) });
   }
 
   return {
@@ -60,9 +53,15 @@ export function useRecordActions(): RecordActions {
         haptics.play('success');
         showMessage(message);
       }),
-    replaceRecord: (entity, id, data, message) =>
-      writeWithUndo(entity, id, message, () => store.save(entity, id, data)),
+    saveRecordWithUndo: (entity, id, data, message) =>
+      tryWrite(() => {
+        offerUndo(message, saveWithUndo(store, entity, id, data));
+        haptics.play('success');
+      }),
     removeRecord: (entity, id, message) =>
-      writeWithUndo(entity, id, message, () => store.remove(entity, id)),
+      tryWrite(() => {
+        const undo = removeWithUndo(store, entity, id);
+        if (undo) offerUndo(message, undo);
+      }),
   };
 }

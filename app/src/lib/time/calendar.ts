@@ -24,9 +24,20 @@ export function listDates(fromDate: string, toDate: string): string[] {
   return Array.from({ length }, (_, index) => shiftDate(fromDate, index));
 }
 
+/** Returns the days since 1970-01-01, for loops that are too long to build a string per day. */
+export function toEpochDay(date: string): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getEpochDayWeekday(epochDay: number): number {
+  // Day 0 was a Thursday. The remainder of a negative day is negative.
+  return (((epochDay % 7) + 10) % 7) + 1;
+}
+
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: string): number {
-  return new Date(date).getUTCDay() || 7;
+  return getEpochDayWeekday(toEpochDay(date));
 }
 
 /** Returns the Monday on or before `date`. */

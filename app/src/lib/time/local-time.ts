@@ -34,3 +34,9 @@ export function toLocalInstant(date: Date): LocalInstant {
 export function toWallClockDate({ at, utc_offset_minutes }: LocalInstant): Date {
   return new Date(toLocalIsoString(at, utc_offset_minutes).slice(0, -1));
 }
+
+/** Returns a Date that shows the HH:mm `time` in the device time zone, for a time picker. */
+export function toPickerDate(time: string): Date {
+  // On this date no time zone changes its offset, so every clock time exists.
+  return new Date(`2001-01-10T${time}`);
+}

@@ -21,6 +21,7 @@ import {
 } from '@/lib/sleep/sleep-form';
 import { groupSleepDays } from '@/lib/sleep/statistics';
 import { getMonthRange, toCalendarDate } from '@/lib/time/calendar';
+import { toPickerDate } from '@/lib/time/local-time';
 import { useRouteParameters } from '@/navigation/hooks';
 import type { RecordStore } from '@/services/records/record-store';
 import { useDevice } from '@/stores/device';
@@ -28,9 +29,6 @@ import { useRecordStore } from '@/stores/records';
 
 import { QualityPicker } from './components/QualityPicker';
 import { SleepDial } from './components/SleepDial';
-
-// A time picker takes a whole Date. No time zone skips an hour on this date.
-const TIME_PICKER_DATE = '2021-01-15';
 
 function findLatestNight(store: RecordStore): SleepEntry | null {
   const month = store.listMonths('sleep_entry').at(-1);
@@ -110,13 +108,13 @@ export function SleepEntrySheet() {
         <DateTimeField
           label="Bedtime"
           mode="time"
-          value={parseISO(`${TIME_PICKER_DATE}T${values.bedTime}`)}
+          value={toPickerDate(values.bedTime)}
           onChange={(date) => changeValues({ bedTime: format(date, 'HH:mm') })}
         />
         <DateTimeField
           label="Wake time"
           mode="time"
-          value={parseISO(`${TIME_PICKER_DATE}T${values.wakeTime}`)}
+          value={toPickerDate(values.wakeTime)}
           error={form.formState.errors.wakeTime?.message}
           onChange={(date) => changeValues({ wakeTime: format(date, 'HH:mm') })}
         />

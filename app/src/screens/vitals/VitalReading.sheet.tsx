@@ -6,12 +6,12 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
-import { DateTimeField } from '@/components/forms/DateTimeField';
+import { InstantField } from '@/components/forms/InstantField';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
-import { toLocalInstant, toWallClockDate } from '@/lib/time/local-time';
+import { toLocalInstant } from '@/lib/time/local-time';
 import { CONTEXTS_BY_TYPE, type VitalType } from '@/lib/vitals/reading';
 import {
   createBlankFormValues,
@@ -124,20 +124,7 @@ export function VitalReadingSheet() {
           <ContextChips type={type} value={field.value} onChange={field.onChange} />
         )}
       />
-      <Controller
-        control={control}
-        name="instant"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            label="When"
-            mode="datetime"
-            value={toWallClockDate(field.value)}
-            maximumDate={new Date()}
-            error={fieldState.error?.message}
-            onChange={(date) => field.onChange(toLocalInstant(date))}
-          />
-        )}
-      />
+      <InstantField control={control} name="instant" />
     </SheetLayout>
   );
 }

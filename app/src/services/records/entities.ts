@@ -1,3 +1,4 @@
+import { groupCheckedDates } from '@/lib/habits/habit';
 import { summarizeWorkoutMonth } from '@/lib/movement/totals';
 import { getLocalDate, type LocalInstant } from '@/lib/time/local-time';
 import type { PushedChange } from '../api/types';
@@ -15,6 +16,8 @@ export interface EntityDefinition<Data> {
   getDate?(data: Data): string;
   /** Orders the records of one date, ascending. The default is the id. */
   getSortKey?(data: Data): string;
+  /** The entity that `field` references. The server deletes a child with its parent. */
+  parent?: { entity: EntityName; field: keyof Data & string };
   /** A large, nullable field that is stored apart and read only by `getFullData`. */
   lazyField?: keyof Data & string;
   /** Reduces a month's records, which lack the lazy field, to JSON that the store caches. */
@@ -51,11 +54,18 @@ export const ENTITIES = {
   water_entry: TIMED_ENTRY,
   water_goal: { getDate: (data) => data.effective_from },
   habit: {},
-  habit_check: { getDate: (data) => data.date },
+  habit_check: {
+    getDate: (data) => data.date,
+    parent: { entity: 'habit', field: 'habit_id' },
+    summarizeMonth: groupCheckedDates,
+  },
   cycle_day: { getDate: (data) => data.date },
   pregnancy: {},
   medication: {},
-  dose_log: { getDate: (data) => data.date },
+  dose_log: {
+    getDate: (data) => data.date,
+    parent: { entity: 'medication', field: 'medication_id' },
+  },
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }

@@ -1,4 +1,4 @@
-import { addHours, format, parse } from 'date-fns';
+import { addHours, format } from 'date-fns';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
@@ -8,12 +8,9 @@ import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FieldError } from '@/components/forms/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { MEDICATION_LIMITS } from '@/lib/medications/medication-form';
+import { toPickerDate } from '@/lib/time/local-time';
 
-// On this date no time zone changes its offset, so every clock time exists.
-const REFERENCE_DATE = new Date(2001, 0, 10);
 const SUGGESTED_INTERVAL_HOURS = 6;
-
-const toPickerDate = (time: string) => parse(time, 'HH:mm', REFERENCE_DATE);
 
 interface DoseTimesFieldProps {
   times: string[];

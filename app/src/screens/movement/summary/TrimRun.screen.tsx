@@ -40,7 +40,7 @@ export function TrimRunScreen() {
 function TrimForm({ workout, route }: { workout: Workout; route: Route }) {
   const { workoutId } = useRouteParameters<'TrimRun'>();
   const { units } = useProfile();
-  const { replaceRecord } = useRecordActions();
+  const { saveRecordWithUndo } = useRecordActions();
   const closeForm = useCloseForm();
   const totalSeconds = Math.max(1, Math.ceil(workout.route_summary?.elapsed_seconds ?? 0));
   // Trimming a long route is too slow for every frame of a drag, so the map follows `range` only.
@@ -63,7 +63,7 @@ function TrimForm({ workout, route }: { workout: Workout; route: Route }) {
 
   function saveTrim() {
     const trimmed = replaceRoute(workout, keptRoute);
-    if (replaceRecord('workout', workoutId, trimmed, `Your ${noun} was trimmed`)) closeForm();
+    if (saveRecordWithUndo('workout', workoutId, trimmed, `Your ${noun} was trimmed`)) closeForm();
   }
 
   return (

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import type { components } from '@/services/api/schema';
+
+import { getWeekday, shiftDate } from '../time/calendar';
+import { areWeekdaysEqual } from './schedule';
+
+export type HabitData = components['schemas']['HabitData'];
+
+export const MAXIMUM_HABIT_NAME_LENGTH = 80;
+
+export const habitFormSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Give your habit a name.')
+    .max(MAXIMUM_HABIT_NAME_LENGTH, `Use ${MAXIMUM_HABIT_NAME_LENGTH} characters or fewer.`),
+  weekdays: z.array(z.number()).min(1, 'Choose at least one day.'),
+  remind_at: z.string().nullable(),
+});
+
+export type HabitFormValues = z.infer<typeof habitFormSchema>;
+
+export type HabitChanges = Partial<Omit<HabitData, 'schedules'>>;
+
+export function getCheckId(habitId: string, date: string): string {
+  return `${habitId}:${date}`;
+}
+
+/** Returns the dates of `checks` by habit id, in their given order. */
+export function groupCheckedDates(
+  checks: readonly { data: components['schemas']['HabitCheckData'] }[],
+): Partial<Record<string, string[]>> {
+  const datesByHabit: Partial<Record<string, string[]>> = {};
+  for (const { data } of checks) (datesByHabit[data.habit_id] ??= []).push(data.date);
+  return datesByHabit;
+}
+
+export function createHabit(values: HabitFormValues, today: string): HabitData {
+  const schedules = [{ effective_from: today, weekdays: values.weekdays }];
+  return { ...values, archived: false, schedules };
+}
+
+function getActiveWeekdays({ archived, weekdays }: HabitData): number[] {
+  return archived ? [] : weekdays;
+}
+
+/** New weekdays apply from `today`, or from tomorrow if they would void today's check. */
+export function updateHabit(
+  habit: HabitData,
+  changes: HabitChanges,
+  { today, isCheckedToday }: { today: string; isCheckedToday: boolean },
+): HabitData {
+  const updated = { ...habit, ...changes };
+  const weekdays = getActiveWeekdays(updated);
+  if (areWeekdaysEqual(weekdays, getActiveWeekdays(habit))) return updated;
+
+  const voidsCheck = isCheckedToday && !weekdays.includes(getWeekday(today));
+  const effectiveFrom = voidsCheck ? shiftDate(today, 1) : today;
+  const earlier = habit.schedules.filter((schedule) => schedule.effective_from < effectiveFrom);
+  return { ...updated, schedules: [...earlier, { effective_from: effectiveFrom, weekdays }] };
+}
+
+/** Orders by time of day, then by name. Habits without a time come last. */
+export function compareHabits(first: HabitData, second: HabitData): number {
+  const firstTime = first.remind_at ?? '24:00';
+  const secondTime = second.remind_at ?? '24:00';
+  if (firstTime !== secondTime) return firstTime < secondTime ? -1 : 1;
+  return first.name.localeCompare(second.name);
+}
