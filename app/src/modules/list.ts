@@ -1,8 +1,10 @@
 import { calmModule } from '@/screens/calm/module';
 import { cycleModule } from '@/screens/cycle/module';
 import { medicationsModule } from '@/screens/medications/module';
+import { habitsModule } from '@/screens/habits/module';
 import { moodModule } from '@/screens/mood/module';
 import { movementModule } from '@/screens/movement/module';
+import { nutritionModule } from '@/screens/nutrition/module';
 import { sleepModule } from '@/screens/sleep/module';
 import { vitalsModule } from '@/screens/vitals/module';
 
@@ -13,6 +15,8 @@ export const MODULES: TrackingModule[] = [
   moodModule,
   movementModule,
   sleepModule,
+  nutritionModule,
+  habitsModule,
   vitalsModule,
   calmModule,
   medicationsModule,

@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+
+import { expect, pullRecords, signIn, signInAsNewMember, test, type TestRecord } from './support';
+
+const THURSDAY_NOON = new Date(2026, 2, 12, 12);
+// Wednesday 08:15:30 in Berlin.
+const YESTERDAY = { at: '2026-03-11T07:15:30.250Z', utc_offset_minutes: 60 };
+const PORRIDGE = { meal: 'breakfast', text: 'Porridge', kcal: 340, ...YESTERDAY } as const;
+
+function getWaterTile(page: Page) {
+  return page.getByRole('button', { name: /^Water/ });
+}
+
+function addGlass(page: Page) {
+  return page.getByRole('button', { name: 'Add 250 ml of water' }).click();
+}
+
+function selectYesterday(page: Page) {
+  return page.getByRole('button', { name: /^Wednesday 11 March/ }).click();
+}
+
+async function openNutrition(page: Page, records: TestRecord[] = []) {
+  await page.clock.install({ time: THURSDAY_NOON });
+  const email = await signInAsNewMember(page, { modules: ['nutrition'], records });
+  await getWaterTile(page).click();
+  return email;
+}
+
+test('a glass added from Today can be undone', async ({ page }) => {
+  await signInAsNewMember(page, { modules: ['nutrition'] });
+  await addGlass(page);
+  await expect(getWaterTile(page)).toContainText('250');
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(getWaterTile(page)).toContainText('Log your first glass');
+});
+
+test('water added offline on two phones adds up on both', async ({ page, openPhone }) => {
+  const email = await signInAsNewMember(page, { modules: ['nutrition'] });
+  const secondPhone = await openPhone();
+  await signIn(secondPhone, email);
+  const phones = [page, secondPhone];
+  for (const phone of phones) await phone.context().setOffline(true);
+
+  for (const phone of [page, page, secondPhone]) await addGlass(phone);
+  for (const phone of phones) await phone.context().setOffline(false);
+  await expect.poll(() => pullRecords(email, 'water_entry')).toHaveLength(3);
+
+  for (const phone of phones) {
+    await phone.reload();
+    await expect(getWaterTile(phone)).toContainText('750');
+  }
+});
+
+test('a new goal leaves yesterday with its own', async ({ page }) => {
+  await openNutrition(page, [{ entity: 'water_entry', data: { ml: 2000, ...YESTERDAY } }]);
+  await page.getByRole('button', { name: /^Change the goal/ }).click();
+
+  await page.getByRole('button', { name: 'Increase goal' }).click();
+  await page.getByRole('button', { name: 'Save goal' }).click();
+
+  const water = page.getByRole('group', { name: 'Water' });
+  await expect(water).toContainText('of 2,250 ml');
+  await selectYesterday(page);
+  await expect(water).toContainText(/of 2,000 ml\s*Goal reached/);
+});
+
+test('removing a glass takes 250 ml off a larger drink', async ({ page }) => {
+  await openNutrition(page, [{ entity: 'water_entry', data: { ml: 750, ...YESTERDAY } }]);
+  await selectYesterday(page);
+
+  await page.getByRole('button', { name: 'Remove 250 ml of water' }).click();
+
+  await expect(page.getByRole('button', { name: /^500 ml/ })).toBeVisible();
+});
+
+test('a meal added on a past day is saved on that day', async ({ page }) => {
+  const email = await openNutrition(page);
+  await selectYesterday(page);
+
+  await page.getByRole('button', { name: 'Add a meal' }).click();
+  await page.getByRole('radio', { name: 'Snack' }).click();
+  await page.getByRole('textbox', { name: 'What did you have?' }).fill('Apple');
+  await page.getByRole('button', { name: 'Save meal' }).click();
+
+  await expect
+    .poll(() => pullRecords(email, 'meal_entry'))
+    .toMatchObject([
+      { meal: 'snack', text: 'Apple', kcal: null, at: expect.stringMatching(/^2026-03-11/) },
+    ]);
+});
+
+test('a recent meal is logged again with one tap', async ({ page }) => {
+  await openNutrition(page, [{ entity: 'meal_entry', data: PORRIDGE }]);
+
+  await page.getByRole('button', { name: 'Log Porridge again' }).click();
+
+  await expect(page.getByRole('group', { name: 'Meals' })).toContainText(/Porridge.*340 kcal/);
+});
+
+test('editing the calories leaves the time of a meal as it was', async ({ page }) => {
+  const email = await openNutrition(page, [{ entity: 'meal_entry', data: PORRIDGE }]);
+  await selectYesterday(page);
+
+  await page.getByRole('button', { name: /^Porridge/ }).click();
+  await page.getByRole('textbox', { name: /Calories/ }).fill('400');
+  await page.getByRole('button', { name: 'Save meal' }).click();
+
+  await expect.poll(() => pullRecords(email, 'meal_entry')).toEqual([{ ...PORRIDGE, kcal: 400 }]);
+});
+
+test('a deleted meal comes back with Undo', async ({ page }) => {
+  await openNutrition(page, [{ entity: 'meal_entry', data: PORRIDGE }]);
+  await selectYesterday(page);
+  const mealRow = page.getByRole('button', { name: /^Porridge/ });
+  await mealRow.click();
+  await page.getByRole('button', { name: 'Delete meal' }).click();
+  await expect(mealRow).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(mealRow).toBeVisible();
+});

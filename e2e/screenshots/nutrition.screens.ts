@@ -1,0 +1,40 @@
+import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+
+test('first meal and drink', async ({ page }) => {
+  await signInAsNewMember(page, { modules: ['nutrition'] });
+  await page.getByRole('button', { name: /^Water/ }).click();
+  await captureScreen(page, 'nutrition-empty');
+
+  await page.getByRole('button', { name: /^Change the goal/ }).click();
+  await captureScreen(page, 'water-goal');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Add a meal' }).click();
+  await captureScreen(page, 'meal-form-first');
+
+  await page.getByRole('textbox', { name: /Calories/ }).fill('25000');
+  await page.getByRole('button', { name: 'Save meal' }).click();
+  await captureScreen(page, 'meal-form-error');
+});
+
+test('months of meals and drinks', async ({ page }) => {
+  await signInWithSampleData(page);
+  await page.getByRole('button', { name: /^Water/ }).click();
+  await page.getByRole('button', { name: 'Add 250 ml', exact: true }).click();
+  await captureScreen(page, 'nutrition', { fullHeight: true });
+
+  await page
+    .getByRole('button', { name: /^250 ml/ })
+    .last()
+    .click();
+  await captureScreen(page, 'drink-form');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Add a meal' }).click();
+  await captureScreen(page, 'meal-form');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: /show month/ }).click();
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await captureScreen(page, 'nutrition-month');
+});
