@@ -9,9 +9,11 @@ from alembic import command
 from sqlalchemy import func, select, text
 
 from dayleaf.accounts.models import Account
+from dayleaf.accounts.service import enter_or_create_account
 from dayleaf.app import create_app
 from dayleaf.auth.caller import CallerTransaction
 from dayleaf.errors import ApiError, ErrorCode
+from dayleaf.labs.slots import COUNT_SLOT_BOOKINGS
 from dev.database import (
     ALEMBIC_INI_PATH,
     create_alembic_config,
@@ -20,8 +22,10 @@ from dev.database import (
     execute_on_server,
     replace_database_name,
 )
+from dev.labs.arrangements import Arrangement, arrange_booking
 from dev.settings import create_dev_settings
 from tests.fixtures.app import create_client
+from tests.fixtures.labs import SLOT, set_catalogue, set_hours
 from tests.fixtures.sign_in import get_account, get_error, verify
 
 COUNT_ACCOUNTS = select(func.count()).select_from(Account)
@@ -116,3 +120,25 @@ async def test_a_plain_owner_sees_rows_only_in_maintenance(owner_urls, outbox):
     await database.close()
 
     assert counts == (0, 1)
+
+
+async def test_a_plain_owners_function_counts_bookings_that_the_caller_cannot_see(
+    owner_urls, outbox
+):
+    await asyncio.to_thread(command.upgrade, create_alembic_config(owner_urls[0]), "head")
+    state = create_app(create_dev_settings(database_url=owner_urls[0]), outbox).state
+    await set_catalogue(state.database)
+    await set_hours(state.database)
+    async with state.database.begin_request() as session:
+        account = await enter_or_create_account(session, "name@example.com")
+        booking = await arrange_booking(
+            session, state.master_cipher, account.id, Arrangement(slot_start=SLOT)
+        )
+
+    async with state.database.begin_request() as session:
+        slots = {"starts": [booking.slot_start], "ends": [booking.slot_end]}
+        slot_counts = await session.scalar(COUNT_SLOT_BOOKINGS, slots)
+        visible_count = await session.scalar(text("SELECT count(*) FROM bookings"))
+    await state.database.close()
+
+    assert (slot_counts, visible_count) == ([1], 0)

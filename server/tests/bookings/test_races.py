@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import Counter
+from contextlib import AsyncExitStack
 
 import pytest
 from sqlalchemy import select
@@ -27,9 +28,11 @@ in_both_orders = pytest.mark.parametrize("step", [1, -1], ids=["forward", "rever
 
 
 @pytest.fixture(autouse=True)
-async def open_connections(client):
+async def open_connections(app):
     """Fill the pool, or one request would finish while the other is still connecting."""
-    await asyncio.gather(*(client.get("/health") for _ in range(4)))
+    async with AsyncExitStack() as stack:
+        for _ in range(app.state.settings.database_pool_size):
+            await stack.enter_async_context(app.state.database.begin_request())
 
 
 async def run_race(step, *requests):
@@ -48,9 +51,11 @@ async def count_reminders(database):
 async def test_50_requests_for_the_last_capacity_of_a_slot_give_one_booking(
     database, member, create_caller
 ):
-    await set_hours(database, capacity=2)
-    await post_booking(member)
     callers = [await create_caller() for _ in range(50)]
+    await post_booking(member)
+    # Prepares the statements on every connection, or the first would finish ahead of the rest.
+    await asyncio.gather(*(post_booking(caller, slot_start=OTHER_SLOT) for caller in callers))
+    await set_hours(database, capacity=2)
 
     responses = await asyncio.gather(*map(post_booking, callers))
 
