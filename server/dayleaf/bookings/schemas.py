@@ -65,6 +65,7 @@ class BookingBase(BaseModel):
     slot_start: datetime
     slot_end: datetime
     lab_time_zone: str
+    slot_utc_offset_minutes: int = Field(description="Of `lab_time_zone` at `slot_start`.")
     amount_minor: int
     currency: str
     created_at: datetime

@@ -1,6 +1,7 @@
 """Builds the API's representations of a booking."""
 
 from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from dayleaf.bookings import state_machine
 from dayleaf.bookings.details import BookingDetails, read_details
@@ -13,7 +14,7 @@ from dayleaf.bookings.schemas import (
     RefundQuote,
     TimelineStage,
 )
-from dayleaf.clock import get_current_time
+from dayleaf.clock import get_current_time, get_utc_offset_minutes
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.errors import ErrorCode
 from dayleaf.payments.schemas import PaymentSummary, describe_refund
@@ -33,6 +34,9 @@ def describe_booking(booking: Booking, details: BookingDetails) -> BookingBase:
         slot_start=booking.slot_start,
         slot_end=booking.slot_end,
         lab_time_zone=booking.lab_time_zone,
+        slot_utc_offset_minutes=get_utc_offset_minutes(
+            booking.slot_start, ZoneInfo(booking.lab_time_zone)
+        ),
         amount_minor=booking.amount_minor,
         currency=booking.currency,
         created_at=booking.created_at,

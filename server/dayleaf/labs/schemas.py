@@ -39,6 +39,7 @@ class LabOverview(BaseModel):
 class SlotAvailability(BaseModel):
     start: datetime
     end: datetime
+    utc_offset_minutes: int = Field(description="Of the lab's time zone at `start`.")
     is_available: bool
 
 

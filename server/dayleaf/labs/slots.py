@@ -7,7 +7,7 @@ from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import Role
-from dayleaf.clock import get_current_time
+from dayleaf.clock import get_current_time, get_utc_offset_minutes
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.labs.schedule import LabSchedule, Slot
 from dayleaf.labs.schemas import SlotAvailability, SlotCalendar, SlotDay
@@ -43,7 +43,10 @@ async def build_calendar(session: AsyncSession, schedule: LabSchedule, role: Rol
             is_closed=not schedule.list_slots(day),
             slots=[
                 SlotAvailability(
-                    start=slot.start, end=slot.end, is_available=slot not in full_slots
+                    start=slot.start,
+                    end=slot.end,
+                    utc_offset_minutes=get_utc_offset_minutes(slot.start, schedule.time_zone),
+                    is_available=slot not in full_slots,
                 )
                 for slot in slots
             ],

@@ -21,6 +21,13 @@ async def test_slots_keep_their_local_time_across_a_clock_change(member):
     assert days["2027-03-28"]["slots"][0]["start"] == "2027-03-28T05:00:00Z"
 
 
+async def test_slots_carry_the_utc_offset_of_their_own_day(member):
+    days = await get_days(member)
+
+    assert days["2027-03-27"]["slots"][0]["utc_offset_minutes"] == 60
+    assert days["2027-03-28"]["slots"][0]["utc_offset_minutes"] == 120
+
+
 @pytest.mark.parametrize(("day", "slot_count"), [(date(2027, 3, 28), 2), (date(2027, 10, 31), 4)])
 def test_a_clock_change_inside_opening_hours_keeps_each_slots_length(day, slot_count):
     slots = LabSchedule(**create_hours(hours=NIGHT_HOURS)).list_slots(day)
