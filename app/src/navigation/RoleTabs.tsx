@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
 
 import { useAccountPrompt } from '@/screens/account/hooks/useAccountPrompt';
+import { CareScreen } from '@/screens/care/Care.screen';
 import { TodayScreen } from '@/screens/today/Today.screen';
 import { TrendsScreen } from '@/screens/trends/Trends.screen';
 import { YouScreen } from '@/screens/you/You.screen';
@@ -19,6 +21,7 @@ const TABS_BY_ROLE = {
   member: [
     { name: 'Today', icon: Sun, component: TodayScreen },
     { name: 'Trends', icon: ChartColumn, component: TrendsScreen },
+    { name: 'Care', icon: Stethoscope, component: CareScreen },
     YOU_TAB,
   ],
   professional: [YOU_TAB],

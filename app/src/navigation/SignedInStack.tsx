@@ -10,6 +10,7 @@ import { useColor } from '@/components/theme/colors';
 import { MODULES } from '@/modules/list';
 import { accountRoutes } from '@/screens/account/routes';
 import { addRoutes } from '@/screens/add/routes';
+import { careRoutes } from '@/screens/care/routes';
 import { privacyRoutes } from '@/screens/privacy/routes';
 import { todayRoutes } from '@/screens/today/routes';
 import { youRoutes } from '@/screens/you/routes';
@@ -22,6 +23,7 @@ const Stack = createNativeStackNavigator<StackParameters>();
 const ROUTES = [
   ...accountRoutes,
   ...addRoutes,
+  ...careRoutes,
   ...privacyRoutes,
   ...todayRoutes,
   ...youRoutes,

@@ -1,0 +1,9 @@
+import { formatSlotTime } from '@/lib/labs/slots';
+import type { BookedSlot } from '@/lib/labs/types';
+import { useDevice } from '@/stores/device';
+
+/** Returns a function that formats a slot's times in the phone's 12- or 24-hour format. */
+export function useSlotTimeFormat(): (slot: BookedSlot) => string {
+  const uses24HourClock = useDevice().locale.uses24HourClock();
+  return (slot) => formatSlotTime(slot, uses24HourClock);
+}

@@ -1,0 +1,10 @@
+import { formatMoney } from './money';
+
+it.each([
+  [6400, 'USD', '$64.00'],
+  [123_405, 'EUR', '€1,234.05'],
+  [6400, 'JPY', '¥6,400'],
+  [6400, 'KWD', 'KWD\u00a06.400'],
+])('formats %d minor units of %s', (amountMinor, currency, expected) => {
+  expect(formatMoney(amountMinor, currency)).toBe(expected);
+});

@@ -1,0 +1,41 @@
+import { formatClockTime, formatDate } from '../time/format';
+import { getLocalDate, getLocalTime, getUtcOffsetMinutes } from '../time/local-time';
+import type { BookedSlot, Slot } from './types';
+
+export function toBookedSlot(slot: Slot, labTimeZone: string): BookedSlot {
+  return {
+    slot_start: slot.start,
+    slot_end: slot.end,
+    slot_utc_offset_minutes: slot.utc_offset_minutes,
+    lab_time_zone: labTimeZone,
+  };
+}
+
+/** Returns the slot's yyyy-MM-dd date in the lab's time zone. */
+export function getSlotDate(slot: BookedSlot): string {
+  return getLocalDate(slot.slot_start, slot.slot_utc_offset_minutes);
+}
+
+/** Returns "Wednesday 13 January". */
+export function formatSlotDate(slot: BookedSlot): string {
+  return formatDate(getSlotDate(slot), 'EEEE d MMMM');
+}
+
+/** Returns "New York time", or null when the phone's clock equals the lab's at the slot. */
+export function getZoneLabel(slot: BookedSlot): string | null {
+  if (getUtcOffsetMinutes(new Date(slot.slot_start)) === slot.slot_utc_offset_minutes) return null;
+  const city = slot.lab_time_zone.slice(slot.lab_time_zone.lastIndexOf('/') + 1);
+  return `${city.replaceAll('_', ' ')} time`;
+}
+
+/** Returns "7:30–8:00" or "7:30–8:00 AM" in the lab's time zone, followed by any zone label. */
+export function formatSlotTime(slot: BookedSlot, uses24HourClock: boolean): string {
+  const formatTime = (at: string) =>
+    formatClockTime(getLocalTime(at, slot.slot_utc_offset_minutes), uses24HourClock);
+  const start = formatTime(slot.slot_start);
+  const end = formatTime(slot.slot_end);
+  const hasSamePeriod = !uses24HourClock && start.slice(-2) === end.slice(-2);
+  const range = `${hasSamePeriod ? start.slice(0, -3) : start}–${end}`;
+  const zoneLabel = getZoneLabel(slot);
+  return zoneLabel ? `${range} ${zoneLabel}` : range;
+}

@@ -1,0 +1,11 @@
+import { TabLayout } from '@/layouts/Tab.layout';
+
+import { LabSection } from './labs/components/LabSection';
+
+export function CareScreen() {
+  return (
+    <TabLayout overline="Tests and guidance" title="Care">
+      <LabSection />
+    </TabLayout>
+  );
+}

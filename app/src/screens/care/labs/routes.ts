@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '@/navigation/types';
+
+export const labRoutes: RouteDefinition[] = [];

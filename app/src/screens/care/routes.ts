@@ -1,0 +1,5 @@
+import type { RouteDefinition } from '@/navigation/types';
+
+import { labRoutes } from './labs/routes';
+
+export const careRoutes: RouteDefinition[] = [...labRoutes];
