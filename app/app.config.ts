@@ -36,6 +36,8 @@ const config: ExpoConfig = {
     // expo-task-manager schedules persisted jobs, which crash without RECEIVE_BOOT_COMPLETED.
     permissions: [
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Without it, expo-notifications always uses inexact alarms.
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.health.READ_STEPS',
     ],
     blockedPermissions: [
@@ -87,6 +89,7 @@ const config: ExpoConfig = {
       'expo-local-authentication',
       { faceIDPermission: 'Dayleaf uses Face ID to unlock the app when you turn on the app lock.' },
     ],
+    ['expo-notifications', { icon: './assets/adaptive-icon-foreground.png', color: '#0A7550' }],
     ['expo-secure-store', { configureAndroidBackup: true }],
     [
       'expo-sensors',

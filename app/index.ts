@@ -15,6 +15,7 @@ import { locale } from '@/device/native/locale';
 import { location } from '@/device/native/location';
 import { selectMapView } from '@/device/native/map';
 import { network } from '@/device/native/network';
+import { notifications } from '@/device/native/notifications';
 import { createPulseCamera } from '@/device/native/pulse-camera';
 import { random } from '@/device/native/random';
 import { secureStore } from '@/device/native/secure-store';
@@ -41,6 +42,7 @@ const device: DeviceServices = {
   location,
   MapView: selectMapView(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY),
   network,
+  notifications,
   pulseCamera: createPulseCamera(),
   random,
   secureStore,

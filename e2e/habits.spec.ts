@@ -38,7 +38,7 @@ test('a habit made from the add sheet syncs with its days and time', async ({ pa
   await page.getByRole('textbox', { name: 'Name' }).fill(' Read ');
   await page.getByRole('button', { name: 'Weekends' }).click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
-  await page.getByRole('switch', { name: /At a set time/ }).click();
+  await page.getByRole('switch', { name: /Remind me/ }).click();
   await page.getByLabel('Time', { exact: true }).fill('21:30');
   await page.getByRole('button', { name: 'Save habit' }).click();
 

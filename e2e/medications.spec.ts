@@ -1,27 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import { expect, pullRecords, signInAsNewMember, test, type TestRecord } from './support';
-
-const MEDICATION_ID = '7b0c9a52-3f1e-4d6a-9c38-5e2f8a1b4c70';
-
-const IRON: TestRecord = {
-  entity: 'medication',
-  id: MEDICATION_ID,
-  data: {
-    name: 'Iron',
-    dose: '14 mg',
-    times: ['08:00'],
-    start: '2026-03-10',
-    end: null,
-    created_at: '2026-03-09T12:00:00.000Z',
-    past_schedules: [],
-  },
-};
-
-async function openTodayAtNine(page: Page, records: TestRecord[]) {
-  await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
-  return signInAsNewMember(page, { modules: ['medications'], records });
-}
+import { expect, pullRecords, test } from './support';
+import { IRON, openTodayAtNine } from './support/medications';
 
 test('a medication added from a suggestion is due on Today', async ({ page }) => {
   await openTodayAtNine(page, []);

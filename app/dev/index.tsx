@@ -16,6 +16,7 @@ import { locale } from './device/locale';
 import { location } from './device/location';
 import { MapView } from './device/map';
 import { network } from './device/network';
+import { notifications } from './device/notifications';
 import { pulseCamera } from './device/pulse-camera';
 import { random } from './device/random';
 import { secureStore } from './device/secure-store';
@@ -41,6 +42,7 @@ const device: DeviceServices = {
   location,
   MapView,
   network,
+  notifications,
   pulseCamera,
   random,
   secureStore,

@@ -5,6 +5,7 @@ import { createEmitter } from '@/lib/events/emitter';
 import { createMemoryFiles } from './files';
 import { createMemoryLocation, createMemorySpeech } from './location';
 import { createMemorySecureStore, createMemoryStorage } from './memory-storage';
+import { createTestNotifications } from './notifications';
 
 function createMemoryNetwork() {
   const changes = createEmitter<boolean>();
@@ -56,6 +57,7 @@ export function createMemoryDevice() {
     identity: { deviceName: 'Pixel 9', platform: 'android' as const, appVersion: '1.0.0' },
     location: createMemoryLocation(),
     network: createMemoryNetwork(),
+    notifications: createTestNotifications(),
     random: {
       createUuid: (): string => randomUUID(),
       createBytes: (byteCount: number) => new Uint8Array(randomBytes(byteCount)),

@@ -51,7 +51,7 @@ export function callDevRoute(path: string, body?: object): Promise<Response> {
 }
 
 export function createEmailAddress(): string {
-  return `maya.${randomBytes(4).toString('hex')}@example.com`;
+  return `member.${randomBytes(4).toString('hex')}@example.com`;
 }
 
 /** Returns the messages sent to `email`, newest first. */

@@ -47,7 +47,7 @@ export async function signInAsNewMember(
   }: NewMemberOptions = {},
 ): Promise<string> {
   const data: ProfileData = {
-    name: 'Maya',
+    name: 'Member',
     birth_year: 1992,
     units: 'metric',
     modules,

@@ -8,6 +8,7 @@ from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
 from dayleaf.nutrition.entities import MEAL_ENTRY, WATER_ENTRY, WATER_GOAL
 from dayleaf.profile.entities import PROFILE
+from dayleaf.profile.reminder_settings import REMINDER_SETTINGS
 from dayleaf.sleep.entities import SLEEP_ENTRY
 from dayleaf.vitals.entities import VITAL_READING, VITALS_SETTINGS
 
@@ -32,6 +33,7 @@ ENTITIES = (
     PREGNANCY,
     MEDICATION,
     DOSE_LOG,
+    REMINDER_SETTINGS,
 )
 
 ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}

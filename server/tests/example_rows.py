@@ -18,6 +18,8 @@ EXAMPLE_ROWS = {
             "modules": ["mood", MARKER],
             "cycle_enabled": True,
             "theme": "dark",
+            "quiet_start": "22:00",
+            "quiet_end": "07:00",
             "disclaimer_accepted_at": "2026-03-01T08:00:00.000Z",
         },
     ),
@@ -165,6 +167,17 @@ EXAMPLE_ROWS = {
             "time": "08:00",
             "scheduled_at": "2026-03-01T07:00:00.000Z",
             "status": "taken",
+        },
+    ),
+    "reminder_settings": (
+        "reminder_settings",
+        {
+            "habit": True,
+            "medication": True,
+            "visit": False,
+            "checkin": True,
+            "checkin_time": "20:00",
+            "shows_names": False,
         },
     ),
 }

@@ -13,6 +13,7 @@ import type { Locale } from './locale';
 import type { Location } from './location';
 import type { MapViewProps } from './map';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { PulseCamera } from './pulse-camera';
 import type { Random } from './random';
 import type { SecureStore } from './secure-store';
@@ -37,6 +38,7 @@ export interface DeviceServices {
   location: Location;
   MapView: ComponentType<MapViewProps>;
   network: Network;
+  notifications: Notifications;
   pulseCamera: PulseCamera;
   random: Random;
   secureStore: SecureStore;

@@ -6,6 +6,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 
 import { useAccountPrompt } from '@/screens/account/hooks/useAccountPrompt';
 import { CareScreen } from '@/screens/care/Care.screen';
+import { useNotificationResponses } from '@/screens/reminders/useNotificationResponses';
+import { usePushRegistration } from '@/screens/reminders/usePushRegistration';
 import { TodayScreen } from '@/screens/today/Today.screen';
 import { TrendsScreen } from '@/screens/trends/Trends.screen';
 import { YouScreen } from '@/screens/you/You.screen';
@@ -32,6 +34,8 @@ export function RoleTabs() {
   const { role } = useAccount();
   const tabs = TABS_BY_ROLE[role];
   useAccountPrompt();
+  useNotificationResponses();
+  usePushRegistration();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, freezeOnBlur: true }}

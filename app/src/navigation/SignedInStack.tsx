@@ -12,6 +12,7 @@ import { accountRoutes } from '@/screens/account/routes';
 import { addRoutes } from '@/screens/add/routes';
 import { careRoutes } from '@/screens/care/routes';
 import { privacyRoutes } from '@/screens/privacy/routes';
+import { reminderRoutes } from '@/screens/reminders/routes';
 import { todayRoutes } from '@/screens/today/routes';
 import { youRoutes } from '@/screens/you/routes';
 
@@ -25,6 +26,7 @@ const ROUTES = [
   ...addRoutes,
   ...careRoutes,
   ...privacyRoutes,
+  ...reminderRoutes,
   ...todayRoutes,
   ...youRoutes,
   ...MODULES.flatMap((module) => module.routes),

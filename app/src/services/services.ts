@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { AppLockService, type AppLockDevice } from './app-lock/app-lock.service';
 import type { AppConfig } from './config';
 import { followCrashReportSetting } from './crash-reports';
+import { type ReminderDevice, ReminderService } from './reminders/reminder.service';
 import { ensureRunRecorder, type RunDevice, type RunRecorder } from './run/run-recorder';
 import {
   createSessionService,
@@ -16,6 +17,7 @@ export interface Services {
   config: AppConfig;
   deviceValues: ValueStore<'device'>;
   queryClient: QueryClient;
+  reminders: ReminderService;
   runRecorder: RunRecorder;
   session: SessionService;
   /** Returns the function that stops the services. */
@@ -23,13 +25,14 @@ export interface Services {
 }
 
 export function createServices(
-  options: SessionServiceOptions & { device: AppLockDevice & RunDevice },
+  options: SessionServiceOptions & { device: AppLockDevice & ReminderDevice & RunDevice },
 ): Services {
   const { device, config } = options;
   const deviceValues = openDeviceValues(device.storage);
   const runRecorder = ensureRunRecorder(device);
   const session = createSessionService(options);
   const appLock = new AppLockService(device, session.state);
+  const reminders = new ReminderService(device, session);
   // The API client detects a missing connection and fails at once, so queries never pause or retry.
   const requestDefaults = { networkMode: 'always', retry: false } as const;
   const queryClient = new QueryClient({
@@ -47,6 +50,7 @@ export function createServices(
         if (wasSignedIn && state.session.status !== 'signed-in') queryClient.clear();
       }),
       appLock.start(),
+      reminders.start(),
       session.state.subscribe((state) =>
         runRecorder.handleSessionChange(state.session, state.accountServices),
       ),
@@ -59,5 +63,5 @@ export function createServices(
     };
   }
 
-  return { appLock, config, deviceValues, queryClient, runRecorder, session, start };
+  return { appLock, config, deviceValues, queryClient, reminders, runRecorder, session, start };
 }

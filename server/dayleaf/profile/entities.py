@@ -4,7 +4,7 @@ from pydantic import Field
 from sqlalchemy import DateTime, SmallInteger, Text
 
 from dayleaf.sync.entity import Entity
-from dayleaf.sync.fields import EntityData, Timestamp
+from dayleaf.sync.fields import ClockTime, EntityData, Timestamp
 from dayleaf.sync.keys import SingletonKey
 
 PROFILE_ID = "profile"
@@ -19,6 +19,8 @@ class ProfileData(EntityData):
     modules: list[ModuleName] = Field(max_length=50)
     cycle_enabled: bool
     theme: Literal["system", "light", "dark"]
+    quiet_start: ClockTime | None = None
+    quiet_end: ClockTime | None = None
     disclaimer_accepted_at: Timestamp | None
 
 

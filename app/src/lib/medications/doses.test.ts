@@ -1,4 +1,5 @@
-import { computeAdherence, getDoseInstant, listDoses, toDoseLog } from './doses';
+import { getWallClockInstant } from '../time/local-time';
+import { computeAdherence, listDoses, toDoseLog } from './doses';
 import { editMedication, getSchedule } from './schedule';
 
 const iron = {
@@ -22,7 +23,7 @@ function listIronDoses(
   nowTime: string,
   { medication = iron, logs = [], fromDate = '2027-01-10' } = {},
 ) {
-  const now = getDoseInstant('2027-01-10', nowTime);
+  const now = getWallClockInstant('2027-01-10', nowTime);
   return listDoses({
     medications: [{ id: 'iron', data: medication }],
     logs,
@@ -48,7 +49,7 @@ test('a dose that another phone logged is not missed', () => {
 });
 
 test('a dose from before the medication was added is not missed', () => {
-  const createdAt = new Date(getDoseInstant('2027-01-10', '15:00')).toISOString();
+  const createdAt = new Date(getWallClockInstant('2027-01-10', '15:00')).toISOString();
 
   expect(listIronDoses('15:01', { medication: { ...iron, created_at: createdAt } })).toEqual([]);
 });

@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns';
-
 import { listDates } from '../time/calendar';
+import { getWallClockInstant } from '../time/local-time';
 import { getSchedule, type Medication } from './schedule';
 
 export const MISSED_AFTER_MS = 2 * 3_600_000;
@@ -34,11 +33,6 @@ export function getDoseId(medicationId: string, date: string, time: string): str
   return `${medicationId}:${date}:${time}`;
 }
 
-/** In the device time zone. A time that DST skips is an hour later; a repeated one is its first. */
-export function getDoseInstant(date: string, time: string): number {
-  return parseISO(`${date}T${time}`).getTime();
-}
-
 function getUnloggedStatus(scheduledAt: number, now: number): DoseStatus {
   if (now < scheduledAt) return 'upcoming';
   return now < scheduledAt + MISSED_AFTER_MS ? 'due' : 'missed';
@@ -65,7 +59,7 @@ export function listDoses({ medications, logs, fromDate, toDate, now }: DoseQuer
       // A dose that was over before the medication was added is not a missed one.
       .filter(
         ({ date, time }) =>
-          getDoseInstant(date, time) + MISSED_AFTER_MS > Date.parse(medication.created_at),
+          getWallClockInstant(date, time) + MISSED_AFTER_MS > Date.parse(medication.created_at),
       );
     const loggedSlots = logs
       .map(({ data }) => data)
@@ -77,7 +71,7 @@ export function listDoses({ medications, logs, fromDate, toDate, now }: DoseQuer
       ]),
     );
     return [...slotsById].map(([id, { date, time }]): Dose => {
-      const scheduledAt = getDoseInstant(date, time);
+      const scheduledAt = getWallClockInstant(date, time);
       const loggedStatus = statusesById.get(id);
       return {
         id,
@@ -103,7 +97,7 @@ export function toDoseLog(
   status: LoggedStatus,
 ): DoseLog {
   const { medicationId, date, time } = dose;
-  const scheduledAt = new Date(getDoseInstant(date, time)).toISOString();
+  const scheduledAt = new Date(getWallClockInstant(date, time)).toISOString();
   return { medication_id: medicationId, date, time, scheduled_at: scheduledAt, status };
 }
 

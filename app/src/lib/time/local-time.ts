@@ -35,8 +35,10 @@ export function toWallClockDate({ at, utc_offset_minutes }: LocalInstant): Date 
   return new Date(toLocalIsoString(at, utc_offset_minutes).slice(0, -1));
 }
 
-/** Returns a Date that shows the HH:mm `time` in the device time zone, for a time picker. */
-export function toPickerDate(time: string): Date {
-  // On this date no time zone changes its offset, so every clock time exists.
-  return new Date(`2001-01-10T${time}`);
+/**
+ * Returns the epoch milliseconds of a yyyy-MM-dd `date` and HH:mm `time` in the device time zone.
+ * A time that DST skips is an hour later, and a repeated one is its first occurrence.
+ */
+export function getWallClockInstant(date: string, time: string): number {
+  return new Date(`${date}T${time}:00`).getTime();
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
+import { ClockTimeField } from '@/components/forms/ClockTimeField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { IconButton } from '@/components/IconButton';
@@ -21,7 +22,6 @@ import {
 } from '@/lib/sleep/sleep-form';
 import { groupSleepDays } from '@/lib/sleep/statistics';
 import { getMonthRange, toCalendarDate } from '@/lib/time/calendar';
-import { toPickerDate } from '@/lib/time/local-time';
 import { useRouteParameters } from '@/navigation/hooks';
 import type { RecordStore } from '@/services/records/record-store';
 import { useDevice } from '@/stores/device';
@@ -105,18 +105,16 @@ export function SleepEntrySheet() {
           maximumDate={new Date()}
           onChange={(date) => changeValues({ wakeDate: toCalendarDate(date) })}
         />
-        <DateTimeField
+        <ClockTimeField
           label="Bedtime"
-          mode="time"
-          value={toPickerDate(values.bedTime)}
-          onChange={(date) => changeValues({ bedTime: format(date, 'HH:mm') })}
+          value={values.bedTime}
+          onChange={(bedTime) => changeValues({ bedTime })}
         />
-        <DateTimeField
+        <ClockTimeField
           label="Wake time"
-          mode="time"
-          value={toPickerDate(values.wakeTime)}
+          value={values.wakeTime}
           error={form.formState.errors.wakeTime?.message}
-          onChange={(date) => changeValues({ wakeTime: format(date, 'HH:mm') })}
+          onChange={(wakeTime) => changeValues({ wakeTime })}
         />
       </View>
       <QualityPicker value={values.quality} onChange={(quality) => changeValues({ quality })} />

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Palette from 'lucide-react-native/icons/palette';
 import Ruler from 'lucide-react-native/icons/ruler';
 
@@ -5,9 +6,12 @@ import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useUpdateProfile } from '@/components/hooks/useUpdateProfile';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { DataRows } from '@/components/privacy/DataRows';
 import { UnitsControl } from '@/components/profile/UnitsControl';
 import { StackLayout } from '@/layouts/Stack.layout';
+import { useAppNavigation } from '@/navigation/hooks';
 import { useProfile } from '@/stores/profile';
 import { useAccount } from '@/stores/session';
 
@@ -20,6 +24,7 @@ const THEME_OPTIONS = [
 ] as const;
 
 export function SettingsScreen() {
+  const navigation = useAppNavigation();
   const { role } = useAccount();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
@@ -39,6 +44,17 @@ export function SettingsScreen() {
           <CardHeader icon={Ruler} color="movement" title="Units" />
           <UnitsControl value={profile.units} onChange={(units) => updateProfile({ units })} />
         </Card>
+      )}
+      {role === 'member' && (
+        <ListGroup>
+          <ListRow
+            icon={Bell}
+            color="medications"
+            title="Reminders"
+            subtitle="What reminds you, and quiet hours"
+            onPress={() => navigation.navigate('Reminders')}
+          />
+        </ListGroup>
       )}
       <AccountRows />
       <DataRows />

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -71,6 +72,15 @@ export function YouScreen() {
             title="What you track"
             subtitle={`${enabledCount} of ${moduleCount} turned on`}
             onPress={() => navigation.navigate('Modules')}
+          />
+        )}
+        {role === 'member' && (
+          <ListRow
+            icon={Bell}
+            color="medications"
+            title="Reminders"
+            subtitle="What reminds you, and quiet hours"
+            onPress={() => navigation.navigate('Reminders')}
           />
         )}
         <ListRow

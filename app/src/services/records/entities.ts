@@ -66,6 +66,7 @@ export const ENTITIES = {
     getDate: (data) => data.date,
     parent: { entity: 'medication', field: 'medication_id' },
   },
+  reminder_settings: {},
 } as const satisfies { [E in EntityName]: EntityDefinition<EntityData<E>> };
 
 type LazyField<E extends EntityName> = (typeof ENTITIES)[E] extends { lazyField: infer Field }

@@ -10,7 +10,8 @@ const DEVICE_INSTANCE_ID = 'device';
 export type ValueScope = 'account' | 'device';
 
 /** Erasing a module removes the values under its id, so any value that holds its data goes there. */
-type AccountValueName = `${ErasableModuleId | 'app-lock' | 'session' | 'sync'}/${string}`;
+type AccountValueName =
+  `${ErasableModuleId | 'app-lock' | 'reminders' | 'session' | 'sync'}/${string}`;
 
 export interface ValueKey<Scope extends ValueScope, Value> {
   scope: Scope;

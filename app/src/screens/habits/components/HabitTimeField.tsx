@@ -1,15 +1,14 @@
-import { format } from 'date-fns';
-import Clock from 'lucide-react-native/icons/clock';
+import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
 
-import { DateTimeField } from '@/components/forms/DateTimeField';
+import { ClockTimeField } from '@/components/forms/ClockTimeField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
-import { toPickerDate } from '@/lib/time/local-time';
+import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 
 const DEFAULT_TIME = '08:00';
 
 interface HabitTimeFieldProps {
-  /** HH:mm, or null for any time of day. */
+  /** HH:mm, or null for no reminder. */
   value: string | null;
   onChange: (time: string | null) => void;
 }
@@ -18,19 +17,17 @@ export function HabitTimeField({ value, onChange }: HabitTimeFieldProps) {
   return (
     <View className="gap-1">
       <SwitchRow
-        icon={Clock}
-        title="At a set time"
-        subtitle="Puts your day's list in order"
+        icon={Bell}
+        title="Remind me"
+        subtitle="Only on days when it is still to do"
         isOn={value !== null}
         onChange={(isOn) => onChange(isOn ? DEFAULT_TIME : null)}
       />
       {value !== null && (
-        <DateTimeField
-          label="Time"
-          mode="time"
-          value={toPickerDate(value)}
-          onChange={(date) => onChange(format(date, 'HH:mm'))}
-        />
+        <>
+          <ClockTimeField label="Time" value={value} onChange={onChange} />
+          <ReminderWarning kind="habit" times={[value]} />
+        </>
       )}
     </View>
   );

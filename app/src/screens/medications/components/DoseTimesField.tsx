@@ -1,16 +1,20 @@
-import { addHours, format } from 'date-fns';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { DateTimeField } from '@/components/forms/DateTimeField';
+import { ClockTimeField } from '@/components/forms/ClockTimeField';
 import { FieldError } from '@/components/forms/FieldError';
 import { IconButton } from '@/components/IconButton';
+import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { MEDICATION_LIMITS } from '@/lib/medications/medication-form';
-import { toPickerDate } from '@/lib/time/local-time';
 
 const SUGGESTED_INTERVAL_HOURS = 6;
+
+function suggestNextTime(time = '02:00'): string {
+  const hour = (Number(time.slice(0, 2)) + SUGGESTED_INTERVAL_HOURS) % 24;
+  return `${String(hour).padStart(2, '0')}${time.slice(2)}`;
+}
 
 interface DoseTimesFieldProps {
   times: string[];
@@ -19,25 +23,17 @@ interface DoseTimesFieldProps {
 }
 
 export function DoseTimesField({ times, error, onChange }: DoseTimesFieldProps) {
-  const nextTime = format(
-    addHours(toPickerDate(times.at(-1) ?? '02:00'), SUGGESTED_INTERVAL_HOURS),
-    'HH:mm',
-  );
   return (
     <View className="gap-2">
       {times.map((time, index) => (
         <View key={index} className="flex-row items-center gap-2">
           <View className="flex-1">
-            <DateTimeField
+            <ClockTimeField
               label={times.length > 1 ? `Dose ${index + 1}` : 'Every day at'}
-              mode="time"
-              value={toPickerDate(time)}
-              onChange={(date) =>
-                onChange(
-                  times.map((other, otherIndex) =>
-                    otherIndex === index ? format(date, 'HH:mm') : other,
-                  ),
-                )
+
+              value={time}
+              onChange={(newTime) =>
+                onChange(times.map((other, otherIndex) => (otherIndex === index ? newTime : other)))
               }
             />
           </View>
@@ -51,6 +47,7 @@ export function DoseTimesField({ times, error, onChange }: DoseTimesFieldProps) 
         </View>
       ))}
       <FieldError message={error} />
+      <ReminderWarning kind="medication" times={times} />
       {times.length < MEDICATION_LIMITS.timeCount && (
         <Button
           isCompact
@@ -58,7 +55,7 @@ export function DoseTimesField({ times, error, onChange }: DoseTimesFieldProps) 
           icon={Plus}
           label="Add a time"
           className="self-start"
-          onPress={() => onChange([...times, nextTime])}
+          onPress={() => onChange([...times, suggestNextTime(times.at(-1))])}
         />
       )}
     </View>

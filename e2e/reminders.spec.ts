@@ -1,0 +1,40 @@
+import { expect, pullRecords, test } from './support';
+import { IRON, openReminders, openTodayAtNine } from './support/medications';
+import { denyNotifications, listNotifications } from './support/notifications';
+
+test("Taken on a notification marks that day's dose from a cold start", async ({ page }) => {
+  const email = await openTodayAtNine(page, [IRON]);
+  await expect.poll(() => listNotifications(page)).not.toEqual([]);
+  const [notification] = await listNotifications(page);
+  const response = JSON.stringify({ action: 'taken', data: notification?.data, deliveredAt: 0 });
+
+  await page.evaluate((text) => localStorage.setItem('dev.notifications.response', text), response);
+  await page.reload();
+
+  await expect
+    .poll(() => pullRecords(email, 'dose_log'))
+    .toMatchObject([{ date: '2026-03-11', status: 'taken' }]);
+});
+
+test('quiet hours silence a dose, and say so', async ({ page }) => {
+  await openTodayAtNine(page, [IRON]);
+  await expect.poll(() => listNotifications(page)).not.toEqual([]);
+  await openReminders(page);
+
+  await page.getByRole('button', { name: /^Quiet hours/ }).click();
+  await page.getByLabel('Until').fill('08:30');
+  await expect(page.getByText('This silences Iron at 8:00.')).toBeVisible();
+  await page.getByRole('button', { name: 'Save quiet hours' }).click();
+
+  await expect.poll(() => listNotifications(page)).toEqual([]);
+});
+
+test('with notifications denied, Today still lists the due dose', async ({ page }) => {
+  await denyNotifications(page);
+
+  await openTodayAtNine(page, [IRON]);
+
+  await expect(page.getByRole('button', { name: 'Mark Iron as taken' })).toBeVisible();
+  await openReminders(page);
+  await expect(page.getByRole('heading', { name: 'Notifications are off' })).toBeVisible();
+});
