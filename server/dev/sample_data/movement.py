@@ -49,7 +49,7 @@ def generate_rows(year: SampleYear, random: Random) -> Iterator[SampleRow]:
 
 def generate_workout(year: SampleYear, day: SampleDay, random: Random) -> WorkoutData | None:
     days_ago = (year.today - day.date).days
-    if days_ago > 7 and random.random() < SKIP_PROBABILITY:
+    if days_ago > 14 and random.random() < SKIP_PROBABILITY:
         return None
     start = year.get_local_time(day, random.choice((7.0, 7.5, 8.5, 18.0)) + random.random() / 2)
     if days_ago % 7 == TYPED_WORKOUT_OFFSET:

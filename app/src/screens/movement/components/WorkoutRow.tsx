@@ -32,7 +32,9 @@ export function WorkoutRow({ workout, recordRuns = [] }: WorkoutRowProps) {
   return (
     <ListRow
       title={getWorkoutTitle(workout.data)}
-      subtitle={details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+      subtitle={details
+        .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
+        .join(`${NO_BREAK_SPACE}· `)}
       leading={<WorkoutThumbnail workout={workout.data} />}
       trailing={recordRuns.some(({ workoutId }) => workoutId === workout.id) && <RecordMark />}
       onPress={() => openWorkout(workout)}

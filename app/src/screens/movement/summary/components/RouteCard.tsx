@@ -78,7 +78,7 @@ export function RouteCard({ workout, route, summary }: RouteCardProps) {
           {Object.entries(details).map(
             ([caption, value]) =>
               value && (
-                <View key={caption} accessible className="min-w-[31.5%]">
+                <View key={caption} accessible className="min-w-[31.5%] pr-2">
                   <Text variant="heading" className="tabular-nums">
                     {value}
                   </Text>
