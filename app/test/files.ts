@@ -1,4 +1,4 @@
-import type { DownloadRequest, FileDescription, PickedFile } from '@/device/files';
+import type { DownloadRequest, FileDescription, PickedFile, UploadRequest } from '@/device/files';
 
 /** Set `nextPickedFile` before a pick. `sharedFiles` lists what reached the share sheet. */
 export function createMemoryFiles() {
@@ -6,10 +6,29 @@ export function createMemoryFiles() {
     nextPickedFile: null as { name: string; text: string } | null,
     sharedFiles: [] as { name: string; text?: string }[],
     temporaryFileNames: [] as string[],
+    uploadRequests: [] as UploadRequest[],
+    /** Null drops the connection. */
+    nextUploadReply: null as { status: number; body: string } | null,
     async pickFile(): Promise<PickedFile | null> {
       if (!files.nextPickedFile) return null;
       const { name, text } = files.nextPickedFile;
-      return { name, byteCount: Buffer.byteLength(text), readText: async () => text };
+      return {
+        name,
+        byteCount: Buffer.byteLength(text),
+        readText: async () => text,
+        async createTemporaryCopy() {
+          files.temporaryFileNames.push(name);
+          return {
+            uri: `file:///cache/${name}`,
+            readFirstBytes: async (byteCount) => Buffer.from(text).subarray(0, byteCount),
+            async upload(request) {
+              files.uploadRequests.push(request);
+              if (!files.nextUploadReply) throw new Error('Connection reset');
+              return files.nextUploadReply;
+            },
+          };
+        },
+      };
     },
     async shareText({ name }: FileDescription, text: string) {
       files.temporaryFileNames.push(name);

@@ -1,4 +1,4 @@
-import type { Files, PickedFile } from '@/device/files';
+import type { Files, PickedFile, TemporaryCopy } from '@/device/files';
 
 const objectUrls: string[] = [];
 
@@ -11,6 +11,30 @@ function saveBlob(blob: Blob, name: string): Promise<void> {
   return Promise.resolve();
 }
 
+function createTemporaryCopy(file: File): TemporaryCopy {
+  const uri = URL.createObjectURL(file);
+  objectUrls.push(uri);
+  return {
+    uri,
+    readFirstBytes: async (byteCount) =>
+      new Uint8Array(await file.slice(0, byteCount).arrayBuffer()),
+    async upload({ url, headers, onProgress, signal }) {
+      const response = await fetch(url, { method: 'PUT', headers, body: file, signal });
+      onProgress(1);
+      return { status: response.status, body: await response.text() };
+    },
+  };
+}
+
+function toPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readText: () => file.text(),
+    createTemporaryCopy: async () => createTemporaryCopy(file),
+  };
+}
+
 export const files: Files = {
   pickFile: () =>
     new Promise<PickedFile | null>((resolve) => {
@@ -19,9 +43,7 @@ export const files: Files = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(
-          file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null,
-        );
+        resolve(file ? toPickedFile(file) : null);
       };
       input.click();
     }),

@@ -4,6 +4,25 @@ export interface PickedFile {
   byteCount: number;
   /** Decodes the whole file as UTF-8. Check `byteCount` first. */
   readText(): Promise<string>;
+  /** Copies the whole file. Check `byteCount` first. */
+  createTemporaryCopy(): Promise<TemporaryCopy>;
+}
+
+export interface UploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  /** `fraction` is from 0 to 1. */
+  onProgress: (fraction: number) => void;
+  signal: AbortSignal;
+}
+
+export interface TemporaryCopy {
+  /** A local URI, which a native view can open. */
+  uri: string;
+  /** Returns the first `byteCount` bytes, or all of a shorter file. */
+  readFirstBytes(byteCount: number): Promise<Uint8Array>;
+  /** Sends the file as the body of a PUT. Resolves on any status, and rejects without a reply. */
+  upload(request: UploadRequest): Promise<{ status: number; body: string }>;
 }
 
 export interface FileDescription {

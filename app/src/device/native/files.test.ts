@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { files } from './files';
 
 const mockTextByUri = new Map();
+const mockUpload = jest.fn();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
@@ -29,10 +30,17 @@ jest.mock('expo-file-system', () => {
       this.delete();
       this.uri = destination.uri;
     }
+    copy = async (destination) => destination.write(await this.text());
+    open = () => ({
+      readBytes: (byteCount) => Buffer.from(mockTextByUri.get(this.uri)).subarray(0, byteCount),
+      close() {},
+    });
+    upload = (url, options) => mockUpload(this.uri, url, options);
     static pickFileAsync = jest.fn();
     static downloadFileAsync = jest.fn();
   }
-  return { Paths: { cache: 'file:///cache' }, File: Entry, Directory: Entry };
+  const FileMode = { ReadOnly: 'r' };
+  return { Paths: { cache: 'file:///cache' }, File: Entry, Directory: Entry, FileMode };
 });
 
 const REQUEST = {
@@ -64,6 +72,58 @@ it('returns null for a cancelled pick', async () => {
   File.pickFileAsync.mockResolvedValue({ canceled: true, result: null });
 
   expect(await files.pickFile()).toBeNull();
+});
+
+async function copyPickedFile() {
+  stagePickedFile('content://documents/report.pdf');
+  return (await files.pickFile()).createTemporaryCopy();
+}
+
+it("reads the first bytes of a picked file's copy", async () => {
+  const copy = await copyPickedFile();
+
+  expect([...(await copy.readFirstBytes(2))]).toEqual([0x61, 0x2c]);
+});
+
+it('gives each copy its own local URI', async () => {
+  const [first, second] = [await copyPickedFile(), await copyPickedFile()];
+
+  expect(first.uri).toMatch(/^file:\/\/\/cache\//);
+  expect(second.uri).not.toBe(first.uri);
+});
+
+it('uploads the copy with PUT in a foreground session', async () => {
+  const copy = await copyPickedFile();
+
+  await copy.upload(REQUEST);
+
+  expect(mockUpload).toHaveBeenCalledWith(
+    copy.uri,
+    REQUEST.url,
+    expect.objectContaining({
+      httpMethod: 'PUT',
+      sessionType: 'foreground',
+      headers: { Authorization: 'Bearer token' },
+    }),
+  );
+});
+
+it("reports an upload's progress as a fraction", async () => {
+  const onProgress = jest.fn();
+  await (await copyPickedFile()).upload({ ...REQUEST, onProgress });
+
+  const [, , options] = mockUpload.mock.calls[0];
+  options.onProgress({ bytesSent: 50, totalBytes: 200 });
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
+});
+
+it("removes a picked file's copy with the temporary files", async () => {
+  await copyPickedFile();
+
+  files.removeTemporaryFiles();
+
+  expect([...mockTextByUri.keys()]).toEqual(['content://documents/report.pdf']);
 });
 
 it('shares text as a file of its type', async () => {
