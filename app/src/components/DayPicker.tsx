@@ -24,7 +24,10 @@ interface DayPickerProps {
   onChange: (date: string) => void;
   color: ColorName;
   /** Called for dates within `getDayPickerRange(date)`. `progress` is from 0 to 1. */
-  getDay: (date: string) => { progress: number; description: string };
+  getDay: (date: string) => { progress: number; description: string; caption?: string };
+  /** Replaces the phone's date, for a calendar in another time zone. */
+  today?: string;
+  allowsFutureDates?: boolean;
 }
 
 /** The selected date. It follows today across midnight until an earlier date is picked. */
@@ -40,20 +43,29 @@ export function getDayPickerRange(date: string): { fromDate: string; toDate: str
   return { fromDate: shiftDate(fromDate, -6), toDate: shiftDate(toDate, 6) };
 }
 
-/** A week of progress rings that opens into a month. Future dates cannot be picked. */
-export function DayPicker({ date, onChange, color, getDay }: DayPickerProps) {
-  const today = useToday();
+/** A week of progress rings that opens into a month. */
+export function DayPicker({
+  date,
+  onChange,
+  color,
+  getDay,
+  today: todayOverride,
+  allowsFutureDates = false,
+}: DayPickerProps) {
+  const phoneToday = useToday();
+  const today = todayOverride ?? phoneToday;
   const [isMonthShown, setIsMonthShown] = useState(false);
   const ringSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 32 : 36;
   const weekStart = getWeekStart(date);
 
   function renderDay(day: string) {
-    const { progress, description } = getDay(day);
+    const { progress, description, caption } = getDay(day);
+    const isDisabled = !allowsFutureDates && day > today;
     const isSelected = day === date;
     return (
       <Touchable
         aria-label={`${formatDate(day, 'EEEE d MMMM')}: ${description}${isSelected ? ', selected' : ''}`}
-        disabled={day > today}
+        disabled={isDisabled}
         className="min-h-11 w-full items-center justify-center gap-1"
         onPress={() => {
           onChange(day);
@@ -66,7 +78,7 @@ export function DayPicker({ date, onChange, color, getDay }: DayPickerProps) {
           </Text>
         )}
         <ProgressRing
-          progress={day > today ? 0 : progress}
+          progress={isDisabled ? 0 : progress}
           color={color}
           size={ringSize}
           strokeWidth={3}
@@ -85,6 +97,11 @@ export function DayPicker({ date, onChange, color, getDay }: DayPickerProps) {
             </Text>
           </View>
         </ProgressRing>
+        {caption !== undefined && (
+          <Text variant="caption" maxFontSizeMultiplier={1.3} className="font-semibold text-xs">
+            {caption}
+          </Text>
+        )}
       </Touchable>
     );
   }
@@ -94,7 +111,7 @@ export function DayPicker({ date, onChange, color, getDay }: DayPickerProps) {
       <Card className="gap-1 pt-3 pb-2">
         <MonthCalendar
           month={getMonth(date)}
-          maximumMonth={getMonth(today)}
+          maximumMonth={allowsFutureDates ? undefined : getMonth(today)}
           onMonthChange={(month) => onChange(getMonthRange(month).toDate)}
           renderDay={renderDay}
         />
@@ -112,7 +129,7 @@ export function DayPicker({ date, onChange, color, getDay }: DayPickerProps) {
     <Card className="gap-2 pt-3">
       <PeriodHeader
         unit="week"
-        isLatest={weekStart >= getWeekStart(today)}
+        isLatest={!allowsFutureDates && weekStart >= getWeekStart(today)}
         onShift={(weekCount) => onChange(shiftDate(date, 7 * weekCount))}
         title={
           <Touchable

@@ -10,6 +10,7 @@ import UserCheck from 'lucide-react-native/icons/user-round-check';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { IntroCard } from '@/components/IntroCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -18,7 +19,6 @@ import { StackLayout } from '@/layouts/Stack.layout';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useAccount } from '@/stores/session';
 
-import { RequestDialog } from './components/RequestDialog';
 import { useAccountMutation } from './hooks/useAccountMutation';
 
 export function AccountProtectionScreen() {

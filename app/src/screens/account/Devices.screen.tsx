@@ -6,6 +6,7 @@ import { ProtectionRow } from '@/components/account/ProtectionRow';
 import { Button } from '@/components/Button';
 import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { useTimestampFormat } from '@/components/hooks/useTimestampFormat';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -19,8 +20,6 @@ import type { Schemas } from '@/services/api/types';
 import { useDevicesMutation, useSignedInDevices } from '@/stores/account-devices';
 import { useToday } from '@/stores/clock';
 import { useAccount } from '@/stores/session';
-
-import { RequestDialog } from './components/RequestDialog';
 
 type Device = Schemas['SignedInDevice'];
 

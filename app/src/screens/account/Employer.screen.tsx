@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import { ProtectionRow } from '@/components/account/ProtectionRow';
 import { Button } from '@/components/Button';
+import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { IntroCard } from '@/components/IntroCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -15,7 +16,6 @@ import { StackLayout } from '@/layouts/Stack.layout';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useAccount } from '@/stores/session';
 
-import { RequestDialog } from './components/RequestDialog';
 import { useAccountMutation } from './hooks/useAccountMutation';
 
 export function EmployerScreen() {

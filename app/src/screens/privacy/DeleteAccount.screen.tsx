@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestError } from '@/components/feedback/RequestError';
 import { IntroCard } from '@/components/IntroCard';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { formatCount } from '@/lib/numbers/format';
@@ -14,7 +15,6 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useAccount, useSessionService } from '@/stores/session';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
 
-import { RequestError } from './components/RequestError';
 import { StatementList } from './components/StatementList';
 
 export function DeleteAccountScreen() {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
+import { RequestError } from '@/components/feedback/RequestError';
 import { useToasts } from '@/components/feedback/useToasts';
 import { IntroCard } from '@/components/IntroCard';
 import { ListGroup } from '@/components/ListGroup';
@@ -15,8 +16,6 @@ import { eraseModule } from '@/services/account-data/erase-module';
 import { useDevice } from '@/stores/device';
 import { useHasRecords } from '@/stores/records';
 import { useServices } from '@/stores/services';
-
-import { RequestError } from './components/RequestError';
 
 export function EraseRecordsScreen() {
   const navigation = useAppNavigation();

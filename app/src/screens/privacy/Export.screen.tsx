@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { RequestError } from '@/components/feedback/RequestError';
 import { IntroCard } from '@/components/IntroCard';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { formatCount } from '@/lib/numbers/format';
@@ -13,7 +14,6 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useSyncStatus } from '@/stores/sync';
 
 import { ExportSteps } from './components/ExportSteps';
-import { RequestError } from './components/RequestError';
 import { useExport } from './hooks/useExport';
 
 export function ExportScreen() {

@@ -5,12 +5,11 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { RequestError } from '@/components/feedback/RequestError';
 import { StateCard } from '@/components/feedback/StateCard';
 import { useToasts } from '@/components/feedback/useToasts';
 import { PageLayout } from '@/layouts/Page.layout';
 import { useAccount, useSessionService } from '@/stores/session';
-
-import { RequestError } from './RequestError';
 
 const formatRemovalDate = (removalAt: string) => format(new Date(removalAt), 'd MMMM yyyy');
 

@@ -1,10 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
-import type { ButtonProps } from '@/components/Button';
-import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
-import { useToasts } from '@/components/feedback/useToasts';
-import { FieldError } from '@/components/forms/FieldError';
 import { getErrorMessage } from '@/services/api/error-messages';
+
+import type { ButtonProps } from '../Button';
+import { FieldError } from '../forms/FieldError';
+import { ConfirmDialog } from './ConfirmDialog';
+import { useToasts } from './useToasts';
 
 interface RequestDialogProps {
   title: string;
