@@ -95,6 +95,7 @@
   --color-medications: var(--medications);
   --color-calm: var(--calm);
   --color-cycle: var(--cycle);
+  --color-switch-thumb: #ffffff;
   --color-score-1: #e5646e;
   --color-score-2: #f09a52;
   --color-score-3: #f2c94c;

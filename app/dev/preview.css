@@ -52,3 +52,8 @@ svg {
   color: var(--color-accent);
   font-weight: 600;
 }
+
+/* A browser scrolls a hidden overflow to a focused field, which displaces a sheet that is opening. */
+[role='dialog'] > div {
+  overflow: clip;
+}

@@ -2,6 +2,7 @@ import { Switch } from 'heroui-native';
 import { Pressable, View } from 'react-native';
 
 import { ListRowContent, type ListRowProps, ROW_CLASS_NAME } from '../ListRow';
+import { useColor } from '../theme/colors';
 
 interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
   isOn: boolean;
@@ -11,6 +12,7 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 
 /** The whole row is the control, so the switch itself is only drawn. */
 export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+  const thumbColor = useColor('switch-thumb');
   return (
     <Pressable
       role="switch"
@@ -21,7 +23,9 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
     >
       <ListRowContent {...rowProps} />
       <View aria-hidden className="pointer-events-none">
-        <Switch role="presentation" tabIndex={-1} isSelected={isOn} isDisabled={isDisabled} />
+        <Switch role="presentation" tabIndex={-1} isSelected={isOn} isDisabled={isDisabled}>
+          <Switch.Thumb animation={{ backgroundColor: { value: [thumbColor, thumbColor] } }} />
+        </Switch>
       </View>
     </Pressable>
   );

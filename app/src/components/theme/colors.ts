@@ -22,6 +22,7 @@ export type ColorName =
   | 'calm'
   | 'cycle'
   | `score-${1 | 2 | 3 | 4 | 5}`
+  | 'switch-thumb'
   | 'score-foreground';
 
 /** Resolves a token for a prop that takes no class name, such as an SVG fill. */
