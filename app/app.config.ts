@@ -41,6 +41,8 @@ const config: ExpoConfig = {
       'android.permission.health.READ_STEPS',
     ],
     blockedPermissions: [
+      // react-native-blob-util declares it for downloads, which expo-file-system makes instead.
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       // expo-screen-capture declares it for screenshot detection, which the app does not use.
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.RECORD_AUDIO',
@@ -96,6 +98,7 @@ const config: ExpoConfig = {
       { motionPermission: 'Dayleaf reads your step count to show it against your daily goal.' },
     ],
     'react-native-health-connect',
+    '@config-plugins/react-native-pdf',
     [
       'expo-splash-screen',
       {

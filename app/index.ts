@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import { appState } from '@/device/native/app-state';
 import { authenticator } from '@/device/native/authenticator';
+import { checkout } from '@/device/native/checkout';
 import { clipboard } from '@/device/native/clipboard';
 import { createCrashReporter } from '@/device/native/crash-reporter';
 import { DateTimePicker } from '@/device/native/date-time-picker';
@@ -16,6 +17,7 @@ import { location } from '@/device/native/location';
 import { selectMapView } from '@/device/native/map';
 import { network } from '@/device/native/network';
 import { notifications } from '@/device/native/notifications';
+import { PdfView } from '@/device/native/pdf-view';
 import { createPulseCamera } from '@/device/native/pulse-camera';
 import { random } from '@/device/native/random';
 import { secureStore } from '@/device/native/secure-store';
@@ -30,6 +32,7 @@ import { ensureRunRecorder } from '@/services/run/run-recorder';
 const device: DeviceServices = {
   appState,
   authenticator,
+  checkout,
   clipboard,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   DateTimePicker,
@@ -43,6 +46,7 @@ const device: DeviceServices = {
   MapView: selectMapView(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY),
   network,
   notifications,
+  PdfView,
   pulseCamera: createPulseCamera(),
   random,
   secureStore,

@@ -4,6 +4,7 @@ import type { DeviceServices } from '@/device/services';
 import { parseConfig } from '@/services/config';
 import { appState } from './device/app-state';
 import { authenticator } from './device/authenticator';
+import { checkout } from './device/checkout';
 import { clipboard } from './device/clipboard';
 import { crashReporter } from './device/crash-reporter';
 import { DateTimePicker } from './device/date-time-picker';
@@ -17,6 +18,7 @@ import { location } from './device/location';
 import { MapView } from './device/map';
 import { network } from './device/network';
 import { notifications } from './device/notifications';
+import { PdfView } from './device/pdf-view';
 import { pulseCamera } from './device/pulse-camera';
 import { random } from './device/random';
 import { secureStore } from './device/secure-store';
@@ -30,6 +32,7 @@ import './text-input-state';
 const device: DeviceServices = {
   appState,
   authenticator,
+  checkout,
   clipboard,
   crashReporter,
   DateTimePicker,
@@ -43,6 +46,7 @@ const device: DeviceServices = {
   MapView,
   network,
   notifications,
+  PdfView,
   pulseCamera,
   random,
   secureStore,

@@ -36,7 +36,13 @@ export function createMemoryFiles() {
     },
     async download({ name }: DownloadRequest) {
       files.temporaryFileNames.push(name);
-      return { share: async () => void files.sharedFiles.push({ name }) };
+      return {
+        uri: `file:///cache/${name}`,
+        remove() {
+          files.temporaryFileNames = files.temporaryFileNames.filter((other) => other !== name);
+        },
+        share: async () => void files.sharedFiles.push({ name }),
+      };
     },
     removeTemporaryFiles() {
       files.temporaryFileNames = [];

@@ -55,7 +55,9 @@ export const files: Files = {
     if (!response.ok) throw new Error(`The download failed with status ${response.status}`);
     const blob = await response.blob();
     onProgress?.(blob.size, blob.size);
-    return { share: () => saveBlob(blob, name) };
+    const uri = URL.createObjectURL(blob);
+    objectUrls.push(uri);
+    return { uri, remove: () => URL.revokeObjectURL(uri), share: () => saveBlob(blob, name) };
   },
 
   removeTemporaryFiles() {

@@ -40,6 +40,10 @@ export interface DownloadRequest extends FileDescription {
 }
 
 export interface DownloadedFile {
+  /** For PdfView. */
+  uri: string;
+  /** Deletes the file. Idempotent. */
+  remove(): void;
   /** Opens the share sheet. Resolves when it closes, whether or not the file was shared. */
   share(): Promise<void>;
 }

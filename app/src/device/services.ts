@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { AppState } from './app-state';
 import type { Authenticator } from './authenticator';
+import type { Checkout } from './checkout';
 import type { Clipboard } from './clipboard';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePickerProps } from './date-time-picker';
@@ -14,6 +15,7 @@ import type { Location } from './location';
 import type { MapViewProps } from './map';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { PdfViewProps } from './pdf-view';
 import type { PulseCamera } from './pulse-camera';
 import type { Random } from './random';
 import type { SecureStore } from './secure-store';
@@ -26,6 +28,7 @@ import type { SwitcherCover } from './switcher-cover';
 export interface DeviceServices {
   appState: AppState;
   authenticator: Authenticator;
+  checkout: Checkout;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
@@ -39,6 +42,7 @@ export interface DeviceServices {
   MapView: ComponentType<MapViewProps>;
   network: Network;
   notifications: Notifications;
+  PdfView: ComponentType<PdfViewProps>;
   pulseCamera: PulseCamera;
   random: Random;
   secureStore: SecureStore;

@@ -155,6 +155,16 @@ it('deletes the partial file of a failed download', async () => {
   expect(mockTextByUri.size).toBe(0);
 });
 
+it('deletes a download when it is removed', async () => {
+  File.downloadFileAsync.mockImplementation(async (_url, file) => file.write('%PDF'));
+  const file = await files.download(REQUEST);
+  expect([...mockTextByUri.keys()]).toEqual([file.uri]);
+
+  file.remove();
+
+  expect(mockTextByUri.size).toBe(0);
+});
+
 it("removes shared files and iOS's copy of a picked file, but not Android's original", async () => {
   stagePickedFile('file:///inbox/diary.csv');
   await files.pickFile();

@@ -5,11 +5,15 @@ import type { FileDescription, Files, TemporaryCopy } from '../files';
 // The cache directory is excluded from backups on both platforms.
 const getTemporaryDirectory = () => new Directory(Paths.cache, 'temporary-files');
 
+function removeFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
 function createTemporaryFile(name: string): File {
   const directory = getTemporaryDirectory();
   directory.create({ idempotent: true });
   const file = new File(directory, name);
-  if (file.exists) file.delete();
+  removeFile(file);
   return file;
 }
 
@@ -77,10 +81,14 @@ export const files: Files = {
       });
     } catch (error) {
       // Android leaves a partial file.
-      if (file.exists) file.delete();
+      removeFile(file);
       throw error;
     }
-    return { share: () => shareFile(file, description) };
+    return {
+      uri: file.uri,
+      remove: () => removeFile(file),
+      share: () => shareFile(file, description),
+    };
   },
 
   removeTemporaryFiles() {

@@ -21,3 +21,12 @@ it.each([
 
   expect(locale.uses24HourClock()).toBe(expected);
 });
+
+it.each([
+  ['Europe/Berlin', 'Europe/Berlin'],
+  [null, ''],
+])('maps the time zone %p to %p', (timeZone, expected) => {
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone }]);
+
+  expect(locale.getTimeZone()).toBe(expected);
+});

@@ -1,0 +1,7 @@
+export interface PdfViewProps {
+  /** The `uri` of a DownloadedFile. */
+  uri: string;
+  onLoad: (pageCount: number) => void;
+  /** The file is not a PDF that can be shown. */
+  onError: () => void;
+}
