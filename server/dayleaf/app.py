@@ -9,6 +9,11 @@ from dayleaf.accounts.router import router as accounts_router
 from dayleaf.app_links.router import router as app_links_router
 from dayleaf.auth.router import router as auth_router
 from dayleaf.bookings.router import router as bookings_router
+from dayleaf.chat.frames import add_frame_schemas
+from dayleaf.chat.hub import ChatHub
+from dayleaf.chat.router import router as chat_router
+from dayleaf.consultations.inbox_router import router as inbox_router
+from dayleaf.consultations.router import router as consultations_router
 from dayleaf.database import DATABASE_ERRORS, Database, describe_database_error
 from dayleaf.devices.router import router as devices_router
 from dayleaf.employers.router import router as employers_router
@@ -29,6 +34,7 @@ from dayleaf.middleware.response_headers import ResponseHeadersMiddleware
 from dayleaf.notices.router import router as notices_router
 from dayleaf.payments.gateway import PaymentGateway
 from dayleaf.payments.router import router as payments_router
+from dayleaf.professionals.router import router as professionals_router
 from dayleaf.protection.router import router as protection_router
 from dayleaf.push.dispatcher import PushDispatcher
 from dayleaf.push.gateway import PushGateway
@@ -56,6 +62,10 @@ ROUTERS = (
     payments_router,
     reminders_router,
     lab_console_router,
+    professionals_router,
+    consultations_router,
+    inbox_router,
+    chat_router,
 )
 
 logger = get_logger(__name__)
@@ -82,13 +92,15 @@ def create_app(
     master_cipher = parse_master_key(settings.master_key.get_secret_value())
     push_dispatcher = PushDispatcher(push_gateway)
     database.commit_listeners.append(push_dispatcher.dispatch_queued)
+    chat_hub = ChatHub(settings.database_url)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
         try:
             await check_database(database, master_cipher)
             with schedule_jobs(database):
-                yield
+                async with chat_hub.listen():
+                    yield
         finally:
             await push_dispatcher.wait_until_idle()
             await database.close()
@@ -109,7 +121,9 @@ def create_app(
     app.state.master_cipher = master_cipher
     app.state.payment_gateway = payment_gateway
     app.state.push_dispatcher = push_dispatcher
+    app.state.chat_hub = chat_hub
     add_error_handlers(app)
+    add_frame_schemas(app)
     # The middleware added last runs first.
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(RequestLimitsMiddleware)

@@ -126,11 +126,13 @@ def count_enrolment(employer_id: UUID) -> None:
 @cli.command()
 def create_staff(
     email: EmailArgument,
-    name: Annotated[str, typer.Option(help="The name in a new profile.")],
+    name: Annotated[str, typer.Option(help="The name in a new profile and in the directory.")],
     role: Annotated[Literal["professional", "lab_operator"], typer.Option()],
+    specialty: Annotated[str, typer.Option(help="Required for a professional.")] = "",
+    bio: Annotated[str, typer.Option(help="Required for a professional.")] = "",
     convert_member: Annotated[bool, typer.Option(help="Accept a member's address.")] = False,
 ) -> None:
-    """Create a staff account, or change its role. Needs MASTER_KEY."""
+    """Create a staff account, or change its role or directory entry. Needs MASTER_KEY."""
     cipher = parse_master_key(load_settings(EncryptionSettings).master_key.get_secret_value())
     run_in_transaction(
         lambda session: staff.create_staff(
@@ -139,6 +141,8 @@ def create_staff(
             email=email,
             name=name.strip(),
             role=Role(role),
+            specialty=specialty,
+            bio=bio,
             convert_member=convert_member,
         )
     )
@@ -147,7 +151,7 @@ def create_staff(
 
 @cli.command()
 def revoke_staff(email: EmailArgument) -> None:
-    """Remove the staff role, and sign every device of the account out."""
+    """Remove the staff role, close a professional's threads, and sign every device out."""
     run_in_transaction(lambda session: staff.revoke_staff(session, email))
     typer.echo(f"{email} is no longer staff.")
 

@@ -61,6 +61,8 @@ class ErrorCode(StrEnum):
     REPORT_NOT_READY = "report_not_ready"
     REPORT_INVALID = "report_invalid"
     NAME_MISMATCH = "name_mismatch"
+    PROFESSIONAL_UNAVAILABLE = "professional_unavailable"
+    CONSULTATION_CLOSED = "consultation_closed"
 
 
 STATUS_BY_CODE = {
@@ -110,6 +112,8 @@ STATUS_BY_CODE = {
     ErrorCode.REPORT_NOT_READY: 409,
     ErrorCode.REPORT_INVALID: 422,
     ErrorCode.NAME_MISMATCH: 422,
+    ErrorCode.PROFESSIONAL_UNAVAILABLE: 409,
+    ErrorCode.CONSULTATION_CLOSED: 409,
 }
 
 

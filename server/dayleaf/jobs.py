@@ -13,6 +13,7 @@ from dayleaf.accounts.models import EmailChange
 from dayleaf.auth.models import DeviceApproval, SignInToken
 from dayleaf.bookings.service import cancel_expired_holds
 from dayleaf.clock import get_current_time
+from dayleaf.consultations.notices import send_message_notices
 from dayleaf.database import Database
 from dayleaf.erasure.service import remove_deleted_accounts
 from dayleaf.logs import get_logger
@@ -42,6 +43,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     remove_deleted_accounts: timedelta(hours=1),
     cancel_expired_holds: timedelta(seconds=30),
     send_visit_reminders: timedelta(minutes=1),
+    send_message_notices: timedelta(seconds=10),
 }
 
 

@@ -16,6 +16,8 @@ from dayleaf.encryption.service import WrongMasterKeyError
 from dayleaf.logs import configure_logging
 from dayleaf.settings import Settings
 from dev.access_records import router as access_records_router
+from dev.consultations.router import router as consultations_router
+from dev.consultations.socket_token import SubprotocolTokenMiddleware
 from dev.database import create_database, describe_connection_error
 from dev.labs.checkout import router as checkout_router
 from dev.labs.fake_gateway import FakePaymentGateway
@@ -50,6 +52,8 @@ def create_dev_app(settings: Settings, preview_url: str) -> FastAPI:
     app.include_router(access_records_router)
     app.include_router(checkout_router)
     app.include_router(labs_router)
+    app.include_router(consultations_router)
+    app.add_middleware(SubprotocolTokenMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=preview_origins,

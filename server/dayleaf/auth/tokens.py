@@ -1,7 +1,7 @@
 """JWTs that name an account and one of its rows: a device session or a device approval."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
@@ -20,6 +20,7 @@ Audience = Literal["session", "approval"]
 class TokenClaims:
     user_id: UUID
     row_id: UUID
+    expires_at: datetime
     is_expired: bool
 
 
@@ -54,5 +55,6 @@ def decode_token(settings: Settings, audience: Audience, token: str) -> TokenCla
     return TokenClaims(
         user_id=UUID(payload["sub"]),
         row_id=UUID(payload["sid"]),
+        expires_at=datetime.fromtimestamp(payload["exp"], UTC),
         is_expired=payload["exp"] <= get_current_time().timestamp(),
     )

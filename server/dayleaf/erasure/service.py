@@ -11,6 +11,8 @@ from dayleaf.auth.models import SignInToken
 from dayleaf.auth.sessions import revoke_all_sessions
 from dayleaf.bookings.deletion import cancel_upcoming_bookings, retain_payments
 from dayleaf.clock import get_current_time
+from dayleaf.consultations.messages import withdraw_module_summaries
+from dayleaf.consultations.service import close_member_consultations
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.models import ModuleErasure
@@ -38,6 +40,7 @@ async def erase_module(
         tombstones = [create_tombstone(row.id, row.updated_at, erased_at) for row in live_rows]
         await writer.write_rows(entity, tombstones, SERVER_DEVICE_ID)
         erased_count += len(tombstones)
+    await withdraw_module_summaries(session, master_cipher, user_id, module)
     return erased_count
 
 
@@ -45,6 +48,7 @@ async def request_deletion(session: AsyncSession, account: Account) -> datetime:
     """Sign every device out and return the removal time, which a repeated request keeps."""
     account.deletion_requested_at = account.deletion_requested_at or get_current_time()
     await cancel_upcoming_bookings(session, [account.id])
+    await close_member_consultations(session, account.id)
     await revoke_all_sessions(session, account.id)
     return account.deletion_requested_at + DELETION_GRACE_PERIOD
 

@@ -19,6 +19,7 @@ from dayleaf.accounts.service import describe_account
 from dayleaf.auth.models import DeviceApproval, DeviceSession
 from dayleaf.bookings.export import read_booking_files, read_booking_records
 from dayleaf.bookings.models import BookingReport
+from dayleaf.consultations.export import read_consultation_records, read_message_records
 from dayleaf.database import Base, Database
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_cipher
@@ -81,6 +82,8 @@ async def start_export(
     for name, exported_table in EXPORTED_TABLES.items():
         batches_by_name[name] = _read_table(database, user_id, exported_table)
     batches_by_name["booking"] = read_booking_records(database, user_id, cipher)
+    batches_by_name["consultation"] = read_consultation_records(database, user_id, cipher)
+    batches_by_name["message"] = read_message_records(database, user_id, cipher)
     return stream_archive(batches_by_name, read_booking_files(database, user_id, cipher))
 
 

@@ -8,7 +8,8 @@ from datetime import timedelta
 from ipaddress import IPv6Address, IPv6Network, ip_address
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -111,8 +112,9 @@ def get_client_network(host: str) -> str:
     return str(address)
 
 
-async def create_rate_limiter(request: Request, settings: AppSettings) -> RateLimiter:
-    return RateLimiter(settings, get_client_network(request.client.host if request.client else ""))
+async def create_rate_limiter(connection: HTTPConnection, settings: AppSettings) -> RateLimiter:
+    host = connection.client.host if connection.client else ""
+    return RateLimiter(settings, get_client_network(host))
 
 
 ClientRateLimiter = Annotated[RateLimiter, Depends(create_rate_limiter)]

@@ -23,6 +23,7 @@ from dev.sample_data import (
     vitals,
 )
 from dev.sample_data.bookings import load_sample_bookings
+from dev.sample_data.consultations import load_sample_consultations
 from dev.sample_data.profile import create_profile_row
 from dev.sample_data.year import SampleRow, SampleYear
 
@@ -74,4 +75,5 @@ async def load_sample_data(
             writes += [RowWrite(row_id, stamp, None) for row_id in stale_ids]
             await writer.write_rows(entity, writes, SERVER_DEVICE_ID)
     await load_sample_bookings(database, master_cipher, account.id)
+    await load_sample_consultations(database, master_cipher, account.id, rows)
     return len(rows)

@@ -3,7 +3,8 @@
 from dataclasses import dataclass, field
 
 from dev.labs.sample_lab import render_sample_report
-from tests.example_rows import MARKER
+from tests.example_rows import EXAMPLE_UUID, MARKER
+from tests.fixtures.consultations import SUMMARY
 from tests.fixtures.labs import create_booking_request
 from tests.fixtures.sign_in import JOIN_CODE, create_device
 from tests.sync.helpers import create_deletion, create_example_change
@@ -15,6 +16,7 @@ def expect_statuses(owner, *, signed_out, another_member, staff):
         "revoked_device": signed_out,
         "another_member": another_member,
         "professional": staff,
+        "owners_professional": staff,
         "operator": staff,
         "owner": owner,
     }
@@ -50,7 +52,18 @@ def allow_owning_member(status):
 
 def create_console_case(body=None, **fields):
     statuses = expect_statuses(403, signed_out=401, another_member=403, staff=403)
-    return RouteCase(statuses | {"operator": 200}, body, rightful_caller="operator", **fields)
+    return RouteCase(statuses | {"operator": 200}, body, rightful_callers=("operator",), **fields)
+
+
+def create_thread_case(body=None):
+    statuses = allow_owning_member(200) | {"professional": 404, "owners_professional": 200}
+    return RouteCase(statuses, body, rightful_callers=("owner", "owners_professional"))
+
+
+def create_inbox_case(body=None, *, another_professional=200):
+    statuses = expect_statuses(403, signed_out=401, another_member=403, staff=403)
+    statuses |= {"professional": another_professional, "owners_professional": 200}
+    return RouteCase(statuses, body, rightful_callers=("owners_professional",))
 
 
 @dataclass(frozen=True)
@@ -64,8 +77,8 @@ class RouteCase:
     statuses: dict[str, int]
     body: dict | None = None
     secret_field: str | None = None
-    # The only caller who may see or change the owner's data on this route.
-    rightful_caller: str = "owner"
+    # The only callers who may see or change the owner's data on this route.
+    rightful_callers: tuple[str, ...] = ("owner",)
     # Path parameters that take the scenario's value of another name.
     path_keys: dict[str, str] = field(default_factory=dict)
     content: bytes | None = None
@@ -168,5 +181,24 @@ ROUTE_CASES = {
     ),
     "GET /lab-console/refunds": create_console_case(),
     "POST /lab-console/refunds/{payment_id}": create_console_case({"status": "refunded"}),
+    "GET /professionals": RouteCase(allow_members(200)),
+    "POST /consultations": RouteCase(allow_members(200), {"professional_id": "{professional_id}"}),
+    "GET /consultations": RouteCase(allow_members(200)),
+    "GET /consultations/{consultation_id}": create_thread_case(),
+    "GET /consultations/{consultation_id}/messages": create_thread_case(),
+    "POST /consultations/{consultation_id}/messages": create_thread_case(
+        {"client_id": EXAMPLE_UUID, "body": "Hello"}
+    ),
+    "POST /consultations/{consultation_id}/read": create_thread_case({"sequence": 3}),
+    "POST /consultations/{consultation_id}/summaries": RouteCase(
+        allow_owning_member(200), {"client_id": EXAMPLE_UUID, "summary": SUMMARY}
+    ),
+    "DELETE /consultations/{consultation_id}/summaries/{message_id}": RouteCase(
+        allow_owning_member(200)
+    ),
+    "POST /consultations/{consultation_id}/close": create_inbox_case(another_professional=404),
+    "GET /inbox": create_inbox_case(),
+    "GET /inbox/professional": create_inbox_case(),
+    "PUT /inbox/availability": create_inbox_case({"available": False}),
     "POST /account/restore": RouteCase(allow_members(200)),
 }

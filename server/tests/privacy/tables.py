@@ -46,6 +46,7 @@ SHARED_TABLES = {
     "lab_schedules": "the lab's opening hours",
     "lab_tests": "the catalogue",
     "master_key_checks": "an empty message encrypted under the master key",
+    "professionals": "the directory, which names staff and no member",
     "rate_limit_windows": "counters keyed by an HMAC",
     "retained_payments": "payments of removed accounts, with no reference to a member",
     "sign_in_tokens": "keyed by address, before an account exists; expires in 15 minutes",
@@ -80,6 +81,7 @@ PLAINTEXT_COLUMNS = {
     },
     "module_erasures": {"module"},
     "payments": {"reference", "currency", "checkout_url"},
+    "professionals": {"name", "specialty", "bio"},
     "reminders": {"scheduling_session_ids"},
     "retained_payments": {"reference", "currency"},
     "sign_in_tokens": {"email"},
@@ -92,6 +94,13 @@ OPERATOR_COMMANDS = {
     "bookings": {"SELECT", "UPDATE"},
     "payments": {"SELECT", "UPDATE"},
     # Wrapped, and only of members who have a booking.
+    "member_keys": {"SELECT"},
+}
+
+# The same for a professional, and only for the members of their own threads.
+PROFESSIONAL_COMMANDS = {
+    "consultations": {"SELECT", "UPDATE"},
+    "messages": {"SELECT"},
     "member_keys": {"SELECT"},
 }
 

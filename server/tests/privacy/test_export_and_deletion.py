@@ -16,6 +16,8 @@ from tests.privacy.tables import (
 FILE_NAMES_BY_TABLE = {
     "accounts": "profile.json",
     "bookings": "booking.json",
+    "consultations": "consultation.json",
+    "messages": "message.json",
     **{entity.table.name: f"{entity.name}.json" for entity in ENTITIES},
     **{table.model.__tablename__: f"{name}.json" for name, table in EXPORTED_TABLES.items()},
 }

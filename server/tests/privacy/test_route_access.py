@@ -31,6 +31,7 @@ async def scenario(populated_member, employer, outbox, request_mail, request_app
     notices = (await owner.client.get("/account/notices")).json()
     return {
         **owner.booking_values,
+        **owner.consultation_values,
         "user_id": str(owner.user_id),
         "email": owner.email,
         "session_id": str(owner.session_id),
@@ -45,14 +46,14 @@ async def scenario(populated_member, employer, outbox, request_mail, request_app
 
 
 @pytest.fixture
-async def other_clients(client, populated_member, create_caller):
+async def other_clients(client, populated_member, create_caller, create_professional):
     revoked_device = await create_caller(populated_member.email)
     await revoked_device.client.post("/auth/sign-out")
     return {
         "anonymous": client,
         "revoked_device": revoked_device.client,
         "another_member": (await create_caller()).client,
-        "professional": (await create_caller(role=Role.PROFESSIONAL)).client,
+        "professional": (await create_professional()).client,
         "operator": (await create_caller(role=Role.LAB_OPERATOR)).client,
     }
 
@@ -79,7 +80,16 @@ def read_text(response):
 
 def find_owner_values(response, scenario):
     """List the owner's values in the response, except ids that the caller put in the URL."""
-    names = ("user_id", "email", "session_id", "approval_id", "booking_id", "payment_id")
+    names = (
+        "user_id",
+        "email",
+        "session_id",
+        "approval_id",
+        "booking_id",
+        "payment_id",
+        "consultation_id",
+        "message_id",
+    )
     values = [MARKER, EXAMPLE_UUID, *(scenario[name] for name in names)]
     response_text = read_text(response)
     return [value for value in values if value in response_text and value not in str(response.url)]
@@ -103,9 +113,13 @@ def test_every_route_has_a_case():
 async def test_only_the_rightful_caller_reads_or_changes_the_owners_data(
     route, database, populated_member, scenario, other_clients
 ):
-    rightful_name = ROUTE_CASES[route].rightful_caller
-    other_clients = other_clients | {"owner": populated_member.client}
-    rightful_client = other_clients.pop(rightful_name)
+    other_clients = other_clients | {
+        "owner": populated_member.client,
+        "owners_professional": populated_member.professional.client,
+    }
+    rightful_clients = {
+        name: other_clients.pop(name) for name in ROUTE_CASES[route].rightful_callers
+    }
     rows_before = await load_member_rows(database, populated_member.user_id)
 
     other_responses = {
@@ -113,9 +127,12 @@ async def test_only_the_rightful_caller_reads_or_changes_the_owners_data(
         for name, client in other_clients.items()
     }
     rows_after = await load_member_rows(database, populated_member.user_id)
-    rightful_response = await call_route(rightful_client, route, scenario, is_owner=True)
+    rightful_responses = {
+        name: await call_route(client, route, scenario, is_owner=True)
+        for name, client in rightful_clients.items()
+    }
 
-    responses = other_responses | {rightful_name: rightful_response}
+    responses = other_responses | rightful_responses
     statuses = {name: response.status_code for name, response in responses.items()}
     leaks = {name: find_owner_values(reply, scenario) for name, reply in other_responses.items()}
     assert statuses == ROUTE_CASES[route].statuses

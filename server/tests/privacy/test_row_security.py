@@ -7,14 +7,22 @@ from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
 from dayleaf.accounts.models import Account, Role
+from dayleaf.professionals.models import Professional
+from tests.fixtures.consultations import LISTING
 from tests.privacy.tables import (
     OPERATOR_COMMANDS,
+    PROFESSIONAL_COMMANDS,
     count_member_rows,
     get_owner_column,
     list_member_tables,
 )
 
 INSUFFICIENT_PRIVILEGE = "42501"
+STATEMENT_TEMPLATES = [
+    "SELECT * FROM {table}",
+    "UPDATE {table} SET {owner} = {owner}",
+    "DELETE FROM {table}",
+]
 
 
 @pytest.fixture(params=[*Role, "anonymous"])
@@ -24,12 +32,15 @@ def other_role(request):
 
 @pytest.fixture
 async def other_user_id(other_role, database):
-    """Another caller, whose only row is its account."""
+    """Another caller, whose only member row is its account."""
     if other_role == "anonymous":
         return None
     account = Account(id=uuid4(), email="other@example.com", role=other_role)
     async with database.begin_maintenance() as session:
         session.add(account)
+        await session.flush()
+        if other_role is Role.PROFESSIONAL:
+            session.add(Professional(account_id=account.id, **LISTING))
     return account.id
 
 
@@ -84,10 +95,7 @@ async def test_the_owner_reads_a_row_of_every_member_table(database, populated_m
         assert await count_affected_rows(database, populated_member.user_id, statement), name
 
 
-@pytest.mark.parametrize(
-    "template",
-    ["SELECT * FROM {table}", "UPDATE {table} SET {owner} = {owner}", "DELETE FROM {table}"],
-)
+@pytest.mark.parametrize("template", STATEMENT_TEMPLATES)
 async def test_another_caller_reads_and_changes_no_row(
     database, populated_member, other_user_id, other_role, template
 ):
@@ -98,6 +106,22 @@ async def test_another_caller_reads_and_changes_no_row(
         statement = template.format(table=name, owner=get_owner_column(name))
         own_row_count = int(name == "accounts" and other_user_id is not None)
         assert await count_affected_rows(database, other_user_id, statement) <= own_row_count, name
+
+
+@pytest.mark.parametrize("template", STATEMENT_TEMPLATES)
+async def test_the_members_professional_reaches_only_the_thread(
+    database, populated_member, template
+):
+    professional_id = populated_member.professional.user_id
+    for name in await list_member_tables(database):
+        if template.split()[0] in PROFESSIONAL_COMMANDS.get(name, ()):
+            continue
+        statement = template.format(table=name, owner=get_owner_column(name))
+        statement += f" WHERE {get_owner_column(name)} = :user_id"
+        parameters = {"user_id": populated_member.user_id}
+        assert await count_affected_rows(database, professional_id, statement, parameters) == 0, (
+            name
+        )
 
 
 async def test_another_caller_cannot_insert_a_row_for_the_member(

@@ -5,7 +5,8 @@ from dayleaf.profile.service import create_default_profile
 from tests.fixtures.sign_in import get_account, get_error
 
 EMAIL = "staff@example.com"
-OPTIONS = ("--name", "Staff Name", "--role", "professional")
+LISTING = ("--specialty", "Sleep", "--bio", "Helps with sleep.")
+OPTIONS = ("--name", "Staff Name", "--role", "professional", *LISTING)
 
 
 @pytest.fixture
@@ -17,7 +18,9 @@ async def onboarded_member(app, database, member):
 
 @pytest.mark.parametrize("role", ["professional", "lab_operator"])
 async def test_created_staff_sign_in_with_their_role_and_a_profile(run_command, sign_in, role):
-    await run_command("create-staff", " Staff@Example.com", "--name", "Staff", "--role", role)
+    await run_command(
+        "create-staff", " Staff@Example.com", "--name", "Staff", "--role", role, *LISTING
+    )
 
     account = (await sign_in(EMAIL)).json()["account"]
 

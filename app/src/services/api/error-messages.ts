@@ -38,7 +38,7 @@ const MESSAGE_BY_CODE: Record<ApiErrorCode, string> = {
   slot_unavailable: 'That time is no longer free. Choose another.',
   too_many_unpaid_bookings: 'You have bookings waiting for payment. Pay or cancel one first.',
   idempotency_key_reused: 'This booking was already made. Look for it in your bookings.',
-  account_deletion_pending: 'Your account is set to be deleted. Keep your account to book a test.',
+  account_deletion_pending: 'Your account is set to be deleted. Keep your account to continue.',
   hold_expired: 'The time to pay ran out. Start a new booking.',
   payment_processing: "Your payment is still being processed. There's no need to pay again.",
   payment_unavailable: "We couldn't start the payment, and you weren't charged. Please try again.",
@@ -57,6 +57,8 @@ const MESSAGE_BY_CODE: Record<ApiErrorCode, string> = {
   report_not_ready: "The report isn't ready yet. We'll let you know when it is.",
   report_invalid: "That file isn't a PDF we can open. Check that it has no password.",
   name_mismatch: "That name doesn't match the one on this booking.",
+  professional_unavailable: "This professional isn't taking new conversations right now.",
+  consultation_closed: "This conversation is closed, so it can't take new messages.",
 };
 
 const MESSAGE_BY_REJECTION_CODE: Partial<Record<RejectionCode, string>> = {
