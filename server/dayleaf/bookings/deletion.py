@@ -43,6 +43,12 @@ async def cancel_upcoming_bookings(session: AsyncSession, user_ids: Sequence[UUI
             await update_visit_reminder(session, booking)
 
 
+async def refund_missed_collections(session: AsyncSession, user_ids: Sequence[UUID]) -> None:
+    """Call it at removal only: until then the account can be restored and the collection moved."""
+    for booking in await lock_bookings(session, Booking.user_id.in_(user_ids), ~IS_PAST):
+        state_machine.cancel_missed_collection(booking, get_current_time())
+
+
 async def retain_payments(session: AsyncSession, user_ids: Sequence[UUID]) -> None:
     """Copy what outlasts these accounts: each payment's reference, amount, date and owed refund."""
     for booking in await lock_bookings(session, Booking.user_id.in_(user_ids)):

@@ -144,6 +144,14 @@ def cancel_booking(booking: Booking, reason: CancelReason, now: datetime) -> Non
     _enter_cancelled(booking, reason, now)
 
 
+def cancel_missed_collection(booking: Booking, now: datetime) -> None:
+    """Refund in full a paid collection that did not happen and can no longer be moved."""
+    payment = booking.successful_payment
+    if payment and booking.status is BookingStatus.CONFIRMED and now >= booking.slot_start:
+        _open_refund(payment, booking.amount_minor, now)
+        _enter_cancelled(booking, CancelReason.ACCOUNT_DELETED, now)
+
+
 def expire_hold(booking: Booking, now: datetime) -> None:
     if booking.status is BookingStatus.PENDING_PAYMENT and now >= booking.hold_expires_at:
         _enter_cancelled(booking, CancelReason.HOLD_EXPIRED, now)

@@ -9,7 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dayleaf.accounts.models import DELETION_GRACE_PERIOD, Account
 from dayleaf.auth.models import SignInToken
 from dayleaf.auth.sessions import revoke_all_sessions
-from dayleaf.bookings.deletion import cancel_upcoming_bookings, retain_payments
+from dayleaf.bookings.deletion import (
+    cancel_upcoming_bookings,
+    refund_missed_collections,
+    retain_payments,
+)
 from dayleaf.clock import get_current_time
 from dayleaf.consultations.messages import withdraw_module_summaries
 from dayleaf.consultations.service import close_member_consultations
@@ -61,6 +65,7 @@ async def remove_deleted_accounts(session: AsyncSession) -> None:
     user_ids = (await session.scalars(due_query)).all()
     # The lab can have moved a missed collection to a future slot since the request.
     await cancel_upcoming_bookings(session, user_ids)
+    await refund_missed_collections(session, user_ids)
     await retain_payments(session, user_ids)
     due_emails = select(Account.email).where(Account.id.in_(user_ids))
     await session.execute(delete(SignInToken).where(SignInToken.email.in_(due_emails)))

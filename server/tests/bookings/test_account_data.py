@@ -101,6 +101,20 @@ async def test_removal_refunds_a_booking_that_the_lab_moved_after_the_request(
     assert (payment.refund_minor, payment.refund_status) == (6400, "pending")
 
 
+@pytest.mark.parametrize(
+    ("state", "expected_refund"), [("confirmed", (6400, "pending")), ("at_lab", (0, "none"))]
+)
+async def test_removal_refunds_a_past_slot_only_if_no_sample_was_collected(
+    member, arrange, remove_account, state, expected_refund
+):
+    await arrange(member, state, slot_start="2027-03-22T07:00:00Z")
+    await member.client.post("/account/delete")
+
+    [payment] = await remove_account()
+
+    assert (payment.refund_minor, payment.refund_status) == expected_refund
+
+
 async def test_only_an_operator_reads_retained_payments(
     database, member, arrange, create_caller, remove_account
 ):
