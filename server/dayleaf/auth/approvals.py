@@ -154,6 +154,14 @@ async def approve_device(
     approval.status = ApprovalStatus.APPROVED
 
 
+async def withdraw_granted_approvals(session: AsyncSession, user_id: UUID) -> None:
+    """Delete the approvals that were granted but have not yet been exchanged for a session."""
+    await lock_account(session, user_id)
+    await session.execute(
+        delete(DeviceApproval).filter_by(user_id=user_id, status=ApprovalStatus.APPROVED)
+    )
+
+
 async def deny_device(session: AsyncSession, user_id: UUID, approval_id: UUID) -> None:
     approval = await _lock_pending_approval(session, user_id, approval_id)
     approval.status = ApprovalStatus.DENIED

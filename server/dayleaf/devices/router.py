@@ -23,6 +23,8 @@ async def list_devices(caller: CurrentCaller, session: CallerTransaction) -> lis
 async def revoke_device(
     session_id: UUID, caller: CurrentCaller, session: CallerTransaction
 ) -> None:
+    # A stolen device may have approved another one, which no list shows until it signs in.
+    await approvals.withdraw_granted_approvals(session, caller.user_id)
     await revoke_session(session, caller.user_id, session_id)
 
 

@@ -37,11 +37,13 @@ async def confirm_recovery_code(
 ) -> Account:
     """Activate the issued code in place of the previous one. A retry succeeds too."""
     account = await lock_account(session, user_id)
-    if _is_matching_code(recovery_code, account.unconfirmed_recovery_code_hash):
+    if account.unconfirmed_recovery_code_hash is None:
+        await check_recovery_code(session, limiter, user_id, recovery_code)
+    elif _is_matching_code(recovery_code, account.unconfirmed_recovery_code_hash):
         account.recovery_code_hash = account.unconfirmed_recovery_code_hash
         account.unconfirmed_recovery_code_hash = None
     else:
-        await check_recovery_code(session, limiter, user_id, recovery_code)
+        raise _create_mismatch_error()
     return account
 
 

@@ -41,6 +41,17 @@ async def test_an_approved_device_is_signed_in(app, client, sponsored_member, ap
     assert response.json()["id"] == str(sponsored_member.user_id)
 
 
+async def test_revoking_a_device_withdraws_the_approval_that_it_granted(
+    client, create_caller, sponsored_member, approval
+):
+    stolen_device = await create_caller(sponsored_member.email)
+    await approve(stolen_device, approval)
+
+    await sponsored_member.client.delete(f"/account/devices/{stolen_device.session_id}")
+
+    assert get_error(await poll(client, approval)) == (400, "approval_invalid")
+
+
 async def test_an_approval_gives_one_session(client, sponsored_member, approval):
     await approve(sponsored_member, approval)
     await poll(client, approval)

@@ -118,6 +118,15 @@ async def test_a_confirmed_code_replaces_the_previous_one(member):
     assert get_error(await check_code(member, old_code)) == RECOVERY_CODE_INVALID
 
 
+async def test_the_previous_code_does_not_confirm_a_new_one(member):
+    body = {"recovery_code": await save_recovery_code(member)}
+    await member.client.post("/account/recovery-code")
+
+    response = await member.client.post("/account/recovery-code/confirm", json=body)
+
+    assert get_error(response) == (400, "recovery_code_invalid")
+
+
 async def test_a_retried_confirmation_succeeds(member):
     body = {"recovery_code": await save_recovery_code(member)}
 

@@ -28,7 +28,7 @@ export function ConfirmCodeStep({ issuedCode, onBack, onConfirmed }: ConfirmCode
   });
   const showFieldError = (message: string) => form.setError('recoveryCode', { message });
   const confirmCode = form.handleSubmit(({ recoveryCode }) => {
-    // Compared here, because the server also accepts the previous code and then keeps that one.
+    // Compared here, so that a mistyped copy is reported without a request.
     if (recoveryCode !== normalizeRecoveryCode(issuedCode)) {
       return showFieldError("That isn't the code we just showed you. Check your copy of it.");
     }
