@@ -34,6 +34,7 @@ export function createSyncReply(
 ): SyncResponse {
   return {
     server_time: new Date().toISOString(),
+    database_epoch: 0,
     results: changes.map(() => ({ status: 'applied', code: null, message: null })),
     changes: [],
     cursor,

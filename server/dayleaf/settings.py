@@ -65,6 +65,8 @@ class Settings(EncryptionSettings):
     session_secret: SecretStr = Field(min_length=32)
     database_pool_size: int = Field(default=10, ge=1)
 
+    # Raised after each restore from a backup. A phone that sees it change pushes every row again.
+    database_epoch: int = Field(default=0, ge=0, lt=2**31)
     mails_per_address_per_hour: int = Field(default=10, ge=1)
     # An employer's launch day puts a whole office behind one address.
     mails_per_ip_per_hour: int = Field(default=500, ge=1)

@@ -74,6 +74,7 @@ def create_rejection(code: RejectionCode, message: str) -> ChangeResult:
 
 class SyncSummary(BaseModel):
     server_time: Timestamp
+    database_epoch: int = Field(description="Changes when the database is restored from a backup.")
     results: list[ChangeResult]
     cursor: int
     has_more: bool

@@ -20,7 +20,11 @@ SELECT_LAST_SEQUENCE = select(SyncCounter.last_sequence).where(
 
 
 async def sync_device(
-    session: AsyncSession, master_cipher: Cipher, caller: Caller, request: SyncRequest
+    session: AsyncSession,
+    master_cipher: Cipher,
+    caller: Caller,
+    request: SyncRequest,
+    database_epoch: int,
 ) -> str:
     """Push, then pull, and return the JSON of a SyncResponse."""
     user_id = caller.user_id
@@ -34,7 +38,7 @@ async def sync_device(
     else:
         last_sequence = await session.scalar(SELECT_LAST_SEQUENCE, {"user_id": user_id}) or 0
         if request.cursor == last_sequence:
-            return _render_response(push.results, [], last_sequence, has_more=False)
+            return _render_response(database_epoch, push.results, [], last_sequence, has_more=False)
         cipher = await load_member_cipher(session, master_cipher, user_id)
         sequence_before_push = last_sequence
 
@@ -43,13 +47,24 @@ async def sync_device(
     window = PullWindow(user_id, caller.device_id, cursor, sequence_before_push, last_sequence)
     rows, cursor = await pull_rows(session, window, push.winner_sequences)
     changes = [render_change(row, cipher) for row in rows]
-    return _render_response(push.results, changes, cursor, has_more=cursor < last_sequence)
+    return _render_response(
+        database_epoch, push.results, changes, cursor, has_more=cursor < last_sequence
+    )
 
 
 def _render_response(
-    results: list[ChangeResult], changes: Sequence[str], cursor: int, *, has_more: bool
+    database_epoch: int,
+    results: list[ChangeResult],
+    changes: Sequence[str],
+    cursor: int,
+    *,
+    has_more: bool,
 ) -> str:
     summary = SyncSummary(
-        server_time=get_current_time(), results=results, cursor=cursor, has_more=has_more
+        server_time=get_current_time(),
+        database_epoch=database_epoch,
+        results=results,
+        cursor=cursor,
+        has_more=has_more,
     )
     return merge_json_objects(summary.model_dump_json(), f'{{"changes":[{",".join(changes)}]}}')

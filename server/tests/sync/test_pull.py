@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import event
 
 from tests.sync.helpers import (
@@ -121,6 +122,13 @@ async def test_a_cursor_ahead_of_the_counter_pulls_everything(member):
     await push_changes(member, change)
 
     assert list(await pull_data(member, cursor=50)) == [get_key(change)]
+
+
+@pytest.mark.parametrize("changes", [[], [create_mood_change()]], ids=["idle", "push"])
+async def test_every_reply_carries_the_database_epoch(member, settings, changes):
+    settings.database_epoch = 2
+
+    assert (await post_sync(member, changes))["database_epoch"] == 2
 
 
 async def test_an_idle_sync_costs_three_statements(app, member):

@@ -154,6 +154,20 @@ export class RowTable {
     }
   }
 
+  /** Queues every synced row and tombstone under its own stamp, so that a later write still wins. */
+  requeueSyncedRows(): void {
+    const writes = new Map<string, RowWrite>();
+    for (const id of this.listStoredIds()) {
+      const version = this.getRow(id)?.version;
+      if (version?.state !== 'synced') continue;
+      const { updatedAt } = version;
+      writes.set(id, {
+        version: { state: 'queued', updatedAt, editedAt: updatedAt, baseUpdatedAt: updatedAt },
+      });
+    }
+    this.writeRows(writes);
+  }
+
   /** True once a read has met a row that does not parse. */
   hasCorruptRows(): boolean {
     return this.corruptIds.size > 0;
@@ -218,13 +232,16 @@ export class RowTable {
     }
   }
 
-  private scanEntries(getEntry: EntryGetter): string[] {
+  private listStoredIds(): string[] {
     const prefix = this.getRowKey('');
     return this.storage
       .getAllKeys()
       .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length))
-      .flatMap((id) => getEntry(id, this.getRow(id)) ?? []);
+      .map((key) => key.slice(prefix.length));
+  }
+
+  private scanEntries(getEntry: EntryGetter): string[] {
+    return this.listStoredIds().flatMap((id) => getEntry(id, this.getRow(id)) ?? []);
   }
 
   private getRowKey(id: string): string {

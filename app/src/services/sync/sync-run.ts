@@ -13,6 +13,8 @@ const PULL_POSITION = defineAccountValue(
   z.object({ cursor: z.number(), entities: z.array(z.string()) }),
 );
 
+const DATABASE_EPOCH = defineAccountValue('sync/database-epoch', z.number());
+
 // Ends a run in which the server keeps refusing a stamp that cannot be lowered.
 const MAX_STALLED_ROUND_COUNT = 3;
 
@@ -38,6 +40,14 @@ function loadCursor(context: SyncContext): number {
   return isValid ? position.cursor : 0;
 }
 
+/** A restored database lacks the writes since its backup, so each side sends all that it has. */
+function restartAfterRestore({ tables, values }: SyncContext, databaseEpoch: number): void {
+  tables.forEach((table) => table.requeueSyncedRows());
+  values.remove(PULL_POSITION);
+  // Stored last, so that a crash repeats the steps above.
+  values.set(DATABASE_EPOCH, databaseEpoch);
+}
+
 async function exchangeBatch(context: SyncContext, batch: PushedRow[], signal: AbortSignal) {
   const { api, tables, values, clock, deviceId } = context;
   const body = { cursor: loadCursor(context), changes: batch.map(({ change }) => change) };
@@ -45,6 +55,15 @@ async function exchangeBatch(context: SyncContext, batch: PushedRow[], signal: A
   const reply = await getData(api.POST('/sync', { body, signal }));
 
   clock.recordSample(requestDeviceTime, Date.parse(reply.server_time));
+  const knownEpoch = values.get(DATABASE_EPOCH);
+  if (knownEpoch === null) {
+    values.set(DATABASE_EPOCH, reply.database_epoch);
+  } else if (knownEpoch !== reply.database_epoch) {
+    restartAfterRestore(context, reply.database_epoch);
+    // The reply follows an invalid cursor, so it is dropped. Its pushed rows stay queued.
+    return { hasMore: true, hasProgress: false };
+  }
+
   const writeCount = applyReply(tables, batch, { reply, deviceId, clock });
   values.set(PULL_POSITION, { cursor: reply.cursor, entities: tables.map(({ entity }) => entity) });
   return { hasMore: reply.has_more, hasProgress: writeCount > 0 || reply.cursor !== body.cursor };
