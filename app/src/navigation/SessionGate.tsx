@@ -1,5 +1,6 @@
 import { AppLockGate } from '@/components/lock/AppLockGate';
 import { useThemePreference } from '@/components/theme/useThemePreference';
+import { VisitReminders } from '@/screens/care/labs/components/VisitReminders';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { RestoringScreen } from '@/screens/onboarding/Restoring.screen';
 import { GoodbyeGate, PendingDeletionGate } from '@/screens/privacy/components/DeletionGates';
@@ -56,6 +57,7 @@ function ProfileGate() {
     <>
       <SignedInStack />
       <ModuleServices />
+      {account.role === 'member' && <VisitReminders />}
     </>
   );
 }

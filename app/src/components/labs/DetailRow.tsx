@@ -14,7 +14,7 @@ export function DetailRow({ label, value, isLarge = false }: DetailRowProps) {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text className="shrink text-muted">{label}</Text>
-      <Text selectable variant={isLarge ? 'section' : 'label'} className="shrink tabular-nums">
+      <Text selectable variant={isLarge ? 'section' : 'label'} className="shrink">
         {value}
       </Text>
     </View>

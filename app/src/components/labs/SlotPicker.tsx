@@ -128,7 +128,7 @@ function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
       aria-label="Day"
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={revealSelectedDay}
-      className="-mx-4 grow-0"
+      style={{ flexGrow: 0, marginHorizontal: -16 }}
       contentContainerStyle={{ gap: DAY_GAP, paddingHorizontal: 16 }}
     >
       {days.map((day) => {

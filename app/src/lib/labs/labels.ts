@@ -1,4 +1,5 @@
-import type { Booking, BookingStatus } from './types';
+import { formatMoney } from './money';
+import type { Booking, BookingStatus, RefundQuote } from './types';
 
 export const STATUS_LABELS: Record<BookingStatus, string> = {
   pending_payment: 'Not paid yet',
@@ -33,4 +34,10 @@ export function formatTestNames(tests: readonly { name: string }[]): string {
   return tests.length > 2
     ? `${names.join(', ')} and ${tests.length - 2} more`
     : names.join(' and ');
+}
+
+/** Returns "$32.00 refund (50%)", or says that nothing was paid. */
+export function formatRefundQuote(quote: RefundQuote): string {
+  if (quote.paid_minor === 0) return 'Not paid, so no refund';
+  return `${formatMoney(quote.refund_minor, quote.currency)} refund (${quote.refund_percent}%)`;
 }

@@ -1,6 +1,6 @@
 import { formatClockTime, formatDate } from '../time/format';
 import { getLocalDate, getLocalTime, getUtcOffsetMinutes } from '../time/local-time';
-import type { BookedSlot, Slot } from './types';
+import type { BookedSlot, Slot, SlotCalendar } from './types';
 
 export function toBookedSlot(slot: Slot, labTimeZone: string): BookedSlot {
   return {
@@ -38,4 +38,10 @@ export function formatSlotTime(slot: BookedSlot, uses24HourClock: boolean): stri
   const range = `${hasSamePeriod ? start.slice(0, -3) : start}–${end}`;
   const zoneLabel = getZoneLabel(slot);
   return zoneLabel ? `${range} ${zoneLabel}` : range;
+}
+
+export function isSlotAvailable(calendar: SlotCalendar, { slot_start }: BookedSlot): boolean {
+  return calendar.days.some(({ slots }) =>
+    slots.some((slot) => slot.start === slot_start && slot.is_available),
+  );
 }

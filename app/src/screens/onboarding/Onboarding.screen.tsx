@@ -14,6 +14,7 @@ import { MedicalNotice } from '@/components/profile/MedicalNotice';
 import { ModuleSwitches } from '@/components/profile/ModuleSwitches';
 import { ProfileFields, useProfileForm } from '@/components/profile/ProfileFields';
 import { UnitsControl } from '@/components/profile/UnitsControl';
+import { StepHeader } from '@/components/StepHeader';
 import { Text } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
 import { toModuleFields } from '@/lib/profile/module-fields';
@@ -21,8 +22,6 @@ import { useModules } from '@/modules';
 import { useDevice } from '@/stores/device';
 import { PROFILE_ID } from '@/stores/profile';
 import { useSessionService } from '@/stores/session';
-
-import { StepHeader } from './components/StepHeader';
 
 const STEPS = [
   { title: 'A little about you', subtitle: 'You can change any of this later.' },

@@ -15,7 +15,9 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useAccount, useSessionService } from '@/stores/session';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
 
+import { BookingCancellations, describeCancellations } from './components/BookingCancellations';
 import { StatementList } from './components/StatementList';
+import { useDeletionPreview } from './hooks/useDeletionPreview';
 
 export function DeleteAccountScreen() {
   const navigation = useAppNavigation();
@@ -50,6 +52,7 @@ export function DeleteAccountScreen() {
         title="Leave Dayleaf"
         message="This removes your account and everything you have logged."
       />
+      <BookingCancellations />
       <StatementList
         title="What happens"
         color="muted"
@@ -78,8 +81,14 @@ function DeleteDialog({ onClose }: { onClose: () => void }) {
   const sessionService = useSessionService();
   const syncService = useSyncService();
   const { rejectedCount } = useSyncStatus();
+  const preview = useDeletionPreview();
   const deletion = useMutation({
     async mutationFn() {
+      if (preview.isError) {
+        // Bookings that have not been shown are never cancelled: the member confirms again.
+        const { data } = await preview.refetch({ throwOnError: true });
+        if (data?.cancellations.length) return;
+      }
       // Queued rows are pushed first, so that undoing the deletion restores them too.
       await syncService.syncNow();
       await sessionService.deleteAccount();
@@ -93,8 +102,12 @@ function DeleteDialog({ onClose }: { onClose: () => void }) {
     <ConfirmDialog
       isOpen
       title="Delete your account?"
-      message={`You'll be signed out now, and your records will be removed in 14 days.${rejectedNote}`}
-      action={{ label: 'Delete account', isBusy: deletion.isPending, onPress: deletion.mutate }}
+      message={`You'll be signed out now, and your records will be removed in 14 days.${describeCancellations(preview.data)}${rejectedNote}`}
+      action={{
+        label: 'Delete account',
+        isBusy: deletion.isPending || preview.isFetching,
+        onPress: deletion.mutate,
+      }}
       cancelLabel="Keep my account"
       // A request that was sent cannot be cancelled.
       onCancel={() => !deletion.isPending && onClose()}

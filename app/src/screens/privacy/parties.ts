@@ -94,11 +94,19 @@ export const PARTIES: Record<PartyId, Party> = {
     message: "Without a booking, the lab doesn't know that you use Dayleaf.",
     sections: [
       {
-        title: 'With a booking, they can see',
+        title: 'With a booking, paid or not, they can see',
         kind: 'visible',
         statements: [
           { title: 'The visit', detail: 'Its time, and the name, address and phone number on it' },
-          { title: 'The tests', detail: 'With their payment, and the report that the lab writes' },
+          { title: 'The tests', detail: 'And their results, because the lab writes the report' },
+          {
+            title: 'The payment',
+            detail: 'Its amount, reference and any refund, but no card details',
+          },
+          {
+            title: 'Your changes',
+            detail: 'How often you moved it, and when and why you cancelled',
+          },
         ],
       },
       {
@@ -106,10 +114,27 @@ export const PARTIES: Record<PartyId, Party> = {
         kind: 'never',
         statements: [
           LOGGED_RECORDS,
-          { title: 'Your account', detail: 'Your e-mail address or employer' },
+          { title: 'Your account', detail: 'Your e-mail address, birth year or employer' },
+          {
+            title: 'What you browse or write',
+            detail: 'Your searches, and a note on a cancellation',
+          },
         ],
       },
-      ACCESS_HISTORY_SECTION,
+      {
+        ...ACCESS_HISTORY_SECTION,
+        statements: [
+          ...ACCESS_HISTORY_SECTION.statements,
+          {
+            title: 'The payment provider',
+            detail: 'We send it the amount and no test names. It sees what you enter on its page.',
+          },
+          {
+            title: 'The lab keeps its own records',
+            detail: "Deleting your account here doesn't remove the lab's copy of your results.",
+          },
+        ],
+      },
     ],
   },
   professionals: {

@@ -13,7 +13,7 @@ const CONFIRMATIONS = {
   done: 'Marked as done',
 };
 
-/** Applies a notification's buttons, and opens the check-in from its reminder. Mount it once. */
+/** Applies a notification's buttons, and opens a reminder's check-in or booking. Mount it once. */
 export function useNotificationResponses(): void {
   const { notifications } = useDevice();
   const navigation = useAppNavigation();
@@ -23,8 +23,9 @@ export function useNotificationResponses(): void {
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
     const targets = getResponseTargets(response);
     if (response.action === 'open') {
-      if (targets.length === 1 && targets[0]?.kind === 'checkin')
-        navigation.navigate('CheckIn', {});
+      const target = targets.length === 1 ? targets[0] : undefined;
+      if (target?.kind === 'checkin') navigation.navigate('CheckIn', {});
+      if (target?.kind === 'visit') navigation.navigate('Booking', { bookingId: target.id });
       return;
     }
     try {

@@ -16,6 +16,7 @@ import { useHasRecords } from '@/stores/records';
 import { useSyncStatus } from '@/stores/sync';
 
 import { FirstEntryCard } from './components/FirstEntryCard';
+import { TodayBookings } from './components/TodayBookings';
 import { describeSyncStatus } from './describe-sync-status';
 
 function getGreeting(hour: number): string {
@@ -39,6 +40,7 @@ export function TodayScreen() {
       <SyncNotices />
       {allModules.map(({ id, OngoingCard }) => OngoingCard && <OngoingCard key={id} />)}
       <AccountNotices />
+      <TodayBookings />
       {isFirstUse && <FirstEntryCard />}
       {modules.map(
         ({ id, TodayCard }) => TodayCard && <TodayCard key={id} isFirstUse={isFirstUse} />,

@@ -24,9 +24,9 @@ export function StatementList({ title, icon, color, statements }: StatementListP
     <>
       <SectionHeader isSmall title={title} />
       <ListGroup>
-        {statements.map((statement) => (
+        {statements.map((statement, index) => (
           <ListRow
-            key={statement.title}
+            key={index}
             icon={statement.icon ?? icon}
             color={color}
             title={statement.title}

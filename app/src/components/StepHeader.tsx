@@ -2,8 +2,8 @@ import { cn } from 'heroui-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface StepHeaderProps {
   stepIndex: number;
