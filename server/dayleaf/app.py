@@ -85,10 +85,11 @@ def create_app(
     settings: Settings,
     mailer: Mailer,
     *,
+    database: Database | None = None,
     payment_gateway: PaymentGateway | None = None,
     push_gateway: PushGateway | None = None,
 ) -> FastAPI:
-    database = Database(settings.database_url, settings.database_pool_size)
+    database = database or Database(settings.database_url, settings.database_pool_size)
     master_cipher = parse_master_key(settings.master_key.get_secret_value())
     push_dispatcher = PushDispatcher(push_gateway)
     database.commit_listeners.append(push_dispatcher.dispatch_queued)
