@@ -9,7 +9,8 @@ from uuid import UUID
 
 import asyncpg
 from sqlalchemy import DateTime, Enum, MetaData, Text, text
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import DBAPIError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -35,6 +36,10 @@ SELECT_USER_ID = text("SELECT coalesce(current_setting('dayleaf.user_id', true),
 SET_LOCAL = text("SELECT set_config(:name, :value, true)")
 
 
+class DatabaseConnectError(ConnectionError):
+    """PostgreSQL is unreachable, or refused the connection."""
+
+
 class Base(DeclarativeBase):
     metadata = MetaData(
         naming_convention={
@@ -56,13 +61,18 @@ def create_enum_type(enum_class: type[enum.StrEnum], name: str) -> Enum:
 def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
     # asyncpg parses the URL itself, so libpq options (sslmode) and PG* variables apply.
     async def open_connection() -> asyncpg.Connection:
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        try:
+            return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        except (OSError, asyncpg.PostgresError) as error:
+            raise DatabaseConnectError(describe_database_error(error)) from error
 
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=open_connection,
         pool_size=pool_size,
         max_overflow=0,
+        # Replaces the connections that a PostgreSQL restart closed, before a request uses one.
+        pool_pre_ping=True,
         hide_parameters=True,
     )
 
@@ -127,6 +137,13 @@ async def switch_user(session: AsyncSession, user_id: UUID) -> AsyncIterator[Non
 async def set_lookup_key(session: AsyncSession, lookup_key: str) -> None:
     """Expose the rows whose lookup column (address, token hash, join code) equals lookup_key."""
     await session.execute(SET_LOCAL, {"name": "dayleaf.lookup_key", "value": lookup_key})
+
+
+def is_database_unavailable(error: Exception) -> bool:
+    """Return whether error is a lost connection, a failure to connect, or an exhausted pool."""
+    if isinstance(error, DBAPIError) and error.connection_invalidated:
+        return True
+    return isinstance(error, DatabaseConnectError | PoolTimeoutError)
 
 
 def describe_database_error(error: Exception) -> str:

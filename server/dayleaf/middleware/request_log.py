@@ -2,14 +2,21 @@ import time
 
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from dayleaf.database import is_database_unavailable
 from dayleaf.errors import ApiError, ErrorCode, render_error
 from dayleaf.logs import get_logger
 
 logger = get_logger(__name__)
 
 
+def convert_unhandled_error(error: Exception) -> ApiError:
+    if is_database_unavailable(error):
+        return ApiError(ErrorCode.DATABASE_UNAVAILABLE, "PostgreSQL is unavailable.")
+    return ApiError(ErrorCode.INTERNAL_ERROR, "The request failed.")
+
+
 class RequestLogMiddleware:
-    """Logs one line a request, and answers an unhandled exception with internal_error."""
+    """Logs one line a request, and answers an unhandled exception with an error body."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -35,7 +42,7 @@ class RequestLogMiddleware:
             if status_code is not None:
                 raise
             logger.error("request_failed", exc_info=error)
-            response = render_error(ApiError(ErrorCode.INTERNAL_ERROR, "The request failed."))
+            response = render_error(convert_unhandled_error(error))
             await response(scope, receive, send_and_record_status)
         finally:
             logger.info(
