@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from dayleaf.codes import normalize_code
 
@@ -20,7 +20,10 @@ def normalize_email(typed_email: str) -> str:
 
 
 Email = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)
+    str,
+    StringConstraints(strip_whitespace=True, max_length=254),
+    AfterValidator(normalize_email),
+    Field(json_schema_extra={"format": "email"}),
 ]
 TypedCode = Annotated[
     str, StringConstraints(min_length=1, max_length=64), AfterValidator(normalize_code)
