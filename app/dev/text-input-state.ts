@@ -1,6 +1,10 @@
 import { TextInput } from 'react-native';
 
-// BottomSheetTextInput calls currentlyFocusedInput on blur. react-native-web has only its older name.
+// Sheets call currentlyFocusedInput. react-native-web has only its older name, and focuses an
+// `autoFocus` input before it adds measureLayout to it.
 Object.assign(TextInput.State, {
-  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  currentlyFocusedInput() {
+    const input: unknown = TextInput.State.currentlyFocusedField();
+    return input instanceof HTMLElement && 'measureLayout' in input ? input : null;
+  },
 });

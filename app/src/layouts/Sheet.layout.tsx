@@ -5,14 +5,16 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use, useRef, useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { createContext, type ReactNode, use, useLayoutEffect, useRef, useState } from 'react';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiscardGuard } from '@/components/feedback/DiscardGuard';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { IsOnSurfaceContext } from '@/components/theme/surface';
+
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const TOP_MARGIN = 12;
 
@@ -47,6 +49,10 @@ export function SheetLayout({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const topInset = insets.top + TOP_MARGIN;
+  const { scrollViewProps, contentProps } = useFocusedInputScroll(footer ? footerHeight : 0);
+
+  // An input of the screen underneath keeps its focus, and its keyboard would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   function closeSheet() {
     if (navigation.isFocused()) navigation.goBack();
@@ -87,10 +93,12 @@ export function SheetLayout({
             onClose={closeSheet}
           >
             <BottomSheetScrollView
+              {...scrollViewProps}
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
             >
               <View
+                {...contentProps}
                 className="gap-4 px-5"
                 style={{ paddingBottom: footer ? 8 + footerHeight : 20 + insets.bottom }}
               >
