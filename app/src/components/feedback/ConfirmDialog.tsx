@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { DeferWhileLocked } from '../lock/DeferWhileLocked';
 import { Text } from '../Text';
+import { DialogLayer } from './DialogLayer';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -30,14 +31,7 @@ export function ConfirmDialog({
   if (!isOpen) return null;
   return (
     <DeferWhileLocked>
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType="fade"
-        aria-label={title}
-        onRequestClose={onCancel}
-      >
+      <DialogLayer label={title} onRequestClose={onCancel}>
         <ScrollView
           className="bg-backdrop"
           contentContainerClassName="grow justify-center px-6 py-16"
@@ -54,7 +48,7 @@ export function ConfirmDialog({
             </View>
           </Card>
         </ScrollView>
-      </Modal>
+      </DialogLayer>
     </DeferWhileLocked>
   );
 }
