@@ -21,14 +21,15 @@ export function Glow({ color, origin = 'corner' }: GlowProps) {
   const stopColor = useColor(color);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%">
+      {/* react-native-svg caches a shape's path, so a percentage size would not follow a resize. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={gradientId} {...GEOMETRIES[origin]}>
             <Stop offset="0" stopColor={stopColor} stopOpacity={0.22} />
             <Stop offset="1" stopColor={stopColor} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );
