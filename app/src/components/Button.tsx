@@ -50,9 +50,10 @@ export function Button({
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       className={cn(
-        'h-auto rounded-full py-2 active:opacity-80',
-        isCompact ? 'min-h-11 px-4' : 'min-h-13 px-5',
-        isBusy && 'opacity-100',
+        // HeroUI's classes are outside the cascade layers, so only an important utility overrides one.
+        'h-auto! py-2 active:opacity-80',
+        isCompact ? 'min-h-12' : 'min-h-13',
+        isBusy && 'opacity-100!',
         className,
       )}
     >
