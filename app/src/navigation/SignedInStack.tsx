@@ -33,7 +33,8 @@ const ROUTES = [
 ];
 
 const OPTIONS_BY_PRESENTATION = {
-  screen: {},
+  // iOS 26 would otherwise take a drag across a chart or a slider for a swipe back.
+  screen: { fullScreenGestureEnabled: false },
   sheet: {
     presentation: 'transparentModal',
     animation: 'fade',
