@@ -45,6 +45,9 @@ const config: ExpoConfig = {
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       // expo-screen-capture declares it for screenshot detection, which the app does not use.
       'android.permission.READ_MEDIA_IMAGES',
+      // Files come from the system picker and go to the share sheet, which need no permission.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
