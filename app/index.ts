@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from '@/App';
 import { appState } from '@/device/native/app-state';
@@ -67,5 +68,8 @@ const config = parseConfig(
 
 // The system can start the app for a batch of fixes alone, and then renders nothing.
 ensureRunRecorder(device);
+
+// App hides the splash screen once the fonts and the session have loaded.
+void preventAutoHideAsync();
 
 registerRootComponent(() => createElement(App, { device, config }));

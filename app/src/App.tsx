@@ -27,13 +27,18 @@ const HERO_UI_CONFIG: HeroUINativeConfig = {
 type AppProps = Omit<ComponentProps<typeof ServicesProvider>, 'children'>;
 
 export function App({ device, config }: AppProps) {
+  function handleRenderError(error: unknown) {
+    hideSplashScreen();
+    device.crashReporter.reportError(error);
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesProvider device={device} config={config}>
             <HeroUINativeProvider config={HERO_UI_CONFIG}>
-              <ErrorBoundary onError={(error) => device.crashReporter.reportError(error)}>
+              <ErrorBoundary onError={handleRenderError}>
                 <ModulesContext value={MODULES}>
                   <AppContent />
                 </ModulesContext>
