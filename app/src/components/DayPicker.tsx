@@ -98,7 +98,11 @@ export function DayPicker({
           </View>
         </ProgressRing>
         {caption !== undefined && (
-          <Text variant="caption" maxFontSizeMultiplier={1.3} className="font-semibold text-xs">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            className={cn('-mt-0.5 font-semibold text-xs', isMonthShown && 'mb-2')}
+          >
             {caption}
           </Text>
         )}

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Sun from 'lucide-react-native/icons/sun';
 import UserRound from 'lucide-react-native/icons/user-round';
 
 import { useAccountPrompt } from '@/screens/account/hooks/useAccountPrompt';
 import { CareScreen } from '@/screens/care/Care.screen';
+import { ConsoleScreen } from '@/screens/care/console/Console.screen';
 import { useNotificationResponses } from '@/screens/reminders/useNotificationResponses';
 import { usePushRegistration } from '@/screens/reminders/usePushRegistration';
 import { TodayScreen } from '@/screens/today/Today.screen';
@@ -27,7 +29,7 @@ const TABS_BY_ROLE = {
     YOU_TAB,
   ],
   professional: [YOU_TAB],
-  lab_operator: [YOU_TAB],
+  lab_operator: [{ name: 'Console', icon: ClipboardList, component: ConsoleScreen }, YOU_TAB],
 };
 
 export function RoleTabs() {

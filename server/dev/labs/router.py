@@ -1,7 +1,9 @@
 """Routes for end-to-end tests."""
 
 from fastapi import APIRouter, Response
+from pydantic import BaseModel
 
+from dayleaf.accounts.models import Role
 from dayleaf.accounts.service import enter_or_create_account
 from dayleaf.bookings.reports import PDF_MEDIA_TYPE
 from dayleaf.bookings.schemas import MemberBooking
@@ -9,14 +11,29 @@ from dayleaf.bookings.views import describe_member_booking
 from dayleaf.dependencies import AnonymousTransaction, MasterCipher
 from dayleaf.encryption.service import load_member_cipher
 from dayleaf.fields import Email
+from dayleaf.staff.service import create_staff
 from dev.labs.arrangements import Arrangement, arrange_booking
 from dev.labs.sample_lab import render_sample_report
+from dev.logins import STAFF_NAME_BY_ROLE
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
 
 class ArrangementRequest(Arrangement):
     email: Email
+
+
+class OperatorRequest(BaseModel):
+    email: Email
+
+
+@router.post("/operators", status_code=204)
+async def create_operator(
+    body: OperatorRequest, session: AnonymousTransaction, master_cipher: MasterCipher
+) -> None:
+    role = Role.LAB_OPERATOR
+    name = STAFF_NAME_BY_ROLE[role]
+    await create_staff(session, master_cipher, email=body.email, name=name, role=role)
 
 
 @router.post("/bookings")

@@ -1,5 +1,6 @@
 import type { RouteDefinition } from '@/navigation/types';
 
+import { consoleRoutes } from './console/routes';
 import { labRoutes } from './labs/routes';
 
-export const careRoutes: RouteDefinition[] = [...labRoutes];
+export const careRoutes: RouteDefinition[] = [...consoleRoutes, ...labRoutes];

@@ -22,7 +22,7 @@ export interface ApiClientOptions {
   onUnauthorized?: (error: ApiError, token: string) => void;
 }
 
-async function readError(response: Response): Promise<ApiError> {
+export async function readError(response: Response): Promise<ApiError> {
   const body = parseJson(await response.text()) as Partial<Schemas['ErrorResponse']> | undefined;
   if (typeof body?.code === 'string') {
     const retryAfterSeconds = Number(response.headers.get('Retry-After')) || undefined;

@@ -1,0 +1,112 @@
+import { randomBytes } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import type { ConsoleBooking } from '@/lib/labs/console';
+import { countDaysBetween, getWeekStart, shiftDate } from '@/lib/time/calendar';
+import { formatDate } from '@/lib/time/format';
+import { pressButton } from './account';
+import { callDevRoute, createEmailAddress, getApiClient } from './api';
+import { signIn } from './sign-in';
+
+const LAB_DATE_FORMAT = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/New_York' });
+
+// All tests share one lab, so each takes a past day that holds few other bookings.
+let pastDayCount = 14;
+
+export type ArrangedBooking = Pick<ConsoleBooking, 'id' | 'contact' | 'refunds'> & { date: string };
+
+interface BookingOptions {
+  email?: string;
+  name?: string;
+  date?: string;
+  utcTime?: string;
+  test_codes?: string[];
+  has_report?: boolean;
+}
+
+export const getLabToday = () => LAB_DATE_FORMAT.format(new Date());
+
+export const takePastDate = () => shiftDate(getLabToday(), -++pastDayCount);
+
+/** Creates a booking in `state`, one of those in server/dev/labs/arrangements.py. */
+export async function arrangeConsoleBooking(
+  state: string,
+  {
+    email = createEmailAddress(),
+    name = `Member ${randomBytes(3).toString('hex')}`,
+    date = takePastDate(),
+    utcTime = '13:00',
+    ...arrangement
+  }: BookingOptions = {},
+): Promise<ArrangedBooking> {
+  const response = await callDevRoute('/bookings', {
+    ...arrangement,
+    email,
+    state,
+    slot_start: `${date}T${utcTime}:00Z`,
+    contact: {
+      name,
+      address: '14 Example Street',
+      address_details: 'Flat 2, second floor',
+      phone: '+1 202 555 0142',
+    },
+  });
+  return { ...((await response.json()) as ArrangedBooking), date };
+}
+
+async function createOperator(): Promise<string> {
+  const email = createEmailAddress();
+  await callDevRoute('/operators', { email });
+  return email;
+}
+
+export async function signInAsOperator(page: Page): Promise<void> {
+  await signIn(page, await createOperator());
+}
+
+/** Returns the API client of a further operator. */
+export async function createOperatorClient() {
+  return getApiClient(await createOperator());
+}
+
+/** Starts on the console's current week. `date` is not in a later week. */
+export async function selectConsoleDate(page: Page, date: string): Promise<void> {
+  const weekCount = countDaysBetween(getWeekStart(date), getWeekStart(getLabToday())) / 7;
+  for (let index = 0; index < weekCount; index += 1) await pressButton(page, 'Previous week');
+  await pressButton(page, new RegExp(`^${formatDate(date, 'EEEE d MMMM')}:`));
+}
+
+export function getBookingCard(page: Page, booking: ArrangedBooking) {
+  return page.getByRole('button', { name: booking.contact.name });
+}
+
+/** Signs `page` in as a new operator, and opens `booking` from its day's list. */
+export async function openAsOperator(page: Page, booking: ArrangedBooking): Promise<void> {
+  await signInAsOperator(page);
+  await selectConsoleDate(page, booking.date);
+  await getBookingCard(page, booking).click();
+  await expect(page.getByRole('heading', { name: booking.contact.name })).toBeVisible();
+}
+
+export async function advanceStage(page: Page, stageLabel: string): Promise<void> {
+  await pressButton(page, `Mark ${stageLabel}`);
+  await pressButton(page, 'Confirm');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Picks `content`, by default the sample report, under a PDF's name and type. */
+export async function chooseReport(page: Page, content?: Buffer): Promise<void> {
+  const buffer = content ?? Buffer.from(await (await callDevRoute('/report.pdf')).arrayBuffer());
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, /^Choose (PDF|another)/),
+  ]);
+  await chooser.setFiles({ name: 'report.pdf', mimeType: 'application/pdf', buffer });
+}
+
+/** Starts on the upload screen. */
+export async function submitReport(page: Page, name: string, content?: Buffer): Promise<void> {
+  await chooseReport(page, content);
+  await expect(page.getByRole('heading', { name: 'report.pdf' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Name on the report' }).fill(name);
+  await pressButton(page, 'Upload report');
+}
