@@ -12,6 +12,7 @@ from tempfile import TemporaryDirectory
 
 import httpx
 from fastapi import FastAPI
+from websockets.asyncio.client import connect, unix_connect
 
 from dayleaf.app import create_app
 from dev.outbox import Outbox
@@ -25,6 +26,16 @@ REQUEST_TIMEOUT_SECONDS = 60
 class ServerProcess:
     process: asyncio.subprocess.Process
     client: httpx.AsyncClient
+    socket_path: str
+
+    def connect_chat(self, authorization: str) -> connect:
+        headers = {"Authorization": authorization}
+        return unix_connect(
+            self.socket_path,
+            "ws://api/chat",
+            additional_headers=headers,
+            open_timeout=REQUEST_TIMEOUT_SECONDS,
+        )
 
 
 def create_process_app() -> FastAPI:
@@ -55,7 +66,7 @@ async def start_server_process(database_url: str) -> AsyncIterator[ServerProcess
                 timeout=REQUEST_TIMEOUT_SECONDS,
             ) as client:
                 (await client.get("/health")).raise_for_status()
-                yield ServerProcess(process, client)
+                yield ServerProcess(process, client, socket_path)
         finally:
             if process.returncode is None:
                 process.kill()

@@ -64,6 +64,7 @@ class ChatHub:
         finally:
             task.cancel()
             await asyncio.wait([task])
+            self._is_listening = False
 
     async def _listen_with_retries(self) -> None:
         retry_seconds = MIN_RETRY_SECONDS

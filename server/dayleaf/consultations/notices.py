@@ -3,9 +3,9 @@
 An open socket is no evidence of presence: a suspended or disconnected phone can keep one.
 """
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.clock import get_current_time
@@ -31,35 +31,39 @@ async def find_newest_received(
     return sequence or 0
 
 
-async def _notify_if_unread(
-    session: AsyncSession, consultation: Consultation, party: Party
+async def _send_due_notices(
+    session: AsyncSession, consultation: Consultation, now: datetime
 ) -> None:
-    account_id = consultation.get_account_id(party)
-    has_unread = await session.scalar(
-        select(func.count() > 0)
-        .select_from(Message)
+    unchecked = await session.execute(
+        select(Message.sequence, Message.sender, Message.sent_at)
         .filter_by(user_id=consultation.user_id, consultation_id=consultation.id)
-        .where(
-            Message.sender != party,
-            Message.sequence > consultation.get_read_sequence(party),
-            Message.sequence > consultation.notice_checked_sequence,
-        )
+        .where(Message.sequence > consultation.notice_checked_sequence)
+        .order_by(Message.sequence)
     )
-    if account_id and has_unread:
-        await send_notice(session, account_id, NoticeKind.CONSULTATION_MESSAGE, consultation.id)
+    away_parties = set()
+    consultation.notice_due_at = None
+    for sequence, sender, sent_at in unchecked:
+        if sent_at + NOTICE_DELAY > now:
+            consultation.notice_due_at = sent_at + NOTICE_DELAY
+            break
+        consultation.notice_checked_sequence = sequence
+        recipient = Party.PROFESSIONAL if sender is Party.MEMBER else Party.MEMBER
+        if sequence > consultation.get_read_sequence(recipient):
+            away_parties.add(recipient)
+    for party in away_parties:
+        if account_id := consultation.get_account_id(party):
+            await send_notice(session, account_id, NoticeKind.CONSULTATION_MESSAGE, consultation.id)
 
 
 async def send_message_notices(session: AsyncSession) -> None:
-    """A job. Each message causes at most one notice, and messages sent close together share one."""
+    """A job. The unread messages that are due in one run share a notice, and cause no other."""
+    now = get_current_time()
     consultations = await session.scalars(
         select(Consultation)
-        .where(Consultation.notice_due_at <= get_current_time())
+        .where(Consultation.notice_due_at <= now)
         .order_by(Consultation.notice_due_at)
         .limit(BATCH_SIZE)
         .with_for_update(of=Consultation, key_share=True, skip_locked=True)
     )
     for consultation in consultations:
-        for party in Party:
-            await _notify_if_unread(session, consultation, party)
-        consultation.notice_due_at = None
-        consultation.notice_checked_sequence = consultation.last_sequence
+        await _send_due_notices(session, consultation, now)

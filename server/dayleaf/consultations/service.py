@@ -42,7 +42,7 @@ async def start_consultation(
         return existing
     if account.deletion_requested_at:
         raise ApiError(ErrorCode.ACCOUNT_DELETION_PENDING, "The account is scheduled for removal.")
-    if not professional.available:
+    if professional.account_id is None or not professional.available:
         message = f"Professional {professional_id} takes no new consultations."
         raise ApiError(ErrorCode.PROFESSIONAL_UNAVAILABLE, message)
     await limiter.count_attempt(session, START_LIMIT, str(user_id))
