@@ -1,3 +1,5 @@
+"""`consultation_id` precedes `open_socket`, so that its event is not among the frames."""
+
 import asyncio
 from uuid import uuid4
 
@@ -17,7 +19,7 @@ CLIENT_ID = "0b9f6d52-3c1e-4a7b-8d20-6f5e4c3b2a19"
 
 
 async def test_a_reply_reaches_the_member_without_a_request(
-    open_socket, member, professional, consultation_id
+    consultation_id, open_socket, member, professional
 ):
     member_chat, professional_chat = await open_socket(member), await open_socket(professional)
 
@@ -31,7 +33,7 @@ async def test_a_reply_reaches_the_member_without_a_request(
     )
 
 
-async def test_the_sender_receives_the_stored_message(open_socket, member, consultation_id):
+async def test_the_sender_receives_the_stored_message(consultation_id, open_socket, member):
     chat = await open_socket(member)
 
     await chat.send_message(consultation_id, clientId=CLIENT_ID)
@@ -42,7 +44,7 @@ async def test_the_sender_receives_the_stored_message(open_socket, member, consu
 
 
 async def test_a_message_reaches_the_senders_other_device(
-    open_socket, member, second_device, consultation_id
+    consultation_id, open_socket, member, second_device
 ):
     chat = await open_socket(second_device)
 
@@ -52,7 +54,7 @@ async def test_a_message_reaches_the_senders_other_device(
 
 
 async def test_a_resent_frame_is_acknowledged_and_not_broadcast(
-    open_socket, member, professional, consultation_id
+    consultation_id, open_socket, member, professional
 ):
     member_chat, professional_chat = await open_socket(member), await open_socket(professional)
 
@@ -64,7 +66,7 @@ async def test_a_resent_frame_is_acknowledged_and_not_broadcast(
 
 
 async def test_concurrent_messages_arrive_in_sequence(
-    open_socket, member, professional, consultation_id
+    consultation_id, open_socket, member, professional
 ):
     chat = await open_socket(member)
 
@@ -76,10 +78,11 @@ async def test_concurrent_messages_arrive_in_sequence(
 
 
 async def test_a_withdrawal_replaces_the_summary_live(
-    open_socket, member, professional, consultation_id
+    consultation_id, open_socket, member, professional
 ):
-    message_id = (await post_summary(member, consultation_id)).json()["id"]
     chat = await open_socket(professional)
+    await post_summary(member, consultation_id)
+    message_id = (await chat.receive_message())["id"]
 
     await delete_summary(member, consultation_id, message_id)
 
@@ -99,7 +102,7 @@ async def test_the_professional_is_told_of_a_new_thread(open_socket, member, pro
     assert await chat.receive_frame() == {"type": "consultation", "consultationId": consultation_id}
 
 
-async def test_the_member_is_told_of_a_closure(open_socket, member, professional, consultation_id):
+async def test_the_member_is_told_of_a_closure(consultation_id, open_socket, member, professional):
     chat = await open_socket(member)
 
     await post_close(professional, consultation_id)
@@ -108,13 +111,12 @@ async def test_the_member_is_told_of_a_closure(open_socket, member, professional
 
 
 async def test_reading_is_announced_to_the_readers_devices_only(
-    open_socket, member, second_device, professional, consultation_id
+    consultation_id, open_socket, member, second_device, professional
 ):
+    device_chat = await open_socket(second_device)
+    professional_chat = await open_socket(professional)
     await post_message(professional, consultation_id)
-    device_chat, professional_chat = (
-        await open_socket(second_device),
-        await open_socket(professional),
-    )
+    await asyncio.gather(device_chat.receive_message(), professional_chat.receive_message())
 
     await post_read(member, consultation_id, 1)
     await post_message(member, consultation_id)
@@ -124,10 +126,11 @@ async def test_reading_is_announced_to_the_readers_devices_only(
 
 
 async def test_a_message_to_a_closed_thread_is_refused_by_client_id(
-    open_socket, member, professional, consultation_id
+    consultation_id, open_socket, member, professional
 ):
-    await post_close(professional, consultation_id)
     chat = await open_socket(member)
+    await post_close(professional, consultation_id)
+    await chat.receive_frame()
 
     await chat.send_message(consultation_id, clientId=CLIENT_ID)
 
@@ -135,7 +138,7 @@ async def test_a_message_to_a_closed_thread_is_refused_by_client_id(
     assert (frame["code"], frame["clientId"]) == ("consultation_closed", CLIENT_ID)
 
 
-async def test_an_overlong_body_is_refused_by_client_id(open_socket, member, consultation_id):
+async def test_an_overlong_body_is_refused_by_client_id(consultation_id, open_socket, member):
     chat = await open_socket(member)
 
     await chat.send_message(consultation_id, "a" * 4001, clientId=CLIENT_ID)
