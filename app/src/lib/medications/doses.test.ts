@@ -1,6 +1,6 @@
 import { getWallClockInstant } from '../time/local-time';
-import { computeAdherence, listDoses, toDoseLog } from './doses';
-import { editMedication, getSchedule } from './schedule';
+import { computeAdherence, getEditEffectiveDate, listDoses, toDoseLog } from './doses';
+import { editMedication, getSchedule, getUpcomingStart } from './schedule';
 
 const iron = {
   name: 'Iron',
@@ -92,4 +92,59 @@ test('restarting a finished course adds no doses to the break', () => {
   const doses = listIronDoses('07:00', { medication: restarted, fromDate: '2027-01-03' });
 
   expect(doses.map(({ date }) => date)).toEqual(['2027-01-03', '2027-01-10']);
+});
+
+test('a second course with a new first day keeps the first course', () => {
+  const edit = { ...iron, dose: '28 mg', start: '2027-01-09' };
+  const medication = editMedication({ ...iron, end: '2027-01-03' }, edit, '2027-01-10');
+
+  const doses = listIronDoses('07:00', { medication, fromDate: '2027-01-03' });
+
+  expect(doses.map(({ date, dose }) => `${date} ${dose}`)).toEqual([
+    '2027-01-03 14 mg',
+    '2027-01-09 28 mg',
+    '2027-01-10 28 mg',
+  ]);
+});
+
+test('a second course keeps its future first day through a further edit', () => {
+  const edit = { ...iron, start: '2027-01-20' };
+  const restarted = editMedication({ ...iron, end: '2027-01-03' }, edit, '2027-01-10');
+
+  const edited = editMedication(restarted, { ...restarted, times: ['09:00'] }, '2027-01-10');
+
+  expect(getUpcomingStart(edited, '2027-01-10')).toBe('2027-01-20');
+});
+
+test('an edit from today replaces one that was to apply from tomorrow', () => {
+  const first = editMedication(iron, { ...iron, times: ['20:00'] }, '2027-01-11');
+
+  const second = editMedication(first, { ...iron, times: ['21:00'] }, '2027-01-10');
+
+  expect(getSchedule(second, '2027-01-09').times).toEqual(['08:00']);
+  expect(getSchedule(second, '2027-01-10').times).toEqual(['21:00']);
+});
+
+describe('new times at 15:00 for a 20:00 dose', () => {
+  const medication = { ...iron, times: ['20:00'] };
+  const now = getWallClockInstant('2027-01-10', '15:00');
+
+  test('apply today when they are still ahead', () => {
+    const doses = listIronDoses('15:00', { medication });
+
+    expect(getEditEffectiveDate(doses, ['21:00'], now)).toBe('2027-01-10');
+  });
+
+  test("apply tomorrow when they would turn tonight's dose into a missed one", () => {
+    const doses = listIronDoses('15:00', { medication });
+
+    expect(getEditEffectiveDate(doses, ['08:00'], now)).toBe('2027-01-11');
+  });
+
+  test("apply tomorrow when today's dose is marked", () => {
+    const logs = [createLog('2027-01-10', '20:00', 'taken')];
+    const doses = listIronDoses('15:00', { medication, logs });
+
+    expect(getEditEffectiveDate(doses, ['21:00'], now)).toBe('2027-01-11');
+  });
 });

@@ -1,8 +1,8 @@
-import { listDates } from '../time/calendar';
+import { listDates, shiftDate, toCalendarDate } from '../time/calendar';
 import { getWallClockInstant } from '../time/local-time';
 import { getSchedule, type Medication } from './schedule';
 
-export const MISSED_AFTER_MS = 2 * 3_600_000;
+const MISSED_AFTER_MS = 2 * 3_600_000;
 
 export type LoggedStatus = 'taken' | 'skipped' | 'missed';
 export type DoseStatus = LoggedStatus | 'due' | 'upcoming';
@@ -90,6 +90,25 @@ export function listDoses({ medications, logs, fromDate, toDate, now }: DoseQuer
     (first, second) =>
       first.scheduledAt - second.scheduledAt || (first.name < second.name ? -1 : 1),
   );
+}
+
+/**
+ * Returns the date from which new `times` apply. It is tomorrow when starting today could ask for a
+ * second dose, or would replace one of today's doses with one that is already missed.
+ */
+export function getEditEffectiveDate(
+  todayDoses: readonly Dose[],
+  times: readonly string[],
+  now: number,
+): string {
+  const today = toCalendarDate(new Date(now));
+  const addsMissedDose = times.some(
+    (time) =>
+      !todayDoses.some((dose) => dose.time === time) &&
+      getUnloggedStatus(getWallClockInstant(today, time), now) === 'missed',
+  );
+  const keepsToday = todayDoses.some((dose) => dose.isLogged || addsMissedDose);
+  return keepsToday ? shiftDate(today, 1) : today;
 }
 
 export function toDoseLog(

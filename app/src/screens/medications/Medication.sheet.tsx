@@ -16,6 +16,7 @@ import { SwitchRow } from '@/components/forms/SwitchRow';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
+import { getEditEffectiveDate } from '@/lib/medications/doses';
 import { medicationFormSchema } from '@/lib/medications/medication-form';
 import {
   editMedication,
@@ -25,11 +26,12 @@ import {
 import { suggestMedicationNames } from '@/lib/medications/suggest-names';
 import { shiftDate, toCalendarDate } from '@/lib/time/calendar';
 import { useRouteParameters } from '@/navigation/hooks';
-import { useToday } from '@/stores/clock';
+import { useCurrentMinute, useToday } from '@/stores/clock';
 import { useDevice } from '@/stores/device';
-import { useRecordsInRange, useRecordStore } from '@/stores/records';
+import { useRecordStore } from '@/stores/records';
 
 import { DoseTimesField } from './components/DoseTimesField';
+import { useDoses } from './hooks/useDoses';
 
 const DEFAULT_COURSE_DAY_COUNT = 7;
 
@@ -53,11 +55,8 @@ export function MedicationSheet() {
   const suggestions = formState.dirtyFields.name ? suggestMedicationNames(name) : [];
   const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
 
-  // Once a dose is logged today, a new schedule starting today could ask for a second one.
-  const hasLogToday = useRecordsInRange('dose_log', today, today).some(
-    ({ data }) => data.medication_id === id,
-  );
-  const effectiveDate = hasLogToday ? shiftDate(today, 1) : today;
+  const todayDoses = useDoses(today, today).filter((other) => other.medicationId === id);
+  const effectiveDate = getEditEffectiveDate(todayDoses, times, useCurrentMinute());
 
   const saveMedication = handleSubmit((edit) => {
     const data = saved
@@ -119,7 +118,7 @@ export function MedicationSheet() {
       {saved && hasScheduleChanged(saved, { dose, times }) && (
         <Notice
           icon={Info}
-          message={`This applies from ${hasLogToday ? 'tomorrow' : 'today'}. Earlier doses stay as they were.`}
+          message={`This applies from ${effectiveDate > today ? 'tomorrow' : 'today'}. Earlier doses stay as they were.`}
         />
       )}
       <View>

@@ -3,7 +3,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import type { Medication } from '@/lib/medications/schedule';
+import { getUpcomingStart, type Medication } from '@/lib/medications/schedule';
 import { formatDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { LocalRecord } from '@/services/records/entities';
@@ -21,11 +21,13 @@ export function MedicationList({
   const today = useToday();
   const hasEnded = ({ end }: Medication) => end !== null && end < today;
 
-  function describeSchedule({ times, start, end }: Medication): string {
+  function describeSchedule(medication: Medication): string {
+    const { times, end } = medication;
+    const start = getUpcomingStart(medication, today);
     if (end !== null && end < today) return `Finished ${formatDate(end, 'd MMM yyyy')}`;
     const parts = [
       `Daily at ${times.map(formatTime).join(', ')}`,
-      start > today && `from ${formatDate(start, 'd MMM')}`,
+      start && `from ${formatDate(start, 'd MMM')}`,
       end && `until ${formatDate(end, 'd MMM')}`,
     ];
     return parts.filter(Boolean).join(' · ');
