@@ -101,6 +101,14 @@ describe.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in 
     ]);
   });
 
+  test('a busy schedule that starts tomorrow asks for no dose today', () => {
+    const data = { ...createMedication(TWELVE_TIMES), start: '2027-01-12' };
+
+    const [first] = createPlan({ medications: [{ id: 'm', data }] });
+
+    expect(first.trigger).toEqual({ type: 'date', fireAt: toInstant('2027-01-12T10:30') });
+  });
+
   test('a course that ends this week gets no repeating trigger', () => {
     const plan = createPlan({ medications: listMedication(TWELVE_TIMES, '2027-01-16') });
 

@@ -1,10 +1,11 @@
 import { listDates, shiftDate, toCalendarDate } from '../time/calendar';
+import { getWallClockInstant } from '../time/local-time';
 import { listReminders, PLANNED_DAY_COUNT, type ReminderSources } from './list-reminders';
 import { describeReminders } from './notification-text';
 import type { PlannedNotification, Reminder } from './types';
 
 /** iOS keeps 64 pending notifications. */
-export const MAXIMUM_NOTIFICATION_COUNT = 60;
+const MAXIMUM_NOTIFICATION_COUNT = 60;
 const WEEK_DAY_COUNT = 7;
 const RENEWAL_REQUEST = 'Open Dayleaf to keep your reminders coming.';
 
@@ -27,18 +28,21 @@ function planDated(reminders: Reminder[], showsNames: boolean): PlannedNotificat
   }));
 }
 
-/** Plans one repeating notification for each clock time with a dose on all of `weekDates`. */
+/** Plans one repeating notification for each clock time with a dose at every firing this week. */
 function planDaily(
   reminders: Reminder[],
-  weekDates: string[],
+  now: number,
   showsNames: boolean,
 ): Map<string, PlannedNotification> {
+  const today = toCalendarDate(new Date(now));
+  const weekDates = listDates(today, shiftDate(today, WEEK_DAY_COUNT));
   const notificationsByTime = new Map<string, PlannedNotification>();
   for (const [time, group] of groupReminders(reminders, (reminder) => reminder.time)) {
+    const firingDates = weekDates.filter((date) => getWallClockInstant(date, time) > now);
     const series = [...groupReminders(group, ({ id }) => id).values()];
     const dailyReminders = series
       .filter((occurrences) =>
-        weekDates.every((date) => occurrences.some((reminder) => reminder.date === date)),
+        firingDates.every((date) => occurrences.some((reminder) => reminder.date === date)),
       )
       .flatMap((occurrences) => occurrences.slice(0, 1));
     if (!dailyReminders.some(({ kind }) => kind === 'medication')) continue;
@@ -72,7 +76,7 @@ export function planNotifications(sources: ReminderSources): PlannedNotification
     ? new Map<string, PlannedNotification>()
     : planDaily(
         reminders.filter(({ kind }) => kind !== 'visit'),
-        listDates(shiftDate(today, 1), weekEnd),
+        sources.now,
         showsNames,
       );
   const dated = planDated(
