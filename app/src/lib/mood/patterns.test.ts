@@ -141,3 +141,9 @@ describe('getPatternShortfall', () => {
     ).toBeNull();
   });
 });
+
+test('a repeated date counts once', () => {
+  const days = createDays(30, (index) => createRunDay(index % 3 === 0));
+
+  expect(findMoodPatterns([...days, ...days])).toMatchObject([{ dayCountWith: 10 }]);
+});

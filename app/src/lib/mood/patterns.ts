@@ -2,7 +2,7 @@ import { sum } from 'jstat';
 
 import { type DayGroup, estimateFactorEffect, fitMoodModel, type ModelDay } from './pattern-model';
 
-export const MIN_LOGGED_DAY_COUNT = 14;
+const MIN_LOGGED_DAY_COUNT = 14;
 export const MIN_DAY_COUNT_PER_SIDE = 5;
 /** Shared by all tested factors. Below the 5% target, since no diary fits the model exactly. */
 const FAMILY_SIGNIFICANCE_LEVEL = 0.04;
@@ -42,6 +42,20 @@ export interface PatternShortfall {
   missingDayCount: number;
   /** The factor that needs the fewest further days; null when no day has a factor. */
   nearestFactor: FactorShortfall | null;
+}
+
+/** Returns one day per date, ascending. A repeated date would otherwise count as more evidence. */
+function mergeByDate(days: readonly PatternDay[]): PatternDay[] {
+  const groups = new Map<string, PatternDay[]>();
+  for (const day of days) groups.set(day.date, [...(groups.get(day.date) ?? []), day]);
+  return [...groups]
+    .map(([date, group]) => ({
+      date,
+      mood: sum(group.map((day) => day.mood)) / group.length,
+      factors: group.flatMap((day) => day.factors),
+      unknownFactors: group.flatMap((day) => day.unknownFactors ?? []),
+    }))
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
 /** Maps each factor to its state (ABSENT, PRESENT or UNKNOWN) on each of `days`. */
@@ -111,11 +125,11 @@ function testFactor(factor: string, groups: DayGroup[]) {
 
 /**
  * Returns the factors whose days differ in mood by more than chance explains, largest difference
- * first. `days` holds one element per logged date, in any order. docs/mood.md gives the method.
+ * first. `days` can be in any order. docs/mood.md gives the method.
  */
 export function findMoodPatterns(days: readonly PatternDay[]): MoodPattern[] {
-  if (days.length < MIN_LOGGED_DAY_COUNT) return [];
-  const sortedDays = [...days].sort((first, second) => (first.date < second.date ? -1 : 1));
+  const sortedDays = mergeByDate(days);
+  if (sortedDays.length < MIN_LOGGED_DAY_COUNT) return [];
   const modelDays = fitMoodModel(sortedDays);
   const results = [...indexFactorStates(sortedDays)].flatMap(([factor, states]) =>
     testFactor(factor, groupTrackedDays(modelDays, states)),
