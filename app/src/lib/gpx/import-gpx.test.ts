@@ -122,6 +122,12 @@ describe('imported distance', () => {
     ).toBe(200);
   });
 
+  it('rejects a file without a track', () => {
+    expect(() => importMetric({ ...createGpx([[0, 0]]), segments: [] })).toThrow(
+      expect.objectContaining({ code: 'no_track' }),
+    );
+  });
+
   it('rejects a track without movement', () => {
     expect(() => importMetric(createGpx([[0, 0]]))).toThrow(
       expect.objectContaining({ code: 'no_track' }),

@@ -98,8 +98,6 @@ describe('parseGpx', () => {
       '<!DOCTYPE gpx [<!ENTITY a "aa"><!ENTITY b "&a;&a;">]><gpx>&b;</gpx>',
     ],
     ['excessive nesting', 'malformed', createPointText('<a>'.repeat(500) + '</a>'.repeat(500))],
-    ['only waypoints', 'no_track', '<gpx><wpt lat="1" lon="2"/></gpx>'],
-    ['only empty segments', 'no_track', createGpxText('')],
     ['over 100,000 points', 'too_many_points', createGpxText('<trkpt/>'.repeat(100_001))],
   ])('rejects %s as %s', (_, code, text) => {
     expect(() => parseGpx(text)).toThrow(expect.objectContaining({ code }));
@@ -108,4 +106,11 @@ describe('parseGpx', () => {
   it('states the size limit for an oversized file', () => {
     expect(() => parseGpx(' '.repeat(MAX_GPX_BYTES + 1))).toThrow('up to 25 MB');
   });
+});
+
+it.each([
+  ['waypoints', '<gpx><wpt lat="1" lon="2"/></gpx>'],
+  ['empty segments', createGpxText('')],
+])('reads no segment from a file with only %s', (_, text) => {
+  expect(parseGpx(text).segments).toEqual([]);
 });

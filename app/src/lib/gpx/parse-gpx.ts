@@ -66,7 +66,6 @@ export function parseGpx(text: string): ParsedGpx {
   const segments = tracks.flatMap(getSegmentElements);
 
   const pointCount = segments.reduce((sum, points) => sum + points.length, 0);
-  if (pointCount === 0) throw new GpxError('no_track');
   if (pointCount > MAX_ROUTE_POINT_COUNT) throw new GpxError('too_many_points');
 
   const [track] = tracks;
