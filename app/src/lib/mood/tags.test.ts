@@ -2,6 +2,7 @@ import { createMoodRecord } from '../../../test/mood-record';
 import { createTagFormSchema } from './tag-form';
 import {
   createTag,
+  getTagRowId,
   listMoodTags,
   orderRecentTagsFirst,
   resolveImportedTags,
@@ -102,4 +103,14 @@ test.each([
   const { error } = createTagFormSchema(RENAMED_TAGS).safeParse({ name, icon: 'tag' });
 
   expect(error.issues[0].message).toBe(expected);
+});
+
+test('two phones save a default tag under one row id', () => {
+  const [tag] = listMoodTags([]);
+
+  expect(getTagRowId(tag, () => 'first')).toBe(getTagRowId(tag, () => 'second'));
+});
+
+test("the row id of the member's own tag is not derived from its name", () => {
+  expect(getTagRowId(createTag([], 'Therapy', 'tag'), () => 'random')).toBe('random');
 });

@@ -1,5 +1,8 @@
+import { v5 as createNamedUuid } from 'uuid';
+
 import type { MoodRecord } from './entry';
 
+const DEFAULT_TAG_ID_NAMESPACE = '5d1c7b0e-8a43-4f6d-b2c9-3e7a90f41c58';
 const RECENT_TAG_COUNT = 5;
 
 export const FALLBACK_TAG_ICON = 'tag';
@@ -44,8 +47,20 @@ export function isDefaultTag(key: string): boolean {
 }
 
 /**
+ * Returns the id of the tag's row. Every phone derives the same one for a default tag, so its last
+ * edit wins. Ids are not encrypted, so one is never derived from a name that the member typed.
+ */
+export function getTagRowId(
+  { id, key }: Pick<MoodTag, 'id' | 'key'>,
+  createRandomId: () => string,
+): string {
+  if (id !== null) return id;
+  return isDefaultTag(key) ? createNamedUuid(key, DEFAULT_TAG_ID_NAMESPACE) : createRandomId();
+}
+
+/**
  * Lists the default tags and `rows`, in the member's order. Two offline phones can each create a
- * row for one key; the greater id then wins, as it does in the export.
+ * row for one new tag; the greater id then wins, as it does in the export.
  */
 export function listMoodTags(rows: readonly { id: string; data: MoodTagData }[]): MoodTag[] {
   const tagByKey = new Map(

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { createUnsavedTag, listMoodTags, type MoodTag } from '@/lib/mood/tags';
+import { createUnsavedTag, getTagRowId, listMoodTags, type MoodTag } from '@/lib/mood/tags';
 import { useDevice } from '@/stores/device';
 import { useAllRecords } from '@/stores/records';
 
@@ -25,7 +25,11 @@ export function useMoodTags(): MoodTags {
 export function useSaveTag(): (tag: MoodTag, message?: string) => boolean {
   const { random } = useDevice();
   const { saveRecord } = useRecordActions();
-  // Row ids are not encrypted, so an id must not be derived from the name.
   return ({ id, ...data }, message) =>
-    saveRecord('mood_tag', id ?? random.createUuid(), data, message);
+    saveRecord(
+      'mood_tag',
+      getTagRowId({ id, key: data.key }, () => random.createUuid()),
+      data,
+      message,
+    );
 }
