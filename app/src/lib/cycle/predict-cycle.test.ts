@@ -1,3 +1,4 @@
+/** @jest-environment ./test/time-zone-environment.js */
 import { shiftDate } from '../time/calendar';
 import { getCycleStatus } from './cycle-status';
 import { predictCycle } from './predict-cycle';
@@ -14,30 +15,34 @@ test('predicts nothing without a period', () => {
   expect(predictCycle([])).toBeNull();
 });
 
-test('one dry day does not start a new period', () => {
-  expect(predictCycle(['2027-01-29', '2027-01-01', '2027-01-02', '2027-01-04'])).toMatchObject({
-    nextStart: '2027-02-26',
-    fertileStart: '2027-02-07',
-    fertileEnd: '2027-02-13',
+describe.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in %s', (timeZone) => {
+  beforeEach(() => setTimeZone(timeZone));
+
+  test('one dry day does not start a new period', () => {
+    expect(predictCycle(['2027-01-29', '2027-01-01', '2027-01-02', '2027-01-04'])).toMatchObject({
+      nextStart: '2027-02-26',
+      fertileStart: '2027-02-07',
+      fertileEnd: '2027-02-13',
+    });
+  });
+
+  test('uses 28 days until two cycles are complete', () => {
+    expect(predictCycle(['2027-01-01', '2027-02-02']).nextStart).toBe('2027-03-02');
+  });
+
+  test('a gap over 99 days is no cycle', () => {
+    const starts = ['2026-01-01', '2026-01-29', '2026-02-26', '2027-01-10'];
+
+    expect(predictCycle(starts).nextStart).toBe('2027-02-07');
+  });
+
+  test('long cycles count', () => {
+    expect(predictCycle(createStarts([50, 52])).cycleLength).toBe(51);
   });
 });
 
 test('bleeding a week after a start does not start a new period', () => {
   expect(predictCycle(['2027-01-01', '2027-01-02', '2027-01-08']).nextStart).toBe('2027-01-29');
-});
-
-test('uses 28 days until two cycles are complete', () => {
-  expect(predictCycle(['2027-01-01', '2027-02-02']).nextStart).toBe('2027-03-02');
-});
-
-test('a gap over 99 days is no cycle', () => {
-  const starts = ['2026-01-01', '2026-01-29', '2026-02-26', '2027-01-10'];
-
-  expect(predictCycle(starts).nextStart).toBe('2027-02-07');
-});
-
-test('long cycles count', () => {
-  expect(predictCycle(createStarts([50, 52])).cycleLength).toBe(51);
 });
 
 test('averages only the last six cycles and rounds the mean', () => {
