@@ -111,6 +111,7 @@ STEP_DAY = Entity(
     key=NaturalKey("date", "device_id"),
     data_model=StepDayData,
     columns={"date": Date(), "steps": Integer(), "is_partial": Boolean()},
+    backfill_date_field="date",
 )
 
 MOVEMENT_SETTINGS = Entity(

@@ -41,6 +41,8 @@ class Entity:
     The fields of `data_model` that `columns` names are stored as typed, unencrypted columns, and
     so is the field that references `parent`. Every other field is encrypted. `module` is the
     tracking module whose erasure deletes the rows, or None if only account deletion does.
+    `backfill_date_field` names the date of rows that a device refills from its system's history;
+    an erasure also covers every earlier date that arrives after it.
     """
 
     def __init__(
@@ -53,6 +55,7 @@ class Entity:
         data_model: type[EntityData],
         columns: Mapping[str, ColumnType],
         parent: Parent | None = None,
+        backfill_date_field: str | None = None,
     ) -> None:
         # Rows are written through unnest(), which would flatten an array column.
         if any(isinstance(column_type, ARRAY) for column_type in columns.values()):
@@ -62,6 +65,7 @@ class Entity:
         self.key = key
         self.data_model = data_model
         self.parent = parent
+        self.backfill_date_field = backfill_date_field
         self.columns = dict(columns)
         if parent:
             self.columns[parent.field_name] = parent.entity.key.column_type

@@ -66,7 +66,7 @@ class Push:
         rows, tombstones = [], []
         for index, change in changes.items():
             deleted_at = deletion_times.get(index)
-            if erased_at and change.updated_at <= erased_at:
+            if erased_at and _is_erased(entity, change, erased_at):
                 deleted_at = erased_at
             if deleted_at:
                 self.results[index] = SUPERSEDED
@@ -129,6 +129,14 @@ class Push:
         if superseded_ids:
             winners = await writer.find_versions(entity, superseded_ids)
             self.winner_sequences.update(winner.sequence for winner in winners.values())
+
+
+def _is_erased(entity: Entity, change: Change, erased_at: datetime) -> bool:
+    if change.updated_at <= erased_at:
+        return True
+    if entity.backfill_date_field is None or change.data is None:
+        return False
+    return bool(getattr(change.data, entity.backfill_date_field) < erased_at.date())
 
 
 async def _load_erasure_times(writer: RowWriter) -> dict[str | None, datetime]:

@@ -77,6 +77,18 @@ async def test_a_row_written_after_the_erasure_is_stored(member):
     assert await push_changes(member, create_mood_change(updated_at=LATER)) == ["applied"]
 
 
+@pytest.mark.parametrize(
+    ("date", "expected"), [("2026-02-28", "superseded"), ("2026-03-01", "applied")]
+)
+async def test_a_step_backfill_restores_no_day_before_the_erasure(member, date, expected):
+    [example] = [change for change in create_example_changes() if change["entity"] == "step_day"]
+    data = {**example["data"], "date": date}
+    backfill = {**example, "id": f"{date}:{data['device_id']}", "updated_at": LATER, "data": data}
+    await erase_module(member, "movement")
+
+    assert await push_changes(member, backfill) == [expected]
+
+
 async def test_a_second_erasure_moves_the_cutoff(member, time_machine):
     await erase_module(member)
     time_machine.move_to(LATER, tick=False)

@@ -47,6 +47,8 @@ export interface RecordStore {
   /** Reads only the records of months that changed. A month can be empty after a deletion. */
   listMonthSummaries<E extends EntityName>(entity: E): readonly MonthSummary<E>[];
   hasRecords(entity: EntityName): boolean;
+  /** True for a record that was deleted, and false for one that never existed. */
+  isDeleted(entity: EntityName, id: string): boolean;
   save<E extends EntityName>(entity: E, id: string, data: RecordInput<E>): void;
   /** Writes each index once. After a failure, some of `records` may have been saved. */
   saveMany<E extends EntityName>(
@@ -165,6 +167,7 @@ export function createRecordStore(tables: readonly RowTable[], clock: SyncClock)
     listMonthSummaries: <E extends EntityName>(entity: E) =>
       getEntity(entity).queries.listMonthSummaries() as readonly MonthSummary<E>[],
     hasRecords: (entity) => getEntity(entity).queries.hasRecords(),
+    isDeleted: (entity, id) => getEntity(entity).table.getRow(id)?.data === null,
     save: (entity, id, data) => writeEdits(entity, [{ id, data }]),
     saveMany: writeEdits,
     remove: (entity, id) => removeMany(entity, [id]),

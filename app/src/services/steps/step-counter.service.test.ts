@@ -24,6 +24,11 @@ function createFixture() {
         account.records.listAll('step_day').map(({ data }) => [data.date, data.steps]),
       ),
     listSavedCounts: () => account.records.listAll('step_day'),
+    eraseCounts: () =>
+      account.records.removeMany(
+        'step_day',
+        account.records.listAll('step_day').map(({ id }) => id),
+      ),
     disable: () => disableStepCounting(account),
     async enable() {
       await enableStepCounting(account, device);
@@ -68,6 +73,17 @@ describe('with a history', () => {
     await enable();
 
     expect(getSavedSteps()).toEqual({ '2027-01-05': 500, [TODAY]: 1100 });
+  });
+
+  it('does not refill an earlier day that was erased', async () => {
+    const { history, enable, eraseCounts, restart, getSavedSteps } = createFixture();
+    history.countsByDate.set('2027-01-10', 400).set(TODAY, 1100);
+    await enable();
+    eraseCounts();
+
+    await restart();
+
+    expect(getSavedSteps()).toEqual({ [TODAY]: 1100 });
   });
 
   it('catches up on returning to the foreground', async () => {

@@ -1,5 +1,6 @@
 import { MAX_DAILY_STEP_COUNT } from '@/lib/movement/limits';
 import type { StepCount } from '@/lib/movement/step-counts';
+import { toCalendarDate } from '@/lib/time/calendar';
 import type { AccountServices } from '../session/account-services';
 import { UNSAVED_STEP_COUNT } from './step-state';
 
@@ -16,7 +17,10 @@ export function createStepLog({ deviceId, records, values }: StepAccount) {
   }
 
   function saveCounts(counts: readonly StepCount[]): void {
+    const today = toCalendarDate(new Date());
     const changedRecords = counts
+      // Only an erasure deletes a count, and the system's history must not restore it.
+      .filter(({ date }) => date >= today || !records.isDeleted('step_day', getRecordId(date)))
       .map((count) => ({
         id: getRecordId(count.date),
         data: { ...count, steps: Math.min(count.steps, MAX_DAILY_STEP_COUNT), device_id: deviceId },
