@@ -4,6 +4,7 @@ import { createMoodEntry } from '../../../test/mood-entry';
 import { createErrorResponse, createSyncReply } from '../../../test/scripted-api';
 import { startServices } from '../../../test/start-services';
 import { storeSession } from '../../../test/stored-session';
+import { getErrorMessage } from '../api/error-messages';
 import { defineAccountValue } from '../storage/value-store';
 import { downloadExport } from './download-export';
 import { eraseModule } from './erase-module';
@@ -69,6 +70,16 @@ describe('exporting', () => {
     };
 
     await expect(exportData()).rejects.toMatchObject({ code: 'offline' });
+  });
+
+  it('says what to do after a refused download', async () => {
+    device.files.download = async () => {
+      throw new Error('Unable to download');
+    };
+
+    const error = await exportData().catch((reason) => reason);
+
+    expect(getErrorMessage(error)).toMatch(/free space.*try again in an hour/);
   });
 
   it('keeps the file until the next launch', async () => {

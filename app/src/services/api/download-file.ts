@@ -1,6 +1,6 @@
 import type { DownloadedFile, DownloadRequest, Files } from '@/device/files';
 import type { Services } from '../services';
-import { ApiError } from './errors';
+import { ApiError, DownloadError } from './errors';
 
 /** Downloads the reply of the API's `path` to a temporary file, as the signed-in account. */
 export async function downloadFile(
@@ -17,8 +17,9 @@ export async function downloadFile(
       headers: { Authorization: `Bearer ${token}` },
     });
   } catch (error) {
+    if (request.signal?.aborted) throw error;
     // A download error has no code. This request detects a lost connection or a revoked session.
-    if (!request.signal?.aborted) await session.refreshAccount();
-    throw error;
+    await session.refreshAccount();
+    throw new DownloadError('The download was refused or could not be stored', { cause: error });
   }
 }

@@ -1,11 +1,13 @@
 import { formatMinutes } from '@/lib/time/format';
 import type { RejectionCode } from '../records/stored-row';
 import { StorageWriteError } from '../storage/errors';
-import { ApiError, hasErrorCode, type ApiErrorCode } from './errors';
+import { ApiError, DownloadError, hasErrorCode, type ApiErrorCode } from './errors';
 
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 const UNAVAILABLE_MESSAGE = 'Dayleaf is having trouble right now. Please try again in a moment.';
 const SIGN_IN_AGAIN_MESSAGE = 'Your session has ended. Sign in again to continue.';
+const DOWNLOAD_MESSAGE =
+  "The download didn't finish. Check that this phone has free space. If it has, try again in an hour.";
 const STORAGE_MESSAGE = "Couldn't save on this phone. Free up some space and try again.";
 
 const MESSAGE_BY_CODE: Record<ApiErrorCode, string> = {
@@ -70,6 +72,7 @@ const MESSAGE_BY_REJECTION_CODE: Partial<Record<RejectionCode, string>> = {
 /** Returns the text to show to the member. It never contains the error's own message. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof StorageWriteError) return STORAGE_MESSAGE;
+  if (error instanceof DownloadError) return DOWNLOAD_MESSAGE;
   if (hasErrorCode(error, 'rate_limited') && error.retryAfterSeconds) {
     const delay = formatMinutes(Math.ceil(error.retryAfterSeconds / 60));
     return `Too many attempts. Try again in ${delay}.`;

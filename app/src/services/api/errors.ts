@@ -19,3 +19,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** A file download failed while the server was reachable. The system reports no status for it. */
+export class DownloadError extends Error {
+  override readonly name = 'DownloadError';
+}
