@@ -10,6 +10,7 @@ import {
   waitForMail,
 } from './support';
 import {
+  createProtectedAccount,
   enterForeground,
   expireSession,
   fillRecoveryCode,
@@ -202,4 +203,16 @@ test.describe('signing out the last phone of a protected account', () => {
       0,
     );
   });
+});
+
+test('a protected account is warned before leaving onboarding', async ({ page }) => {
+  const { email, recoveryCode } = await createProtectedAccount();
+  await openNewSignInLink(page, email);
+  await fillRecoveryCode(page, recoveryCode);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
+
+  await pressButton(page, 'Back to sign-in');
+
+  await expect(page.getByText(/Sign out only if you have your recovery code/)).toBeVisible();
 });

@@ -14,14 +14,14 @@ import { MedicalNotice } from '@/components/profile/MedicalNotice';
 import { ModuleSwitches } from '@/components/profile/ModuleSwitches';
 import { ProfileFields, useProfileForm } from '@/components/profile/ProfileFields';
 import { UnitsControl } from '@/components/profile/UnitsControl';
-import { StepHeader } from '@/components/StepHeader';
 import { Text } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
 import { toModuleFields } from '@/lib/profile/module-fields';
 import { useModules } from '@/modules';
 import { useDevice } from '@/stores/device';
 import { PROFILE_ID } from '@/stores/profile';
-import { useSessionService } from '@/stores/session';
+
+import { useEarlySignOut } from './hooks/useEarlySignOut';
 
 const STEPS = [
   { title: 'A little about you', subtitle: 'You can change any of this later.' },
@@ -32,7 +32,7 @@ const STEPS = [
 export function OnboardingScreen() {
   const { locale } = useDevice();
   const modules = useModules();
-  const sessionService = useSessionService();
+  const { requestSignOut, dialog } = useEarlySignOut();
   const { saveRecord } = useRecordActions();
   const form = useProfileForm();
   const [stepIndex, setStepIndex] = useState(0);
@@ -66,9 +66,7 @@ export function OnboardingScreen() {
           stepIndex={stepIndex}
           stepCount={STEPS.length}
           backLabel={stepIndex === 0 ? 'Back to sign-in' : 'Back'}
-          onBack={() =>
-            stepIndex === 0 ? void sessionService.signOut() : setStepIndex(stepIndex - 1)
-          }
+          onBack={() => (stepIndex === 0 ? requestSignOut() : setStepIndex(stepIndex - 1))}
         />
       }
       footer={
@@ -117,6 +115,7 @@ export function OnboardingScreen() {
           />
         </>
       )}
+      {dialog}
     </PageLayout>
   );
 }

@@ -5,14 +5,15 @@ import { View } from 'react-native';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { StateCard } from '@/components/feedback/StateCard';
 import { PageLayout } from '@/layouts/Page.layout';
-import { useSessionService } from '@/stores/session';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
+
+import { useEarlySignOut } from './hooks/useEarlySignOut';
 
 /** Shown on a new device until the first pull has finished. */
 export function RestoringScreen() {
   const { phase } = useSyncStatus();
   const syncService = useSyncService();
-  const sessionService = useSessionService();
+  const { requestSignOut, dialog } = useEarlySignOut();
   return (
     <PageLayout>
       <View className="flex-1 justify-center gap-3">
@@ -23,7 +24,7 @@ export function RestoringScreen() {
             title={phase === 'offline' ? "You're offline" : "We can't reach your records"}
             message="They're safe in your account. This phone needs a connection once to fetch them."
             action={{ label: 'Try again', onPress: () => void syncService.syncNow() }}
-            secondaryAction={{ label: 'Sign out', onPress: () => void sessionService.signOut() }}
+            secondaryAction={{ label: 'Sign out', onPress: requestSignOut }}
           />
         ) : (
           <>
@@ -36,6 +37,7 @@ export function RestoringScreen() {
           </>
         )}
       </View>
+      {dialog}
     </PageLayout>
   );
 }
