@@ -1,4 +1,4 @@
-import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+import { captureScreen, expect, signInAsNewMember, signInWithSampleData, test } from '../support';
 
 test('first meal and drink', async ({ page }) => {
   await signInAsNewMember(page, { modules: ['nutrition'] });
@@ -37,4 +37,12 @@ test('months of meals and drinks', async ({ page }) => {
   await page.getByRole('button', { name: /show month/ }).click();
   await page.getByRole('button', { name: 'Previous month' }).click();
   await captureScreen(page, 'nutrition-month');
+});
+
+test('imperial units', async ({ page }) => {
+  await signInAsNewMember(page, { modules: ['nutrition'], profile: { units: 'imperial' } });
+  await page.getByRole('button', { name: /^Water/ }).click();
+  await page.getByRole('button', { name: 'Add 250 ml', exact: true }).click();
+  await expect(page.getByText('8 fl oz of 68 fl oz')).toBeVisible();
+  await captureScreen(page, 'nutrition-imperial');
 });

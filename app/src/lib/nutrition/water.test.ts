@@ -1,4 +1,4 @@
-import { countRemainingGlasses, getGoalOutcomes, indexWaterDays } from './water';
+import { countRemainingGlasses, formatFluidOunces, getGoalOutcomes, indexWaterDays } from './water';
 
 const createDrink = (ml, at = '2027-03-10T09:00:00.000Z', utc_offset_minutes = 0) => ({
   data: { ml, at, utc_offset_minutes },
@@ -42,4 +42,8 @@ test('an unlogged day and an unfinished today have no goal outcome', () => {
     ['2027-03-01', true],
     ['2027-03-03', false],
   ]);
+});
+
+test('2,000 ml is 68 US fluid ounces', () => {
+  expect(formatFluidOunces(2000)).toBe('68 fl oz');
 });

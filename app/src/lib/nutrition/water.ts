@@ -9,7 +9,8 @@ export type WaterGoalData = components['schemas']['WaterGoalData'];
 export const GLASS_ML = 250;
 export const DRINK_ML_RANGE = { minimum: GLASS_ML, maximum: 2000 };
 export const GOAL_ML_RANGE = { minimum: 500, maximum: 6000 };
-export const DEFAULT_GOAL_ML = 2000;
+const DEFAULT_GOAL_ML = 2000;
+const ML_PER_US_FLUID_OUNCE = 29.5735;
 
 export interface WaterDay {
   date: string;
@@ -19,6 +20,10 @@ export interface WaterDay {
 
 export function formatMillilitres(ml: number): string {
   return `${formatInteger(ml)} ml`;
+}
+
+export function formatFluidOunces(ml: number): string {
+  return `${formatInteger(Math.round(ml / ML_PER_US_FLUID_OUNCE))} fl oz`;
 }
 
 /** `goals` is ascending by `effective_from`. */

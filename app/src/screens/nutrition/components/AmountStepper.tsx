@@ -6,7 +6,8 @@ import { Stepper } from '@/components/forms/Stepper';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatCount, formatInteger } from '@/lib/numbers/format';
-import { GLASS_ML } from '@/lib/nutrition/water';
+import { formatFluidOunces, GLASS_ML } from '@/lib/nutrition/water';
+import { useProfile } from '@/stores/profile';
 
 interface AmountStepperProps {
   /** Completes the screen-reader names "Decrease …" and "Increase …". */
@@ -17,6 +18,7 @@ interface AmountStepperProps {
 }
 
 export function AmountStepper({ label, range, ml, onChange }: AmountStepperProps) {
+  const { units } = useProfile();
   return (
     <View className="py-3">
       <Stepper {...range} label={label} step={GLASS_ML} value={ml} onChange={onChange}>
@@ -25,6 +27,7 @@ export function AmountStepper({ label, range, ml, onChange }: AmountStepperProps
           <Icon icon={GlassWater} color="nutrition" size={16} />
           <Text className="text-muted">{formatCount(ml / GLASS_ML, 'glass', 'glasses')}</Text>
         </View>
+        {units === 'imperial' && <Text variant="caption">{formatFluidOunces(ml)}</Text>}
       </Stepper>
     </View>
   );

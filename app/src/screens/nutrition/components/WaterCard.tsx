@@ -11,9 +11,15 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatCount, formatInteger } from '@/lib/numbers/format';
-import { countRemainingGlasses, formatMillilitres, type WaterDay } from '@/lib/nutrition/water';
+import {
+  countRemainingGlasses,
+  formatFluidOunces,
+  formatMillilitres,
+  type WaterDay,
+} from '@/lib/nutrition/water';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
+import { useProfile } from '@/stores/profile';
 
 import { GLASS_LABEL, useGlassActions } from '../hooks/useGlassActions';
 import { WaterGlass } from './WaterGlass';
@@ -30,6 +36,7 @@ function describeProgress(day: WaterDay, isToday: boolean): string {
 export function WaterCard({ day }: { day: WaterDay }) {
   const navigation = useAppNavigation();
   const isToday = day.date === useToday();
+  const { units } = useProfile();
   const { addGlass, removeGlass } = useGlassActions(day.date);
   const goalText = <Text className="shrink text-muted">of {formatMillilitres(day.goalMl)}</Text>;
   return (
@@ -56,6 +63,11 @@ export function WaterCard({ day }: { day: WaterDay }) {
           <Text variant="label" className="mt-3">
             {describeProgress(day, isToday)}
           </Text>
+          {units === 'imperial' && (
+            <Text variant="caption">
+              {formatFluidOunces(day.ml)} of {formatFluidOunces(day.goalMl)}
+            </Text>
+          )}
         </View>
       </View>
       <View className="flex-row items-center gap-2">
