@@ -39,3 +39,20 @@ test('undoing the deletion of a medication keeps its doses', async ({ page }) =>
 
   await expect.poll(() => pullRecords(email, 'dose_log')).toMatchObject([{ status: 'taken' }]);
 });
+
+test('a write that the phone refuses shows an error and keeps the form', async ({ page }) => {
+  await openTodayAtNine(page, []);
+  await page.getByRole('button', { name: /^Medications/ }).click();
+  await page.getByRole('button', { name: 'Add a medication' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Iron');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
+    };
+  });
+
+  await page.getByRole('button', { name: 'Save medication' }).click();
+
+  await expect(page.getByText(/Couldn't save on this phone/)).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Iron');
+});

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, signIn, signInAsNewMember, test } from './support';
+import { expect, pullRecords, signIn, signInAsNewMember, test } from './support';
+import { pressButton } from './support/account';
 import { finishOnboarding } from './support/onboarding';
-
-async function saveGoodMood(page: Page) {
-  await page.getByRole('button', { name: 'Check in' }).click();
-  await page.getByRole('radio', { name: 'Good' }).click();
-  await page.getByRole('button', { name: 'Save check-in' }).click();
-}
+import { corruptPushedMoods } from './support/sync-failures';
+import { saveGoodMood } from './support/today';
 
 function getGoodMoodTile(page: Page) {
   return page.getByRole('button', { name: /^Mood Good/ });
@@ -68,4 +65,16 @@ test('signing out warns of an unsynced entry', async ({ page }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByText(/1 change has not synced yet/)).toBeVisible();
+});
+
+test('a rejected entry is shown, and syncs on Try again', async ({ page }) => {
+  const email = await signInAsNewMember(page);
+  await corruptPushedMoods(page);
+  await saveGoodMood(page);
+  await pressButton(page, /1 entry couldn't be synced/);
+  await page.unrouteAll();
+
+  await pressButton(page, 'Try again');
+
+  await expect.poll(() => pullRecords(email, 'mood_entry')).toMatchObject([{ score: 4 }]);
 });

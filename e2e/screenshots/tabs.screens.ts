@@ -1,5 +1,15 @@
-import { captureScreen, expect, signIn, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  signIn,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
+import { pressButton } from '../support/account';
 import { finishOnboarding } from '../support/onboarding';
+import { corruptPushedMoods, refuseSyncs } from '../support/sync-failures';
+import { saveGoodMood } from '../support/today';
 
 test('first use', async ({ page, email }) => {
   await signIn(page, email);
@@ -27,6 +37,28 @@ test('a year of use', async ({ page }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Trends' }).click();
   await captureScreen(page, 'trends', { fullHeight: true });
+});
+
+test('a rejected entry', async ({ page }) => {
+  await signInAsNewMember(page, { modules: ['mood', 'sleep'] });
+  await corruptPushedMoods(page);
+  await saveGoodMood(page);
+  await expect(page.getByText("1 entry couldn't be synced.")).toBeVisible();
+  await captureScreen(page, 'today-rejected');
+
+  await pressButton(page, /^Sync status/);
+  await captureScreen(page, 'sync-rejected');
+});
+
+test('a failed sync', async ({ page }) => {
+  await signInAsNewMember(page, { modules: ['mood', 'sleep'] });
+  await refuseSyncs(page);
+  await saveGoodMood(page);
+  await expect(page.getByRole('button', { name: /Can't sync right now/ })).toBeVisible();
+  await captureScreen(page, 'today-sync-failed');
+
+  await pressButton(page, /^Sync status/);
+  await captureScreen(page, 'sync-failed');
 });
 
 test('You and Settings', async ({ page }) => {
