@@ -32,8 +32,3 @@ export function useAccount(): Account {
 export function useApi(): ApiClient {
   return useSessionService().api;
 }
-
-/** The id by which the server knows this device. */
-export function useDeviceId(): string {
-  return useAccountServices().deviceId;
-}

@@ -14,8 +14,3 @@ export function useAccountValue<Value>(key: ValueKey<'account', Value>): Value |
   const store = useAccountValueStore();
   return useSyncExternalStore(store.subscribe, () => store.get(key));
 }
-
-export function useDeviceValue<Value>(key: ValueKey<'device', Value>): Value | null {
-  const store = useDeviceValueStore();
-  return useSyncExternalStore(store.subscribe, () => store.get(key));
-}

@@ -1,11 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { DateTimeField } from '@/components/forms/DateTimeField';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { getSessionName } from '@/lib/calm/sessions';
 import { toLocalInstant, toWallClockDate } from '@/lib/time/local-time';
@@ -20,7 +19,7 @@ export function SessionSheet() {
   const [saved] = useState(() => store.get('session', sessionId)?.data);
   const [session, setSession] = useState(saved);
   const [error, setError] = useState<string>();
-  const { saveRecord, removeRecord } = useRecordActions();
+  const { saveRecord } = useRecordActions();
   const closeForm = useCloseForm();
   if (!session) return <SheetLayout title="This session was deleted">{null}</SheetLayout>;
 
@@ -28,15 +27,17 @@ export function SessionSheet() {
     if (Date.parse(session.started_at) > Date.now()) return setError("That time hasn't come yet.");
     if (saveRecord('session', sessionId, session, 'Session saved')) closeForm();
   };
-  const deleteSession = () => {
-    if (removeRecord('session', sessionId, 'Session deleted')) closeForm();
-  };
   return (
     <SheetLayout
       title={getSessionName(session)}
       hasUnsavedChanges={session !== saved}
       action={
-        <IconButton icon={Trash} color="danger" label="Delete session" onPress={deleteSession} />
+        <DeleteRecordButton
+          entity="session"
+          id={sessionId}
+          label="Delete session"
+          message="Session deleted"
+        />
       }
       footer={<Button label="Save session" onPress={saveSession} />}
     >

@@ -8,6 +8,7 @@ import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { parseTemperature, TEMPERATURE_UNITS, toDisplayTemperature } from '@/lib/cycle/temperature';
+import { toggleItem } from '@/lib/lists/toggle-item';
 import { formatRelativeDate } from '@/lib/time/format';
 import { useRouteParameters } from '@/navigation/hooks';
 import type { EntityData } from '@/services/records/entities';
@@ -77,11 +78,6 @@ export function CycleDaySheet() {
       closeForm();
   }
 
-  function toggleSymptom(symptom: string) {
-    const others = day.symptoms.filter((other) => other !== symptom);
-    setDay({ ...day, symptoms: day.symptoms.includes(symptom) ? others : [...others, symptom] });
-  }
-
   return (
     <SheetLayout
       title={formatRelativeDate(date, today)}
@@ -113,7 +109,7 @@ export function CycleDaySheet() {
         title="Symptoms"
         options={SYMPTOM_OPTIONS}
         selectedValues={day.symptoms}
-        onToggle={toggleSymptom}
+        onToggle={(symptom) => setDay({ ...day, symptoms: toggleItem(day.symptoms, symptom) })}
       />
       <ChipGroup
         title="Ovulation test"

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { parseISO } from 'date-fns';
 import Info from 'lucide-react-native/icons/info';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,10 +10,10 @@ import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { Notice } from '@/components/feedback/Notice';
 import { Chip } from '@/components/forms/Chip';
 import { DateTimeField } from '@/components/forms/DateTimeField';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { getEditEffectiveDate } from '@/lib/medications/doses';
 import { medicationFormSchema } from '@/lib/medications/medication-form';
@@ -50,7 +49,7 @@ export function MedicationSheet() {
     control,
     name: ['name', 'dose', 'times', 'start', 'end'],
   });
-  const { saveRecord, removeRecord } = useRecordActions();
+  const { saveRecord } = useRecordActions();
   const closeForm = useCloseForm();
   const suggestions = formState.dirtyFields.name ? suggestMedicationNames(name) : [];
   const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted };
@@ -65,21 +64,17 @@ export function MedicationSheet() {
     if (saveRecord('medication', id, data, 'Medication saved')) closeForm();
   });
 
-  function deleteMedication() {
-    if (removeRecord('medication', id, 'Medication and its history deleted')) closeForm();
-  }
-
   return (
     <SheetLayout
       title={saved ? 'Edit medication' : 'Add a medication'}
       hasUnsavedChanges={formState.isDirty}
       action={
         saved && (
-          <IconButton
-            icon={Trash}
-            color="danger"
+          <DeleteRecordButton
+            entity="medication"
+            id={id}
             label="Delete medication"
-            onPress={deleteMedication}
+            message="Medication and its history deleted"
           />
         )
       }

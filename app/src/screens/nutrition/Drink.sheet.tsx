@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { InstantField } from '@/components/forms/InstantField';
-import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { createDrinkFormSchema } from '@/lib/nutrition/entry-forms';
 import { DRINK_ML_RANGE, GLASS_ML } from '@/lib/nutrition/water';
@@ -19,7 +18,7 @@ const drinkFormSchema = createDrinkFormSchema(() => Date.now());
 
 export function DrinkSheet() {
   const { entryId } = useRouteParameters<'Drink'>();
-  const { saved, saveEntry, deleteEntry } = useEntryEditor('water_entry', entryId, 'Drink');
+  const { id, saved, saveEntry } = useEntryEditor('water_entry', entryId, 'Drink');
   const [{ ml, ...instant }] = useState(
     () => saved ?? { ml: GLASS_ML, ...toLocalInstant(new Date()) },
   );
@@ -33,7 +32,12 @@ export function DrinkSheet() {
       hasUnsavedChanges={formState.isDirty}
       action={
         saved && (
-          <IconButton icon={Trash} color="danger" label="Delete drink" onPress={deleteEntry} />
+          <DeleteRecordButton
+            entity="water_entry"
+            id={id}
+            label="Delete drink"
+            message="Drink deleted"
+          />
         )
       }
       footer={<Button label="Save drink" onPress={handleSubmit(saveEntry)} />}

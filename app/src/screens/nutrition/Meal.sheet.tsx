@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/forms/Chip';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { InstantField } from '@/components/forms/InstantField';
-import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { createMealFormSchema } from '@/lib/nutrition/entry-forms';
 import { createEntryInstant } from '@/lib/nutrition/entry-time';
@@ -39,7 +38,7 @@ function createBlankMeal(date: string): MealData {
 export function MealSheet() {
   const today = useToday();
   const { entryId, date = today } = useRouteParameters<'Meal'>();
-  const { saved, saveEntry, deleteEntry } = useEntryEditor('meal_entry', entryId, 'Meal');
+  const { id, saved, saveEntry } = useEntryEditor('meal_entry', entryId, 'Meal');
   const [defaultValues] = useState(() => toFormValues(saved ?? createBlankMeal(date)));
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(mealFormSchema),
@@ -62,7 +61,12 @@ export function MealSheet() {
       hasUnsavedChanges={formState.isDirty}
       action={
         saved && (
-          <IconButton icon={Trash} color="danger" label="Delete meal" onPress={deleteEntry} />
+          <DeleteRecordButton
+            entity="meal_entry"
+            id={id}
+            label="Delete meal"
+            message="Meal deleted"
+          />
         )
       }
       footer={<Button label="Save meal" onPress={handleSubmit(saveEntry)} />}

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { parseISO } from 'date-fns';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -9,8 +8,8 @@ import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { ClockTimeField } from '@/components/forms/ClockTimeField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { getDurationMinutes, type SleepEntry } from '@/lib/sleep/entry';
 import {
@@ -42,7 +41,7 @@ export function SleepEntrySheet() {
   const { entryId } = useRouteParameters<'SleepEntry'>();
   const { random } = useDevice();
   const store = useRecordStore();
-  const { saveRecord, removeRecord } = useRecordActions();
+  const { saveRecord } = useRecordActions();
   const closeForm = useCloseForm();
   const [id] = useState(() => entryId ?? random.createUuid());
   const [savedEntry] = useState(() => store.getFullData('sleep_entry', id));
@@ -75,17 +74,18 @@ export function SleepEntrySheet() {
     if (saveRecord('sleep_entry', id, entry, 'Sleep saved')) closeForm();
   });
 
-  function deleteEntry() {
-    if (removeRecord('sleep_entry', id, 'Sleep deleted')) closeForm();
-  }
-
   return (
     <SheetLayout
       title={savedEntry ? 'Edit sleep' : 'Log sleep'}
       hasUnsavedChanges={form.formState.isDirty}
       action={
         savedEntry && (
-          <IconButton icon={Trash} color="danger" label="Delete sleep" onPress={deleteEntry} />
+          <DeleteRecordButton
+            entity="sleep_entry"
+            id={id}
+            label="Delete sleep"
+            message="Sleep deleted"
+          />
         )
       }
       footer={<Button label="Save sleep" onPress={saveEntry} />}

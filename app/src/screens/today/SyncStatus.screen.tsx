@@ -1,12 +1,7 @@
-import { format } from 'date-fns';
-
 import { StateCard } from '@/components/feedback/StateCard';
-import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { useTimestampFormat } from '@/components/hooks/useTimestampFormat';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { toCalendarDate } from '@/lib/time/calendar';
-import { formatRelativeDate } from '@/lib/time/format';
-import { useToday } from '@/stores/clock';
 import { useRejectedRecords, useSyncService, useSyncStatus } from '@/stores/sync';
 
 import { RejectedRecordCard } from './components/RejectedRecordCard';
@@ -16,8 +11,7 @@ export function SyncStatusScreen() {
   const status = useSyncStatus();
   const syncService = useSyncService();
   const rejectedRecords = useRejectedRecords();
-  const formatTime = useTimeFormat();
-  const today = useToday();
+  const formatTimestamp = useTimestampFormat();
   const syncedAt = status.lastSyncedAt === null ? null : new Date(status.lastSyncedAt);
   return (
     <StackLayout title="Sync">
@@ -32,8 +26,7 @@ export function SyncStatusScreen() {
       />
       {syncedAt && (
         <Text variant="caption" className="text-center">
-          Last synced: {formatRelativeDate(toCalendarDate(syncedAt), today)},{' '}
-          {formatTime(format(syncedAt, 'HH:mm'))}
+          Last synced: {formatTimestamp(syncedAt.toISOString())}
         </Text>
       )}
       {rejectedRecords.map((record) => (

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Camera from 'lucide-react-native/icons/camera';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { InstantField } from '@/components/forms/InstantField';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { toLocalInstant } from '@/lib/time/local-time';
 import { CONTEXTS_BY_TYPE, type VitalType } from '@/lib/vitals/reading';
@@ -38,7 +37,7 @@ export function VitalReadingSheet() {
   const navigation = useAppNavigation();
   const { random } = useDevice();
   const store = useRecordStore();
-  const { saveRecord, removeRecord } = useRecordActions();
+  const { saveRecord } = useRecordActions();
   const closeForm = useCloseForm();
   const [id] = useState(() => parameters.readingId ?? random.createUuid());
   const [savedReading] = useState(() => store.getFullData('vital_reading', id));
@@ -75,17 +74,18 @@ export function VitalReadingSheet() {
     if (saveRecord('vital_reading', id, reading, 'Reading saved')) closeForm();
   });
 
-  function deleteReading() {
-    if (removeRecord('vital_reading', id, 'Reading deleted')) closeForm();
-  }
-
   return (
     <SheetLayout
       title={savedReading ? `Edit ${TYPE_LABELS[type].toLowerCase()}` : 'Add a reading'}
       hasUnsavedChanges={Object.keys(form.formState.dirtyFields).some((name) => name !== 'type')}
       action={
         savedReading && (
-          <IconButton icon={Trash} color="danger" label="Delete reading" onPress={deleteReading} />
+          <DeleteRecordButton
+            entity="vital_reading"
+            id={id}
+            label="Delete reading"
+            message="Reading deleted"
+          />
         )
       }
       footer={<Button label="Save reading" onPress={saveReading} />}

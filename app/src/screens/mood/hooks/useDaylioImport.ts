@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { waitForPaint } from '@/components/feedback/wait-for-paint';
 import { DaylioFileError } from '@/lib/daylio/errors';
 import {
   buildImportedEntries,
@@ -23,11 +24,6 @@ type ImportState =
   | { phase: 'saving'; savedCount: number; entryCount: number }
   | { phase: 'finished'; entryCount: number }
   | { phase: 'failed'; title: string; message: string };
-
-/** Lets the screen draw its busy state before work that blocks the JavaScript thread. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
 
 export function useDaylioImport() {
   const { files, haptics, random } = useDevice();

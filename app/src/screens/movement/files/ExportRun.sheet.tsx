@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
+import { waitForPaint } from '@/components/feedback/wait-for-paint';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { exportGpx } from '@/lib/gpx/export-gpx';
@@ -20,7 +21,6 @@ import { useProfile } from '@/stores/profile';
 
 import { RouteMap } from '../components/RouteMap';
 import { useFullWorkout } from '../hooks/useWorkouts';
-import { waitForPaint } from './wait-for-paint';
 
 const TITLE = 'Export as GPX';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { waitForPaint } from '@/components/feedback/wait-for-paint';
 import { GpxError, MAX_GPX_BYTES } from '@/lib/gpx/errors';
 import type { GpxTiming } from '@/lib/gpx/import-gpx';
 import { type ParsedGpx, parseGpx } from '@/lib/gpx/parse-gpx';
@@ -10,8 +11,6 @@ import type { RecordStore } from '@/services/records/record-store';
 import { useDevice } from '@/stores/device';
 import { useProfile } from '@/stores/profile';
 import { useRecordStore } from '@/stores/records';
-
-import { waitForPaint } from './wait-for-paint';
 
 const UNREADABLE_MESSAGE = 'This file couldn’t be opened. Save it to your phone and try again.';
 

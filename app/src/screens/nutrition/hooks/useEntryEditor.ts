@@ -7,13 +7,13 @@ import { useDevice } from '@/stores/device';
 import { useRecordStore } from '@/stores/records';
 
 interface EntryEditor<Entity extends 'meal_entry' | 'water_entry'> {
+  id: string;
   /** The entry as it was when the sheet opened; undefined for a new one. */
   saved: RecordData<Entity> | undefined;
   saveEntry: (data: EntityData<Entity>) => void;
-  deleteEntry: () => void;
 }
 
-/** Saves or deletes a sheet's entry and closes the sheet. `noun` starts the confirmation. */
+/** Saves a sheet's entry and closes the sheet. `noun` starts the confirmation. */
 export function useEntryEditor<Entity extends 'meal_entry' | 'water_entry'>(
   entity: Entity,
   entryId: string | undefined,
@@ -23,15 +23,13 @@ export function useEntryEditor<Entity extends 'meal_entry' | 'water_entry'>(
   const { random } = useDevice();
   const [id] = useState(() => entryId ?? random.createUuid());
   const [saved] = useState(() => store.get(entity, id)?.data);
-  const { saveRecordWithUndo, removeRecord } = useRecordActions();
+  const { saveRecordWithUndo } = useRecordActions();
   const closeForm = useCloseForm();
   return {
+    id,
     saved,
     saveEntry(data) {
       if (saveRecordWithUndo(entity, id, data, `${noun} saved`)) closeForm();
-    },
-    deleteEntry() {
-      if (removeRecord(entity, id, `${noun} deleted`)) closeForm();
     },
   };
 }

@@ -7,9 +7,8 @@ import { getMoodColor } from '@/components/mood/mood-scores';
 import { Text } from '@/components/Text';
 import { useColor } from '@/components/theme/colors';
 import { Touchable } from '@/components/Touchable';
+import { toggleItem } from '@/lib/lists/toggle-item';
 import { listFeelings } from '@/lib/mood/feelings';
-
-import { toggleItem } from '../../toggle-item';
 
 interface FeelingPickerProps {
   score: number;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/forms/Chip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { toggleItem } from '@/lib/lists/toggle-item';
 import { orderRecentTagsFirst } from '@/lib/mood/tags';
 import { shiftDate } from '@/lib/time/calendar';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -14,7 +15,6 @@ import { useToday } from '@/stores/clock';
 import { useMoodEntries } from '../../hooks/useMoodEntries';
 import { useMoodTags } from '../../hooks/useMoodTags';
 import { getTagIcon } from '../../tag-icons';
-import { toggleItem } from '../../toggle-item';
 import { NewTagForm } from '../tags/NewTagForm';
 
 const RECENT_DAY_COUNT = 7;

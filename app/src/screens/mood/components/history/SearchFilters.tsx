@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/forms/Chip';
+import { toggleItem } from '@/lib/lists/toggle-item';
 
 import { useMoodTags } from '../../hooks/useMoodTags';
 import { getTagIcon } from '../../tag-icons';
-import { toggleItem } from '../../toggle-item';
 import { FaceButtons } from '../FaceButtons';
 
 export interface SearchFilterValues {
