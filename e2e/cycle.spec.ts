@@ -53,6 +53,19 @@ test('pregnancy mode shows the weeks in place of estimates', async ({ page }) =>
   await expect(page.getByText('Next period')).toHaveCount(0);
 });
 
+test('deleting an ended pregnancy record brings the estimates back', async ({ page }) => {
+  const data = { due_date: '2026-10-08', active: false, ended_on: '2026-01-10' };
+  await openCycle(page, '2026-01-12T17:00:00Z', [
+    createPeriodDay('2026-01-01'),
+    { entity: 'pregnancy', data },
+  ]);
+
+  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await page.getByRole('button', { name: 'Delete the record of 10 Jan 2026' }).click();
+
+  await expect(page.getByText('29 Jan', { exact: true })).toBeVisible();
+});
+
 for (const timezoneId of ['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Tongatapu']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });

@@ -1,13 +1,12 @@
 import { parseISO } from 'date-fns';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { useToasts } from '@/components/feedback/useToasts';
 import { DateTimeField } from '@/components/forms/DateTimeField';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { PREGNANCY_DAY_COUNT } from '@/lib/cycle/pregnancy';
@@ -15,6 +14,7 @@ import { shiftDate, toCalendarDate } from '@/lib/time/calendar';
 import { useToday } from '@/stores/clock';
 import { useDevice } from '@/stores/device';
 
+import { EndedPregnancies } from './components/EndedPregnancies';
 import { useCycle } from './hooks/useCycle';
 
 const MAXIMUM_OVERDUE_DAY_COUNT = 28;
@@ -29,7 +29,7 @@ export function PregnancySheet() {
   );
   const [isEnding, setIsEnding] = useState(false);
   const [endDate, setEndDate] = useState(today);
-  const { saveRecord, removeRecord } = useRecordActions();
+  const { saveRecord } = useRecordActions();
   const { showMessage } = useToasts();
   const closeForm = useCloseForm();
 
@@ -74,11 +74,11 @@ export function PregnancySheet() {
       title="Pregnancy mode"
       action={
         saved && (
-          <IconButton
-            icon={Trash}
-            color="danger"
+          <DeleteRecordButton
+            entity="pregnancy"
+            id={saved.id}
             label="Delete this record"
-            onPress={() => removeRecord('pregnancy', saved.id, 'Record deleted') && closeForm()}
+            message="Record deleted"
           />
         )
       }
@@ -107,6 +107,7 @@ export function PregnancySheet() {
         maximumDate={parseISO(shiftDate(today, PREGNANCY_DAY_COUNT))}
         onChange={(date) => setDueDate(toCalendarDate(date))}
       />
+      {!saved && <EndedPregnancies />}
     </SheetLayout>
   );
 }
