@@ -209,7 +209,7 @@ test('a protected account is warned before leaving onboarding', async ({ page })
   const { email, recoveryCode } = await createProtectedAccount();
   await openNewSignInLink(page, email);
   await fillRecoveryCode(page, recoveryCode);
-  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Sign in with the code');
   await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
 
   await pressButton(page, 'Back to sign-in');
