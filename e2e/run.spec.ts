@@ -50,17 +50,21 @@ test('an interrupted run is saved from Today', async ({ page }) => {
   await expect.poll(() => pullRecords(email, 'workout')).toHaveLength(1);
 });
 
-test('denied location shows the reason and a settings link', async ({ page }) => {
-  await signInAsRunner(page, { answer: 'blocked' });
-  await openRunScreen(page);
-  await getButton(page, 'Continue').click();
+test(
+  'denied location shows the reason and a settings link',
+  { tag: '@acceptance-10' },
+  async ({ page }) => {
+    await signInAsRunner(page, { answer: 'blocked' });
+    await openRunScreen(page);
+    await getButton(page, 'Continue').click();
 
-  await expect(page.getByText(/can't draw your route or measure distance/)).toBeVisible();
-  await Promise.all([
-    page.waitForEvent('console', (message) => message.text().includes('system settings')),
-    getButton(page, 'Open settings').click(),
-  ]);
-});
+    await expect(page.getByText(/can't draw your route or measure distance/)).toBeVisible();
+    await Promise.all([
+      page.waitForEvent('console', (message) => message.text().includes('system settings')),
+      getButton(page, 'Open settings').click(),
+    ]);
+  },
+);
 
 test('the run screen opens on return from turning on precise location', async ({ page }) => {
   await signInAsRunner(page, { access: 'approximate' });
