@@ -4,7 +4,10 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { createMoodEntry } from '../app/test/mood-entry';
 import { callDevRoute, expect, pullRecords, signIn, signInAsNewMember, test } from './support';
+import { pressButton } from './support/account';
 import { deleteAccount, openPrivacy } from './support/privacy';
+import { refuseSyncs } from './support/sync-failures';
+import { saveGoodMood } from './support/today';
 
 function signInWithJournal(page: Page): Promise<string> {
   return signInAsNewMember(page, {
@@ -118,4 +121,16 @@ test('signing in before the removal can undo the deletion', async ({ page, openP
 
   await expect(secondPhone.getByRole('button', { name: 'Add an entry' })).toBeVisible();
   expect(await dumpPhone(secondPhone)).toContain('MARKER');
+});
+
+test('deleting the account warns of an entry whose sync fails', async ({ page }) => {
+  await signInAsNewMember(page);
+  await refuseSyncs(page);
+  await saveGoodMood(page);
+  await openPrivacy(page);
+
+  await pressButton(page, /^Delete account/);
+  await pressButton(page, 'Delete my account');
+
+  await expect(page.getByText(/1 change that can't sync will be lost now/)).toBeVisible();
 });

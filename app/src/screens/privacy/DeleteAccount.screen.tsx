@@ -80,7 +80,8 @@ export function DeleteAccountScreen() {
 function DeleteDialog({ onClose }: { onClose: () => void }) {
   const sessionService = useSessionService();
   const syncService = useSyncService();
-  const { rejectedCount } = useSyncStatus();
+  const { phase, queuedCount, rejectedCount } = useSyncStatus();
+  const lostCount = rejectedCount + (phase === 'idle' ? 0 : queuedCount);
   const preview = useDeletionPreview();
   const deletion = useMutation({
     async mutationFn() {
@@ -94,15 +95,13 @@ function DeleteDialog({ onClose }: { onClose: () => void }) {
       await sessionService.deleteAccount();
     },
   });
-  const rejectedNote =
-    rejectedCount > 0
-      ? ` ${formatCount(rejectedCount, 'change')} that couldn't sync will be lost now.`
-      : '';
+  const lossNote =
+    lostCount > 0 ? ` ${formatCount(lostCount, 'change')} that can't sync will be lost now.` : '';
   return (
     <ConfirmDialog
       isOpen
       title="Delete your account?"
-      message={`You'll be signed out now, and your records will be removed in 14 days.${describeCancellations(preview.data)}${rejectedNote}`}
+      message={`You'll be signed out now, and your records will be removed in 14 days.${describeCancellations(preview.data)}${lossNote}`}
       action={{
         label: 'Delete account',
         isBusy: deletion.isPending || preview.isFetching,
