@@ -29,4 +29,8 @@ test('first use and pregnancy', async ({ page }) => {
   await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
   await page.getByRole('button', { name: 'Turn off pregnancy mode' }).click();
   await captureScreen(page, 'pregnancy-end');
+
+  await page.getByRole('button', { name: 'Turn off', exact: true }).click();
+  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await captureScreen(page, 'pregnancy-ended');
 });
