@@ -4,7 +4,7 @@ import type { ApiClient } from '@/services/api/client';
 import type { Account } from '@/services/api/types';
 import type { Session } from '@/services/session/local-session';
 import type { SessionService } from '@/services/session/session.service';
-import { useAccountServices, useServices } from './services';
+import { useServices } from './services';
 
 export type { Account, Session };
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createTestDevice } from '../../../test/device';
 import { createMoodEntry } from '../../../test/mood-entry';
-import { createErrorResponse, createSyncReply } from '../../../test/scripted-api';
+import { createAccount, createErrorResponse, createSyncReply } from '../../../test/scripted-api';
 import { startServices } from '../../../test/start-services';
-import { ACCOUNT, storeSession } from '../../../test/stored-session';
+import { storeSession } from '../../../test/stored-session';
 import { getErrorMessage } from '../api/error-messages';
 import { defineAccountValue } from '../storage/value-store';
 import { downloadExport } from './download-export';
@@ -73,7 +73,7 @@ describe('exporting', () => {
   });
 
   it('says what to do after a refused download', async () => {
-    app.server.setHandler('GET /account', () => ACCOUNT);
+    app.server.setHandler('GET /account', () => createAccount());
     device.files.download = async () => {
       throw new Error('Unable to download');
     };
