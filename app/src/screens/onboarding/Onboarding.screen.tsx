@@ -14,6 +14,7 @@ import { MedicalNotice } from '@/components/profile/MedicalNotice';
 import { ModuleSwitches } from '@/components/profile/ModuleSwitches';
 import { ProfileFields, useProfileForm } from '@/components/profile/ProfileFields';
 import { UnitsControl } from '@/components/profile/UnitsControl';
+import { StepHeader } from '@/components/StepHeader';
 import { Text } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
 import { toModuleFields } from '@/lib/profile/module-fields';
