@@ -56,3 +56,12 @@ test('a write that the phone refuses shows an error and keeps the form', async (
   await expect(page.getByText(/Couldn't save on this phone/)).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Iron');
 });
+
+test("last night's dose stays due after midnight, and is not one of today's", async ({ page }) => {
+  await openTodayAtNine(page, [{ ...IRON, data: { ...IRON.data, times: ['23:30'] } }]);
+
+  await page.clock.fastForward('15:30:00');
+
+  await expect(page.getByRole('button', { name: 'Mark Iron as taken' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Medications 0 of 1/ })).toBeVisible();
+});

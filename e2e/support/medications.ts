@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { TestRecord } from './api';
 import { signInAsNewMember } from './sign-in';
 
-export const IRON: TestRecord = {
+export const IRON = {
   entity: 'medication',
   id: '7b0c9a52-3f1e-4d6a-9c38-5e2f8a1b4c70',
   data: {
@@ -15,7 +15,7 @@ export const IRON: TestRecord = {
     created_at: '2026-03-09T12:00:00.000Z',
     past_schedules: [],
   },
-};
+} satisfies TestRecord;
 
 /** Signs in on 10 March 2026, while the 08:00 dose of IRON is due. */
 export async function openTodayAtNine(page: Page, records: TestRecord[]): Promise<string> {

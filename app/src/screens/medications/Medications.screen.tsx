@@ -14,12 +14,13 @@ import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { computeAdherence } from '@/lib/medications/doses';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useToday } from '@/stores/clock';
 import { useAllRecords } from '@/stores/records';
 
 import { AdherenceChart, useAdherenceDoses } from './components/AdherenceChart';
 import { DoseRow } from './components/DoseRow';
 import { MedicationList } from './components/MedicationList';
-import { useTodayDoses } from './hooks/useDoses';
+import { useDoses, useTodayDoses } from './hooks/useDoses';
 
 export function MedicationsScreen() {
   const navigation = useAppNavigation();
@@ -69,7 +70,9 @@ export function MedicationsScreen() {
 }
 
 function TodayDoses() {
-  const doses = useTodayDoses();
+  const today = useToday();
+  const doses = useDoses(today, today);
+  const listedDoses = useTodayDoses();
   const { taken } = computeAdherence(doses);
   return (
     <>
@@ -90,9 +93,9 @@ function TodayDoses() {
           <Text variant="heading">No doses today</Text>
         )}
       </Card>
-      {doses.length > 0 && (
+      {listedDoses.length > 0 && (
         <ListGroup>
-          {doses.map((dose) => (
+          {listedDoses.map((dose) => (
             <DoseRow key={dose.id} dose={dose} />
           ))}
         </ListGroup>

@@ -5,17 +5,19 @@ import { useTimeFormat } from '@/components/hooks/useTimeFormat';
 import { ModuleTile } from '@/components/ModuleTile';
 import { computeAdherence } from '@/lib/medications/doses';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useToday } from '@/stores/clock';
 import { useHasRecords } from '@/stores/records';
 
-import { useTodayDoses } from '../hooks/useDoses';
+import { useDoses, useTodayDoses } from '../hooks/useDoses';
 
 export function MedicationsTile() {
   const navigation = useAppNavigation();
   const formatTime = useTimeFormat();
   const hasMedications = useHasRecords(['medication']);
-  const doses = useTodayDoses();
+  const today = useToday();
+  const doses = useDoses(today, today);
   const { taken } = computeAdherence(doses);
-  const next = doses.find(({ status }) => status === 'due' || status === 'upcoming');
+  const next = useTodayDoses().find(({ status }) => status === 'due' || status === 'upcoming');
   const caption = next ? `Next ${formatTime(next.time)}` : 'doses taken';
   return (
     <ModuleTile
