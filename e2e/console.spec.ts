@@ -79,6 +79,20 @@ test('a status filter hides the other bookings of the day', async ({ page }) => 
   await expect(getBookingCard(page, confirmed)).toBeHidden();
 });
 
+test('the list offers a refresh when the counts show a new booking', async ({ page }) => {
+  const listed = await arrangeConsoleBooking('confirmed');
+  await page.clock.install();
+  await signInAsOperator(page);
+  await selectConsoleDate(page, listed.date);
+  await expect(getBookingCard(page, listed)).toBeVisible();
+  const added = await arrangeConsoleBooking('confirmed', { date: listed.date });
+
+  await page.clock.fastForward(30_000);
+  await pressButton(page, /^These bookings have changed/);
+
+  await expect(getBookingCard(page, added)).toBeVisible();
+});
+
 test('double taps advance one stage, which the list then shows', async ({ page }) => {
   const booking = await arrangeConsoleBooking('confirmed');
   await openAsOperator(page, booking);

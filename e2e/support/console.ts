@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import type { ConsoleBooking } from '@/lib/labs/console';
+import type { Booking } from '@/lib/labs/types';
 import { countDaysBetween, getWeekStart, shiftDate } from '@/lib/time/calendar';
 import { formatDate } from '@/lib/time/format';
 import { pressButton } from './account';
 import { callDevRoute, createEmailAddress, getApiClient } from './api';
+import { arrangeBooking } from './bookings';
 import { signIn } from './sign-in';
 
 const LAB_DATE_FORMAT = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/New_York' });
@@ -12,7 +13,7 @@ const LAB_DATE_FORMAT = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/Ne
 // All tests share one lab, so each takes a past day that holds few other bookings.
 let pastDayCount = 14;
 
-export type ArrangedBooking = Pick<ConsoleBooking, 'id' | 'contact' | 'refunds'> & { date: string };
+export type ArrangedBooking = Booking & { date: string };
 
 interface BookingOptions {
   email?: string;
@@ -38,9 +39,8 @@ export async function arrangeConsoleBooking(
     ...arrangement
   }: BookingOptions = {},
 ): Promise<ArrangedBooking> {
-  const response = await callDevRoute('/bookings', {
+  const booking = await arrangeBooking(email, {
     ...arrangement,
-    email,
     state,
     slot_start: `${date}T${utcTime}:00Z`,
     contact: {
@@ -50,7 +50,7 @@ export async function arrangeConsoleBooking(
       phone: '+1 202 555 0142',
     },
   });
-  return { ...((await response.json()) as ArrangedBooking), date };
+  return { ...booking, date };
 }
 
 async function createOperator(): Promise<string> {
