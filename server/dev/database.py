@@ -43,8 +43,8 @@ def create_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_INI_PATH, attributes={"database_url": database_url})
 
 
-async def create_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it to the latest revision."""
+async def create_database(database_url: str, revision: str = "head") -> None:
+    """Create the database if it is missing, and migrate it to `revision`."""
     try:
         connection = await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
         await connection.close()
@@ -54,7 +54,7 @@ async def create_database(database_url: str) -> None:
             database_url, f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"
         )
     # migrations/env.py starts its own event loop.
-    await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), "head")
+    await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), revision)
 
 
 async def drop_database(database_url: str) -> None:
@@ -63,11 +63,11 @@ async def drop_database(database_url: str) -> None:
 
 
 @asynccontextmanager
-async def create_temporary_database(name_prefix: str) -> AsyncIterator[str]:
+async def create_temporary_database(name_prefix: str, revision: str = "head") -> AsyncIterator[str]:
     """Yield the URL of a new, migrated database on the server that DATABASE_URL names."""
     database_url = replace_database_name(get_database_url(), f"{name_prefix}_{uuid4().hex[:12]}")
     try:
-        await create_database(database_url)
+        await create_database(database_url, revision)
         yield database_url
     finally:
         await drop_database(database_url)
