@@ -22,6 +22,7 @@ import { PdfView } from '@/device/native/pdf-view';
 import { createPulseCamera } from '@/device/native/pulse-camera';
 import { random } from '@/device/native/random';
 import { secureStore } from '@/device/native/secure-store';
+import { sockets } from '@/device/native/sockets';
 import { speech } from '@/device/native/speech';
 import { steps } from '@/device/native/steps';
 import { storage } from '@/device/native/storage';
@@ -51,6 +52,7 @@ const device: DeviceServices = {
   pulseCamera: createPulseCamera(),
   random,
   secureStore,
+  sockets,
   speech,
   steps,
   storage,

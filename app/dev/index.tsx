@@ -22,6 +22,7 @@ import { PdfView } from './device/pdf-view';
 import { pulseCamera } from './device/pulse-camera';
 import { random } from './device/random';
 import { secureStore } from './device/secure-store';
+import { sockets } from './device/sockets';
 import { speech } from './device/speech';
 import { steps } from './device/steps';
 import { storage } from './device/storage';
@@ -50,6 +51,7 @@ const device: DeviceServices = {
   pulseCamera,
   random,
   secureStore,
+  sockets,
   speech,
   steps,
   storage,

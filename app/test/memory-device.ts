@@ -6,6 +6,7 @@ import { createMemoryFiles } from './files';
 import { createMemoryLocation, createMemorySpeech } from './location';
 import { createMemorySecureStore, createMemoryStorage } from './memory-storage';
 import { createTestNotifications } from './notifications';
+import { createScriptedSockets } from './sockets';
 
 function createMemoryNetwork() {
   const changes = createEmitter<boolean>();
@@ -63,6 +64,7 @@ export function createMemoryDevice() {
       createBytes: (byteCount: number) => new Uint8Array(randomBytes(byteCount)),
     },
     secureStore: createMemorySecureStore(),
+    sockets: createScriptedSockets(),
     speech: createMemorySpeech(),
     storage: createMemoryStorage(),
   };

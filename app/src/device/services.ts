@@ -19,6 +19,7 @@ import type { PdfViewProps } from './pdf-view';
 import type { PulseCamera } from './pulse-camera';
 import type { Random } from './random';
 import type { SecureStore } from './secure-store';
+import type { Sockets } from './sockets';
 import type { Speech } from './speech';
 import type { Steps } from './steps';
 import type { DeviceStorage } from './storage';
@@ -46,6 +47,7 @@ export interface DeviceServices {
   pulseCamera: PulseCamera;
   random: Random;
   secureStore: SecureStore;
+  sockets: Sockets;
   speech: Speech;
   steps: Steps;
   storage: DeviceStorage;
