@@ -9,6 +9,7 @@ import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { InstantField } from '@/components/forms/InstantField';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
+import { useGlucoseUnit } from '@/components/hooks/useVitalUnits';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { toLocalInstant } from '@/lib/time/local-time';
 import { CONTEXTS_BY_TYPE, type VitalType } from '@/lib/vitals/reading';
@@ -27,7 +28,6 @@ import { ContextChips } from './components/ContextChips';
 import { GlucoseUnitControl } from './components/GlucoseUnitControl';
 import { ValueFields } from './components/ValueFields';
 import { PERIODS, useReadingsInPeriod } from './hooks/useReadings';
-import { useGlucoseUnit } from './hooks/useVitalUnits';
 import { TYPE_LABELS, TYPE_OPTIONS } from './vital-labels';
 
 const ESTIMATE_HINT = 'A camera estimate. If you change the number, it is saved as your own.';

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { StateCard } from '@/components/feedback/StateCard';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
+import { useGlucoseUnit } from '@/components/hooks/useVitalUnits';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { summarizeReadings } from '@/lib/vitals/statistics';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
@@ -16,7 +17,6 @@ import { PeriodStatistics } from './components/PeriodStatistics';
 import { ReadingsChart } from './components/ReadingsChart';
 import { RecentReadings } from './components/RecentReadings';
 import { PERIODS, useReadingsInPeriod } from './hooks/useReadings';
-import { useGlucoseUnit } from './hooks/useVitalUnits';
 import { TYPE_ICONS, TYPE_LABELS } from './vital-labels';
 
 type PeriodName = keyof typeof PERIODS;

@@ -1,7 +1,6 @@
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
+import { useSaveGlucoseUnit } from '@/components/hooks/useVitalUnits';
 import type { GlucoseUnit } from '@/lib/vitals/units';
-
-import { useSaveGlucoseUnit } from '../hooks/useVitalUnits';
 
 const OPTIONS = [
   { value: 'mmol/L', label: 'mmol/L' },

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { Figure } from '@/components/Figure';
+import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/lib/numbers/format';
 import { CONTEXTS_BY_TYPE, type VitalReading, type VitalType } from '@/lib/vitals/reading';
 import { averageByContext, type ReadingSummary } from '@/lib/vitals/statistics';
 import { formatDifference, formatValues } from '@/lib/vitals/units';
 
-import { useDisplayUnits } from '../hooks/useVitalUnits';
 import { CONTEXT_LABELS } from '../vital-labels';
 
 interface PeriodStatisticsProps {

@@ -1,4 +1,5 @@
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { formatRelativeDate } from '@/lib/time/format';
@@ -9,7 +10,6 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 
 import type { ReadingRecord } from '../hooks/useReadings';
-import { useDisplayUnits } from '../hooks/useVitalUnits';
 import { CONTEXT_LABELS, TYPE_ICONS } from '../vital-labels';
 
 interface ReadingRowProps {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { LineChart, type LineSeries } from '@/components/charts/LineChart';
 import { Figure } from '@/components/Figure';
+import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { Text } from '@/components/Text';
 import { type ColorName, useColor } from '@/components/theme/colors';
 import { getDateAxisLabels } from '@/lib/charts/date-labels';
@@ -17,7 +18,6 @@ import {
 import { formatValues } from '@/lib/vitals/units';
 import { useToday } from '@/stores/clock';
 
-import { useDisplayUnits } from '../hooks/useVitalUnits';
 import { TYPE_LABELS } from '../vital-labels';
 
 const DIASTOLIC_COLOR = 'nutrition';

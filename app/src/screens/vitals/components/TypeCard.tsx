@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
+import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
@@ -14,7 +15,6 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 
 import { PERIODS, useReadingsInPeriod } from '../hooks/useReadings';
-import { useDisplayUnits } from '../hooks/useVitalUnits';
 import { TYPE_ICONS, TYPE_LABELS } from '../vital-labels';
 import { Sparkline } from './Sparkline';
 

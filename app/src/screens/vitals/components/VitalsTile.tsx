@@ -1,6 +1,7 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { ModuleTile } from '@/components/ModuleTile';
 import { getLocalTime } from '@/lib/time/local-time';
 import type { VitalReading } from '@/lib/vitals/reading';
@@ -8,8 +9,6 @@ import { formatValues } from '@/lib/vitals/units';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 import { useRecordsInRange } from '@/stores/records';
-
-import { useDisplayUnits } from '../hooks/useVitalUnits';
 
 export function VitalsTile() {
   const navigation = useAppNavigation();

@@ -1,7 +1,8 @@
-import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { type DisplayUnits, getDisplayUnits, type GlucoseUnit } from '@/lib/vitals/units';
 import { useProfile } from '@/stores/profile';
 import { useRecord } from '@/stores/records';
+
+import { useRecordActions } from './useRecordActions';
 
 const SETTINGS_ID = 'vitals_settings';
 
