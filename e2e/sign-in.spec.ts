@@ -78,6 +78,7 @@ test('onboarding cannot finish until the medical notice is accepted', async ({ p
 test('staff get no member tabs', async ({ page }) => {
   await signIn(page, 'professional@example.com');
 
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'You', exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Today' })).toHaveCount(0);
 });

@@ -57,3 +57,8 @@ svg {
 [role='dialog'] > div {
   overflow: clip;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea[aria-label='Message'] {
+  field-sizing: content;
+}

@@ -13,6 +13,7 @@ const HARMLESS_ERRORS = [
   /status of 404 .*\/favicon\.ico$/,
   // Chromium logs every refused or offline request, even one that the app handles.
   new RegExp(`^Failed to load resource: (net::|.* status of 4\\d\\d).* http://${APP_API_HOST}/`),
+  new RegExp(`^WebSocket connection to 'ws://${APP_API_HOST}/chat' failed: .*net::`),
 ];
 
 class ErrorLog {

@@ -8,7 +8,7 @@ import {
   type TestRecord,
 } from './api';
 
-interface NewMemberOptions {
+export interface NewMemberOptions {
   email?: string;
   modules?: string[];
   profile?: Partial<ProfileData>;

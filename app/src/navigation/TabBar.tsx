@@ -4,27 +4,37 @@ import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
+import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 
 interface TabBarProps extends BottomTabBarProps {
   tabs: { name: string; icon: LucideIcon }[];
+  /** By tab name. */
+  unreadCounts: Partial<Record<string, number>>;
   hasAddButton: boolean;
 }
 
-export function TabBar({ state, navigation, tabs, hasAddButton }: TabBarProps) {
+export function TabBar({ state, navigation, tabs, unreadCounts, hasAddButton }: TabBarProps) {
   const buttons = tabs.map(({ name, icon }, index) => {
     const isSelected = state.index === index;
+    const unreadCount = unreadCounts[name] ?? 0;
     return (
       <Touchable
         key={name}
         aria-current={isSelected}
         accessibilityState={{ selected: isSelected }}
+        accessibilityValue={{ text: unreadCount > 0 ? `${unreadCount} unread` : undefined }}
         onPress={() => navigation.navigate(name)}
         className="min-h-13 flex-1 items-center justify-center gap-0.5"
       >
-        <Icon icon={icon} size={24} color={isSelected ? 'accent' : 'muted'} />
+        <View>
+          <Icon icon={icon} size={24} color={isSelected ? 'accent' : 'muted'} />
+          <View className="absolute -top-1.5 left-4 w-12 items-start">
+            <CountBadge count={unreadCount} />
+          </View>
+        </View>
         <Text
           maxFontSizeMultiplier={1.2}
           className={cn('text-xs', isSelected ? 'font-semibold text-accent' : 'text-muted')}

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { AppLockService, type AppLockDevice } from './app-lock/app-lock.service';
+import { ChatService, type ChatDevice } from './chat/chat.service';
 import type { AppConfig } from './config';
 import { followCrashReportSetting } from './crash-reports';
 import { type ReminderDevice, ReminderService } from './reminders/reminder.service';
@@ -14,6 +15,7 @@ import { openDeviceValues, type ValueStore } from './storage/value-store';
 /** The services that live as long as the app. Those of the account are in `session.state`. */
 export interface Services {
   appLock: AppLockService;
+  chat: ChatService;
   config: AppConfig;
   deviceValues: ValueStore<'device'>;
   queryClient: QueryClient;
@@ -25,7 +27,9 @@ export interface Services {
 }
 
 export function createServices(
-  options: SessionServiceOptions & { device: AppLockDevice & ReminderDevice & RunDevice },
+  options: SessionServiceOptions & {
+    device: AppLockDevice & ChatDevice & ReminderDevice & RunDevice;
+  },
 ): Services {
   const { device, config } = options;
   const deviceValues = openDeviceValues(device.storage);
@@ -38,6 +42,7 @@ export function createServices(
   const queryClient = new QueryClient({
     defaultOptions: { queries: requestDefaults, mutations: requestDefaults },
   });
+  const chat = new ChatService({ device, apiUrl: config.apiUrl, session, queryClient });
   const refetchActiveQueries = () => void queryClient.refetchQueries({ type: 'active' });
 
   function start() {
@@ -50,6 +55,7 @@ export function createServices(
         if (wasSignedIn && state.session.status !== 'signed-in') queryClient.clear();
       }),
       appLock.start(),
+      chat.start(),
       reminders.start(),
       session.state.subscribe((state) =>
         runRecorder.handleSessionChange(state.session, state.accountServices),
@@ -63,5 +69,15 @@ export function createServices(
     };
   }
 
-  return { appLock, config, deviceValues, queryClient, reminders, runRecorder, session, start };
+  return {
+    appLock,
+    chat,
+    config,
+    deviceValues,
+    queryClient,
+    reminders,
+    runRecorder,
+    session,
+    start,
+  };
 }

@@ -1,6 +1,7 @@
 import type { RouteDefinition } from '@/navigation/types';
 
 import { consoleRoutes } from './console/routes';
+import { consultationRoutes } from './consultations/routes';
 import { labRoutes } from './labs/routes';
 
-export const careRoutes: RouteDefinition[] = [...consoleRoutes, ...labRoutes];
+export const careRoutes: RouteDefinition[] = [...consoleRoutes, ...consultationRoutes, ...labRoutes];

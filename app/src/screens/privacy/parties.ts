@@ -139,23 +139,48 @@ export const PARTIES: Record<PartyId, Party> = {
   },
   professionals: {
     title: 'Professionals',
-    summary: 'None of your records',
+    summary: 'Only what you send them',
     icon: Stethoscope,
     color: 'sleep',
-    headline: 'None of your records',
-    message:
-      'Health professionals have their own Dayleaf accounts, which give them no way into yours.',
+    headline: 'Only what you send them',
+    message: "Until you start a conversation, a professional doesn't know that you use Dayleaf.",
     sections: [
+      {
+        title: 'The one you write to can see',
+        kind: 'visible',
+        statements: [
+          { title: 'Your name', detail: 'As it was when the conversation started' },
+          { title: 'That conversation', detail: 'Its messages, also after it is closed' },
+          {
+            title: 'Summaries you share',
+            detail: 'Only the figures you previewed, until you withdraw them',
+          },
+        ],
+      },
       {
         title: "They can't see",
         kind: 'never',
         statements: [
           LOGGED_RECORDS,
-          { title: 'Your profile', detail: 'Your name, e-mail address or employer' },
-          { title: 'That you use Dayleaf', detail: 'They have no list of members to search' },
+          { title: 'Your account', detail: 'Your e-mail address, birth year or employer' },
+          { title: 'Your other care', detail: 'Lab tests, or conversations with anyone else' },
         ],
       },
-      ACCESS_HISTORY_SECTION,
+      {
+        title: 'Good to know',
+        kind: 'note',
+        statements: [
+          {
+            title: 'You can check',
+            detail:
+              'Access history shows when they open or close a conversation. Their inbox previews your last message without an entry there.',
+          },
+          {
+            title: "Withdrawing can't undo reading",
+            detail: 'It deletes a summary, but they may remember or have noted what it said.',
+          },
+        ],
+      },
     ],
   },
   dayleaf: {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useToasts } from '@/components/feedback/useToasts';
 import type { NotificationResponse } from '@/device/notifications';
 import { useAppNavigation } from '@/navigation/hooks';
+import { getPushedConsultationId } from '@/services/chat/push-payload';
 import { applyReminderResponse, getResponseTargets } from '@/services/reminders/reminder-response';
 import { useDevice } from '@/stores/device';
 import { useRecordStore } from '@/stores/records';
@@ -21,6 +22,8 @@ export function useNotificationResponses(): void {
   const { showMessage, showError } = useToasts();
 
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
+    const consultationId = getPushedConsultationId(response.data);
+    if (consultationId) return navigation.navigate('Chat', { consultationId });
     const targets = getResponseTargets(response);
     if (response.action === 'open') {
       const target = targets.length === 1 ? targets[0] : undefined;

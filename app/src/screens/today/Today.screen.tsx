@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AccountNotices } from '@/components/account/AccountNotices';
+import { ConsultationNotice } from '@/components/consultations/ConsultationNotice';
 import { Notice } from '@/components/feedback/Notice';
 import { IconButton } from '@/components/IconButton';
 import { TabLayout } from '@/layouts/Tab.layout';
@@ -40,6 +41,8 @@ export function TodayScreen() {
       <SyncNotices />
       {allModules.map(({ id, OngoingCard }) => OngoingCard && <OngoingCard key={id} />)}
       <AccountNotices />
+      <ConsultationNotice kind="consultation_message" />
+      <ConsultationNotice kind="consultation_closed" />
       <TodayBookings />
       {isFirstUse && <FirstEntryCard />}
       {modules.map(

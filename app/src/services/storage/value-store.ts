@@ -11,7 +11,7 @@ export type ValueScope = 'account' | 'device';
 
 /** Erasing a module removes the values under its id, so any value that holds its data goes there. */
 type AccountValueName =
-  `${ErasableModuleId | 'app-lock' | 'labs' | 'reminders' | 'session' | 'sync'}/${string}`;
+  `${ErasableModuleId | 'app-lock' | 'chat' | 'labs' | 'reminders' | 'session' | 'sync'}/${string}`;
 
 export interface ValueKey<Scope extends ValueScope, Value> {
   scope: Scope;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DeviceServices } from '@/device/services';
+import { getBackoffDelayMs } from '../api/backoff';
 import { ApiError, hasErrorCode } from '../api/errors';
 import { defineAccountValue } from '../storage/value-store';
 import { countPendingRows } from './push-batch';
@@ -36,12 +37,6 @@ export interface SyncService {
 }
 
 export type SyncDevice = Pick<DeviceServices, 'appState' | 'crashReporter' | 'network'>;
-
-/** Doubles up to the poll interval. The jitter keeps devices from retrying together. */
-function getRetryDelayMs(failureCount: number): number {
-  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), POLL_INTERVAL_MS);
-  return delayMs * (0.75 + Math.random() / 4);
-}
 
 export function createSyncService(context: SyncContext, device: SyncDevice): SyncService {
   const { tables, values, clock } = context;
@@ -90,7 +85,7 @@ export function createSyncService(context: SyncContext, device: SyncDevice): Syn
       if (!(error instanceof ApiError)) device.crashReporter.reportError(error);
       failureCount += 1;
       publishStatus(hasErrorCode(error, 'offline') ? 'offline' : 'failed');
-      scheduleSync(getRetryDelayMs(failureCount));
+      scheduleSync(getBackoffDelayMs(failureCount, FIRST_RETRY_DELAY_MS, POLL_INTERVAL_MS));
     }
   }
 
