@@ -51,6 +51,7 @@ function createJsonResponse(body: unknown, status = 200): Response {
 /** A `fetch` that records requests and gives scripted replies. It holds none of the server's rules. */
 export function createScriptedApi() {
   const requests: RecordedRequest[] = [];
+  const queriesByRoute = new Map<string, string[]>();
   const handlers = new Map<string, RouteHandler>([
     ['POST /sync', ({ body }) => createSyncReply(body)],
   ]);
@@ -58,6 +59,7 @@ export function createScriptedApi() {
   return {
     /** `route` is a method and a path, such as 'GET /account'. */
     setHandler: (route: string, handler: RouteHandler) => void handlers.set(route, handler),
+    listQueries: (route: string) => queriesByRoute.get(route) ?? [],
     listRequests: (route: string) => requests.filter((request) => request.route === route),
     async fetch(request: Request): Promise<Response> {
       const text = await request.text();
@@ -67,6 +69,8 @@ export function createScriptedApi() {
         body: (text ? JSON.parse(text) : undefined) as never,
       };
       requests.push(recorded);
+      const queries = queriesByRoute.get(recorded.route) ?? [];
+      queriesByRoute.set(recorded.route, [...queries, new URL(request.url).search]);
       const handler = handlers.get(recorded.route);
       if (!handler) return createErrorResponse(404, 'not_found');
       const reply = await handler(recorded);
