@@ -4,4 +4,8 @@ import { consoleRoutes } from './console/routes';
 import { consultationRoutes } from './consultations/routes';
 import { labRoutes } from './labs/routes';
 
-export const careRoutes: RouteDefinition[] = [...consoleRoutes, ...consultationRoutes, ...labRoutes];
+export const careRoutes: RouteDefinition[] = [
+  ...consoleRoutes,
+  ...consultationRoutes,
+  ...labRoutes,
+];

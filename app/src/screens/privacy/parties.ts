@@ -173,7 +173,7 @@ export const PARTIES: Record<PartyId, Party> = {
           {
             title: 'You can check',
             detail:
-              'Access history shows when they open or close a conversation. Their inbox previews your last message without an entry there.',
+              'Access history shows when they open or close a conversation. New messages reach their inbox, which previews the last one, without an entry there.',
           },
           {
             title: "Withdrawing can't undo reading",

@@ -91,7 +91,6 @@ export function ShareSummaryScreen() {
             <Chip
               key={topic}
               label={TOPICS[topic].title}
-              icon={TOPICS[topic].icon}
               isSelected={topics.includes(topic)}
               onPress={() => toggleTopic(topic)}
             />
