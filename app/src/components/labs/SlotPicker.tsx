@@ -80,6 +80,9 @@ export function SlotPicker({ value, onChange, currentSlot }: SlotPickerProps) {
         <Text variant="heading" role="heading">
           {formatDate(day.date, 'EEEE d MMMM')}
         </Text>
+        {zoneLabel ? (
+          <Notice icon={Globe} message={`Times are in ${zoneLabel}, as at the lab.`} />
+        ) : null}
         {DAY_PERIODS.map(({ title, fromTime, toTime }) => {
           const periodSlots = slots.filter(({ time }) => time >= fromTime && time < toTime);
           if (periodSlots.length === 0) return null;
@@ -93,7 +96,7 @@ export function SlotPicker({ value, onChange, currentSlot }: SlotPickerProps) {
                     time={time}
                     isFull={!isAvailable}
                     isCurrent={slot.slot_start === currentSlot?.slot_start}
-                    isSelected={slot.slot_start === value?.slot_start}
+                    isSelected={isAvailable && slot.slot_start === value?.slot_start}
                     onPress={() => onChange(slot)}
                   />
                 ))}
@@ -102,7 +105,6 @@ export function SlotPicker({ value, onChange, currentSlot }: SlotPickerProps) {
           );
         })}
       </Card>
-      {zoneLabel ? <Notice icon={Globe} message={`Times are in the lab's ${zoneLabel}.`} /> : null}
     </>
   );
 }

@@ -44,6 +44,13 @@ function explainPhase(booking: Booking, holdEnd: string, now: number): Explanati
         title: 'The time to pay ran out',
         message: 'The slot was released. Book again to pick a new time for the same tests.',
       };
+    case 'report_pending':
+      return {
+        icon: Hourglass,
+        color: 'calm',
+        title: 'Testing is finished',
+        message: "The lab is adding your report. We'll tell you when you can open it.",
+      };
     case 'confirmed':
       if (now > Date.parse(booking.slot_end)) {
         return {
