@@ -1,5 +1,5 @@
 import { captureScreen, expect, test } from '../support';
-import { pressButton } from '../support/account';
+import { enterForeground, pressButton } from '../support/account';
 import {
   arrangeBooking,
   disableBooking,
@@ -13,6 +13,8 @@ import {
   pickSlot,
   signInAsMember,
 } from '../support/bookings';
+import { createOperatorClient } from '../support/console';
+import { APP_API_HOST } from '../support/environment';
 import { openPrivacy } from '../support/privacy';
 
 const FULL_HEIGHT = { fullHeight: true };
@@ -126,6 +128,28 @@ test('late and offline', async ({ page, email, context }) => {
   await context.setOffline(true);
   await pressButton(page, /^Cancel booking/);
   await captureScreen(page, 'booking-offline');
+});
+
+test('moved by the lab', async ({ page, email }) => {
+  const { id } = await arrangeBooking(email);
+  await signInAsMember(page, email);
+  const operator = await createOperatorClient();
+  await operator.POST('/lab-console/bookings/{booking_id}/move', {
+    params: { path: { booking_id: id } },
+    body: { slot_start: getDayAt(5, '10:00').toISOString() },
+  });
+  await enterForeground(page);
+  await expect(page.getByText('The lab moved your visit.')).toBeVisible();
+  await captureScreen(page, 'today-booking-notice');
+  await pressButton(page, 'The lab moved your visit.');
+  await captureScreen(page, 'booking-moved');
+
+  await page.route(`http://${APP_API_HOST}/**`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Sample collection')).toBeVisible();
+  await captureScreen(page, 'today-booking-offline');
+  await pressButton(page, 'Care');
+  await captureScreen(page, 'care-offline');
 });
 
 test('unavailable', async ({ page }) => {
