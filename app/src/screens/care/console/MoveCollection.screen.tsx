@@ -70,7 +70,7 @@ export function MoveCollectionScreen() {
           icon={CalendarClock}
           color="calm"
           title={booking.contact.name}
-          subtitle={`Booked for ${formatSlot(booking)}`}
+          subtitle={`Now ${formatSlot(booking)}`}
         />
         <Text className="text-muted">
           The member is told of the new time. It uses none of their own reschedules.
