@@ -43,11 +43,11 @@ export function TodayScreen() {
       <AccountNotices />
       <ConsultationNotice kind="consultation_message" />
       <ConsultationNotice kind="consultation_closed" />
-      <TodayBookings />
       {isFirstUse && <FirstEntryCard />}
       {modules.map(
         ({ id, TodayCard }) => TodayCard && <TodayCard key={id} isFirstUse={isFirstUse} />,
       )}
+      <TodayBookings />
       <View role="group" aria-label="Today's tiles" className="flex-row flex-wrap gap-3">
         {modules.map(({ id, TodayTiles }) => (
           <TodayTiles key={id} />
