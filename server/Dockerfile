@@ -15,4 +15,5 @@ EXPOSE 8000
 HEALTHCHECK --interval=15s --timeout=10s --start-period=30s \
     CMD ["python", "-c", "from urllib.request import urlopen; urlopen('http://127.0.0.1:8000/health')"]
 # Uvicorn starts WEB_CONCURRENCY processes.
-CMD ["uvicorn", "--factory", "dayleaf.main:create_production_app", "--host", "0.0.0.0", "--port", "8000"]
+CMD ["uvicorn", "--factory", "dayleaf.main:create_production_app", "--host", "0.0.0.0", "--port", "8000", \
+     "--ws-max-size", "65536"]
