@@ -12,7 +12,8 @@ MAX_PERIOD_DAYS = 366
 
 Count = Annotated[int, Field(ge=0, le=1_000_000)]
 Score = Annotated[float, Field(ge=1, le=5)]
-SleepMinutes = Annotated[float, Field(ge=0, le=DURATION_LIMIT_MINUTES)]
+# A day's sleep includes naps, and its first entry can begin on the day before.
+SleepMinutes = Annotated[float, Field(ge=0, le=24 * 60 + DURATION_LIMIT_MINUTES)]
 VitalValue = Annotated[float, Field(ge=0, le=400)]
 
 
