@@ -75,6 +75,7 @@ export function MessageList({ consultation, thread }: MessageListProps) {
         keyExtractor={({ key }) => key}
         getItemType={(item) => (item.type === 'stored' ? item.message.kind : 'text')}
         maintainVisibleContentPosition={CONTENT_POSITION}
+        tabIndex={0}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
