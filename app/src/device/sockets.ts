@@ -25,6 +25,8 @@ export function wrapWebSocket(webSocket: WebSocket, listener: SocketListener): S
     close() {
       webSocket.onmessage = null;
       webSocket.onclose = null;
+      // Android ignores a close during the handshake, and would keep the socket open.
+      webSocket.onopen = () => webSocket.close();
       webSocket.close();
     },
   };

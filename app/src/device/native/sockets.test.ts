@@ -48,3 +48,13 @@ test('a socket that the app closed no longer calls its listener', () => {
 
   expect(listener.onClose).not.toHaveBeenCalled();
 });
+
+test('a socket that was closed during its handshake is closed again when it opens', () => {
+  const { socket, id } = openSocket();
+  socket.close();
+  NativeModules.WebSocketModule.close.mockClear();
+
+  DeviceEventEmitter.emit('websocketOpen', { id, protocol: '' });
+
+  expect(NativeModules.WebSocketModule.close).toHaveBeenCalledWith(1000, '', id);
+});
