@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 
 import pymupdf_fonts
 from anyascii import anyascii
-from babel.numbers import format_currency, get_currency_precision
+from babel.numbers import format_currency
 from reportlab.lib.colors import HexColor
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.pagesizes import A5
@@ -46,12 +46,26 @@ REFUND_LABELS = {
     RefundStatus.REFUNDED: "Refunded",
 }
 
+# ISO 4217's exponents, as in the app's money.ts. Babel's differ (0 for HUF and IQD).
+DEFAULT_EXPONENT = 2
+EXPONENT_EXCEPTIONS = {
+    0: "BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF",
+    3: "BHD IQD JOD KWD LYD OMR TND",
+}
+
 Row = tuple[str, str, ParagraphStyle]
 
 
+def _get_exponent(currency: str) -> int:
+    matches = (exponent for exponent, codes in EXPONENT_EXCEPTIONS.items() if currency in codes)
+    return next(matches, DEFAULT_EXPONENT)
+
+
 def format_money(amount_minor: int, currency: str) -> str:
-    amount = Decimal(amount_minor).scaleb(-get_currency_precision(currency))
-    return format_currency(amount, currency, locale="en")
+    exponent = _get_exponent(currency)
+    amount = Decimal(amount_minor).scaleb(-exponent)
+    pattern = f"¤#,##{0:.{exponent}f}"
+    return format_currency(amount, currency, pattern, locale="en", currency_digits=False)
 
 
 def _is_drawable(character: str) -> bool:

@@ -64,7 +64,14 @@ async def test_an_unpaid_booking_has_no_receipt(member, arrange):
 
 
 @pytest.mark.parametrize(
-    ("currency", "expected_text"), [("USD", "$64.01"), ("JPY", "¥6,401"), ("KWD", "KWD6.401")]
+    ("currency", "expected_text"),
+    [
+        ("USD", "$64.01"),
+        ("JPY", "¥6,401"),
+        ("KWD", "KWD6.401"),
+        ("HUF", "HUF64.01"),
+        ("IQD", "IQD6.401"),
+    ],
 )
 def test_minor_units_follow_the_currency(currency, expected_text):
     assert format_money(6401, currency) == expected_text
