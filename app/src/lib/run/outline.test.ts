@@ -64,6 +64,19 @@ describe('getMapLines', () => {
     ]);
   });
 
+  it.each([
+    [1000, 3],
+    [100_000, 2],
+  ])('draws a 10 m bend in a line of %i m with %i points', (meters, expectedPointCount) => {
+    const route = createRoute([
+      [0, 0, 0],
+      [10, meters / 2, 1000],
+      [0, meters, 2000],
+    ]);
+
+    expect(getMapLines(route)[0]).toHaveLength(expectedPointCount);
+  });
+
   it('limits a long route to 2,000 points', () => {
     const [line] = getMapLines(simulateRun({ distanceMeters: 30_000, noiseMeters: 4 }));
 

@@ -6,7 +6,9 @@ import { splitSegments, type Route } from './route';
 export const THUMBNAIL_SIZE = 100;
 export const MAX_THUMBNAIL_POINT_COUNT = 40;
 const MAX_MAP_POINT_COUNT = 2000;
-const MAP_TOLERANCE_METERS = 1;
+const MIN_MAP_TOLERANCE_METERS = 1;
+/** Finer detail is under a pixel on a map that shows the whole line. */
+const MAP_TOLERANCE_FRACTION = 1 / 2000;
 const TOLERANCE_GROWTH_FACTOR = 1.3;
 
 /** Whole numbers from 0 to `THUMBNAIL_SIZE`, with y pointing down as in SVG. */
@@ -39,23 +41,30 @@ function simplifyToCount(
   return line;
 }
 
-/** Returns one polyline per segment, with about 2,000 points in total at most. */
-export function getMapLines(route: Route): Coordinate[][] {
-  return splitSegments(route).map((segment) => {
-    const maxPointCount = Math.max(2, (MAX_MAP_POINT_COUNT * segment.length) / route.length);
-    return simplifyToCount(projectPoints(segment), maxPointCount, MAP_TOLERANCE_METERS).map(
-      ({ coordinate }) => ({
-        lat: coordinate.lat,
-        lng: coordinate.lng,
-      }),
-    );
-  });
-}
-
 function getRange(values: number[]): { center: number; size: number } {
   const min = values.reduce((first, second) => Math.min(first, second), Infinity);
   const max = values.reduce((first, second) => Math.max(first, second), -Infinity);
   return { center: (min + max) / 2, size: max - min };
+}
+
+/** At a tolerance of 1 m, simplifying a long line of similar bends takes quadratic time. */
+function getMapTolerance(points: ProjectedPoint[]): number {
+  const sizeMeters = Math.max(
+    getRange(points.map(({ x }) => x)).size,
+    getRange(points.map(({ y }) => y)).size,
+  );
+  return Math.max(MIN_MAP_TOLERANCE_METERS, sizeMeters * MAP_TOLERANCE_FRACTION);
+}
+
+/** Returns one polyline per segment, with about 2,000 points in total at most. */
+export function getMapLines(route: Route): Coordinate[][] {
+  return splitSegments(route).map((segment) => {
+    const maxPointCount = Math.max(2, (MAX_MAP_POINT_COUNT * segment.length) / route.length);
+    const points = projectPoints(segment);
+    return simplifyToCount(points, maxPointCount, getMapTolerance(points)).map(
+      ({ coordinate }) => ({ lat: coordinate.lat, lng: coordinate.lng }),
+    );
+  });
 }
 
 /** Returns the shape of `route` as one line, centred in a square. It holds no position or scale. */
