@@ -41,6 +41,19 @@ test('a draft survives the app being killed, until it is saved', async ({ page }
   await expect(page.getByText('Continue your unsaved note')).toHaveCount(0);
 });
 
+test('signing out warns of a draft', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(1)]);
+  await pressButton(page, 'Low');
+  await writeNote(page, 'Half a thought');
+  await page.reload();
+
+  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByText(/Your unsaved note will be lost/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign out and lose changes' })).toBeVisible();
+});
+
 test('a discarded edit leaves the entry unchanged and no draft', async ({ page }) => {
   await startOnFixedDate(page, [createCheckIn(1, { journal: 'Original' })]);
   await openMood(page, 'Journal');

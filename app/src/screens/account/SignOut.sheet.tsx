@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Route from 'lucide-react-native/icons/route';
 import { useEffect } from 'react';
 
@@ -11,6 +12,7 @@ import { SheetLayout } from '@/layouts/Sheet.layout';
 import { useRouteParameters } from '@/navigation/hooks';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { isKnownRecoveryCode } from '@/services/session/known-recovery-code';
+import { useUnsavedDraftKey } from '@/stores/check-in-drafts';
 import { useHasActiveRun } from '@/stores/run';
 import { useSessionService } from '@/stores/session';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
@@ -29,6 +31,7 @@ export function SignOutSheet() {
   const { showError } = useToasts();
   const check = useSignOutCheck(hasConfirmedCode);
   const hasActiveRun = useHasActiveRun();
+  const hasJournalDraft = useUnsavedDraftKey() !== undefined;
   const form = useRecoveryCodeForm();
 
   const syncService = useSyncService();
@@ -54,7 +57,7 @@ export function SignOutSheet() {
     else form.setError('recoveryCode', { message: UNKNOWN_CODE_MESSAGE });
   });
 
-  const losesChanges = hasActiveRun || (unsyncedCount > 0 && !isSyncing);
+  const losesChanges = hasActiveRun || hasJournalDraft || (unsyncedCount > 0 && !isSyncing);
   const safeLabel = isUnreachable ? 'Sign out anyway' : 'Sign out';
   const signOutButton: ButtonProps = {
     label: losesChanges ? 'Sign out and lose changes' : safeLabel,
@@ -76,6 +79,13 @@ export function SignOutSheet() {
           icon={Route}
           color="danger"
           message="Your run in progress will be lost. Finish it first to keep it."
+        />
+      )}
+      {hasJournalDraft && (
+        <Notice
+          icon={NotebookPen}
+          color="danger"
+          message="Your unsaved note will be lost. Save its check-in first to keep it."
         />
       )}
       <UnsyncedNotice unsyncedCount={unsyncedCount} isSyncing={isSyncing} />

@@ -3,10 +3,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { Notice } from '@/components/feedback/Notice';
 import { MoodPromptCard } from '@/components/mood/MoodPromptCard';
 import { useAppNavigation } from '@/navigation/hooks';
-import { useRecordSelector } from '@/stores/records';
-import { useAccountValue } from '@/stores/values';
-
-import { CHECK_IN_DRAFTS, NEW_ENTRY_DRAFT_KEY } from '../check-in-drafts';
+import { NEW_ENTRY_DRAFT_KEY } from '@/services/mood/check-in-drafts';
+import { useUnsavedDraftKey } from '@/stores/check-in-drafts';
 
 export function MoodTodayCard({ isFirstUse }: { isFirstUse: boolean }) {
   const navigation = useAppNavigation();
@@ -25,10 +23,7 @@ export function MoodTodayCard({ isFirstUse }: { isFirstUse: boolean }) {
 
 function DraftNotice() {
   const navigation = useAppNavigation();
-  const draftKeys = Object.keys(useAccountValue(CHECK_IN_DRAFTS) ?? {});
-  const draftKey = useRecordSelector((store) =>
-    draftKeys.find((key) => key === NEW_ENTRY_DRAFT_KEY || store.get('mood_entry', key)),
-  );
+  const draftKey = useUnsavedDraftKey();
   if (draftKey === undefined) return null;
   const entryId = draftKey === NEW_ENTRY_DRAFT_KEY ? undefined : draftKey;
   return (

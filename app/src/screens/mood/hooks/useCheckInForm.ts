@@ -11,9 +11,8 @@ import {
 import type { MoodRecord } from '@/lib/mood/entry';
 import { toLocalInstant } from '@/lib/time/local-time';
 import type { RouteParameters } from '@/navigation/types';
+import { CHECK_IN_DRAFTS, NEW_ENTRY_DRAFT_KEY, writeDraft } from '@/services/mood/check-in-drafts';
 import { useAccountValueStore } from '@/stores/values';
-
-import { CHECK_IN_DRAFTS, NEW_ENTRY_DRAFT_KEY, writeDraft } from '../check-in-drafts';
 
 export type DraftStatus = 'none' | 'restored' | 'saved' | 'failed';
 

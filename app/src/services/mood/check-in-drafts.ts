@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { type CheckInValues, checkInValuesSchema } from '@/lib/mood/check-in-form';
-import { StorageWriteError } from '@/services/storage/errors';
-import { defineAccountValue, type ValueStore } from '@/services/storage/value-store';
+import { StorageWriteError } from '../storage/errors';
+import { defineAccountValue, type ValueStore } from '../storage/value-store';
 
 export const NEW_ENTRY_DRAFT_KEY = 'new';
 
