@@ -5,6 +5,7 @@ import type { NotificationResponse } from '@/device/notifications';
 import { useAppNavigation } from '@/navigation/hooks';
 import { getPushedConsultationId } from '@/services/chat/push-payload';
 import { applyReminderResponse, getResponseTargets } from '@/services/reminders/reminder-response';
+import { useAppLock } from '@/stores/app-lock';
 import { useDevice } from '@/stores/device';
 import { useRecordStore } from '@/stores/records';
 
@@ -14,12 +15,22 @@ const CONFIRMATIONS = {
   done: 'Marked as done',
 };
 
-/** Applies a notification's buttons, and opens a reminder's check-in or booking. Mount it once. */
+/**
+ * Applies a notification's buttons, and opens a reminder's check-in or booking, once the app is
+ * unlocked. Mount it once.
+ */
 export function useNotificationResponses(): void {
   const { notifications } = useDevice();
+  const appLock = useAppLock();
   const navigation = useAppNavigation();
   const records = useRecordStore();
   const { showMessage, showError } = useToasts();
+
+  function openCheckIn() {
+    // `navigate` would replace the parameters of an open check-in, and with them its draft key.
+    const isOpen = navigation.getState().routes.some(({ name }) => name === 'CheckIn');
+    if (!isOpen) navigation.navigate('CheckIn', {});
+  }
 
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
     const consultationId = getPushedConsultationId(response.data);
@@ -27,7 +38,7 @@ export function useNotificationResponses(): void {
     const targets = getResponseTargets(response);
     if (response.action === 'open') {
       const target = targets.length === 1 ? targets[0] : undefined;
-      if (target?.kind === 'checkin') navigation.navigate('CheckIn', {});
+      if (target?.kind === 'checkin') openCheckIn();
       if (target?.kind === 'visit') navigation.navigate('Booking', { bookingId: target.id });
       return;
     }
@@ -38,7 +49,10 @@ export function useNotificationResponses(): void {
     }
   });
   useEffect(
-    () => notifications.subscribeToResponses((response) => handleResponse(response)),
-    [notifications],
+    () =>
+      notifications.subscribeToResponses((response) =>
+        appLock.runWhenOpen(() => handleResponse(response)),
+      ),
+    [notifications, appLock],
   );
 }
