@@ -74,7 +74,7 @@ function EraseDialog({ module, onClose }: { module: TrackingModule; onClose: () 
     <ConfirmDialog
       isOpen
       title={`Erase all ${module.title} records?`}
-      message="Its entries and settings will be gone from all your phones, and its drafts from this one."
+      message="Its entries and settings will be gone from all your phones, and its drafts from this one. Any summary of it that you shared is withdrawn."
       action={{ label: 'Erase for good', isBusy: erasure.isPending, onPress: erasure.mutate }}
       // A request that was sent cannot be cancelled.
       onCancel={() => !erasure.isPending && onClose()}
