@@ -20,8 +20,9 @@ from dayleaf.logs import get_logger
 from dayleaf.rate_limits.models import RateLimitWindow
 from dayleaf.reminders.service import send_visit_reminders
 
-# Must be idempotent: processes whose schedules are offset each run it in turn.
-Job = Callable[[AsyncSession], Awaitable[object]]
+# Must be idempotent: processes whose schedules are offset each run it in turn. A job that
+# works in batches returns True while more may remain.
+Job = Callable[[AsyncSession], Awaitable[bool | None]]
 
 logger = get_logger(__name__)
 
@@ -48,12 +49,15 @@ JOB_INTERVALS: dict[Job, timedelta] = {
 
 
 async def run_job(database: Database, job: Job) -> bool:
-    """Run job in one maintenance transaction. Return False if another process is running it."""
-    async with database.begin_maintenance() as session:
-        lock_id = func.hashtext(f"dayleaf.jobs.{job.__name__}")
-        if not await session.scalar(select(func.pg_try_advisory_xact_lock(lock_id))):
-            return False
-        await job(session)
+    """Run job in one maintenance transaction a batch. Return False if another process has it."""
+    lock_id = func.hashtext(f"dayleaf.jobs.{job.__name__}")
+    while True:
+        async with database.begin_maintenance() as session:
+            if not await session.scalar(select(func.pg_try_advisory_xact_lock(lock_id))):
+                return False
+            has_more = await job(session)
+        if not has_more:
+            break
     logger.info("job_finished", job=job.__name__)
     return True
 

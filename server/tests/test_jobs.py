@@ -28,6 +28,18 @@ async def test_a_running_job_is_skipped_by_another_process(database):
     assert concurrent_results == [False]
 
 
+async def test_a_job_runs_again_while_it_reports_more_work(database):
+    remaining_batches = ["first", "second", "third"]
+
+    async def process_batch(_session):
+        remaining_batches.pop()
+        return bool(remaining_batches)
+
+    await run_job(database, process_batch)
+
+    assert remaining_batches == []
+
+
 async def test_a_scheduled_job_runs_at_start(database, monkeypatch):
     has_run = asyncio.Event()
 

@@ -14,7 +14,8 @@ from dayleaf.notices.models import NoticeKind
 from dayleaf.notices.service import send_notice
 
 NOTICE_DELAY = timedelta(seconds=10)
-BATCH_SIZE = 500
+# A batch locks its threads, so a message to one of them waits until the batch commits.
+BATCH_SIZE = 5
 
 
 async def find_newest_received(
@@ -55,15 +56,17 @@ async def _send_due_notices(
             await send_notice(session, account_id, NoticeKind.CONSULTATION_MESSAGE, consultation.id)
 
 
-async def send_message_notices(session: AsyncSession) -> None:
+async def send_message_notices(session: AsyncSession) -> bool:
     """A job. The unread messages that are due in one run share a notice, and cause no other."""
     now = get_current_time()
-    consultations = await session.scalars(
+    result = await session.scalars(
         select(Consultation)
         .where(Consultation.notice_due_at <= now)
         .order_by(Consultation.notice_due_at)
         .limit(BATCH_SIZE)
         .with_for_update(of=Consultation, key_share=True, skip_locked=True)
     )
+    consultations = result.all()
     for consultation in consultations:
         await _send_due_notices(session, consultation, now)
+    return len(consultations) == BATCH_SIZE
