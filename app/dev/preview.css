@@ -55,7 +55,7 @@ svg {
 
 /* A browser scrolls a hidden overflow to a focused field, which displaces a sheet that is opening. */
 [role='dialog'] > div {
-  overflow: clip;
+  overflow: clip !important;
 }
 
 /* A phone's multiline input grows with its text. */

@@ -29,23 +29,7 @@ export function DeleteAccountScreen() {
     choice_required: `Sign in as ${email} within the first week. Without a recovery code, signing in takes 7 days.`,
   };
   return (
-    <StackLayout
-      title="Delete account"
-      footer={
-        <>
-          <Button
-            variant="danger"
-            label="Delete my account"
-            onPress={() => setIsConfirming(true)}
-          />
-          <Button
-            variant="plain"
-            label="Export a copy first"
-            onPress={() => navigation.navigate('Export')}
-          />
-        </>
-      }
-    >
+    <StackLayout title="Delete account">
       <IntroCard
         icon={Trash}
         color="danger"
@@ -71,6 +55,12 @@ export function DeleteAccountScreen() {
               "Everything is removed for good, except any payment's reference, amount and date. Copies in our backups go as those expire.",
           },
         ]}
+      />
+      <Button variant="danger" label="Delete my account" onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="plain"
+        label="Export a copy first"
+        onPress={() => navigation.navigate('Export')}
       />
       {isConfirming && <DeleteDialog onClose={() => setIsConfirming(false)} />}
     </StackLayout>

@@ -17,9 +17,7 @@ export function MoodTrendCards() {
     <>
       <TrendCard
         title="Mood"
-        subtitle={
-          days.length > 0 ? `Last ${DEFAULT_DAY_COUNT} days` : 'Check in to see your mood over time'
-        }
+        subtitle={days.length > 0 ? 'Daily average' : 'Check in to see your mood over time'}
         icon={Smile}
         color="mood"
         onPress={() => navigation.navigate('Mood')}
