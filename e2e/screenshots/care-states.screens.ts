@@ -11,6 +11,7 @@ import {
 
 async function captureText(page: Page, text: string | RegExp, name: string): Promise<void> {
   await expect(page.getByText(text)).toBeVisible();
+  await page.getByText(text).scrollIntoViewIfNeeded();
   await captureScreen(page, name);
 }
 
