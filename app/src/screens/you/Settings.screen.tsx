@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import Palette from 'lucide-react-native/icons/palette';
 import Ruler from 'lucide-react-native/icons/ruler';
 
@@ -7,15 +6,14 @@ import { CardHeader } from '@/components/CardHeader';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useUpdateProfile } from '@/components/hooks/useUpdateProfile';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
 import { DataRows } from '@/components/privacy/DataRows';
 import { UnitsControl } from '@/components/profile/UnitsControl';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { useAppNavigation } from '@/navigation/hooks';
 import { useProfile } from '@/stores/profile';
 import { useAccount } from '@/stores/session';
 
 import { AccountRows } from './components/AccountRows';
+import { RemindersRow } from './components/RemindersRow';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -24,7 +22,6 @@ const THEME_OPTIONS = [
 ] as const;
 
 export function SettingsScreen() {
-  const navigation = useAppNavigation();
   const { role } = useAccount();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
@@ -47,13 +44,7 @@ export function SettingsScreen() {
       )}
       {role === 'member' && (
         <ListGroup>
-          <ListRow
-            icon={Bell}
-            color="medications"
-            title="Reminders"
-            subtitle="What reminds you, and quiet hours"
-            onPress={() => navigation.navigate('Reminders')}
-          />
+          <RemindersRow />
         </ListGroup>
       )}
       <AccountRows />

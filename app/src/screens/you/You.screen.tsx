@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -22,6 +21,7 @@ import { useProfile } from '@/stores/profile';
 import { useAccount } from '@/stores/session';
 
 import { AccountRows } from './components/AccountRows';
+import { RemindersRow } from './components/RemindersRow';
 
 const ROLE_LABELS = {
   member: 'Your account',
@@ -74,15 +74,7 @@ export function YouScreen() {
             onPress={() => navigation.navigate('Modules')}
           />
         )}
-        {role === 'member' && (
-          <ListRow
-            icon={Bell}
-            color="medications"
-            title="Reminders"
-            subtitle="What reminds you, and quiet hours"
-            onPress={() => navigation.navigate('Reminders')}
-          />
-        )}
+        {role === 'member' && <RemindersRow />}
         <ListRow
           icon={Settings}
           color="sleep"
