@@ -1,6 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, APP_API_HOST, PREVIEW_URL, TIME_ZONE } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  APP_API_HOST,
+  PREVIEW_URL,
+  SCREENSHOT_FONT_SCALE,
+  SCREENSHOT_WIDTH,
+  TIME_ZONE,
+} from './e2e/support/environment';
 import { CHROMIUM_FLAGS, findChromium } from './scripts/chromium';
 
 // Tests and the sample year then use the same calendar day as the app.
@@ -41,8 +49,17 @@ export default defineConfig({
       testMatch: '*.screens.ts',
       timeout: 180_000,
       use: {
-        viewport: { width: Number(process.env.SCREENSHOT_WIDTH ?? 390), height: 844 },
+        viewport: { width: SCREENSHOT_WIDTH, height: 844 },
         deviceScaleFactor: 2,
+        storageState: {
+          cookies: [],
+          origins: [
+            {
+              origin: PREVIEW_URL,
+              localStorage: [{ name: 'dev.fontScale', value: String(SCREENSHOT_FONT_SCALE) }],
+            },
+          ],
+        },
       },
     },
   ],

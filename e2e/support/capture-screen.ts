@@ -1,9 +1,15 @@
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/workspace';
+import { findAccessibilityViolations } from './accessibility';
+import { SCREENSHOT_FONT_SCALE, SCREENSHOT_WIDTH } from './environment';
+import { findLayoutFaults } from './layout-faults';
 
-const COLOR_SCHEMES = ['dark', 'light'] as const;
+const SIZE_NAME = `${SCREENSHOT_WIDTH}x${SCREENSHOT_FONT_SCALE}`;
+const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots', SIZE_NAME);
+// The theme and the accessibility tree do not depend on the size, so other sizes check layout only.
+const IS_DEFAULT_SIZE = SIZE_NAME === '390x1';
+const COLOR_SCHEMES = IS_DEFAULT_SIZE ? (['dark', 'light'] as const) : (['light'] as const);
 const STABLE_DURATION_MS = 250;
 // A spinner or the breathing guide never stops moving.
 const ANIMATION_TIMEOUT_MS = 2500;
@@ -52,16 +58,9 @@ function measureOverflow(page: Page): Promise<number> {
   });
 }
 
-async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-}
-
 /**
- * Saves screenshots/<name>.light.png and .dark.png. A serious or critical axe finding fails the test
- * at its end, so that the remaining screens are still captured.
+ * Saves <name>.light.png and .dark.png under screenshots/. A layout fault, or a serious or critical
+ * axe finding, fails the test at its end, so that the remaining screens are still captured.
  */
 export async function captureScreen(
   page: Page,
@@ -78,8 +77,10 @@ export async function captureScreen(
     await page.emulateMedia({ colorScheme });
     await waitForStableScreen(page);
     const fileName = `${name}.${colorScheme}.png`;
-    await page.screenshot({ path: join(ROOT_DIRECTORY, 'screenshots', fileName) });
+    await page.screenshot({ path: join(OUTPUT_DIRECTORY, fileName) });
+    if (!IS_DEFAULT_SIZE) continue;
     expect.soft(await findAccessibilityViolations(page), `axe findings in ${fileName}`).toEqual([]);
   }
+  expect.soft(await findLayoutFaults(page), `layout faults in ${name}`).toEqual([]);
   if (fullHeight) await page.setViewportSize(viewport);
 }

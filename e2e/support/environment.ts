@@ -11,3 +11,6 @@ export const APP_API_HOST = 'api.localhost';
 
 // West of UTC, so that code which reads a local day as a UTC day fails its tests.
 export const TIME_ZONE = 'America/New_York';
+
+export const SCREENSHOT_WIDTH = Number(process.env.SCREENSHOT_WIDTH ?? 390);
+export const SCREENSHOT_FONT_SCALE = Number(process.env.SCREENSHOT_FONT_SCALE ?? 1);
