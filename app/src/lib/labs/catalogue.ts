@@ -1,13 +1,7 @@
+import { foldText } from '../text/fold-text';
 import type { CatalogueTest } from './types';
 
 export const MAX_TEST_COUNT = 20;
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Returns the tests in which every word of `query` starts a word, ignoring case and accents. */
 export function searchTests(tests: readonly CatalogueTest[], query: string): CatalogueTest[] {

@@ -1,23 +1,7 @@
+import { COMBINING_MARKS, decomposeText, foldText } from '../text/fold-text';
 import type { MoodRecord } from './entry';
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/;
-/** Letters that Unicode does not decompose, and the quotes that phone keyboards substitute. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-  '’': "'",
-  '‘': "'",
-  '“': '"',
-  '”': '"',
-};
-const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 export interface MoodSearch {
   /** Every word must occur in the journal, a tag or a feeling word. */
@@ -37,22 +21,14 @@ export interface TextRange {
 }
 
 /** Keyed by identity: an edit replaces the entry object, so no element goes stale. */
-const foldedTextByEntry = new WeakMap<MoodRecord, string>();
-
-/** Removes case and separates each accent from its letter. */
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
-}
+const decomposedTextByEntry = new WeakMap<MoodRecord, string>();
 
 /**
  * Returns one pattern per word of `query`. The patterns skip accents, which is faster without a
  * JIT than deleting the accents from every journal.
  */
 function compileQuery(query: string): RegExp[] {
-  const words = foldText(query).replace(COMBINING_MARKS, '').match(/\S+/g) ?? [];
+  const words = foldText(query).match(/\S+/g) ?? [];
   return words.map((word) => {
     const characters = [...word].map(
       (character) => `${character.replace(REGEXP_SYNTAX, '\\$&')}${COMBINING_MARKS.source}*`,
@@ -61,13 +37,13 @@ function compileQuery(query: string): RegExp[] {
   });
 }
 
-function getFoldedText(entry: MoodRecord): string {
-  let folded = foldedTextByEntry.get(entry);
-  if (folded === undefined) {
-    folded = foldText([entry.journal ?? '', ...entry.feelings].join('\n'));
-    foldedTextByEntry.set(entry, folded);
+function getDecomposedText(entry: MoodRecord): string {
+  let decomposed = decomposedTextByEntry.get(entry);
+  if (decomposed === undefined) {
+    decomposed = decomposeText([entry.journal ?? '', ...entry.feelings].join('\n'));
+    decomposedTextByEntry.set(entry, decomposed);
   }
-  return folded;
+  return decomposed;
 }
 
 /** Tag names are matched apart from the cached text, because a rename replaces no entry. */
@@ -76,12 +52,13 @@ function createWordMatcher(pattern: RegExp, getTagName: (key: string) => string)
   function matchesTag(key: string): boolean {
     let isMatch = isMatchByKey.get(key);
     if (isMatch === undefined) {
-      isMatch = pattern.test(foldText(getTagName(key)));
+      isMatch = pattern.test(decomposeText(getTagName(key)));
       isMatchByKey.set(key, isMatch);
     }
     return isMatch;
   }
-  return (entry: MoodRecord) => pattern.test(getFoldedText(entry)) || entry.tags.some(matchesTag);
+  return (entry: MoodRecord) =>
+    pattern.test(getDecomposedText(entry)) || entry.tags.some(matchesTag);
 }
 
 /** Returns the matching entries in their input order. An empty query or filter matches all. */
@@ -98,16 +75,17 @@ export function searchMoodEntries<Entry extends MoodRecord>(
   );
 }
 
-/** Returns, for each code unit of the folded `text`, the range of `text` that it came from. */
-function mapFoldedOffsets(text: string): TextRange[] {
-  const foldedLengthByCharacter = new Map<string, number>();
+/** Returns, for each code unit of the decomposed `text`, the range of `text` that it came from. */
+function mapDecomposedOffsets(text: string): TextRange[] {
+  const decomposedLengthByCharacter = new Map<string, number>();
   const sourceRanges: TextRange[] = [];
   let start = 0;
   for (const character of text) {
-    const foldedLength = foldedLengthByCharacter.get(character) ?? foldText(character).length;
-    foldedLengthByCharacter.set(character, foldedLength);
+    const decomposedLength =
+      decomposedLengthByCharacter.get(character) ?? decomposeText(character).length;
+    decomposedLengthByCharacter.set(character, decomposedLength);
     const range = { start, end: start + character.length };
-    for (let index = 0; index < foldedLength; index += 1) sourceRanges.push(range);
+    for (let index = 0; index < decomposedLength; index += 1) sourceRanges.push(range);
     start = range.end;
   }
   return sourceRanges;
@@ -128,12 +106,12 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
 
 /** Returns the sorted, disjoint ranges of `text` to highlight. Call it for visible rows only. */
 export function findMatchRanges(text: string, query: string): TextRange[] {
-  const folded = foldText(text);
+  const decomposed = decomposeText(text);
   const matches = compileQuery(query).flatMap((pattern) => [
-    ...folded.matchAll(new RegExp(pattern, 'g')),
+    ...decomposed.matchAll(new RegExp(pattern, 'g')),
   ]);
   if (matches.length === 0) return [];
-  const sourceRanges = mapFoldedOffsets(text);
+  const sourceRanges = mapDecomposedOffsets(text);
   const ranges = matches.flatMap((match) => {
     const first = sourceRanges[match.index];
     const last = sourceRanges[match.index + match[0].length - 1];
