@@ -1,14 +1,9 @@
 import { formatCount, formatInteger } from '../numbers/format';
 import { BEST_EFFORT_DISTANCES } from '../run/best-efforts';
-import {
-  convertPace,
-  formatDistance,
-  formatRunDuration,
-  getDistanceUnitLabel,
-} from '../run/format';
+import { convertPace, formatDistance, getDistanceUnitLabel } from '../run/format';
 import { getPace } from '../run/pace';
 import { METERS_PER_DISTANCE_UNIT, type Units } from '../run/units';
-import { formatMinutes } from '../time/format';
+import { formatMinutes, formatTimerDuration } from '../time/format';
 import { listPersonalBests, type RecordRun } from './personal-records';
 import type { Workout, WorkoutType } from './workout';
 
@@ -36,7 +31,7 @@ export function getPaceFormat(type: WorkoutType, units: Units): PaceFormat {
           label: 'Pace' as const,
           unit: `/${getDistanceUnitLabel(units)}`,
           toChartValue: (pace: number) => -convertPace(pace, units) / 60,
-          formatChartValue: (minutes: number) => formatRunDuration(Math.abs(minutes) * 60),
+          formatChartValue: (minutes: number) => formatTimerDuration(Math.abs(minutes) * 60),
         };
   return {
     ...scale,
@@ -84,12 +79,12 @@ export function describeRecord(
   const seconds = distance && run.efforts[distance.key];
   if (!distance || !seconds) return null;
   const label = distance.label.toLowerCase();
-  const time = formatRunDuration(seconds);
+  const time = formatTimerDuration(seconds);
   const previousSeconds = run.previousBests[distance.key];
   if (!previousSeconds) return { title: `Your first ${label}`, subtitle: `Run in ${time}` };
 
   const gain = previousSeconds - seconds;
-  const margin = gain < 60 ? formatCount(gain, 'second') : formatRunDuration(gain);
+  const margin = gain < 60 ? formatCount(gain, 'second') : formatTimerDuration(gain);
   const isStanding = listPersonalBests(recordRuns).some(
     (best) => best.key === distance.key && best.run.workoutId === run.workoutId,
   );

@@ -1,4 +1,5 @@
 import { formatInteger } from '../numbers/format';
+import { formatTimerDuration } from '../time/format';
 import { METERS_PER_DISTANCE_UNIT, type Units } from './units';
 
 const METERS_PER_FOOT = 0.3048;
@@ -17,15 +18,6 @@ export function formatDistance(meters: number, units: Units): string {
   return `${formatDistanceValue(meters, units)} ${getDistanceUnitLabel(units)}`;
 }
 
-/** Returns "4:05" or "1:02:03". */
-export function formatRunDuration(totalSeconds: number): string {
-  const roundedSeconds = Math.round(totalSeconds);
-  const hours = Math.floor(roundedSeconds / 3600);
-  const minutes = String(Math.floor(roundedSeconds / 60) % 60);
-  const seconds = String(roundedSeconds % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
-}
-
 /** Converts seconds per kilometre to seconds per kilometre or mile. */
 export function convertPace(secondsPerKilometer: number, units: Units): number {
   return (secondsPerKilometer * METERS_PER_DISTANCE_UNIT[units]) / 1000;
@@ -35,7 +27,7 @@ export function convertPace(secondsPerKilometer: number, units: Units): number {
 export function formatPaceValue(secondsPerKilometer: number | null, units: Units): string | null {
   return secondsPerKilometer === null
     ? null
-    : formatRunDuration(convertPace(secondsPerKilometer, units));
+    : formatTimerDuration(convertPace(secondsPerKilometer, units));
 }
 
 /** Returns "5:00 /km" or "8:03 /mi", or null without a pace. */

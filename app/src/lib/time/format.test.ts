@@ -1,4 +1,4 @@
-import { formatClockTime, formatMinutes, formatRelativeDate } from './format';
+import { formatClockTime, formatMinutes, formatRelativeDate, formatTimerDuration } from './format';
 
 test.each([
   ['2027-01-10', 'Today'],
@@ -24,4 +24,12 @@ test.each([
   [440, '7 h 20 min'],
 ])('formats %d minutes as %s', (minutes, expected) => {
   expect(formatMinutes(minutes)).toBe(expected);
+});
+
+test.each([
+  [5, '0:05'],
+  [3599.6, '1:00:00'],
+  [3723, '1:02:03'],
+])('formats %d s as %s', (seconds, expected) => {
+  expect(formatTimerDuration(seconds)).toBe(expected);
 });

@@ -33,3 +33,12 @@ export function formatMinutes(totalMinutes: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** Formats a duration as a timer shows it: "4:05" or "1:02:03". */
+export function formatTimerDuration(totalSeconds: number): string {
+  const roundedSeconds = Math.round(totalSeconds);
+  const hours = Math.floor(roundedSeconds / 3600);
+  const minutes = String(Math.floor(roundedSeconds / 60) % 60);
+  const seconds = String(roundedSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}

@@ -12,7 +12,7 @@ import {
   getBreathingPosition,
   getBreathingSeconds,
 } from '@/lib/calm/breathing';
-import { formatRunDuration } from '@/lib/run/format';
+import { formatTimerDuration } from '@/lib/time/format';
 import { useRouteParameters } from '@/navigation/hooks';
 import { useDevice } from '@/stores/device';
 
@@ -84,7 +84,7 @@ export function BreathingGuideScreen() {
         ))}
       </View>
       <Text className="mt-2 text-center text-muted tabular-nums">
-        {formatRunDuration(timer.remainingSeconds)} left
+        {formatTimerDuration(timer.remainingSeconds)} left
       </Text>
     </StackLayout>
   );

@@ -5,7 +5,7 @@ import { Glow } from '@/components/Glow';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { getFocusPrompt } from '@/lib/calm/focus-prompts';
-import { formatRunDuration } from '@/lib/run/format';
+import { formatTimerDuration } from '@/lib/time/format';
 import { useRouteParameters } from '@/navigation/hooks';
 
 import { SessionFinished } from './components/SessionFinished';
@@ -30,7 +30,7 @@ export function FocusTimerScreen() {
           strokeWidth={12}
         >
           <Text variant="display" className="text-[56px] leading-17 tabular-nums">
-            {formatRunDuration(timer.remainingSeconds)}
+            {formatTimerDuration(timer.remainingSeconds)}
           </Text>
           <Text className="text-muted">{timer.status === 'paused' ? 'Paused' : 'left'}</Text>
         </ProgressRing>

@@ -8,8 +8,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { listPersonalBests, type RecordRun } from '@/lib/movement/personal-records';
 import { BEST_EFFORT_DISTANCES } from '@/lib/run/best-efforts';
-import { formatRunDuration } from '@/lib/run/format';
-import { formatRelativeDate } from '@/lib/time/format';
+import { formatRelativeDate, formatTimerDuration } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 
@@ -36,7 +35,7 @@ export function PersonalBestsCard({ recordRuns }: { recordRuns: readonly RecordR
           >
             <Text className="font-semibold text-sm">{label}</Text>
             <Figure
-              value={formatRunDuration(seconds)}
+              value={formatTimerDuration(seconds)}
               caption={formatRelativeDate(run.date, today)}
             />
           </Touchable>

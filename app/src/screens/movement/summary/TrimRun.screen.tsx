@@ -14,13 +14,9 @@ import { StackLayout } from '@/layouts/Stack.layout';
 import { trimToOffsets } from '@/lib/movement/route-profiles';
 import { replaceRoute, type Workout } from '@/lib/movement/workout';
 import { getWorkoutNoun } from '@/lib/movement/workout-types';
-import {
-  formatDistance,
-  formatDistanceValue,
-  formatRunDuration,
-  getDistanceUnitLabel,
-} from '@/lib/run/format';
+import { formatDistance, formatDistanceValue, getDistanceUnitLabel } from '@/lib/run/format';
 import { getCumulativeTotals, type Route } from '@/lib/run/route';
+import { formatTimerDuration } from '@/lib/time/format';
 import { useRouteParameters } from '@/navigation/hooks';
 import { useProfile } from '@/stores/profile';
 
@@ -82,8 +78,8 @@ function TrimForm({ workout, route }: { workout: Workout; route: Route }) {
           />
           <Figure
             className="flex-1"
-            value={formatRunDuration(end - start)}
-            caption={`of ${formatRunDuration(totalSeconds)} elapsed`}
+            value={formatTimerDuration(end - start)}
+            caption={`of ${formatTimerDuration(totalSeconds)} elapsed`}
           />
         </View>
       </Card>
@@ -139,7 +135,7 @@ function OffsetStepper({ label, value, limits: [minimum, maximum], onChange }: O
         onChange={onChange}
       >
         <Text variant="label" className="tabular-nums">
-          {formatRunDuration(value)}
+          {formatTimerDuration(value)}
         </Text>
         <Text variant="caption">{label}</Text>
       </Stepper>

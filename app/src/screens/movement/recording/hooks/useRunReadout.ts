@@ -1,6 +1,7 @@
 import { isFixExpired } from '@/lib/run/fix';
-import { formatDistanceValue, formatPaceValue, formatRunDuration } from '@/lib/run/format';
+import { formatDistanceValue, formatPaceValue } from '@/lib/run/format';
 import { getActiveMs } from '@/lib/run/recording';
+import { formatTimerDuration } from '@/lib/time/format';
 import { useProfile } from '@/stores/profile';
 import type { RunSnapshot } from '@/stores/run';
 
@@ -30,7 +31,7 @@ export function useRunReadout(run: RunSnapshot): RunReadout {
   return {
     status: isAutoPaused ? 'auto-paused' : run.status,
     distance: formatDistanceValue(distanceMeters, units),
-    time: formatRunDuration(hasAutoPause ? movingSeconds : activeSeconds),
+    time: formatTimerDuration(hasAutoPause ? movingSeconds : activeSeconds),
     averagePace: formatPaceValue(run.stats.averagePace, units),
     currentPace: formatPaceValue(hasSignal ? run.stats.currentPace : null, units),
   };

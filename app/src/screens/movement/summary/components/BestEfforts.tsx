@@ -7,7 +7,8 @@ import { Text } from '@/components/Text';
 import { describeRecord } from '@/lib/movement/format';
 import type { RecordRun } from '@/lib/movement/personal-records';
 import { BEST_EFFORT_DISTANCES, type BestEfforts } from '@/lib/run/best-efforts';
-import { formatPace, formatRunDuration } from '@/lib/run/format';
+import { formatPace } from '@/lib/run/format';
+import { formatTimerDuration } from '@/lib/time/format';
 import { useProfile } from '@/stores/profile';
 
 import { RecordMark } from '../../components/WorkoutRow';
@@ -50,7 +51,7 @@ export function BestEffortsCard({ efforts, recordRun }: BestEffortsCardProps) {
             {formatPace((seconds / meters) * 1000, units)}
           </Text>
           <Text variant="label" className="min-w-15 text-right tabular-nums">
-            {formatRunDuration(seconds)}
+            {formatTimerDuration(seconds)}
           </Text>
         </View>
       ))}

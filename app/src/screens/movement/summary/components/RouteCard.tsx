@@ -7,15 +7,10 @@ import { Text } from '@/components/Text';
 import { getPaceFormat } from '@/lib/movement/format';
 import { getWorkoutDate, type Workout } from '@/lib/movement/workout';
 import { formatInteger } from '@/lib/numbers/format';
-import {
-  formatDistanceValue,
-  formatElevation,
-  formatRunDuration,
-  getDistanceUnitLabel,
-} from '@/lib/run/format';
+import { formatDistanceValue, formatElevation, getDistanceUnitLabel } from '@/lib/run/format';
 import type { Route } from '@/lib/run/route';
 import type { RunSummary } from '@/lib/run/summary';
-import { formatRelativeDate } from '@/lib/time/format';
+import { formatRelativeDate, formatTimerDuration } from '@/lib/time/format';
 import { getLocalTime } from '@/lib/time/local-time';
 import { useToday } from '@/stores/clock';
 import { useProfile } from '@/stores/profile';
@@ -42,7 +37,7 @@ export function RouteCard({ workout, route, summary }: RouteCardProps) {
   const date = formatRelativeDate(getWorkoutDate(workout), today);
   const time = formatTime(getLocalTime(workout.started_at, workout.utc_offset_minutes));
   const details = {
-    'Elapsed time': formatRunDuration(summary.elapsedSeconds),
+    'Elapsed time': formatTimerDuration(summary.elapsedSeconds),
     'Elevation gain':
       elevationGainMeters === null ? null : formatElevation(elevationGainMeters, units),
     Energy: workout.kcal === null ? null : `${formatInteger(workout.kcal)} kcal`,
@@ -61,7 +56,7 @@ export function RouteCard({ workout, route, summary }: RouteCardProps) {
           />
           <Figure
             className={COLUMN_CLASS_NAME}
-            value={formatRunDuration(summary.movingSeconds)}
+            value={formatTimerDuration(summary.movingSeconds)}
             caption="Moving time"
           />
           {averagePace !== null && (

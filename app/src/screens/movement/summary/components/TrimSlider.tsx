@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { sampleSpeeds } from '@/lib/movement/route-profiles';
-import { formatRunDuration } from '@/lib/run/format';
 import type { Route } from '@/lib/run/route';
+import { formatTimerDuration } from '@/lib/time/format';
 
 const BAR_COUNT = 44;
 const MAX_BAR_HEIGHT = 48;
@@ -67,7 +67,7 @@ export function TrimSlider({ route, totalSeconds, range, onChange, onChangeEnd }
               aria-valuenow={seconds}
               aria-valuemin={0}
               aria-valuemax={totalSeconds}
-              aria-valuetext={formatRunDuration(seconds)}
+              aria-valuetext={formatTimerDuration(seconds)}
             />
           ))}
         </Slider.Track>
