@@ -26,13 +26,13 @@ test('a pattern shows both means and day counts, also on Trends', async ({ page 
 test('with too little data, Patterns says how much more it needs', async ({ page }) => {
   await startOnFixedDate(page, [createCheckIn(1)]);
   await openMood(page);
-  await expect(page.getByText('Patterns need at least 13 more days')).toBeVisible();
+  await expect(page.getByText('Patterns need at least 20 more days')).toBeVisible();
 
   await pressButton(page, 'Check in');
   await page.getByRole('radio', { name: 'Good' }).click();
   await pressButton(page, 'Save check-in');
 
-  await expect(page.getByText('Patterns need at least 12 more days')).toBeVisible();
+  await expect(page.getByText('Patterns need at least 19 more days')).toBeVisible();
 });
 
 test('the average follows the range, and counts each day once', async ({ page }) => {

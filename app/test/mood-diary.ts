@@ -11,6 +11,9 @@ const MEAN_MOOD = 3;
 const MOOD_DEVIATION = 0.75;
 const MOOD_CORRELATION = 0.5;
 const UNLOGGED_RATE = 0.15;
+/** Share of days with a routine factor, on its two weekdays and on the other five. */
+const ROUTINE_DAY_RATE = 0.85;
+const OFF_DAY_RATE = 0.08;
 
 const DEFAULT_OPTIONS = {
   dayCount: 90,
@@ -27,6 +30,10 @@ const DEFAULT_OPTIONS = {
   maxFactorRate: 0.5,
   /** Score points added at weekends, when every second factor is also twice as frequent. */
   weekendLift: 0,
+  /** Standard deviation in score points of the seven weekdays' own mood levels. */
+  weekdayDeviation: 0,
+  /** Whether every second factor is a routine on two weekdays, such as Monday and Thursday. */
+  hasRoutines: false,
   /** Amplitude in score points of a 120-day cycle, which the factors' frequencies also follow. */
   driftAmplitude: 0,
   /** Probability that a day has the lowest score, whatever else happens. */
@@ -47,13 +54,22 @@ export function simulateDiary(seed: number, overrides: DiaryOptions = {}): Patte
     return { name: `factor ${index}`, rate, isPresent: random() < rate };
   });
   const driftPhase = random() * 2 * Math.PI;
+  const weekdayLevels = Array.from({ length: 7 }, () =>
+    options.weekdayDeviation > 0 ? sampleNormal(options.weekdayDeviation) : 0,
+  );
   let latentMood = sampleNormal(MOOD_DEVIATION);
 
   const dates = listDates(FIRST_DATE, shiftDate(FIRST_DATE, options.dayCount - 1));
   return dates.flatMap((date, dayIndex) => {
-    const lift = getWeekday(date) >= 6 ? options.weekendLift : 0;
+    const weekday = getWeekday(date);
+    const lift = weekday >= 6 ? options.weekendLift : 0;
     const drift = options.driftAmplitude * Math.sin(driftPhase + (2 * Math.PI * dayIndex) / 120);
     factors.forEach((factor, index) => {
+      if (options.hasRoutines && index % 2 === 1) {
+        const isRoutineDay = [index % 7, (index + 3) % 7].includes(weekday - 1);
+        factor.isPresent = random() < (isRoutineDay ? ROUTINE_DAY_RATE : OFF_DAY_RATE);
+        return;
+      }
       if (index % 3 === 2 && random() < options.streakiness) return;
       const rateScale = (lift > 0 && index % 2 === 1 ? 2 : 1) * (1 + drift / 2);
       factor.isPresent = random() < factor.rate * rateScale;
@@ -62,7 +78,7 @@ export function simulateDiary(seed: number, overrides: DiaryOptions = {}): Patte
     const effect = factors[0]?.isPresent ? options.effect : 0;
     const innovation = sampleNormal(MOOD_DEVIATION * Math.sqrt(1 - MOOD_CORRELATION ** 2));
     latentMood = MOOD_CORRELATION * latentMood + innovation;
-    const mood = MEAN_MOOD + latentMood + effect + lift + drift;
+    const mood = MEAN_MOOD + latentMood + effect + lift + drift + (weekdayLevels[weekday - 1] ?? 0);
     if (options.hasCarryover) latentMood += effect;
     if (random() < UNLOGGED_RATE) return [];
 

@@ -1,100 +1,79 @@
-import { lstsq, mean, studentt, sum } from 'jstat';
+import { mean, studentt, sum } from 'jstat';
 
 import { countDaysBetween, getWeekday } from '../time/calendar';
+import { centerByWeekday, fitWeekdayRegression, type Observation } from './weekday-regression';
 
 /** Weight that a deviation from the mean mood keeps for each further day that passes. */
 const PREVIOUS_MOOD_DECAY = 0.5;
 /** Smoothing factor of the exponential moving average that follows slow drift. */
 const BASELINE_SMOOTHING = 0.1;
-/** Keeps a design matrix invertible when a column is constant or duplicated. */
-const RIDGE_WEIGHT = 0.001;
-/** Intercept, weekend, previous mood, baseline, the factor and its previous state. */
-const PARAMETER_COUNT = 6;
+/** Previous mood, baseline, the factor and its previous state. Each weekday adds an intercept. */
+const SLOPE_COUNT = 4;
 /**
  * The mood residual has yesterday's effect partly subtracted, so the factor residual always
- * subtracts some of yesterday's state too. A fitted negative weight would also discard all the
- * evidence about a routine such as Monday, Wednesday and Friday.
+ * subtracts some of yesterday's state too. A greater weight misses more effects that carry over.
  */
-const MIN_FACTOR_LAG_WEIGHT = 0.1;
-/** Excludes a factor that the weekend and its own previous state predict almost exactly. */
+const MIN_FACTOR_LAG_WEIGHT = 0.2;
+/** Excludes a factor that the weekday and its own previous state predict almost exactly. */
 const MIN_FACTOR_SUM_OF_SQUARES = 2;
 
 export interface ModelDay {
   mood: number;
-  isWeekend: boolean;
-  /** The part of the mood that earlier moods and the weekend do not predict. */
+  weekday: number;
+  /** The part of the mood that the weekday and earlier moods do not predict. */
   residual: number;
 }
 
-/** The days that share the three flags, reduced to the sums that the regression needs. */
-export interface DayGroup {
+/** The days that share a weekday and both flags, reduced to the sums that the regression needs. */
+export interface DayGroup extends Observation {
   isPresent: boolean;
   wasPresent: boolean;
-  isWeekend: boolean;
-  dayCount: number;
   moodSum: number;
   residualSum: number;
   residualSquareSum: number;
 }
 
-function solveLeastSquares(rows: number[][], responses: number[]): number[] {
-  const columns = rows[0] ?? [];
-  const ridgeRows = columns.map((_, row) =>
-    columns.map((__, column) => (row === column ? RIDGE_WEIGHT : 0)),
-  );
-  return lstsq([...rows, ...ridgeRows], [...responses, ...columns.map(() => 0)]);
-}
-
-function predictResponse(row: number[], coefficients: number[]): number {
-  return row.reduce((total, value, index) => total + value * (coefficients[index] ?? 0), 0);
-}
-
-/** Regresses mood on the weekend, the previous mood and its moving average. `days` is sorted. */
+/** Regresses mood on the weekday, the previous mood and its moving average. `days` is sorted. */
 export function fitMoodModel(days: readonly { date: string; mood: number }[]): ModelDay[] {
-  const moods = days.map((day) => day.mood);
-  const meanMood = mean(moods);
+  const meanMood = mean(days.map((day) => day.mood));
   let baseline = 0;
-  const rows = days.map((day, index) => {
-    const previousDay = days[index - 1] ?? { date: day.date, mood: meanMood };
+  const observations = days.map(({ date, mood }, index) => {
+    const previousDay = days[index - 1] ?? { date, mood: meanMood };
     const deviation = previousDay.mood - meanMood;
-    const skippedDayCount = Math.max(0, countDaysBetween(previousDay.date, day.date) - 1);
+    const skippedDayCount = Math.max(0, countDaysBetween(previousDay.date, date) - 1);
     baseline += BASELINE_SMOOTHING * (deviation - baseline);
-    const weekend = Number(getWeekday(day.date) >= 6);
-    return [1, weekend, deviation * PREVIOUS_MOOD_DECAY ** skippedDayCount, baseline];
+    const previousMood = deviation * PREVIOUS_MOOD_DECAY ** skippedDayCount;
+    return { weekday: getWeekday(date), dayCount: 1, mood, previousMood, baseline };
   });
-  const coefficients = solveLeastSquares(rows, moods);
-  return rows.map((row, index) => {
-    const mood = moods[index] ?? meanMood;
-    return { mood, isWeekend: row[1] === 1, residual: mood - predictResponse(row, coefficients) };
-  });
+  const { getResidual } = fitWeekdayRegression(observations, (day) => day.mood, [
+    (day) => day.previousMood,
+    (day) => day.baseline,
+  ]);
+  return observations.map((day) => ({
+    mood: day.mood,
+    weekday: day.weekday,
+    residual: getResidual(day),
+  }));
 }
 
-const getWeekendRow = (group: DayGroup) => [1, Number(group.isWeekend)];
-const getStreakRow = (group: DayGroup) => [...getWeekendRow(group), Number(group.wasPresent)];
-const getFullRow = (group: DayGroup) => [...getStreakRow(group), Number(group.isPresent)];
+const getState = (group: DayGroup) => Number(group.isPresent);
+const getPreviousState = (group: DayGroup) => Number(group.wasPresent);
+const getMeanResidual = (group: DayGroup) => group.residualSum / group.dayCount;
 
-/** Fits by least squares, with each group weighted by its day count. */
-function fitGroups(
-  groups: DayGroup[],
-  getRow: (group: DayGroup) => number[],
-  getResponse: (group: DayGroup) => number,
-) {
-  const coefficients = solveLeastSquares(
-    groups.map((group) => getRow(group).map((value) => value * Math.sqrt(group.dayCount))),
-    groups.map((group) => getResponse(group) * Math.sqrt(group.dayCount)),
-  );
-  const predict = (group: DayGroup) => predictResponse(getRow(group), coefficients);
-  return { coefficients, predict };
-}
-
-/** Returns the part of a factor's state that its previous state and the weekend do not predict. */
+/** Returns the part of a factor's state that the weekday and its previous state do not predict. */
 function fitFactorResidual(groups: DayGroup[]): (group: DayGroup) => number {
-  const streakFit = fitGroups(groups, getStreakRow, (group) => Number(group.isPresent));
-  const lagWeight = Math.max(MIN_FACTOR_LAG_WEIGHT, streakFit.coefficients[2] ?? 0);
-  const getChange = (group: DayGroup) =>
-    Number(group.isPresent) - lagWeight * Number(group.wasPresent);
-  const weekendFit = fitGroups(groups, getWeekendRow, getChange);
-  return (group) => getChange(group) - weekendFit.predict(group);
+  const [fittedWeight = 0] = fitWeekdayRegression(groups, getState, [getPreviousState]).slopes;
+  const lagWeight = Math.max(MIN_FACTOR_LAG_WEIGHT, fittedWeight);
+  return centerByWeekday(groups, (group) => getState(group) - lagWeight * getPreviousState(group));
+}
+
+/** Returns the squared errors, summed over a group's days, that remain once the factor is fitted. */
+function fitSquaredError(groups: DayGroup[]): (group: DayGroup) => number {
+  const fit = fitWeekdayRegression(groups, getMeanResidual, [getState, getPreviousState]);
+  return (group) => {
+    const withinGroup = group.residualSquareSum - group.residualSum * getMeanResidual(group);
+    return withinGroup + group.dayCount * fit.getResidual(group) ** 2;
+  };
 }
 
 /**
@@ -103,22 +82,15 @@ function fitFactorResidual(groups: DayGroup[]): (group: DayGroup) => number {
  */
 export function estimateFactorEffect(groups: DayGroup[]): { slope: number; pValue: number } | null {
   const sumGroups = (getTerm: (group: DayGroup) => number) => sum(groups.map(getTerm));
+  const weekdayCount = new Set(groups.map((group) => group.weekday)).size;
+  const degreesOfFreedom = sumGroups((group) => group.dayCount) - weekdayCount - SLOPE_COUNT;
   const getFactorResidual = fitFactorResidual(groups);
   const factorSumOfSquares = sumGroups((group) => group.dayCount * getFactorResidual(group) ** 2);
-  if (factorSumOfSquares < MIN_FACTOR_SUM_OF_SQUARES) return null;
+  if (degreesOfFreedom < 1 || factorSumOfSquares < MIN_FACTOR_SUM_OF_SQUARES) return null;
   const slope =
     sumGroups((group) => group.residualSum * getFactorResidual(group)) / factorSumOfSquares;
 
-  const moodFit = fitGroups(groups, getFullRow, (group) => group.residualSum / group.dayCount);
-  const getSquaredError = (group: DayGroup) => {
-    const prediction = moodFit.predict(group);
-    return (
-      group.residualSquareSum -
-      2 * prediction * group.residualSum +
-      group.dayCount * prediction ** 2
-    );
-  };
-  const degreesOfFreedom = sumGroups((group) => group.dayCount) - PARAMETER_COUNT;
+  const getSquaredError = fitSquaredError(groups);
   const pooledVariance = sumGroups(getSquaredError) / degreesOfFreedom / factorSumOfSquares;
   // The sandwich estimate stops one or two extreme days from carrying a rare factor.
   const sandwichVariance =

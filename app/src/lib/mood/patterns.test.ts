@@ -19,6 +19,17 @@ describe('statistical targets', () => {
     expect(rate).toBeLessThanOrEqual(0.05);
   });
 
+  test.each([90, 365])(
+    'at most 5% of %d-day diaries show a false pattern when moods and factors follow weekdays',
+    (dayCount) => {
+      const options = { dayCount, weekdayDeviation: 0.3, hasRoutines: true };
+
+      const rate = measureDiaryRate(300, options, (days) => listFactors(days).length > 0);
+
+      expect(rate).toBeLessThanOrEqual(0.05);
+    },
+  );
+
   test('a 0.8-point effect is found in at least 80% of 90-day diaries', () => {
     const rate = measureDiaryRate(300, { effect: 0.8 }, (days) =>
       listFactors(days).includes(EFFECT_FACTOR),
@@ -65,14 +76,23 @@ describe('findMoodPatterns', () => {
     expect(findMoodPatterns(daysByMood)).toEqual(findMoodPatterns(days));
   });
 
-  test('finds a Monday, Wednesday and Friday routine', () => {
-    const days = simulateDiary(1, { factorCount: 0 }).map((day) =>
-      [1, 3, 5].includes(getWeekday(day.date))
+  test('finds a Monday and Thursday routine that is sometimes skipped', () => {
+    const days = simulateDiary(1, { dayCount: 180, factorCount: 0 }).map((day, index) =>
+      [1, 4].includes(getWeekday(day.date)) && index % 4 !== 0
         ? { ...day, mood: day.mood + 1, factors: ['gym'] }
         : day,
     );
 
     expect(listFactors(days)).toEqual(['gym']);
+  });
+
+  test('does not credit bright Mondays and Thursdays to a routine on those days', () => {
+    const days = createDays(180, (index, date) => {
+      if (![1, 4].includes(getWeekday(date))) return {};
+      return { mood: 4, factors: index % 4 === 0 ? [] : ['gym'] };
+    });
+
+    expect(findMoodPatterns(days)).toEqual([]);
   });
 
   test('does not credit the weekend to a factor that occurs only then', () => {
@@ -115,8 +135,8 @@ describe('findMoodPatterns', () => {
 });
 
 describe('getPatternShortfall', () => {
-  test('an empty diary needs 14 days', () => {
-    expect(getPatternShortfall([])).toEqual({ missingDayCount: 14, nearestFactor: null });
+  test('an empty diary needs 21 days', () => {
+    expect(getPatternShortfall([])).toEqual({ missingDayCount: 21, nearestFactor: null });
   });
 
   test('a long diary without factors needs five days with one', () => {
@@ -127,7 +147,7 @@ describe('getPatternShortfall', () => {
   });
 
   test('names the factor that is nearest to being tested', () => {
-    const days = createDays(20, (index) => ({ factors: index < 3 ? ['work', 'run'] : ['work'] }));
+    const days = createDays(25, (index) => ({ factors: index < 3 ? ['work', 'run'] : ['work'] }));
 
     expect(getPatternShortfall(days)).toEqual({
       missingDayCount: 2,
@@ -135,9 +155,9 @@ describe('getPatternShortfall', () => {
     });
   });
 
-  test('14 days with five on each side are enough', () => {
+  test('21 days with five on each side are enough', () => {
     expect(
-      getPatternShortfall(createDays(14, (index) => createRunDay(index % 3 === 0))),
+      getPatternShortfall(createDays(21, (index) => createRunDay(index % 3 === 0))),
     ).toBeNull();
   });
 });

@@ -2,7 +2,8 @@ import { sum } from 'jstat';
 
 import { type DayGroup, estimateFactorEffect, fitMoodModel, type ModelDay } from './pattern-model';
 
-const MIN_LOGGED_DAY_COUNT = 14;
+/** Days are compared within a weekday, which takes about three of each. */
+const MIN_LOGGED_DAY_COUNT = 21;
 export const MIN_DAY_COUNT_PER_SIDE = 5;
 /** Shared by all tested factors. Below the 5% target, since no diary fits the model exactly. */
 const FAMILY_SIGNIFICANCE_LEVEL = 0.04;
@@ -79,13 +80,13 @@ function indexFactorStates(days: readonly PatternDay[]): Map<string, Uint8Array>
 function groupTrackedDays(days: ModelDay[], states: Uint8Array): DayGroup[] {
   const groups: (DayGroup | undefined)[] = [];
   let previousState = ABSENT;
-  days.forEach(({ mood, isWeekend, residual }, dayIndex) => {
+  days.forEach(({ mood, weekday, residual }, dayIndex) => {
     const state = states[dayIndex] ?? UNKNOWN;
     if (state === UNKNOWN) return;
-    const group = (groups[state + 2 * previousState + (isWeekend ? 4 : 0)] ??= {
+    const group = (groups[state + 2 * previousState + 4 * weekday] ??= {
       isPresent: state === PRESENT,
       wasPresent: previousState === PRESENT,
-      isWeekend,
+      weekday,
       dayCount: 0,
       moodSum: 0,
       residualSum: 0,
