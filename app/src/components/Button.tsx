@@ -2,7 +2,7 @@ import { cn, Button as HeroButton } from 'heroui-native';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { type ColorName, useColor } from './theme/colors';
 
@@ -58,7 +58,7 @@ export function Button({
       )}
     >
       {isBusy && <ActivityIndicator aria-hidden color={labelColor} />}
-      {!isBusy && icon && <Icon icon={icon} color={color} size={18} />}
+      {!isBusy && icon && <InlineIcon icon={icon} color={color} size={18} />}
       <Text
         variant="label"
         className={cn('shrink text-center', !isCompact && 'text-[16px]')}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
+import { TrailingRow } from './TrailingRow';
 
 interface CardHeaderProps {
   title: string;
@@ -18,13 +19,12 @@ export function CardHeader({ title, subtitle, icon, color, trailing }: CardHeade
   return (
     <View className="flex-row items-center gap-3">
       {icon && <IconBadge icon={icon} color={color} />}
-      <View className="flex-1">
+      <TrailingRow trailing={trailing}>
         <Text variant="label" role="heading">
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </View>
-      {trailing}
+      </TrailingRow>
     </View>
   );
 }

@@ -35,7 +35,9 @@ export function HistoryList<Item extends { id: string }>({
     const itemsByDate = new Map<string, Item[]>();
     for (const item of [...items].reverse()) {
       const date = getDate(item);
-      itemsByDate.set(date, [...(itemsByDate.get(date) ?? []), item]);
+      const dayItems = itemsByDate.get(date);
+      if (dayItems) dayItems.push(item);
+      else itemsByDate.set(date, [item]);
     }
     return [...itemsByDate];
   }, [items, getDate]);

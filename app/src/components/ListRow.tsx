@@ -9,6 +9,7 @@ import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { Touchable } from './Touchable';
+import { TrailingRow } from './TrailingRow';
 
 export interface ListRowProps {
   title: string;
@@ -49,7 +50,7 @@ export function ListRowContent({
   return (
     <>
       {leading ?? (icon && <IconBadge icon={icon} color={color} />)}
-      <View className="flex-1">
+      <TrailingRow trailing={trailing}>
         <Text variant="label" className={cn(color === 'danger' && 'text-danger')}>
           {title}
         </Text>
@@ -58,8 +59,7 @@ export function ListRowContent({
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      {trailing}
+      </TrailingRow>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Text } from '../Text';
 import { type ColorName, useColor } from '../theme/colors';
 
@@ -11,7 +12,7 @@ interface MeterRowProps {
   fraction: number;
   color: ColorName;
   isDimmed?: boolean;
-  /** Sets the width of the label column. */
+  /** Sets the width of the label column. Large text takes a line of its own. */
   labelClassName?: string;
 }
 
@@ -25,9 +26,13 @@ export function MeterRow({
   labelClassName = 'w-[36%]',
 }: MeterRowProps) {
   const backgroundColor = useColor(color);
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <Text variant="caption" className={cn('text-[14px]', labelClassName)}>
+    <View accessible className="flex-row flex-wrap items-center gap-x-3">
+      <Text
+        variant="caption"
+        className={cn('text-[14px]', isLargeText ? 'w-full' : labelClassName)}
+      >
         {label}
       </Text>
       <View className="flex-1">

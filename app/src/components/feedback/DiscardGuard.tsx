@@ -1,4 +1,9 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
@@ -8,7 +13,13 @@ const UNGUARDED_BACK_ACTION = { type: 'GO_BACK', payload: { isUnguarded: true } 
 /** Returns a function that leaves the current route without the question, for use after a save. */
 export function useCloseForm(): () => void {
   const navigation = useNavigation();
-  return () => navigation.dispatch(UNGUARDED_BACK_ACTION);
+  const { key } = useRoute();
+  return () => {
+    const stack = navigation.getState();
+    if (!stack?.routes.some((route) => route.key === key)) return;
+    // With a target, the action removes this route and not the one that is on top.
+    navigation.dispatch({ ...UNGUARDED_BACK_ACTION, target: stack.key });
+  };
 }
 
 interface DiscardGuardProps {

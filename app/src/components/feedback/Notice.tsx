@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { Icon } from '../Icon';
+import { Icon, InlineIcon } from '../Icon';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
 import { Touchable } from '../Touchable';
@@ -21,7 +21,7 @@ const NOTICE_CLASS_NAME =
 export function Notice({ icon, message, color = 'muted', onPress }: NoticeProps) {
   const content = (
     <>
-      <Icon icon={icon} color={color} size={18} />
+      <InlineIcon icon={icon} color={color} size={18} />
       <Text className="flex-1 text-sm">{message}</Text>
     </>
   );

@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native';
 import type { LucideIcon } from 'lucide-react-native';
 
-import { Icon } from '../Icon';
+import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
 import { useControlBackground } from '../theme/surface';
 import { Touchable } from '../Touchable';
@@ -38,7 +38,9 @@ export function Chip({
         isSelected ? 'bg-accent' : background,
       )}
     >
-      {icon && <Icon icon={icon} size={16} color={isSelected ? 'accent-foreground' : undefined} />}
+      {icon && (
+        <InlineIcon icon={icon} size={16} color={isSelected ? 'accent-foreground' : undefined} />
+      )}
       <Text
         className={cn('shrink font-semibold text-[14px]', isSelected && 'text-accent-foreground')}
       >

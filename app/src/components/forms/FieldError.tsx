@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Icon } from '../Icon';
+import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
 
 /** Renders nothing without a `message`. */
@@ -15,7 +15,7 @@ export function FieldError({ message }: { message?: string | null }) {
   return (
     <View role="alert" className="flex-row gap-1.5 px-1">
       <View className="pt-px">
-        <Icon icon={CircleAlert} color="danger" size={16} />
+        <InlineIcon icon={CircleAlert} color="danger" size={16} />
       </View>
       <Text variant="caption" className="flex-1 text-danger">
         {message}

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { withUniwind } from 'uniwind';
 
-import { Icon } from '../Icon';
+import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
 import { useColor } from '../theme/colors';
 import { useControlBackground } from '../theme/surface';
@@ -57,7 +57,7 @@ export function TextField({
           error && 'border-danger',
         )}
       >
-        {icon && <Icon icon={icon} color="muted" />}
+        {icon && <InlineIcon icon={icon} color="muted" />}
         <Input
           aria-label={label}
           maxFontSizeMultiplier={2}

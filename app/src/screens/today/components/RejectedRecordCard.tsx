@@ -29,19 +29,19 @@ export function RejectedRecordCard({ record }: { record: ResolvableRecord }) {
         subtitle={date ? formatRelativeDate(date, today) : undefined}
       />
       <Text className="text-muted">{getRejectionMessage(record.rejection.code)}</Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           isCompact
           variant="secondary"
           label="Try again"
-          className="flex-1"
+          className="grow"
           onPress={record.retry}
         />
         <Button
           isCompact
           variant="danger-plain"
           label="Discard"
-          className="flex-1"
+          className="grow"
           onPress={() => setIsConfirming(true)}
         />
       </View>
