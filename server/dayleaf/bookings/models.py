@@ -41,6 +41,16 @@ class Booking(Base):
         Index(None, "user_id", "slot_start", "id"),
         Index(None, "slot_start", "id"),
         Index(None, "hold_expires_at", postgresql_where=text("status = 'pending_payment'")),
+        # Enum equality is not leakproof, so under row-level security a status can select a partial
+        # index, but cannot be an index condition.
+        Index(
+            "ix_bookings_unfinished",
+            "slot_start",
+            "id",
+            postgresql_where=text(
+                "status <> 'cancelled' AND (status <> 'report_ready' OR report_uploaded_at IS NULL)"
+            ),
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(

@@ -2,14 +2,12 @@
 
 import unicodedata
 from datetime import datetime
-from decimal import Decimal
 from io import BytesIO
 from xml.sax.saxutils import escape
 from zoneinfo import ZoneInfo
 
 import pymupdf_fonts
 from anyascii import anyascii
-from babel.numbers import format_currency
 from reportlab.lib.colors import HexColor
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.pagesizes import A5
@@ -21,6 +19,7 @@ from reportlab.platypus import Flowable, Paragraph, SimpleDocTemplate, Spacer, T
 from dayleaf.bookings.details import BookingDetails
 from dayleaf.bookings.models import Booking
 from dayleaf.payments.models import RefundStatus
+from dayleaf.payments.money import format_money
 
 REGULAR_FONT = TTFont("NotoSans", BytesIO(pymupdf_fonts.myfont("notos")))
 BOLD_FONT = TTFont("NotoSans-Bold", BytesIO(pymupdf_fonts.myfont("notosbo")))
@@ -46,26 +45,7 @@ REFUND_LABELS = {
     RefundStatus.REFUNDED: "Refunded",
 }
 
-# ISO 4217's exponents, as in the app's money.ts. Babel's differ (0 for HUF and IQD).
-DEFAULT_EXPONENT = 2
-EXPONENT_EXCEPTIONS = {
-    0: "BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF",
-    3: "BHD IQD JOD KWD LYD OMR TND",
-}
-
 Row = tuple[str, str, ParagraphStyle]
-
-
-def _get_exponent(currency: str) -> int:
-    matches = (exponent for exponent, codes in EXPONENT_EXCEPTIONS.items() if currency in codes)
-    return next(matches, DEFAULT_EXPONENT)
-
-
-def format_money(amount_minor: int, currency: str) -> str:
-    exponent = _get_exponent(currency)
-    amount = Decimal(amount_minor).scaleb(-exponent)
-    pattern = f"¤#,##{0:.{exponent}f}"
-    return format_currency(amount, currency, pattern, locale="en", currency_digits=False)
 
 
 def _is_drawable(character: str) -> bool:

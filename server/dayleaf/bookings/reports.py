@@ -5,6 +5,7 @@ import logging
 from io import BytesIO
 from uuid import UUID
 
+from fastapi import Response
 from pypdf import PdfReader
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -52,7 +53,7 @@ async def store_report(
     statement = insert(BookingReport).values(
         user_id=booking.user_id, booking_id=booking.id, **values
     )
-    # Row-level security gives an operator no access to reports, so that none can be read.
+    # Row-level security shows a report to its member only.
     async with switch_user(session, booking.user_id):
         await session.execute(
             statement.on_conflict_do_update(
@@ -69,3 +70,8 @@ async def load_report(session: AsyncSession, cipher: Cipher, booking: Booking) -
         )
     )
     return cipher.decrypt(result.scalar_one(), _get_context(booking.id))
+
+
+def create_pdf_response(content: bytes, file_stem: str) -> Response:
+    headers = {"Content-Disposition": f'attachment; filename="dayleaf-{file_stem}.pdf"'}
+    return Response(content, media_type=PDF_MEDIA_TYPE, headers=headers)

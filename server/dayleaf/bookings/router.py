@@ -9,7 +9,7 @@ from dayleaf.bookings.details import read_details
 from dayleaf.bookings.models import Booking
 from dayleaf.bookings.queries import IS_PAST, load_booking, load_booking_page, lock_booking
 from dayleaf.bookings.receipt import render_receipt
-from dayleaf.bookings.reports import PDF_CONTENT, PDF_MEDIA_TYPE, load_report
+from dayleaf.bookings.reports import PDF_CONTENT, create_pdf_response, load_report
 from dayleaf.bookings.schemas import (
     BookingRequest,
     CancelRequest,
@@ -37,11 +37,6 @@ async def get_member_cipher(
 
 
 MemberCipher = Annotated[Cipher, Depends(get_member_cipher)]
-
-
-def create_pdf_response(content: bytes, file_stem: str) -> Response:
-    headers = {"Content-Disposition": f'attachment; filename="dayleaf-{file_stem}.pdf"'}
-    return Response(content, media_type=PDF_MEDIA_TYPE, headers=headers)
 
 
 @router.post("/bookings")

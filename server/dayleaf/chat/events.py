@@ -49,7 +49,7 @@ def _list_account_ids(consultation: Consultation, parties: Iterable[Party]) -> l
     return [account_id for party in parties if (account_id := consultation.get_account_id(party))]
 
 
-async def _publish(session: AsyncSession, event: PublishedEvent) -> None:
+async def _publish_event(session: AsyncSession, event: PublishedEvent) -> None:
     await session.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))
 
 
@@ -61,11 +61,13 @@ async def publish_message(
         consultation_id=consultation.id,
         sequence=message.sequence,
     )
-    await _publish(session, event)
+    await _publish_event(session, event)
 
 
 async def publish_change(
     session: AsyncSession, consultation: Consultation, parties: Iterable[Party] = Party
 ) -> None:
     user_ids = _list_account_ids(consultation, parties)
-    await _publish(session, ConsultationEvent(user_ids=user_ids, consultation_id=consultation.id))
+    await _publish_event(
+        session, ConsultationEvent(user_ids=user_ids, consultation_id=consultation.id)
+    )

@@ -8,13 +8,13 @@ from dayleaf.consultations.schemas import ConsultationPage, InboxQuery
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.professionals import models
 from dayleaf.professionals.schemas import AvailabilityRequest, Professional
-from dayleaf.professionals.service import find_by_account
+from dayleaf.professionals.service import find_account_professional
 
 router = APIRouter(prefix="/inbox", tags=["consultations"])
 
 
 async def load_own_entry(professional: ProfessionalParticipant) -> models.Professional:
-    entry = await find_by_account(professional.session, professional.caller.user_id)
+    entry = await find_account_professional(professional.session, professional.caller.user_id)
     if entry is None:
         raise ApiError(ErrorCode.NOT_FOUND, "The account has no directory entry. Run create-staff.")
     return entry

@@ -41,8 +41,8 @@ def create_next_message(
     """Advance the locked consultation, and return its next message, still without content."""
     consultation.last_sequence += 1
     consultation.last_activity_at = sent_at
-    is_question = sender is Party.MEMBER
-    consultation.waiting_since = (consultation.waiting_since or sent_at) if is_question else None
+    is_from_member = sender is Party.MEMBER
+    consultation.waiting_since = (consultation.waiting_since or sent_at) if is_from_member else None
     return Message(
         user_id=consultation.user_id,
         consultation_id=consultation.id,

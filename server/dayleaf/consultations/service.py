@@ -17,7 +17,7 @@ from dayleaf.encryption.service import load_member_cipher
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.notices.models import NoticeKind
 from dayleaf.notices.service import send_notice, withdraw_notices
-from dayleaf.professionals.service import find_by_account, lock_professional
+from dayleaf.professionals.service import find_account_professional, lock_professional
 from dayleaf.profile.service import load_profile
 from dayleaf.rate_limits.service import RateLimit, RateLimiter
 
@@ -64,7 +64,9 @@ async def start_consultation(
     return consultation
 
 
-async def _close(session: AsyncSession, consultation: Consultation, reason: CloseReason) -> None:
+async def _close_consultation(
+    session: AsyncSession, consultation: Consultation, reason: CloseReason
+) -> None:
     consultation.status = ConsultationStatus.CLOSED
     consultation.close_reason = reason
     consultation.closed_at = consultation.last_activity_at = get_current_time()
@@ -86,7 +88,7 @@ async def finish_consultation(professional: Participant, consultation_id: UUID) 
     consultation = await professional.load_consultation(consultation_id, lock=True)
     if consultation.status is ConsultationStatus.CLOSED:
         return
-    await _close(professional.session, consultation, CloseReason.FINISHED)
+    await _close_consultation(professional.session, consultation, CloseReason.FINISHED)
     access = Access(
         consultation.user_id, AccessAction.CHANGED, AccessResource.CONSULTATION, consultation.id
     )
@@ -105,18 +107,18 @@ async def lock_consultations(
 
 async def close_member_consultations(session: AsyncSession, user_id: UUID) -> None:
     for consultation in await lock_consultations(session, Consultation.user_id == user_id, IS_OPEN):
-        await _close(session, consultation, CloseReason.MEMBER_LEFT)
+        await _close_consultation(session, consultation, CloseReason.MEMBER_LEFT)
 
 
 async def revoke_professional(session: AsyncSession, account_id: UUID) -> None:
     """Close the account's threads and unlink its directory entry, which ends its access to them."""
-    entry = await find_by_account(session, account_id)
+    entry = await find_account_professional(session, account_id)
     if entry is None:
         return
     professional = await lock_professional(session, entry.id)
     is_assigned = Consultation.professional_id == professional.id
     for consultation in await lock_consultations(session, is_assigned, IS_OPEN):
-        await _close(session, consultation, CloseReason.PROFESSIONAL_LEFT)
+        await _close_consultation(session, consultation, CloseReason.PROFESSIONAL_LEFT)
     professional.account_id = None
     professional.available = False
     professional.bio = ""

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.access_records.models import AccessAction
 from dayleaf.bookings.models import Booking
-from dayleaf.bookings.queries import lock_booking
+from dayleaf.bookings.queries import lock_booking, match_statuses
 from dayleaf.bookings.state_machine import change_refund_status
 from dayleaf.clock import get_current_time
 from dayleaf.errors import ApiError, ErrorCode
@@ -25,6 +25,9 @@ from dayleaf.payments.models import (
 from dayleaf.payments.schemas import describe_refund
 
 MAX_LISTED_REFUND_COUNT = 200
+# Row-level security hides an enum column's statistics from the planner, which then expects two
+# thirds of all payments to be owed. Starting a worker takes longer than the query.
+DISABLE_PARALLEL_QUERY = text("SET LOCAL max_parallel_workers_per_gather = 0")
 
 
 def _describe_refund(payment: PaymentColumns, booking: ConsoleBooking | None) -> ConsoleRefund:
@@ -38,7 +41,9 @@ def _describe_refund(payment: PaymentColumns, booking: ConsoleBooking | None) ->
 async def count_due_refunds(session: AsyncSession) -> int:
     refund_count = 0
     for model in (RetainedPayment, Payment):
-        query = select(func.count()).where(model.refund_status.in_(OWED_REFUND_STATUSES))
+        query = select(func.count()).where(
+            match_statuses(model.refund_status, OWED_REFUND_STATUSES)
+        )
         refund_count += (await session.execute(query)).scalar_one()
     return refund_count
 
@@ -51,10 +56,11 @@ async def list_due_refunds(console: Console) -> list[ConsoleRefund]:
         .limit(MAX_LISTED_REFUND_COUNT)
     )
     refunds = [_describe_refund(payment, None) for payment in retained_payments]
+    await console.session.execute(DISABLE_PARALLEL_QUERY)
     result = await console.session.execute(
         select(Payment, Booking)
         .join(Booking)
-        .where(Payment.refund_status.in_(OWED_REFUND_STATUSES))
+        .where(match_statuses(Payment.refund_status, OWED_REFUND_STATUSES))
         .order_by(Payment.refund_updated_at)
         .limit(MAX_LISTED_REFUND_COUNT - len(refunds))
     )

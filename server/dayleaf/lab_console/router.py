@@ -2,14 +2,14 @@ from typing import Annotated
 from urllib.parse import unquote
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Query, Request
+from fastapi import APIRouter, Depends, Header, Query, Request, Response
 
 from dayleaf.access_records.models import AccessAction, AccessResource
 from dayleaf.accounts.models import Role
 from dayleaf.auth.caller import CallerTransaction, CurrentCaller
 from dayleaf.bookings.models import BookingStatus
 from dayleaf.bookings.queries import load_booking, lock_booking
-from dayleaf.bookings.reports import PDF_CONTENT, check_report
+from dayleaf.bookings.reports import PDF_CONTENT, check_report, create_pdf_response
 from dayleaf.bookings.schemas import SlotRequest
 from dayleaf.bookings.service import advance_booking, move_booking
 from dayleaf.clock import get_current_time
@@ -116,6 +116,17 @@ async def upload_console_report(
     booking = await lock_booking(console.session, booking_id)
     await service.upload_report(console, booking, unquote(x_confirmed_name), content)
     return await console.disclose_booking(booking, AccessAction.CHANGED, AccessResource.REPORT)
+
+
+@router.get(
+    "/bookings/{booking_id}/report",
+    response_class=Response,
+    responses={200: {"content": PDF_CONTENT}},
+)
+async def get_console_report(booking_id: UUID, console: OperatorConsole) -> Response:
+    """The uploaded PDF, at any stage. Each request writes an access record."""
+    booking = await load_booking(console.session, booking_id)
+    return create_pdf_response(await service.disclose_report(console, booking), "report")
 
 
 @router.get("/refunds")

@@ -15,11 +15,12 @@ from dayleaf.auth.caller import Caller
 from dayleaf.bookings import state_machine
 from dayleaf.bookings.details import BookingDetails, read_details
 from dayleaf.bookings.models import Booking, BookingStatus
-from dayleaf.bookings.queries import load_booking_page
-from dayleaf.bookings.reports import store_report
+from dayleaf.bookings.queries import load_booking_page, match_statuses
+from dayleaf.bookings.reports import load_report, store_report
 from dayleaf.bookings.service import announce_released_report
 from dayleaf.bookings.views import describe_action, describe_booking
 from dayleaf.clock import get_current_time
+from dayleaf.database import switch_user
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_cipher, load_member_ciphers
 from dayleaf.errors import ApiError, ErrorCode
@@ -90,7 +91,7 @@ async def list_bookings(console: Console, filters: BookingFilter) -> ConsoleBook
     if filters.date:
         conditions.append(_match_days(await load_schedule(console.session), filters.date, 1))
     if filters.status:
-        conditions.append(Booking.status.in_(filters.status))
+        conditions.append(match_statuses(Booking.status, filters.status))
     if filters.has_report is not None:
         has_report = Booking.report_uploaded_at.is_not(None)
         conditions.append(has_report if filters.has_report else ~has_report)
@@ -126,7 +127,12 @@ async def count_bookings_by_day(
 
 
 def _normalize_name(name: str) -> list[str]:
-    return unicodedata.normalize("NFKC", name).casefold().split()
+    """Return the words of `name`. Punctuation separates, since keyboards differ in apostrophes."""
+    characters = unicodedata.normalize("NFKC", name).casefold()
+    return "".join(
+        " " if unicodedata.category(character).startswith("P") else character
+        for character in characters
+    ).split()
 
 
 async def upload_report(
@@ -140,3 +146,14 @@ async def upload_report(
     await store_report(console.session, cipher, booking, content)
     booking.report_uploaded_at = get_current_time()
     await announce_released_report(console.session, booking)
+
+
+async def disclose_report(console: Console, booking: Booking) -> bytes:
+    """The operator's only source of a report, so that none is returned without its record."""
+    if booking.report_uploaded_at is None:
+        raise ApiError(ErrorCode.REPORT_NOT_READY, f"Booking {booking.id} has no report.")
+    access = Access(booking.user_id, AccessAction.OPENED, AccessResource.REPORT, booking.id)
+    await record_accesses(console.session, console.master_cipher, console.operator, [access])
+    cipher = await load_member_cipher(console.session, console.master_cipher, booking.user_id)
+    async with switch_user(console.session, booking.user_id):
+        return await load_report(console.session, cipher, booking)

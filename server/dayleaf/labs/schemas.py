@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from dayleaf.bookings.details import Contact
+from dayleaf.payments.money import EXPONENT_EXCEPTIONS
 
 
 class CatalogueTest(BaseModel, from_attributes=True):
@@ -15,7 +16,12 @@ class CatalogueTest(BaseModel, from_attributes=True):
     included_test_ids: list[UUID] = Field(description="Not empty for a package.")
     prep: str = Field(description="Empty when no preparation is needed.")
     price_minor: int
-    currency: str
+    currency: str = Field(
+        description="An ISO 4217 code. Its exponent is 2, unless `x-exponents` lists it.",
+        json_schema_extra={
+            "x-exponents": {str(exponent): codes for exponent, codes in EXPONENT_EXCEPTIONS.items()}
+        },
+    )
 
 
 class BookingTerms(BaseModel):

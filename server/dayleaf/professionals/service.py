@@ -19,7 +19,7 @@ async def list_professionals(session: AsyncSession) -> Sequence[Professional]:
     return professionals.all()
 
 
-async def find_by_account(session: AsyncSession, account_id: UUID) -> Professional | None:
+async def find_account_professional(session: AsyncSession, account_id: UUID) -> Professional | None:
     return await session.scalar(select(Professional).filter_by(account_id=account_id))
 
 

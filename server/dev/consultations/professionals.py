@@ -7,7 +7,7 @@ from dayleaf.accounts.service import enter_or_create_account
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.professionals.models import Professional
 from dayleaf.professionals.schemas import Listing
-from dayleaf.professionals.service import find_by_account
+from dayleaf.professionals.service import find_account_professional
 from dayleaf.staff.service import create_staff
 
 SLEEP_COACH_EMAIL = "professional@example.com"
@@ -66,7 +66,7 @@ async def create_professional(
         **listing.model_dump(),
     )
     account = await enter_or_create_account(session, email)
-    professional = await find_by_account(session, account.id)
+    professional = await find_account_professional(session, account.id)
     assert professional is not None
     professional.available = available
     return professional
@@ -77,7 +77,7 @@ async def load_sample_professional(
 ) -> Professional:
     """Return the sample professional with this address, creating the entry if it is missing."""
     account = await enter_or_create_account(session, email)
-    return await find_by_account(session, account.id) or await create_professional(
+    return await find_account_professional(session, account.id) or await create_professional(
         session,
         master_cipher,
         email,

@@ -9,8 +9,8 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from pydantic import BaseModel
 from starlette.types import ASGIApp
 
-from dayleaf.bookings.receipt import format_money
 from dayleaf.payments.gateway import PaymentEvent, PaymentOutcome
+from dayleaf.payments.money import format_money
 from dev.labs.fake_gateway import deliver_event
 from dev.router import DEV_TEMPLATES
 

@@ -43,6 +43,10 @@ async def get_report(member, booking_id):
     return await member.client.get(f"/bookings/{booking_id}/report")
 
 
+async def get_console_report(operator, booking_id):
+    return await operator.client.get(f"/lab-console/bookings/{booking_id}/report")
+
+
 @pytest.mark.parametrize("step", [1, -1], ids=["upload_first", "stage_first"])
 async def test_the_member_is_told_when_both_the_stage_and_the_upload_are_done(
     member, operator, arrange, read_pushes, step
@@ -119,6 +123,13 @@ async def test_the_confirmed_name_must_match_apart_from_case_and_spacing(
     assert (await upload_report(operator, booking_id, name=name)).status_code == expected_status
 
 
+async def test_a_typed_apostrophe_matches_a_typographic_one(member, operator, arrange):
+    name = "Member O\N{RIGHT SINGLE QUOTATION MARK}Name"
+    booking_id = await arrange(member, "at_lab", contact=CONTACT | {"name": name})
+
+    assert (await upload_report(operator, booking_id, name="Member O'Name")).status_code == 200
+
+
 async def test_no_report_precedes_the_collection(member, operator, arrange):
     response = await upload_report(operator, await arrange(member))
 
@@ -140,6 +151,27 @@ async def test_an_upload_is_in_the_members_access_history(member, operator, arra
     [record] = (await member.client.get("/access-records")).json()["records"]
 
     assert (record["action"], record["resource"]) == ("changed", "report")
+
+
+async def test_the_operator_opens_an_uploaded_report_before_its_release(member, operator, arrange):
+    booking_id = await arrange(member, "at_lab")
+    await upload_report(operator, booking_id)
+
+    assert (await get_console_report(operator, booking_id)).content == PDF
+
+
+async def test_the_operator_cannot_open_a_report_before_its_upload(member, operator, arrange):
+    response = await get_console_report(operator, await arrange(member, "report_ready"))
+
+    assert get_error(response) == (409, "report_not_ready")
+
+
+async def test_opening_a_report_is_in_the_members_access_history(member, operator, arrange):
+    await get_console_report(operator, await arrange(member, "report_ready", has_report=True))
+
+    [record] = (await member.client.get("/access-records")).json()["records"]
+
+    assert (record["action"], record["resource"]) == ("opened", "report")
 
 
 async def test_an_operator_reads_only_the_keys_of_members_with_a_booking(

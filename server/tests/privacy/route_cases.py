@@ -179,6 +179,9 @@ ROUTE_CASES = {
         content=render_sample_report(),
         headers={"X-Confirmed-Name": MARKER},
     ),
+    "GET /lab-console/bookings/{booking_id}/report": create_console_case(
+        path_keys=REPORTED_BOOKING
+    ),
     "GET /lab-console/refunds": create_console_case(),
     "POST /lab-console/refunds/{payment_id}": create_console_case({"status": "refunded"}),
     "GET /professionals": RouteCase(allow_members(200)),
