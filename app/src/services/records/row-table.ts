@@ -7,36 +7,30 @@ import { BucketIndex } from './bucket-index';
 import type { EntityDefinition } from './entities';
 import { MonthSummaries } from './month-summaries';
 import {
-  getRejection,
+  buildNextRow,
+  diffIndexEntries,
+  listChangedMonths,
+  type IndexEntryGetter,
+  type RowChange,
+  type RowWrite,
+} from './row-change';
+import {
   parseStoredRow,
   UNDATED,
   type PendingVersion,
   type RowData,
-  type RowVersion,
   type StoredRow,
 } from './stored-row';
 
-export interface RowWrite {
-  version: RowVersion;
-  /** Omit it to keep the stored data. Null writes a tombstone. */
-  data?: RowData | null;
-}
-
-interface PreparedWrite {
-  id: string;
-  previous: StoredRow | undefined;
-  next: StoredRow;
-  lazyText: string | undefined;
-}
+export type { RowWrite };
 
 export interface TableChange {
   /** The months whose records changed. Empty when only sync state did. */
   months: ReadonlySet<string>;
 }
 
-const getDateEntry = (id: string, row: StoredRow | undefined) =>
-  row?.data ? row.date + id : undefined;
-const getQueueEntry = (id: string, row: StoredRow | undefined) =>
+const getDateEntry: IndexEntryGetter = (id, row) => (row?.data ? row.date + id : undefined);
+const getQueueEntry: IndexEntryGetter = (id, row) =>
   row && row.version.state !== 'synced' ? id : undefined;
 
 /**
@@ -124,34 +118,25 @@ export class RowTable {
     return this.pendingVersions;
   }
 
+  /** Includes tombstones and corrupt rows. It lists every key of the storage, so it is slow. */
+  listStoredIds(): string[] {
+    const prefix = this.getRowKey('');
+    return this.listKeys(prefix).map((key) => key.slice(prefix.length));
+  }
+
   /** Each row is written atomically. If this throws, some rows may have been written. */
   writeRows(writesById: ReadonlyMap<string, RowWrite>): void {
-    if (writesById.size === 0) return;
-    const writes = [...writesById].map(([id, write]) => this.prepareWrite(id, write));
-    const dateEntries = diffEntries(writes, getDateEntry);
-    const queueEntries = diffEntries(writes, getQueueEntry);
-    const months = new Set<string>();
-
+    const rowChanges = [...writesById].map(([id, write]) => {
+      const previous = this.getRow(id);
+      return { id, previous, ...buildNextRow(this.definition, previous, write) };
+    });
     this.quarantineCorruptRows(writesById.keys());
-    if (this.definition.summarizeMonth) {
-      const changedMonths = new Set(writes.flatMap(listChangedMonths));
-      changedMonths.forEach((month) => this.monthSummaries.invalidate(month));
-    }
-    this.dateIndex.addEntries(dateEntries.added);
-    this.queueIndex.addEntries(queueEntries.added);
-    try {
-      for (const write of writes) {
-        this.commitWrite(write);
-        listChangedMonths(write).forEach((month) => months.add(month));
-      }
-      ignoreWriteError(() => {
-        writes.forEach((write) => this.removeUnusedLazyValues(write));
-        this.dateIndex.removeEntries(dateEntries.removed);
-        this.queueIndex.removeEntries(queueEntries.removed);
-      });
-    } finally {
-      this.changes.emit({ months });
-    }
+    this.applyChanges(rowChanges);
+  }
+
+  /** Leaves no tombstone, so nothing is pushed. If this throws, some rows may have been removed. */
+  removeRows(ids: readonly string[]): void {
+    this.applyChanges(ids.map((id) => ({ id, previous: this.getRow(id), next: undefined })));
   }
 
   /** Queues every synced row and tombstone under its own stamp, so that a later write still wins. */
@@ -185,62 +170,63 @@ export class RowTable {
   }
 
   removeQuarantinedRows(): void {
-    const prefix = `corrupt/${this.getRowKey('')}`;
-    const keys = this.storage.getAllKeys().filter((key) => key.startsWith(prefix));
-    keys.forEach((key) => this.storage.remove(key));
+    this.listKeys(`corrupt/${this.getRowKey('')}`).forEach((key) => this.storage.remove(key));
   }
 
-  private prepareWrite(id: string, { version, data }: RowWrite): PreparedWrite {
-    const previous = this.getRow(id);
-    const tombstone: StoredRow = { version, data: null, date: UNDATED, lazySlot: null };
-    if (!data) {
-      const next = data === undefined && previous ? { ...previous, version } : tombstone;
-      return { id, previous, next, lazyText: undefined };
-    }
+  private applyChanges(rowChanges: readonly RowChange[]): void {
+    if (rowChanges.length === 0) return;
+    const dateEntries = diffIndexEntries(rowChanges, getDateEntry);
+    const queueEntries = diffIndexEntries(rowChanges, getQueueEntry);
+    const months = new Set(rowChanges.flatMap(listChangedMonths));
 
-    const { getDate, lazyField } = this.definition;
-    const date = getDate?.(data) ?? UNDATED;
-    if (date.length !== UNDATED.length) {
-      throw new RangeError(`The date of a ${this.entity} row must be yyyy-MM-dd`);
+    if (this.definition.summarizeMonth) {
+      months.forEach((month) => this.monthSummaries.invalidate(month));
     }
-    const next: StoredRow = { version, data, date, lazySlot: previous?.lazySlot ?? null };
-    if (lazyField === undefined) return { id, previous, next, lazyText: undefined };
-
-    const { [lazyField]: lazyValue, ...eagerData } = data;
-    next.data = eagerData;
-    if (lazyValue === null) next.lazySlot = null;
-    else if (lazyValue !== undefined) next.lazySlot = next.lazySlot === 0 ? 1 : 0;
-    const hasLazyValue = lazyValue !== null && lazyValue !== undefined;
-    return { id, previous, next, lazyText: hasLazyValue ? JSON.stringify(lazyValue) : undefined };
+    this.dateIndex.addEntries(dateEntries.added);
+    this.queueIndex.addEntries(queueEntries.added);
+    try {
+      rowChanges.forEach((change) => this.commitChange(change));
+      ignoreWriteError(() => {
+        rowChanges.forEach((change) => this.removeUnusedLazyValues(change));
+        this.dateIndex.removeEntries(dateEntries.removed);
+        this.queueIndex.removeEntries(queueEntries.removed);
+      });
+    } finally {
+      this.changes.emit({ months });
+    }
   }
 
-  private commitWrite({ id, next, lazyText }: PreparedWrite): void {
-    if (lazyText !== undefined && next.lazySlot !== null) {
-      this.storage.set(this.getLazyKey(id, next.lazySlot), lazyText);
+  private commitChange(change: RowChange): void {
+    const { id, next, lazyText } = change;
+    if (next) {
+      if (lazyText !== undefined && next.lazySlot !== null) {
+        this.storage.set(this.getLazyKey(id, next.lazySlot), lazyText);
+      }
+      this.storage.set(this.getRowKey(id), JSON.stringify(next));
+    } else {
+      // The row goes last, because a repeated removal finds the lazy values only through its id.
+      this.removeUnusedLazyValues(change);
+      this.storage.remove(this.getRowKey(id));
+      this.corruptIds.delete(id);
     }
-    this.storage.set(this.getRowKey(id), JSON.stringify(next));
     // The next read parses the stored text, so the cache never shares an object with the caller.
     this.rows.delete(id);
-    if (next.version.state === 'synced') this.pendingVersions?.delete(id);
+    if (!next || next.version.state === 'synced') this.pendingVersions?.delete(id);
     else this.pendingVersions?.set(id, next.version);
   }
 
-  private removeUnusedLazyValues({ id, next }: PreparedWrite): void {
+  private removeUnusedLazyValues({ id, next }: RowChange): void {
     if (this.definition.lazyField === undefined) return;
     for (const slot of [0, 1]) {
-      if (slot !== next.lazySlot) this.storage.remove(this.getLazyKey(id, slot));
+      if (slot !== next?.lazySlot) this.storage.remove(this.getLazyKey(id, slot));
     }
   }
 
-  private listStoredIds(): string[] {
-    const prefix = this.getRowKey('');
-    return this.storage
-      .getAllKeys()
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length));
+  private listKeys(prefix: string): string[] {
+    return this.storage.getAllKeys().filter((key) => key.startsWith(prefix));
   }
 
-  private scanEntries(getEntry: EntryGetter): string[] {
+  private scanEntries(getEntry: IndexEntryGetter): string[] {
     return this.listStoredIds().flatMap((id) => getEntry(id, this.getRow(id)) ?? []);
   }
 
@@ -251,26 +237,4 @@ export class RowTable {
   private getLazyKey(id: string, slot: number): string {
     return `lazy/${this.entity}/${id}/${slot}`;
   }
-}
-
-type EntryGetter = (id: string, row: StoredRow | undefined) => string | undefined;
-
-function diffEntries(writes: PreparedWrite[], getEntry: EntryGetter) {
-  const added: string[] = [];
-  const removed: string[] = [];
-  for (const { id, previous, next } of writes) {
-    const previousEntry = getEntry(id, previous);
-    const nextEntry = getEntry(id, next);
-    if (previousEntry === nextEntry) continue;
-    if (previousEntry !== undefined) removed.push(previousEntry);
-    if (nextEntry !== undefined) added.push(nextEntry);
-  }
-  return { added, removed };
-}
-
-function listChangedMonths({ previous, next }: PreparedWrite): string[] {
-  if (!previous) return [getMonth(next.date)];
-  const isUnchanged =
-    previous.data === next.data && getRejection(previous)?.code === getRejection(next)?.code;
-  return isUnchanged ? [] : [getMonth(previous.date), getMonth(next.date)];
 }
