@@ -41,7 +41,10 @@ export function findLayoutFaults(page: Page): Promise<string[]> {
     }
 
     function isClipped(node: Text): boolean {
-      const boxes = getLineBoxes(node);
+      // The space at the end of a line may hang past the edge.
+      const boxes = [...node.data.matchAll(/\S+/g)].flatMap((match) =>
+        getLineBoxes(node, match.index, match.index + match[0].length),
+      );
       for (const ancestor of getAncestors(node)) {
         const { overflowX } = getComputedStyle(ancestor);
         if (/auto|scroll/.test(overflowX)) return false;
