@@ -1,8 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { DeferWhileLocked } from '@/components/lock/DeferWhileLocked';
 import { LockCover } from '@/components/lock/LockCover';
@@ -17,6 +14,7 @@ import { todayRoutes } from '@/screens/today/routes';
 import { youRoutes } from '@/screens/you/routes';
 
 import { RoleTabs } from './RoleTabs';
+import { getScreenOptions } from './screen-options';
 import type { StackParameters } from './types';
 
 const Stack = createNativeStackNavigator<StackParameters>();
@@ -32,17 +30,9 @@ const ROUTES = [
   ...MODULES.flatMap((module) => module.routes),
 ];
 
-const OPTIONS_BY_PRESENTATION = {
-  // iOS 26 would otherwise take a drag across a chart or a slider for a swipe back.
-  screen: { fullScreenGestureEnabled: false },
-  sheet: {
-    presentation: 'transparentModal',
-    animation: 'fade',
-    animationDuration: 180,
-    contentStyle: { backgroundColor: 'transparent' },
-  },
-  'full-screen': { presentation: 'fullScreenModal' },
-} satisfies Record<string, NativeStackNavigationOptions>;
+function getPresentation({ name }: { name: string }) {
+  return ROUTES.find((route) => route.name === name)?.presentation ?? 'screen';
+}
 
 export function SignedInStack() {
   const background = useColor('background');
@@ -57,12 +47,16 @@ export function SignedInStack() {
         )}
       >
         <Stack.Screen name="Tabs" component={RoleTabs} />
-        {ROUTES.map(({ name, component, presentation = 'screen' }) => (
+        {ROUTES.map(({ name, component }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            options={OPTIONS_BY_PRESENTATION[presentation]}
+            options={({ navigation, route }) => {
+              const { routes } = navigation.getState();
+              const index = routes.findIndex(({ key }) => key === route.key);
+              return getScreenOptions([...routes.slice(0, index), route].map(getPresentation));
+            }}
           />
         ))}
       </Stack.Navigator>

@@ -17,8 +17,8 @@ export interface RouteDefinition {
   name: RouteName;
   component: ComponentType;
   /**
-   * 'sheet' needs a SheetLayout as its root. iOS shows a screen pushed from a sheet as a modal, so
-   * a sheet opens a 'screen' with `replace`, and pushes only a 'sheet' or a 'full-screen' route.
+   * 'sheet' needs a SheetLayout as its root. A 'screen' above a sheet becomes 'full-screen' and has
+   * no swipe back, so a sheet opens a 'screen' with `replace`.
    */
   presentation?: 'screen' | 'sheet' | 'full-screen';
 }
