@@ -4,46 +4,17 @@ import { ROOT_DIRECTORY } from '../../scripts/workspace';
 import { findAccessibilityViolations } from './accessibility';
 import { SCREENSHOT_FONT_SCALE, SCREENSHOT_WIDTH } from './environment';
 import { findLayoutFaults } from './layout-faults';
+import { waitForStableScreen } from './stable-screen';
 
 const SIZE_NAME = `${SCREENSHOT_WIDTH}x${SCREENSHOT_FONT_SCALE}`;
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots', SIZE_NAME);
 // The theme and the accessibility tree do not depend on the size, so other sizes check layout only.
 const IS_DEFAULT_SIZE = SIZE_NAME === '390x1';
 const COLOR_SCHEMES = IS_DEFAULT_SIZE ? (['dark', 'light'] as const) : (['light'] as const);
-const STABLE_DURATION_MS = 250;
-// A spinner or the breathing guide never stops moving.
-const ANIMATION_TIMEOUT_MS = 2500;
 
 interface CaptureOptions {
   /** Makes the viewport as tall as the scrolling content. */
   fullHeight?: boolean;
-}
-
-/** Reanimated writes inline styles on every frame, so an unchanged DOM means that it has finished. */
-async function waitForStableScreen(page: Page): Promise<void> {
-  await page.evaluate(
-    async ([stableDurationMs, timeoutMs]) => {
-      await document.fonts.ready;
-      // Frames are counted as well as time, because a busy machine can stall between two of them.
-      const startTime = performance.now();
-      let changeTime = startTime;
-      let stableFrameCount = 0;
-      const observer = new MutationObserver(() => {
-        changeTime = performance.now();
-        stableFrameCount = 0;
-      });
-      observer.observe(document, { attributes: true, childList: true, subtree: true });
-      while (
-        performance.now() - startTime < timeoutMs &&
-        (performance.now() - changeTime < stableDurationMs || stableFrameCount < 5)
-      ) {
-        await new Promise(requestAnimationFrame);
-        stableFrameCount += 1;
-      }
-      observer.disconnect();
-    },
-    [STABLE_DURATION_MS, ANIMATION_TIMEOUT_MS] as const,
-  );
 }
 
 /** Returns the largest vertical overflow, in points, among the scroll views in the viewport. */
