@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useToasts } from '@/components/feedback/useToasts';
 import type { NotificationResponse } from '@/device/notifications';
 import { useAppNavigation } from '@/navigation/hooks';
-import { getPushedConsultationId } from '@/services/chat/push-payload';
+import { getPushTarget } from '@/services/push/push-payload';
 import { applyReminderResponse, getResponseTargets } from '@/services/reminders/reminder-response';
 import { useAppLock } from '@/stores/app-lock';
 import { useDevice } from '@/stores/device';
@@ -33,8 +33,9 @@ export function useNotificationResponses(): void {
   }
 
   const handleResponse = useEffectEvent((response: NotificationResponse) => {
-    const consultationId = getPushedConsultationId(response.data);
-    if (consultationId) return navigation.navigate('Chat', { consultationId });
+    const push = getPushTarget(response.data);
+    if (push?.resource === 'booking') return navigation.navigate('Booking', { bookingId: push.id });
+    if (push) return navigation.navigate('Chat', { consultationId: push.id });
     const targets = getResponseTargets(response);
     if (response.action === 'open') {
       const target = targets.length === 1 ? targets[0] : undefined;
