@@ -29,6 +29,12 @@ it.each([
   expect(forms.contactFormSchema.safeParse({ ...CONTACT, phone }).success).toBe(isValid);
 });
 
+it('accepts a phone number with the invisible characters of a contacts app', () => {
+  const phone = '\u202a+1\u00a0(202)\u00a0555\u20110142\u202c';
+
+  expect(forms.contactFormSchema.parse({ ...CONTACT, phone }).phone).toBe('+1 (202) 555-0142');
+});
+
 it('requires a note for the reason other', () => {
   const { error } = forms.cancelFormSchema.safeParse({ reason: 'other', note: '  ' });
 

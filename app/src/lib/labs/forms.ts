@@ -20,11 +20,24 @@ const PHONE_MESSAGE = 'Enter a phone number, such as +1 202 555 0142.';
 const createTextSchema = (maxLength: number) =>
   z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
 
+/** A number copied from a contacts app can hold direction marks, and non-breaking separators. */
+function normalizePhone(phone: string): string {
+  return phone
+    .replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/\s/g, ' ')
+    .trim();
+}
+
 export const contactFormSchema = z.object({
   name: createTextSchema(MAX_CONTACT_NAME_LENGTH).min(1, 'Enter the name for the report.'),
   address: createTextSchema(MAX_ADDRESS_LENGTH).min(1, 'Enter the address for the visit.'),
   address_details: createTextSchema(MAX_ADDRESS_LENGTH),
-  phone: createTextSchema(MAX_PHONE_LENGTH).regex(PHONE_PATTERN, PHONE_MESSAGE),
+  phone: z
+    .string()
+    .overwrite(normalizePhone)
+    .max(MAX_PHONE_LENGTH, PHONE_MESSAGE)
+    .regex(PHONE_PATTERN, PHONE_MESSAGE),
 });
 
 export const cancelFormSchema = z
