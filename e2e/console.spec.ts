@@ -155,6 +155,22 @@ test('a picked report can be viewed before the upload', async ({ page }) => {
   await expect(page.getByRole('img', { name: /^Page 1: Laboratory report/ })).toBeVisible();
 });
 
+test("reopening an uploaded report shows it, and enters the member's access history", async ({
+  page,
+  email,
+}) => {
+  await openAsOperator(
+    page,
+    await arrangeConsoleBooking('report_ready', { email, has_report: true }),
+  );
+
+  await pressButton(page, 'View report');
+
+  await expect(page.getByRole('img', { name: /^Page 1: Laboratory report/ })).toBeVisible();
+  const { data: history } = await (await getApiClient(email)).GET('/access-records');
+  expect(history?.records[0]).toMatchObject({ action: 'opened', resource: 'report' });
+});
+
 test("a damaged PDF gets the server's refusal", async ({ page }) => {
   const booking = await arrangeConsoleBooking('at_lab');
   await openAsOperator(page, booking);

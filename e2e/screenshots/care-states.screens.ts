@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, expect, getApiClient, test } from '../support';
 import { enterForeground, pressButton } from '../support/account';
-import { fillContact, openNewBooking, openReview, signInAsMember } from '../support/bookings';
+import { openNewBooking, openReview, openSlotPicker, signInAsMember } from '../support/bookings';
 import {
   getComposer,
   getMessageLog,
@@ -28,12 +28,7 @@ test('a fully booked lab', async ({ page }) => {
   const { data: calendar } = await client.GET('/lab/slots');
   for (const slot of calendar!.days.flatMap(({ slots }) => slots)) slot.is_available = false;
   await page.route('**/lab/slots', (route) => route.fulfill({ json: calendar }));
-  await pressButton(page, 'Care');
-  await pressButton(page, 'Book a test');
-  await page.getByRole('checkbox', { name: 'Full blood count' }).click();
-  await pressButton(page, 'Continue');
-  await fillContact(page);
-  await pressButton(page, 'Choose a time');
+  await openSlotPicker(page);
   await captureText(page, 'No free times', 'labs-fully-booked');
 });
 

@@ -150,4 +150,6 @@ test('a report', async ({ page }) => {
   await pressButton(page, 'Upload report');
   await advanceStage(page, 'report ready');
   await captureScreen(page, 'console-booking-complete');
+  await pressButton(page, 'View report');
+  await captureWithText(page, /^1 page · For/, 'console-report-uploaded');
 });

@@ -49,14 +49,19 @@ export async function fillContact(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Phone number' }).fill('+1 202 555 0142');
 }
 
-/** Goes from a tab to the review of one test, for $25.00, at 7:30 in three days. */
-export async function openReview(page: Page): Promise<void> {
+/** Goes from a tab to the choice of a slot for one test, which costs $25.00. */
+export async function openSlotPicker(page: Page): Promise<void> {
   await pressButton(page, 'Care');
   await pressButton(page, 'Book a test');
   await page.getByRole('checkbox', { name: 'Full blood count' }).click();
   await pressButton(page, 'Continue');
   await fillContact(page);
   await pressButton(page, 'Choose a time');
+}
+
+/** Continues from `openSlotPicker` to the review, with the slot at 7:30 in three days. */
+export async function openReview(page: Page): Promise<void> {
+  await openSlotPicker(page);
   await pickSlot(page, getDayAt(3, '07:30'));
   await pressButton(page, 'Review booking');
 }

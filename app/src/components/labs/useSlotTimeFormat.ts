@@ -1,4 +1,4 @@
-import { formatSlotTime } from '@/lib/labs/slots';
+import { formatSlotDate, formatSlotTime } from '@/lib/labs/slots';
 import type { BookedSlot } from '@/lib/labs/types';
 import { useDevice } from '@/stores/device';
 
@@ -6,4 +6,10 @@ import { useDevice } from '@/stores/device';
 export function useSlotTimeFormat(): (slot: BookedSlot) => string {
   const uses24HourClock = useDevice().locale.uses24HourClock();
   return (slot) => formatSlotTime(slot, uses24HourClock);
+}
+
+/** Returns a function that formats a slot as "Wednesday 13 January, 7:30–8:00". */
+export function useSlotFormat(): (slot: BookedSlot) => string {
+  const formatTime = useSlotTimeFormat();
+  return (slot) => `${formatSlotDate(slot)}, ${formatTime(slot)}`;
 }

@@ -1,7 +1,7 @@
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+
 import { formatCount } from '../numbers/format';
 import type { Consultation, Party } from './message';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 export function describeLastMessage({ last_message }: Consultation, viewer: Party): string {
   if (!last_message) return 'No messages yet';
@@ -12,11 +12,11 @@ export function describeLastMessage({ last_message }: Consultation, viewer: Part
 
 /** Returns "Just now", "12 min", "3 h" or "2 days". `now` is in epoch milliseconds. */
 export function formatWaitingTime(waitingSince: string, now: number): string {
-  const minutes = Math.ceil((now - Date.parse(waitingSince)) / 60_000);
+  const minutes = Math.ceil((now - Date.parse(waitingSince)) / millisecondsInMinute);
   if (minutes < 1) return 'Just now';
-  if (minutes < 60) return `${minutes} min`;
-  if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / 60)} h`;
-  return formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
+  if (minutes < minutesInHour) return `${minutes} min`;
+  if (minutes < minutesInDay) return `${Math.floor(minutes / minutesInHour)} h`;
+  return formatCount(Math.floor(minutes / minutesInDay), 'day');
 }
 
 export function describeClosing(consultation: Consultation, viewer: Party): string {

@@ -1,7 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { toCalendarDate } from '../time/calendar';
 import type { Message } from './message';
 
-const MAXIMUM_GROUP_GAP_MS = 5 * 60_000;
+const MAXIMUM_GROUP_GAP_MS = 5 * millisecondsInMinute;
 
 type GroupedMessage = Pick<Message, 'sender' | 'sent_at'>;
 

@@ -66,6 +66,7 @@ describe('getWarningLabel', () => {
     [null, { status: 'in_transit' }],
     ['PDF missing', { status: 'report_ready' }],
     [null, { status: 'report_ready', report_uploaded_at: '2027-01-13T13:00:00Z' }],
+    ['Not marked ready', { status: 'at_lab', report_uploaded_at: '2027-01-13T13:00:00Z' }],
     ['Refund due', { status: 'cancelled', refunds: [{ status: 'failed' }] }],
     [null, { status: 'cancelled', refunds: [{ status: 'refunded' }] }],
   ])('is %s at the end of the slot for %j', (expectedLabel, overrides) => {

@@ -61,5 +61,7 @@ export function isCollectionOverdue(booking: ConsoleBooking, nowMs: number): boo
 export function getWarningLabel(booking: ConsoleBooking, nowMs: number): string | null {
   if (booking.refunds.some(isRefundDue)) return 'Refund due';
   if (isCollectionOverdue(booking, nowMs)) return 'Overdue';
-  return booking.status === 'report_ready' && !booking.report_uploaded_at ? 'PDF missing' : null;
+  const isReady = booking.status === 'report_ready';
+  if (booking.report_uploaded_at) return isReady ? null : 'Not marked ready';
+  return isReady ? 'PDF missing' : null;
 }

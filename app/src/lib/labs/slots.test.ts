@@ -1,4 +1,4 @@
-import { formatSlotDate, formatSlotTime } from './slots';
+import { formatSlotCountdown, formatSlotDate, formatSlotTime } from './slots';
 
 const SLOT = {
   slot_start: '2027-01-13T12:30:00Z',
@@ -34,4 +34,13 @@ it('gives both periods of a slot that ends at noon', () => {
 
 it("dates a slot by the lab's calendar", () => {
   expect(formatSlotDate({ ...SLOT, slot_utc_offset_minutes: 780 })).toBe('Thursday 14 January');
+});
+
+it.each([
+  ['2027-01-10T15:00:00Z', 'In 3 days'],
+  ['2027-01-13T04:59:00Z', 'Tomorrow'],
+  ['2027-01-13T05:00:00Z', 'Today'],
+  ['2027-01-13T13:00:00Z', null],
+])("counts the days from %s by the lab's calendar", (now, expected) => {
+  expect(formatSlotCountdown(SLOT, Date.parse(now))).toBe(expected);
 });

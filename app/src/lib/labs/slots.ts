@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../time/calendar';
 import { formatClockTime, formatDate } from '../time/format';
 import { getLocalDate, getLocalTime, getUtcOffsetMinutes } from '../time/local-time';
 import type { BookedSlot, Slot, SlotCalendar } from './types';
@@ -19,6 +20,15 @@ export function getSlotDate(slot: BookedSlot): string {
 /** Returns "Wednesday 13 January". */
 export function formatSlotDate(slot: BookedSlot): string {
   return formatDate(getSlotDate(slot), 'EEEE d MMMM');
+}
+
+/** Returns "Today", "Tomorrow" or "In 3 days" at the lab, or null once the slot has ended. */
+export function formatSlotCountdown(slot: BookedSlot, nowMs: number): string | null {
+  if (Date.parse(slot.slot_end) <= nowMs) return null;
+  const today = getLocalDate(new Date(nowMs).toISOString(), slot.slot_utc_offset_minutes);
+  const dayCount = countDaysBetween(today, getSlotDate(slot));
+  if (dayCount > 1) return `In ${dayCount} days`;
+  return dayCount === 1 ? 'Tomorrow' : 'Today';
 }
 
 /** Returns "New York time", or null when the phone's clock equals the lab's at the slot. */

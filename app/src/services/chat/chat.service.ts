@@ -48,7 +48,8 @@ export class ChatService {
         this.switchAccount(canChat ? accountServices : null);
       }),
       this.connection.status.subscribe((status) => {
-        if (status === 'offline') this.outbox.listSending().forEach((text) => this.transmit(text));
+        if (status === 'offline')
+          this.outbox.listSending().forEach((text) => this.transmitText(text));
       }),
     ];
     return () => {
@@ -80,7 +81,7 @@ export class ChatService {
   retryText(text: UnsentText): void {
     this.outbox.markSending(text);
     this.connection.retryNow();
-    this.transmit(text);
+    this.transmitText(text);
   }
 
   /** Takes a stored message, from the socket or from the reply to a request. */
@@ -101,7 +102,7 @@ export class ChatService {
   }
 
   /** While the socket is connecting, the text waits for the `ready` frame. */
-  private transmit({ clientId, consultationId, body }: UnsentText): void {
+  private transmitText({ clientId, consultationId, body }: UnsentText): void {
     if (this.connection.status.getState() === 'offline') {
       this.outbox.markFailed(clientId, 'offline');
     } else {
@@ -112,7 +113,7 @@ export class ChatService {
   private handleFrame(frame: Schemas['ServerFrame']): void {
     switch (frame.type) {
       case 'ready':
-        this.outbox.listSending().forEach((text) => this.transmit(text));
+        this.outbox.listSending().forEach((text) => this.transmitText(text));
         this.openThreads.forEach((thread) => void thread.catchUp());
         void this.reloadQueries();
         break;

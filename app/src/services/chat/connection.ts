@@ -86,7 +86,7 @@ export class ChatConnection {
     }
   }
 
-  private schedule(step: () => void, delayMs: number): void {
+  private scheduleStep(step: () => void, delayMs: number): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(step, delayMs);
   }
@@ -95,7 +95,7 @@ export class ChatConnection {
     const { device, url, getToken } = this.options;
     const token = getToken();
     if (token === null) return this.disconnect('stopped');
-    this.schedule(() => this.handleFailure(), REPLY_TIMEOUT_MS);
+    this.scheduleStep(() => this.handleFailure(), REPLY_TIMEOUT_MS);
     this.socket = device.sockets.open(url, token, {
       onMessage: (text) => this.handleText(text),
       onClose: (code) => {
@@ -121,7 +121,7 @@ export class ChatConnection {
       FIRST_RETRY_DELAY_MS,
       MAXIMUM_RETRY_DELAY_MS,
     );
-    this.schedule(() => this.connect(), delayMs);
+    this.scheduleStep(() => this.connect(), delayMs);
   }
 
   private handleText(text: string): void {
@@ -132,13 +132,13 @@ export class ChatConnection {
       this.status.setState('connected');
     }
     if (this.status.getState() === 'connected') {
-      this.schedule(() => this.sendPing(), PING_INTERVAL_MS);
+      this.scheduleStep(() => this.sendPing(), PING_INTERVAL_MS);
     }
     this.options.onFrame(frame);
   }
 
   private sendPing(): void {
     this.send({ type: 'ping' });
-    this.schedule(() => this.handleFailure(), REPLY_TIMEOUT_MS);
+    this.scheduleStep(() => this.handleFailure(), REPLY_TIMEOUT_MS);
   }
 }

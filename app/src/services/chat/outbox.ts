@@ -52,12 +52,12 @@ export class Outbox {
     );
     this.timersByClientId.set(clientId, timer);
     const others = this.messages.getState().filter((message) => message.clientId !== clientId);
-    this.save([...others, { ...text, failure: null }]);
+    this.saveMessages([...others, { ...text, failure: null }]);
   }
 
   markFailed(clientId: string, failure: ApiErrorCode): void {
     this.cancelTimeout(clientId);
-    this.save(
+    this.saveMessages(
       this.messages
         .getState()
         .map((message) => (message.clientId === clientId ? { ...message, failure } : message)),
@@ -69,7 +69,7 @@ export class Outbox {
     const remaining = messages.filter(({ clientId }) => !clientIds.includes(clientId));
     if (remaining.length === messages.length) return;
     clientIds.forEach((clientId) => this.cancelTimeout(clientId));
-    this.save(remaining);
+    this.saveMessages(remaining);
   }
 
   private cancelTimeout(clientId: string): void {
@@ -77,7 +77,7 @@ export class Outbox {
     this.timersByClientId.delete(clientId);
   }
 
-  private save(messages: OutgoingMessage[]): void {
+  private saveMessages(messages: OutgoingMessage[]): void {
     this.messages.setState(messages, true);
     try {
       this.values?.set(UNSENT_TEXTS, messages);

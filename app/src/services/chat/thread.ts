@@ -60,7 +60,7 @@ export class ChatThread {
     const { status, transcript } = this.state.getState();
     const canMerge = status === 'ready' && isContiguous(transcript, message);
     const withdrawnIds = message.kind === 'withdrawn_summary' ? [message.id] : [];
-    this.merge(canMerge ? [message] : [], withdrawnIds);
+    this.updateTranscript(canMerge ? [message] : [], withdrawnIds);
     if (!canMerge && message.sequence > getLastSequence(transcript)) void this.catchUp();
   }
 
@@ -112,7 +112,7 @@ export class ChatThread {
     const page = await getData(
       this.api.GET('/consultations/{consultation_id}/messages', { params }),
     );
-    this.merge(page.messages, page.withdrawn_ids);
+    this.updateTranscript(page.messages, page.withdrawn_ids);
     return { hasMore: page.has_more };
   }
 
@@ -126,7 +126,7 @@ export class ChatThread {
     );
   }
 
-  private merge(messages: readonly Message[], withdrawnIds: readonly string[]): void {
+  private updateTranscript(messages: readonly Message[], withdrawnIds: readonly string[]): void {
     this.state.setState(({ transcript }) => ({
       transcript: mergeMessages(transcript, messages, withdrawnIds),
     }));

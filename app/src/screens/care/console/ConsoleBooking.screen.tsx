@@ -11,6 +11,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
 import { IconButton } from '@/components/IconButton';
 import { BookingTimeline } from '@/components/labs/BookingTimeline';
+import { StageBar } from '@/components/labs/StageBar';
 import { StatusLabel } from '@/components/labs/StatusLabel';
 import { VisitCard } from '@/components/labs/VisitCard';
 import { Text } from '@/components/Text';
@@ -77,6 +78,7 @@ function BookingDetails({ booking }: { booking: ConsoleBooking }) {
           {booking.contact.name}
         </Text>
         <StatusLabel status={booking.status} />
+        <StageBar booking={booking} />
       </View>
       {isUnpaid && (
         <Notice
@@ -94,7 +96,11 @@ function BookingDetails({ booking }: { booking: ConsoleBooking }) {
       )}
       {booking.actions.upload_report.is_allowed && <ReportSection booking={booking} />}
       {booking.status === 'cancelled' && <PaymentSection booking={booking} />}
-      <VisitCard slot={booking} contact={booking.contact} />
+      <VisitCard
+        isExpected={isUnpaid || booking.status === 'confirmed'}
+        slot={booking}
+        contact={booking.contact}
+      />
       {booking.actions.move.is_allowed && (
         <Button
           variant="secondary"

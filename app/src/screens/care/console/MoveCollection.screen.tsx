@@ -6,10 +6,9 @@ import { CardHeader } from '@/components/CardHeader';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { useToasts } from '@/components/feedback/useToasts';
 import { SlotPicker } from '@/components/labs/SlotPicker';
-import { useSlotTimeFormat } from '@/components/labs/useSlotTimeFormat';
+import { useSlotFormat } from '@/components/labs/useSlotTimeFormat';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { formatSlotDate } from '@/lib/labs/slots';
 import type { BookedSlot } from '@/lib/labs/types';
 import { useRouteParameters } from '@/navigation/hooks';
 import { getData } from '@/services/api/client';
@@ -26,8 +25,7 @@ export function MoveCollectionScreen() {
   const calendar = useSlotCalendar();
   const closeForm = useCloseForm();
   const { showMessage } = useToasts();
-  const formatSlotTime = useSlotTimeFormat();
-  const formatSlot = (slot: BookedSlot) => `${formatSlotDate(slot)}, ${formatSlotTime(slot)}`;
+  const formatSlot = useSlotFormat();
   const [selectedSlot, setSelectedSlot] = useState<BookedSlot | null>(null);
   const mutation = useConsoleBookingMutation(booking.id, ({ slot_start }: BookedSlot) =>
     getData(

@@ -5,7 +5,7 @@ import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
 
 import { PdfLayout } from '../labs/components/PdfLayout';
 
-/** Shows the picked file. The server gives an uploaded report only to its member. */
+/** Shows the picked file before its upload. */
 export function ReportPreviewScreen() {
   const { uri } = useRouteParameters<'ReportPreview'>();
   const navigation = useAppNavigation();

@@ -5,6 +5,7 @@ import { ConsoleBookingScreen } from './ConsoleBooking.screen';
 import { MoveCollectionScreen } from './MoveCollection.screen';
 import { RecordRefundSheet } from './RecordRefund.sheet';
 import { ReportPreviewScreen } from './ReportPreview.screen';
+import { UploadedReportScreen } from './UploadedReport.screen';
 import { UploadReportScreen } from './UploadReport.screen';
 
 declare module '@/navigation/types' {
@@ -13,6 +14,7 @@ declare module '@/navigation/types' {
     // These take the loaded booking, because another read would add another access record.
     MoveCollection: { booking: ConsoleBooking };
     UploadReport: { booking: ConsoleBooking };
+    UploadedReport: { booking: ConsoleBooking };
     RecordRefund: { refund: ConsoleRefund };
     ReportPreview: { uri: string };
   }
@@ -22,6 +24,7 @@ export const consoleRoutes: RouteDefinition[] = [
   { name: 'ConsoleBooking', component: ConsoleBookingScreen },
   { name: 'MoveCollection', component: MoveCollectionScreen },
   { name: 'UploadReport', component: UploadReportScreen },
+  { name: 'UploadedReport', component: UploadedReportScreen },
   { name: 'RecordRefund', component: RecordRefundSheet, presentation: 'sheet' },
   { name: 'ReportPreview', component: ReportPreviewScreen },
 ];

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { Fragment, useState } from 'react';
@@ -9,25 +8,21 @@ import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { StateCard } from '@/components/feedback/StateCard';
 import { Chip } from '@/components/forms/Chip';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { Icon } from '@/components/Icon';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { Professional } from '@/lib/consultations/message';
 import { useAppNavigation } from '@/navigation/hooks';
-import { getData } from '@/services/api/client';
-import { useApi } from '@/stores/session';
 
 import { AvailabilityLabel } from './components/AvailabilityLabel';
 import { Avatar } from './components/Avatar';
+import { useProfessionals } from './hooks/useProfessionals';
 import { getSpecialtyColor } from './specialty-color';
 
 export function ProfessionalsScreen() {
-  const api = useApi();
-  const { data, error, isPending, refetch } = useQuery({
-    queryKey: ['professionals'],
-    queryFn: () => getData(api.GET('/professionals')),
-  });
+  const { data, error, isPending, refetch } = useProfessionals();
   return (
     <StackLayout title="Professionals">
       {isPending && <ListSkeleton rowCount={5} />}
@@ -81,11 +76,14 @@ function Directory({ professionals }: { professionals: Professional[] }) {
 
 function ProfessionalCard({ professional }: { professional: Professional }) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { name, specialty, bio, available } = professional;
   return (
     <Card onPress={() => navigation.navigate('Professional', { professional })}>
       <View className="flex-row items-center gap-3">
-        <Avatar name={name} color={available ? getSpecialtyColor(specialty) : 'muted'} />
+        {!isLargeText && (
+          <Avatar name={name} color={available ? getSpecialtyColor(specialty) : 'muted'} />
+        )}
         <View className="flex-1">
           <Text variant="heading">{name}</Text>
           <AvailabilityLabel isAvailable={available} />

@@ -52,7 +52,6 @@ export function BookingScreen() {
   const phase = getPhase(booking);
   const hasEnded = phase === 'cancelled' || phase === 'hold_expired';
   const isBeforeVisit = !hasEnded && ['pending_payment', 'confirmed'].includes(booking.status);
-  const hasTimeline = !hasEnded && booking.status !== 'pending_payment';
   return (
     <StackLayout
       title="Booking"
@@ -65,11 +64,22 @@ export function BookingScreen() {
         <RefundCard key={refund.payment_id} refund={refund} booking={booking} />
       ))}
       <CancellationCard booking={booking} />
-      {hasTimeline && <BookingTimeline timeline={booking.timeline} />}
-      <VisitCard slot={booking} contact={booking.contact} />
-      {isBeforeVisit && <PreparationCard tests={booking.tests} />}
-      <PaymentCard booking={booking} />
-      {!hasEnded && phase !== 'report_ready' && <BookingActions booking={booking} />}
+      {isBeforeVisit ? (
+        <>
+          <VisitCard isExpected slot={booking} contact={booking.contact} />
+          <PreparationCard tests={booking.tests} />
+          <BookingActions booking={booking} />
+          {phase === 'confirmed' && <BookingTimeline timeline={booking.timeline} />}
+          <PaymentCard booking={booking} />
+        </>
+      ) : (
+        <>
+          {!hasEnded && <BookingTimeline timeline={booking.timeline} />}
+          <VisitCard isExpected={false} slot={booking} contact={booking.contact} />
+          <PaymentCard booking={booking} />
+          {!hasEnded && phase !== 'report_ready' && <BookingActions booking={booking} />}
+        </>
+      )}
     </StackLayout>
   );
 }

@@ -52,7 +52,7 @@ export function BookingContactScreen() {
         control={control}
         name="address"
         label="Address"
-        placeholder="Street, city and postcode"
+        hint="Street, city and postcode."
         autoComplete="street-address"
         autoCapitalize="words"
       />

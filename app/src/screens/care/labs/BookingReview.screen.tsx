@@ -105,7 +105,7 @@ export function BookingReviewScreen() {
         <TestPrices tests={tests} currency={tests[0].currency} />
         <DetailRow isLarge label="Total" value={totalLabel} />
       </Card>
-      <VisitCard slot={slot} contact={contact} />
+      <VisitCard isExpected slot={slot} contact={contact} />
       <TermsCard terms={overview.terms} slot={slot} />
       <PreparationCard tests={tests} />
     </FlowLayout>

@@ -8,21 +8,28 @@ import { Card } from '@/components/Card';
 import { DiscardGuard, useCloseForm } from '@/components/feedback/DiscardGuard';
 import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
+import { Notice } from '@/components/feedback/Notice';
 import { RequestError } from '@/components/feedback/RequestError';
 import { StateCard } from '@/components/feedback/StateCard';
-import { Chip } from '@/components/forms/Chip';
 import { FieldError } from '@/components/forms/FieldError';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useSlotFormat } from '@/components/labs/useSlotTimeFormat';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { CANCEL_REASONS, cancelFormSchema } from '@/lib/labs/forms';
-import { CANCEL_REASON_LABELS } from '@/lib/labs/labels';
+import { CANCEL_REASON_LABELS, formatTestNames } from '@/lib/labs/labels';
 import { useRouteParameters } from '@/navigation/hooks';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/services/api/types';
-import { getBookingParameters, useBookingMutation, useRefundQuote } from '@/stores/bookings';
+import {
+  getBookingParameters,
+  useBooking,
+  useBookingMutation,
+  useRefundQuote,
+} from '@/stores/bookings';
 
+import { ReasonOption } from './components/ReasonOption';
 import { RefundQuoteCard } from './components/RefundQuoteCard';
 
 const TITLE = 'Cancel booking';
@@ -31,6 +38,8 @@ const QUESTION = 'Why are you cancelling?';
 export function CancelBookingScreen() {
   const { bookingId } = useRouteParameters<'CancelBooking'>();
   const closeForm = useCloseForm();
+  const formatSlot = useSlotFormat();
+  const { data: booking } = useBooking(bookingId);
   const { data: quote, error, refetch } = useRefundQuote(bookingId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(cancelFormSchema),
@@ -83,25 +92,31 @@ export function CancelBookingScreen() {
       {error ? <ErrorCard error={error} onRetry={refetch} /> : !quote && <ListSkeleton />}
       {currentQuote && (
         <>
+          {booking && (
+            <Notice
+              icon={CalendarX}
+              message={`${formatTestNames(booking.tests)}\n${formatSlot(booking)}`}
+            />
+          )}
           <RefundQuoteCard quote={currentQuote} />
-          <Card>
+          <Card className={reason.value === 'other' ? '' : 'pb-1'}>
             <Text variant="heading" role="heading">
               {QUESTION}
             </Text>
-            <View role="radiogroup" aria-label={QUESTION} className="flex-row flex-wrap gap-2">
+            <FieldError message={reasonState.error?.message} />
+            <View role="radiogroup" aria-label={QUESTION}>
               {CANCEL_REASONS.map((value) => (
-                <Chip
+                <ReasonOption
                   key={value}
-                  role="radio"
                   label={CANCEL_REASON_LABELS[value]}
                   isSelected={reason.value === value}
                   onPress={() => reason.onChange(value)}
                 />
               ))}
             </View>
-            <FieldError message={reasonState.error?.message} />
             {reason.value === 'other' && (
               <FormTextField
+                autoFocus
                 multiline
                 control={control}
                 name="note"

@@ -10,12 +10,14 @@ import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { StateCard } from '@/components/feedback/StateCard';
 import { TextField } from '@/components/forms/TextField';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { groupByCategory, searchTests } from '@/lib/labs/catalogue';
 import { formatTestNames } from '@/lib/labs/labels';
 import type { CatalogueTest } from '@/lib/labs/types';
+import { formatCount } from '@/lib/numbers/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCatalogue, useLabOverview } from '@/stores/lab';
 
@@ -58,6 +60,7 @@ export function CatalogueScreen() {
 function CatalogueList({ tests }: { tests: CatalogueTest[] }) {
   const navigation = useAppNavigation();
   const selection = useTestSelection();
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   return (
     <FlowLayout
@@ -71,7 +74,9 @@ function CatalogueList({ tests }: { tests: CatalogueTest[] }) {
                 {selection.totalLabel}
               </Text>
               <Text variant="caption" numberOfLines={1}>
-                {formatTestNames(selection.tests)}
+                {isLargeText
+                  ? formatCount(selection.tests.length, 'test')
+                  : formatTestNames(selection.tests)}
               </Text>
             </View>
             <Button
@@ -96,7 +101,7 @@ function CatalogueList({ tests }: { tests: CatalogueTest[] }) {
             <TextField
               isLabelHidden
               label="Search tests"
-              placeholder="Search tests or markers"
+              placeholder="Test or marker"
               icon={Search}
               autoCorrect={false}
               returnKeyType="search"

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
 import { SlotPicker } from '@/components/labs/SlotPicker';
-import { useSlotTimeFormat } from '@/components/labs/useSlotTimeFormat';
+import { useSlotFormat } from '@/components/labs/useSlotTimeFormat';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { formatSlotDate } from '@/lib/labs/slots';
 import type { BookedSlot } from '@/lib/labs/types';
 import { formatCount } from '@/lib/numbers/format';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
@@ -22,7 +21,7 @@ export function RescheduleScreen() {
   const navigation = useAppNavigation();
   const { bookingId } = useRouteParameters<'Reschedule'>();
   const { showMessage } = useToasts();
-  const formatSlotTime = useSlotTimeFormat();
+  const formatSlot = useSlotFormat();
   const { data: booking, error, refetch } = useBooking(bookingId);
   const terms = useLabOverview().data?.terms;
   const [slot, setSlot] = useState<BookedSlot | null>(null);
@@ -37,7 +36,7 @@ export function RescheduleScreen() {
     rescheduling.mutate(newSlot, {
       onSuccess() {
         navigation.goBack();
-        showMessage(`Moved to ${formatSlotDate(newSlot)}`);
+        showMessage(`Moved to ${formatSlot(newSlot)}`);
       },
     });
   }
@@ -62,7 +61,7 @@ export function RescheduleScreen() {
       <Notice
         icon={CalendarClock}
         color="calm"
-        message={`Now ${formatSlotDate(booking)}, ${formatSlotTime(booking)}.${limitNote}`}
+        message={`Now ${formatSlot(booking)}.${limitNote}`}
       />
       <SlotPicker
         value={slot}

@@ -8,7 +8,6 @@ import { BookingsScreen } from './Bookings.screen';
 import { BookingSlotScreen } from './BookingSlot.screen';
 import { CancelBookingScreen } from './CancelBooking.screen';
 import { CatalogueScreen } from './Catalogue.screen';
-import type { DocumentKind } from './hooks/useBookingDocument';
 import { LabTestSheet } from './LabTest.sheet';
 import { RescheduleScreen } from './Reschedule.screen';
 
@@ -16,7 +15,7 @@ declare module '@/navigation/types' {
   interface RouteParameters {
     Booking: { bookingId: string; opensCheckout?: boolean };
     BookingContact: undefined;
-    BookingDocument: { bookingId: string; kind: DocumentKind; date: string };
+    BookingDocument: { bookingId: string; kind: 'receipt' | 'report'; date: string };
     BookingReview: undefined;
     Bookings: { scope: 'upcoming' | 'past' };
     BookingSlot: undefined;

@@ -1,6 +1,8 @@
+import Eye from 'lucide-react-native/icons/eye';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import TestTube from 'lucide-react-native/icons/test-tube';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -36,7 +38,7 @@ export function TestsSection({ tests }: Pick<ConsoleBooking, 'tests'>) {
 function describeReport({ status, report_uploaded_at: uploadedAt }: ConsoleBooking): string {
   if (status === 'report_ready') {
     return uploadedAt
-      ? 'The member has been told. Only they can open it.'
+      ? 'The member has been told. They can see each time that the lab opens it.'
       : 'The member is told as soon as you upload it.';
   }
   return uploadedAt
@@ -58,12 +60,26 @@ export function ReportSection({ booking }: { booking: ConsoleBooking }) {
         subtitle={uploadedAt ? formatTimestamp(uploadedAt) : 'A PDF of up to 20 MB'}
       />
       <Text className="text-muted">{describeReport(booking)}</Text>
-      <Button
-        isCompact
-        variant={isLastStep ? 'primary' : 'secondary'}
-        label={uploadedAt ? 'Replace report' : 'Add report'}
-        onPress={() => navigation.navigate('UploadReport', { booking })}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        {uploadedAt && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Eye}
+            label="View"
+            accessibilityLabel="View report"
+            className="grow"
+            onPress={() => navigation.navigate('UploadedReport', { booking })}
+          />
+        )}
+        <Button
+          isCompact
+          variant={isLastStep ? 'primary' : 'secondary'}
+          label={uploadedAt ? 'Replace report' : 'Add report'}
+          className="grow"
+          onPress={() => navigation.navigate('UploadReport', { booking })}
+        />
+      </View>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { RequestDialog } from '@/components/feedback/RequestDialog';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { type Consultation, getCounterpartName } from '@/lib/consultations/message';
@@ -20,11 +21,12 @@ import { CounterpartAvatar } from '../components/CounterpartAvatar';
 export function ChatHeader({ consultation }: { consultation: Consultation }) {
   const navigation = useAppNavigation();
   const party = useOwnParty();
+  const isLargeText = useIsLargeText();
   const startDate = formatDate(toCalendarDate(new Date(consultation.created_at)), 'd MMM yyyy');
   return (
     <View className="flex-row items-center gap-3 border-separator border-b px-4 pt-2 pb-3">
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
-      <CounterpartAvatar consultation={consultation} size={40} />
+      {!isLargeText && <CounterpartAvatar consultation={consultation} size={40} />}
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {getCounterpartName(consultation, party)}

@@ -19,7 +19,7 @@ export function ClosedFooter({ consultation }: { consultation: Consultation }) {
   const { showMessage, showError } = useToasts();
   const [draft, setDraft] = useDraft(consultation.id);
 
-  async function takeDraft() {
+  async function moveDraftToClipboard() {
     await clipboard.copyText(draft);
     setDraft('');
     showMessage('Draft copied');
@@ -38,7 +38,7 @@ export function ClosedFooter({ consultation }: { consultation: Consultation }) {
           isCompact
           variant="secondary"
           label="Copy your unsent draft"
-          onPress={() => void takeDraft().catch(showError)}
+          onPress={() => void moveDraftToClipboard().catch(showError)}
         />
       )}
       {party === 'member' && (

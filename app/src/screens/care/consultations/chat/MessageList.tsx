@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/IconButton';
@@ -56,9 +56,15 @@ export function MessageList({ consultation, thread }: MessageListProps) {
 
   if (items.length === 0) {
     return (
-      <View className="flex-1 justify-end overflow-hidden">
+      // Dragging is the only way to close an iPhone's keyboard, whose return key adds a line here.
+      <ScrollView
+        tabIndex={0}
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        contentContainerClassName="grow justify-end"
+      >
         <HistoryHeader consultation={consultation} thread={thread} />
-      </View>
+      </ScrollView>
     );
   }
   return (

@@ -1,9 +1,6 @@
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { CardHeader } from '@/components/CardHeader';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { RequestError } from '@/components/feedback/RequestError';
 import { ListGroup } from '@/components/ListGroup';
@@ -13,6 +10,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 
 import { useConsultations } from '../hooks/useConsultations';
 import { ConversationRow } from './ConversationRow';
+import { DirectoryCard } from './DirectoryCard';
 
 const SHOWN_ROW_COUNT = 3;
 
@@ -30,16 +28,10 @@ export function ConsultationSection() {
         {isPending ? (
           <ListSkeleton rowCount={2} />
         ) : (
-          <Card>
-            <CardHeader
-              icon={MessagesSquare}
-              color="sleep"
-              title="Ask a professional"
-              subtitle="Private guidance by chat. They see only what you send."
-            />
+          <DirectoryCard>
             <RequestError error={error} />
             <Button variant="secondary" label="Find a professional" onPress={openProfessionals} />
-          </Card>
+          </DirectoryCard>
         )}
       </>
     );

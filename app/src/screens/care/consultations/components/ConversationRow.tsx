@@ -3,6 +3,7 @@ import { cn } from 'heroui-native';
 import { View } from 'react-native';
 
 import { CountBadge } from '@/components/CountBadge';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -43,6 +44,7 @@ export function ConversationRow({ consultation }: { consultation: Consultation }
   const name = getCounterpartName(consultation, useOwnParty());
   const timeLabel = useTimeLabel(consultation);
   const { warning = '', text } = usePreview(consultation);
+  const isLargeText = useIsLargeText();
   const unreadCount = consultation.unread_count;
   const isUnread = unreadCount > 0;
   const unreadLabel = isUnread ? `${unreadCount} unread, ` : '';
@@ -52,10 +54,10 @@ export function ConversationRow({ consultation }: { consultation: Consultation }
       onPress={() => navigation.navigate('Chat', { consultationId: consultation.id })}
       className="flex-row items-center gap-3 py-3"
     >
-      <CounterpartAvatar consultation={consultation} />
+      {!isLargeText && <CounterpartAvatar consultation={consultation} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+          <Text variant="label" numberOfLines={isLargeText ? undefined : 1} className="flex-1">
             {name}
           </Text>
           <Text

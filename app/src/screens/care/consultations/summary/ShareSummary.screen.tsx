@@ -9,11 +9,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { Notice } from '@/components/feedback/Notice';
-import { Chip } from '@/components/forms/Chip';
 import { FieldError } from '@/components/forms/FieldError';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { type SharedSummary, SUMMARY_TOPICS, type SummaryTopic } from '@/lib/consultations/summary';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
@@ -25,6 +23,7 @@ import { useApi } from '@/stores/session';
 
 import { SummaryCard } from './SummaryCard';
 import { TOPICS } from './topics';
+import { TopicTile } from './TopicTile';
 import { useSummary } from './useSummary';
 
 const PERIOD_OPTIONS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
@@ -82,27 +81,23 @@ export function ShareSummaryScreen() {
         </>
       }
     >
-      <Card>
-        <Text variant="label" role="heading">
-          What to include
-        </Text>
-        <View role="group" aria-label="What to include" className="flex-row flex-wrap gap-2">
-          {SUMMARY_TOPICS.map((topic) => (
-            <Chip
-              key={topic}
-              label={TOPICS[topic].title}
-              isSelected={topics.includes(topic)}
-              onPress={() => toggleTopic(topic)}
-            />
-          ))}
-        </View>
-        <SegmentedControl
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={dayCount}
-          onChange={setDayCount}
-        />
-      </Card>
+      <SectionHeader isSmall title="What to include" />
+      <View role="group" aria-label="What to include" className="flex-row flex-wrap gap-2">
+        {SUMMARY_TOPICS.map((topic) => (
+          <TopicTile
+            key={topic}
+            topic={topic}
+            isSelected={topics.includes(topic)}
+            onPress={() => toggleTopic(topic)}
+          />
+        ))}
+      </View>
+      <SegmentedControl
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
       {emptyTopics.map((topic) => (
         <Notice
           key={topic}

@@ -35,7 +35,7 @@ export function BookingActions({
     !actions.cancel.is_allowed && actions.cancel.reason === actions.reschedule.reason;
   return (
     <ListGroup>
-      {status !== 'pending_payment' && (
+      {actions.cancel.reason === 'sample_collected' && (
         <ListRow icon={FileText} title="Report" {...describeRefusal(actions.view_report)} />
       )}
       <ListRow

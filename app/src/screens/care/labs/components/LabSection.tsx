@@ -2,19 +2,23 @@ import { useIsFocused } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Search from 'lucide-react-native/icons/search';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { Notice } from '@/components/feedback/Notice';
-import { IntroCard } from '@/components/IntroCard';
+import { IconBadge } from '@/components/IconBadge';
 import { BookingRow } from '@/components/labs/BookingRow';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/navigation/hooks';
 import { usePastBookings, useUpcomingBookings } from '@/stores/bookings';
 import { useLabOverview } from '@/stores/lab';
 
 import { useBookingDraft } from '../hooks/useBookingDraft';
+import { BookingSteps } from './BookingSteps';
 import { ReloadNotice } from './ReloadNotice';
 
 const MAX_BOOKING_COUNT = 3;
@@ -36,12 +40,14 @@ export function LabSection() {
   const scope = upcomingBookings.length > 0 ? 'upcoming' : 'past';
   return (
     <>
-      <IntroCard
-        icon={TestTubes}
-        color="calm"
-        title="Lab tests at home"
-        message="The lab collects your sample at a time you choose. Your report arrives here."
-      >
+      <Card glow={{ color: 'calm' }}>
+        <View className="flex-row items-center gap-3">
+          <IconBadge isSolid icon={TestTubes} color="calm" size={44} />
+          <Text variant="section" role="heading" className="flex-1">
+            Lab tests at home
+          </Text>
+        </View>
+        {bookings.length === 0 && <BookingSteps />}
         {isUnavailable ? (
           <Notice icon={CalendarOff} message="Lab test booking isn't available right now." />
         ) : (
@@ -51,7 +57,7 @@ export function LabSection() {
             onPress={() => navigation.navigate('Catalogue')}
           />
         )}
-      </IntroCard>
+      </Card>
       <ReloadNotice
         error={upcoming.error ?? past.error}
         onReload={() => Promise.all([upcoming.refetch(), past.refetch()])}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { RequestError } from '@/components/feedback/RequestError';
-import { useSlotTimeFormat } from '@/components/labs/useSlotTimeFormat';
+import { useSlotFormat } from '@/components/labs/useSlotTimeFormat';
 import { Text } from '@/components/Text';
-import { formatSlotDate, isSlotAvailable } from '@/lib/labs/slots';
+import { isSlotAvailable } from '@/lib/labs/slots';
 import type { BookedSlot } from '@/lib/labs/types';
 import { useSlotCalendar } from '@/stores/lab';
 
@@ -20,7 +20,7 @@ interface SlotFooterProps {
 
 /** Confirms the slot of a SlotPicker, for as long as the calendar offers it. */
 export function SlotFooter({ slot, label, error, isBusy, onConfirm }: SlotFooterProps) {
-  const formatSlotTime = useSlotTimeFormat();
+  const formatSlot = useSlotFormat();
   const { data: calendar, isSuccess } = useSlotCalendar();
   if (!isSuccess) return null;
   const freeSlot = slot && isSlotAvailable(calendar, slot) ? slot : null;
@@ -36,7 +36,7 @@ export function SlotFooter({ slot, label, error, isBusy, onConfirm }: SlotFooter
       )}
       {!error && freeSlot && (
         <Text variant="caption" className="text-center">
-          {formatSlotDate(freeSlot)}, {formatSlotTime(freeSlot)}
+          {formatSlot(freeSlot)}
         </Text>
       )}
       <Button

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Undo from 'lucide-react-native/icons/undo-2';
 
@@ -6,11 +7,9 @@ import { ListRow } from '@/components/ListRow';
 import type { BookedSlot, BookingTerms } from '@/lib/labs/types';
 import { useCurrentMinute } from '@/stores/clock';
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
-
 export function TermsCard({ terms, slot }: { terms: BookingTerms; slot: BookedSlot }) {
   const { full_refund_notice_hours: noticeHours, late_refund_percent: latePercent } = terms;
-  const hoursAhead = (Date.parse(slot.slot_start) - useCurrentMinute()) / MILLISECONDS_PER_HOUR;
+  const hoursAhead = (Date.parse(slot.slot_start) - useCurrentMinute()) / millisecondsInHour;
   const refundTerms =
     hoursAhead > noticeHours
       ? {

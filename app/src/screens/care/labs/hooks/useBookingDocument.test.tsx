@@ -14,7 +14,7 @@ let services;
 const flushPromises = () => act(() => jest.advanceTimersByTimeAsync(0));
 
 function openReport() {
-  return renderHook(() => useBookingDocument('a', 'report', '2027-01-13'), {
+  return renderHook(() => useBookingDocument('/bookings/a/report', 'report.pdf'), {
     wrapper: ({ children }) => (
       <DeviceContext value={device}>
         <ServicesContext value={services}>{children}</ServicesContext>
@@ -37,7 +37,7 @@ afterEach(() => {
 it('deletes the file when the viewer closes', async () => {
   const { unmount } = openReport();
   await flushPromises();
-  expect(device.files.temporaryFileNames).toEqual(['dayleaf-report-2027-01-13.pdf']);
+  expect(device.files.temporaryFileNames).toEqual(['report.pdf']);
 
   unmount();
 

@@ -6,19 +6,13 @@ import { ApiError } from '@/services/api/errors';
 import { useDevice } from '@/stores/device';
 import { useServices } from '@/stores/services';
 
-export type DocumentKind = 'receipt' | 'report';
-
 type DocumentState =
   | { status: 'loading' }
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; file: DownloadedFile };
 
-/** Downloads a PDF once, and deletes it on unmounting. `date` goes into the file's name. */
-export function useBookingDocument(
-  bookingId: string,
-  kind: DocumentKind,
-  date: string,
-): DocumentState {
+/** Downloads the PDF at the API's `path` once, and deletes it on unmounting. */
+export function useBookingDocument(path: string, fileName: string): DocumentState {
   const services = useServices();
   const { files, network } = useDevice();
   const [state, setState] = useState<DocumentState>({ status: 'loading' });
@@ -29,8 +23,8 @@ export function useBookingDocument(
     async function loadDocument() {
       if (!(await network.isConnected())) throw new ApiError('offline');
       const file = await downloadFile(services, files, {
-        path: `/bookings/${bookingId}/${kind}`,
-        name: `dayleaf-${kind}-${date}.pdf`,
+        path,
+        name: fileName,
         mimeType: 'application/pdf',
         signal,
       });
@@ -40,7 +34,7 @@ export function useBookingDocument(
     }
     loadDocument().catch((error) => signal.aborted || setState({ status: 'failed', error }));
     return () => controller.abort();
-  }, [services, files, network, bookingId, kind, date]);
+  }, [services, files, network, path, fileName]);
 
   return state;
 }
