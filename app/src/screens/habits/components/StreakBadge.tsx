@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatInteger } from '@/lib/numbers/format';
 
@@ -10,7 +10,7 @@ export function StreakBadge({ dayCount }: { dayCount: number }) {
   if (dayCount === 0) return null;
   return (
     <View className="flex-row items-center gap-1">
-      <Icon icon={Flame} color="accent" size={16} />
+      <InlineIcon icon={Flame} color="accent" size={16} />
       <Text variant="label" className="tabular-nums">
         {formatInteger(dayCount)}
       </Text>

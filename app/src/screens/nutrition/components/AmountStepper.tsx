@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Figure } from '@/components/Figure';
 import { Stepper } from '@/components/forms/Stepper';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatCount, formatInteger } from '@/lib/numbers/format';
 import { formatFluidOunces, GLASS_ML } from '@/lib/nutrition/water';
@@ -24,7 +24,7 @@ export function AmountStepper({ label, range, ml, onChange }: AmountStepperProps
       <Stepper {...range} label={label} step={GLASS_ML} value={ml} onChange={onChange}>
         <Figure isLarge value={formatInteger(ml)} unit="ml" />
         <View className="flex-row items-center gap-1.5">
-          <Icon icon={GlassWater} color="nutrition" size={16} />
+          <InlineIcon icon={GlassWater} color="nutrition" size={16} />
           <Text className="text-muted">{formatCount(ml / GLASS_ML, 'glass', 'glasses')}</Text>
         </View>
         {units === 'imperial' && <Text variant="caption">{formatFluidOunces(ml)}</Text>}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { LegendItem } from '@/components/charts/LegendItem';
 import { Text } from '@/components/Text';
 import { useColors } from '@/components/theme/colors';
 import { formatInteger } from '@/lib/numbers/format';
@@ -29,13 +30,10 @@ export function KcalBreakdown({ meals }: { meals: readonly { data: MealData }[] 
         )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-2">
-        {shares.map(({ type, kcal, backgroundColor }) => (
+        {shares.map(({ type, kcal }) => (
           <View key={type} accessible>
-            <View className="flex-row items-center gap-1">
-              <View className="size-2 rounded-full" style={{ backgroundColor }} />
-              <Text className="text-muted text-xs">{MEAL_LABELS[type]}</Text>
-            </View>
-            <Text variant="label" className="pl-3 tabular-nums">
+            <LegendItem color={MEAL_APPEARANCE[type].color} label={MEAL_LABELS[type]} />
+            <Text variant="label" className="pl-3.5 tabular-nums">
               {kcal === null ? '–' : formatInteger(kcal)}
             </Text>
           </View>

@@ -1,7 +1,9 @@
+import { cn } from 'heroui-native';
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
@@ -20,6 +22,7 @@ import { MEAL_APPEARANCE } from '../meal-appearance';
 export function RecentMeals({ date }: { date: string }) {
   const hour = new Date(useCurrentMinute()).getHours();
   const meals = useRecentMeals(date, suggestMealType(hour));
+  const isLargeText = useIsLargeText();
   const { random } = useDevice();
   const { saveRecordWithUndo } = useRecordActions();
   if (meals.length === 0) return null;
@@ -43,7 +46,7 @@ export function RecentMeals({ date }: { date: string }) {
             key={meal.text}
             accessibilityLabel={`Log ${meal.text} again`}
             onPress={() => repeatMeal(meal)}
-            className="w-38 gap-2 p-3.5"
+            className={cn('gap-2 p-3.5', isLargeText ? 'w-68' : 'w-38')}
           >
             <View className="flex-row items-center justify-between">
               <IconBadge {...MEAL_APPEARANCE[meal.meal]} />

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -55,7 +55,7 @@ export function WaterCard({ day }: { day: WaterDay }) {
               className="-my-3 min-h-11 max-w-full flex-row items-center gap-1.5 py-3"
             >
               {goalText}
-              <Icon icon={Pencil} color="muted" size={14} />
+              <InlineIcon icon={Pencil} color="muted" size={14} />
             </Touchable>
           ) : (
             goalText

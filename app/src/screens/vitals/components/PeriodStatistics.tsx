@@ -5,6 +5,7 @@ import { CardHeader } from '@/components/CardHeader';
 import { Figure } from '@/components/Figure';
 import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { Text } from '@/components/Text';
+import { TrailingRow } from '@/components/TrailingRow';
 import { formatCount } from '@/lib/numbers/format';
 import { CONTEXTS_BY_TYPE, type VitalReading, type VitalType } from '@/lib/vitals/reading';
 import { averageByContext, type ReadingSummary } from '@/lib/vitals/statistics';
@@ -50,17 +51,20 @@ export function PeriodStatistics({ type, readings, summary }: PeriodStatisticsPr
         <Card>
           <CardHeader title="Average by context" />
           {contextAverages.map(({ context, average }) => (
-            <View key={context} accessible className="flex-row items-center gap-3">
-              <View className="flex-1">
+            <View key={context} accessible className="flex-row">
+              <TrailingRow
+                trailing={
+                  <Text variant="heading" className="tabular-nums">
+                    {formatValues(average, unit)} {unit.label}
+                  </Text>
+                }
+              >
                 <Text>{CONTEXT_LABELS[context]}</Text>
                 <Text variant="caption">
                   {formatCount(average.readingCount, 'reading')}
                   {average.hasEstimate && ', includes estimates'}
                 </Text>
-              </View>
-              <Text variant="heading" className="tabular-nums">
-                {formatValues(average, unit)} {unit.label}
-              </Text>
+              </TrailingRow>
             </View>
           ))}
         </Card>

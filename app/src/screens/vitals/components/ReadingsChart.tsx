@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { LegendItem } from '@/components/charts/LegendItem';
 import { LineChart, type LineSeries } from '@/components/charts/LineChart';
 import { Figure } from '@/components/Figure';
 import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
-import { Text } from '@/components/Text';
-import { type ColorName, useColor } from '@/components/theme/colors';
+import type { ColorName } from '@/components/theme/colors';
 import { getDateAxisLabels } from '@/lib/charts/date-labels';
 import { formatCount } from '@/lib/numbers/format';
 import { formatDate, formatRelativeDate } from '@/lib/time/format';
@@ -91,15 +91,5 @@ export function ReadingsChart({ type, period, readings, summary, height }: Readi
         </View>
       )}
     </>
-  );
-}
-
-function LegendItem({ color, label }: { color: ColorName; label: string }) {
-  const backgroundColor = useColor(color);
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className="size-2 rounded-full" style={{ backgroundColor }} />
-      <Text variant="caption">{label}</Text>
-    </View>
   );
 }

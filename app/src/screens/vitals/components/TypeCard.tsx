@@ -7,6 +7,7 @@ import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
+import { TrailingRow } from '@/components/TrailingRow';
 import { formatRelativeDate } from '@/lib/time/format';
 import type { VitalType } from '@/lib/vitals/reading';
 import { getReadingDate } from '@/lib/vitals/statistics';
@@ -27,16 +28,14 @@ export function TypeCard({ type }: { type: VitalType }) {
   const unit = useDisplayUnits()[type];
   const readings = useReadingsInPeriod(PERIODS.year, type).slice(-SPARKLINE_READING_COUNT);
   const latest = readings.at(-1);
+  const dateText = latest ? formatRelativeDate(getReadingDate(latest), today) : 'Add a reading';
   return (
     <Card className="gap-2" onPress={() => navigation.navigate('VitalType', { type })}>
       <View className="flex-row items-center gap-2.5">
         <IconBadge icon={TYPE_ICONS[type]} color="vitals" />
-        <Text variant="label" className="flex-1">
-          {TYPE_LABELS[type]}
-        </Text>
-        <Text variant="caption" className="shrink">
-          {latest ? formatRelativeDate(getReadingDate(latest), today) : 'Add a reading'}
-        </Text>
+        <TrailingRow trailing={<Text variant="caption">{dateText}</Text>}>
+          <Text variant="label">{TYPE_LABELS[type]}</Text>
+        </TrailingRow>
         <Icon icon={ChevronRight} color="muted" size={18} />
       </View>
       {latest && (
