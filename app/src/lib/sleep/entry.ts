@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { components } from '@/services/api/schema';
 
 import { getLocalDate, getLocalTime } from '../time/local-time';
@@ -8,11 +10,9 @@ export const SLEEP_QUALITIES = [1, 2, 3, 4, 5] as const;
 /** Exclusive. */
 export const DURATION_LIMIT_MINUTES = 16 * 60;
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-
 /** Returns the elapsed time, which differs from the clock's when the UTC offset changed. */
 export function getDurationMinutes({ bed_at, wake_at }: SleepEntry): number {
-  return (Date.parse(wake_at) - Date.parse(bed_at)) / MILLISECONDS_PER_MINUTE;
+  return (Date.parse(wake_at) - Date.parse(bed_at)) / millisecondsInMinute;
 }
 
 export function getWakeDate(entry: SleepEntry): string {

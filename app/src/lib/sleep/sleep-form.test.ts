@@ -108,6 +108,15 @@ describe('prefilling', () => {
     });
   });
 
+  test('does not end before the bedtime of a short entry', () => {
+    const nap = createSleepEntry('2027-01-09T14:00', '2027-01-09T15:00');
+
+    expect(prefillSleepForm(nap, new Date(2027, 0, 12, 12, 30))).toMatchObject({
+      wakeDate: '2027-01-11',
+      wakeTime: '15:00',
+    });
+  });
+
   test('offers yesterday just after midnight', () => {
     expect(prefillSleepForm(previousEntry, new Date(2027, 0, 12, 0, 15))).toMatchObject({
       wakeDate: '2027-01-11',

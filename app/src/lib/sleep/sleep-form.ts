@@ -1,7 +1,9 @@
 import { format } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { shiftDate, toCalendarDate } from '../time/calendar';
+import { countClockMinutesBetween } from '../time/clock-minutes';
 import {
   getLocalDate,
   getLocalTime,
@@ -9,7 +11,6 @@ import {
   type LocalInstant,
   toLocalInstant,
 } from '../time/local-time';
-import { countClockMinutesBetween } from './clock-minutes';
 import {
   DURATION_LIMIT_MINUTES,
   getBedTime,
@@ -22,7 +23,6 @@ import {
 const FIRST_NIGHT = { bedTime: '23:00', wakeTime: '07:00', quality: 3 };
 /** Up to this long before the usual wake time, the member is taken to have woken early. */
 const EARLY_WAKE_MINUTES = 180;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 const fieldsSchema = z.object({
   wakeDate: z.string(),
@@ -52,7 +52,9 @@ export function prefillSleepForm(previousEntry: SleepEntry | null, now: Date): S
     wakeDate: today,
   };
   if (values.wakeTime <= currentTime) return values;
-  return countClockMinutesBetween(currentTime, values.wakeTime) <= EARLY_WAKE_MINUTES
+  const earlyMinutes = countClockMinutesBetween(currentTime, values.wakeTime);
+  const isAfterBedTime = earlyMinutes < countClockMinutesBetween(values.bedTime, values.wakeTime);
+  return isAfterBedTime && earlyMinutes <= EARLY_WAKE_MINUTES
     ? { ...values, wakeTime: currentTime }
     : { ...values, wakeDate: shiftDate(today, -1) };
 }
@@ -65,7 +67,7 @@ function resolveInstant(date: string, time: string, saved: LocalInstant | null):
   const { at, utc_offset_minutes: offset } = saved;
   if (getLocalDate(at, offset) === date && getLocalTime(at, offset) === time) return saved;
   if (getUtcOffsetMinutes(new Date(at)) === offset) return deviceInstant;
-  const epochMilliseconds = Date.parse(`${date}T${time}Z`) - offset * MILLISECONDS_PER_MINUTE;
+  const epochMilliseconds = Date.parse(`${date}T${time}Z`) - offset * millisecondsInMinute;
   return { at: new Date(epochMilliseconds).toISOString(), utc_offset_minutes: offset };
 }
 

@@ -4,6 +4,7 @@ import { groupMoodDays } from '../mood/entry';
 import {
   averageMoodAfterSleep,
   compareWithUsualSleep,
+  groupByWakeWeek,
   groupSleepDays,
   summarizeSleepDays,
 } from './statistics';
@@ -72,4 +73,13 @@ test('only a night above the median is more sleep than usual, on its wake date',
     '2027-03-11': false,
     '2027-03-13': true,
   });
+});
+
+test('a night from Sunday to Monday belongs to the week that begins on that Monday', () => {
+  const weeks = groupByWakeWeek([
+    { data: createSleepEntry('2027-01-09T23:00', '2027-01-10T07:00') },
+    { data: createSleepEntry('2027-01-10T23:00', '2027-01-11T07:00') },
+  ]);
+
+  expect([...weeks.keys()]).toEqual(['2027-01-04', '2027-01-11']);
 });

@@ -2,7 +2,8 @@ import { mean, median } from 'jstat';
 
 import type { MoodDay } from '../mood/entry';
 import { averageMoodDays } from '../mood/statistics';
-import { averageClockTimes, toClockTime } from './clock-minutes';
+import { getWeekStart } from '../time/calendar';
+import { averageClockTimes, toClockTime } from '../time/clock-minutes';
 import { getBedTime, getDurationMinutes, getWakeDate, getWakeTime, type SleepEntry } from './entry';
 
 /** The sleep that ended on one date. */
@@ -33,6 +34,18 @@ export function groupSleepDays(entries: readonly SleepEntry[]): SleepDay[] {
     daysByDate.set(date, day);
   }
   return [...daysByDate.values()].sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
+/** Groups `records` by the Monday of their wake date's week, and keeps their order. */
+export function groupByWakeWeek<Item extends { data: SleepEntry }>(
+  records: readonly Item[],
+): Map<string, Item[]> {
+  const recordsByWeek = new Map<string, Item[]>();
+  for (const record of records) {
+    const weekStart = getWeekStart(getWakeDate(record.data));
+    recordsByWeek.set(weekStart, [...(recordsByWeek.get(weekStart) ?? []), record]);
+  }
+  return recordsByWeek;
 }
 
 /** Returns null for no days. A date without an entry is unknown, and never counts as zero. */

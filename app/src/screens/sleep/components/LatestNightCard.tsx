@@ -1,9 +1,10 @@
-import { cn } from 'heroui-native';
-import { useWindowDimensions, View } from 'react-native';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/Figure';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import { getBedTime, getDurationMinutes, getWakeTime } from '@/lib/sleep/entry';
 import type { SleepDay } from '@/lib/sleep/statistics';
@@ -11,23 +12,23 @@ import { formatMinutes, formatRelativeDate } from '@/lib/time/format';
 import { useToday } from '@/stores/clock';
 
 import { getQualityText } from '../sleep-qualities';
+import { NightSky } from './NightSky';
 import { QualityMoon } from './QualityMoon';
 import { SleepDial } from './SleepDial';
-
-// In points at the default text size. A narrower screen shows the times under the dial.
-const MINIMUM_ROW_WIDTH = 375;
 
 export function LatestNightCard({ day }: { day: SleepDay }) {
   const today = useToday();
   const formatTime = useTimeFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MINIMUM_ROW_WIDTH;
   const { mainEntry } = day;
   const bedTime = getBedTime(mainEntry);
   const wakeTime = getWakeTime(mainEntry);
   const minutes = getDurationMinutes(mainEntry);
+  const times = [
+    { label: 'Bedtime', time: bedTime, icon: Moon },
+    { label: 'Woke up', time: wakeTime, icon: Sun },
+  ];
   return (
-    <Card glow={{ color: 'sleep' }} className="gap-4 pb-5">
+    <Card glow={{ color: 'sleep', origin: 'top' }} className="gap-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="heading" role="heading">
           {day.date === today ? 'Last night' : formatRelativeDate(day.date, today)}
@@ -37,12 +38,26 @@ export function LatestNightCard({ day }: { day: SleepDay }) {
           <Text className="font-medium">{getQualityText(mainEntry.quality).description}</Text>
         </View>
       </View>
-      <View className={cn('items-center justify-around gap-3', isRow && 'flex-row')}>
-        <SleepDial bedTime={bedTime} wakeTime={wakeTime} minutes={minutes} />
-        <View className={cn('gap-4', !isRow && 'w-full flex-row flex-wrap justify-around')}>
-          <Figure value={formatTime(bedTime)} caption="Bedtime" />
-          <Figure value={formatTime(wakeTime)} caption="Woke up" />
-        </View>
+      <View className="items-center">
+        <NightSky />
+        <SleepDial isLarge bedTime={bedTime} wakeTime={wakeTime} minutes={minutes} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {times.map(({ label, time, icon }) => (
+          <View
+            key={label}
+            accessible
+            className="min-w-[45%] grow flex-row items-center gap-2.5 rounded-2xl bg-inset p-2.5"
+          >
+            <IconBadge icon={icon} color="sleep" />
+            <View>
+              <Text variant="caption">{label}</Text>
+              <Text variant="heading" className="tabular-nums">
+                {formatTime(time)}
+              </Text>
+            </View>
+          </View>
+        ))}
       </View>
       {day.minutes > minutes && (
         <Text variant="caption" className="text-center">

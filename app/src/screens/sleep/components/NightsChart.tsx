@@ -4,7 +4,13 @@ import { ChartFrame } from '@/components/charts/ChartFrame';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
 import { getDateAxisLabels } from '@/lib/charts/date-labels';
 import { formatCount } from '@/lib/numbers/format';
-import { formatHours, getBedTime, getDurationMinutes, getWakeTime } from '@/lib/sleep/entry';
+import {
+  formatHours,
+  getBedTime,
+  getDurationMinutes,
+  getWakeDate,
+  getWakeTime,
+} from '@/lib/sleep/entry';
 import { computeClockScale, computeNightSpans } from '@/lib/sleep/night-spans';
 import type { SleepDay, SleepSummary } from '@/lib/sleep/statistics';
 import { formatDate } from '@/lib/time/format';
@@ -28,8 +34,8 @@ export function NightsChart({ dates, days, summary, height }: NightsChartProps) 
   const today = useToday();
   const formatTime = useTimeFormat();
   const formatHour = useHourFormat();
-  const spansByDate = computeNightSpans(days);
-  const scale = computeClockScale([...spansByDate.values()]);
+  const spans = computeNightSpans(days.map((day) => day.mainEntry));
+  const scale = computeClockScale(spans);
   const pointsPerMinute = height / (scale.maximum - scale.minimum);
   const axisLabels = getDateAxisLabels(dates, today);
 
@@ -62,16 +68,16 @@ export function NightsChart({ dates, days, summary, height }: NightsChartProps) 
       renderPlot={({ width }) => {
         const columnWidth = width / dates.length;
         const barWidth = Math.min(MAXIMUM_BAR_WIDTH, columnWidth * BAR_SHARE_OF_COLUMN);
-        return [...spansByDate].map(([date, { start, end }]) => (
+        return spans.map(({ entry, start, end }, index) => (
           <View
-            key={date}
+            key={entry.wake_at}
             className="absolute rounded-full bg-sleep"
             style={{
-              left: (dates.indexOf(date) + 0.5) * columnWidth - barWidth / 2,
+              left: (dates.indexOf(getWakeDate(entry)) + 0.5) * columnWidth - barWidth / 2,
               top: (start - scale.minimum) * pointsPerMinute,
               width: barWidth,
               height: Math.max(2, (end - start) * pointsPerMinute),
-              opacity: date === days.at(-1)?.date ? 1 : 0.65,
+              opacity: index === spans.length - 1 ? 1 : 0.65,
             }}
           />
         ));

@@ -1,3 +1,5 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { cn } from 'heroui-native';
 import type { LucideIcon } from 'lucide-react-native';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
@@ -6,26 +8,20 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/theme/colors';
-import {
-  countClockMinutesBetween,
-  MINUTES_PER_DAY,
-  toClockMinutes,
-} from '@/lib/sleep/clock-minutes';
+import { useColor, useColors } from '@/components/theme/colors';
+import { countClockMinutesBetween, toClockMinutes } from '@/lib/time/clock-minutes';
 import { formatHours } from '@/lib/sleep/entry';
 import { formatMinutes } from '@/lib/time/format';
 
-const SIZE = 168;
-const RING_WIDTH = 26;
-const CENTER = SIZE / 2;
-const RADIUS = CENTER - RING_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const TICK_RADIUS = CENTER - RING_WIDTH - 4;
+const SIZES = { regular: 168, large: 216 };
+const RING_SHARE_OF_SIZE = 0.15;
+const TICK_MARGIN = 4;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
-function getPoint(clockMinutes: number, radius: number): { x: number; y: number } {
-  const angle = (clockMinutes / MINUTES_PER_DAY) * 2 * Math.PI;
-  return { x: CENTER + radius * Math.sin(angle), y: CENTER - radius * Math.cos(angle) };
+/** Returns the point at `clockMinutes` and `radius`, in a dial that is `size` points wide. */
+function getPoint(clockMinutes: number, radius: number, size: number): { x: number; y: number } {
+  const angle = (clockMinutes / minutesInDay) * 2 * Math.PI;
+  return { x: size / 2 + radius * Math.sin(angle), y: size / 2 - radius * Math.cos(angle) };
 }
 
 interface SleepDialProps {
@@ -34,77 +30,117 @@ interface SleepDialProps {
   wakeTime: string;
   /** The duration shown in the centre. */
   minutes: number;
+  /** A large dial also labels midnight and noon. */
+  isLarge?: boolean;
 }
 
 /** A 24-hour dial, midnight at the top, with an arc from bedtime to waking. */
-export function SleepDial({ bedTime, wakeTime, minutes }: SleepDialProps) {
-  const getColor = useColors(['inset', 'sleep', 'muted']);
-  const ring = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: RING_WIDTH, fill: 'none' };
-  const arcLength = (countClockMinutesBetween(bedTime, wakeTime) / MINUTES_PER_DAY) * CIRCUMFERENCE;
-  const startDegrees = (toClockMinutes(bedTime) / MINUTES_PER_DAY) * 360 - 90;
+export function SleepDial({ bedTime, wakeTime, minutes, isLarge = false }: SleepDialProps) {
+  const getColor = useColors(['inset', 'sleep']);
+  const size = isLarge ? SIZES.large : SIZES.regular;
+  const center = size / 2;
+  const ringWidth = size * RING_SHARE_OF_SIZE;
+  const radius = center - ringWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const ring = { cx: center, cy: center, r: radius, strokeWidth: ringWidth, fill: 'none' };
+  const arcLength = (countClockMinutesBetween(bedTime, wakeTime) / minutesInDay) * circumference;
+  const startDegrees = (toClockMinutes(bedTime) / minutesInDay) * 360 - 90;
+
+  function renderArcEnd(icon: LucideIcon, time: string) {
+    const { x, y } = getPoint(toClockMinutes(time), radius, size);
+    return (
+      <View
+        className="absolute items-center justify-center rounded-full bg-sleep"
+        style={{
+          left: x - ringWidth / 2,
+          top: y - ringWidth / 2,
+          width: ringWidth,
+          height: ringWidth,
+        }}
+      >
+        <Icon icon={icon} color="surface" size={ringWidth * 0.58} />
+      </View>
+    );
+  }
+
   return (
     <View
       accessible
       role="img"
       aria-label={`${formatMinutes(minutes)} of sleep`}
       className="items-center justify-center"
-      style={{ width: SIZE, height: SIZE }}
+      style={{ width: size, height: size }}
     >
       <View aria-hidden className="absolute inset-0">
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size}>
           <Circle {...ring} stroke={getColor('inset')} />
-          {HOURS.map((hour) => {
-            const isMajor = hour % 6 === 0;
-            const outer = getPoint(hour * 60, TICK_RADIUS);
-            const inner = getPoint(hour * 60, TICK_RADIUS - (isMajor ? 5 : 2));
-            return (
-              <Line
-                key={hour}
-                x1={outer.x}
-                y1={outer.y}
-                x2={inner.x}
-                y2={inner.y}
-                stroke={getColor('muted')}
-                strokeOpacity={isMajor ? 0.9 : 0.45}
-                strokeWidth={1.5}
-                strokeLinecap="round"
-              />
-            );
-          })}
+          <HourTicks size={size} radius={center - ringWidth - TICK_MARGIN} />
           <Circle
             {...ring}
             stroke={getColor('sleep')}
             strokeLinecap="round"
-            strokeDasharray={[arcLength, CIRCUMFERENCE]}
-            transform={`rotate(${startDegrees} ${CENTER} ${CENTER})`}
+            strokeDasharray={[arcLength, circumference]}
+            transform={`rotate(${startDegrees} ${center} ${center})`}
           />
         </Svg>
-        <ArcEnd icon={Moon} time={bedTime} />
-        <ArcEnd icon={Sun} time={wakeTime} />
+        {renderArcEnd(Moon, bedTime)}
+        {renderArcEnd(Sun, wakeTime)}
       </View>
-      <Text variant="section" className="tabular-nums" maxFontSizeMultiplier={1.1}>
-        {formatHours(minutes).replace(':', 'h ')}m
-      </Text>
-      <Text variant="caption" maxFontSizeMultiplier={1.2}>
-        of sleep
-      </Text>
+      {isLarge && <AxisLabel label="Midnight" />}
+      <Duration minutes={minutes} isLarge={isLarge} />
+      {isLarge && <AxisLabel label="Noon" />}
     </View>
   );
 }
 
-function ArcEnd({ icon, time }: { icon: LucideIcon; time: string }) {
-  const { x, y } = getPoint(toClockMinutes(time), RADIUS);
-  return (
-    <View
-      className="absolute items-center justify-center rounded-full bg-sleep"
-      style={{
-        left: x - RING_WIDTH / 2,
-        top: y - RING_WIDTH / 2,
-        width: RING_WIDTH,
-        height: RING_WIDTH,
-      }}
-    >
-      <Icon icon={icon} color="surface" size={15} />
-    </View>
+/** The dial has a fixed size, so its texts do not grow. */
+function Duration({ minutes, isLarge }: { minutes: number; isLarge: boolean }) {
+  const renderUnit = (unit: string) => (
+    <Text allowFontScaling={false} className="text-muted">
+      {unit}
+    </Text>
   );
+  const [hourText, minuteText] = formatHours(minutes).split(':');
+  return (
+    <Text
+      allowFontScaling={false}
+      variant={isLarge ? 'title' : 'section'}
+      className={cn('tabular-nums', isLarge && 'my-4')}
+    >
+      {hourText}
+      {renderUnit('h ')}
+      {minuteText}
+      {renderUnit('m')}
+    </Text>
+  );
+}
+
+function AxisLabel({ label }: { label: string }) {
+  return (
+    <Text allowFontScaling={false} className="text-muted text-xs">
+      {label}
+    </Text>
+  );
+}
+
+function HourTicks({ size, radius }: { size: number; radius: number }) {
+  const color = useColor('muted');
+  return HOURS.map((hour) => {
+    const isMajor = hour % 6 === 0;
+    const outer = getPoint(hour * minutesInHour, radius, size);
+    const inner = getPoint(hour * minutesInHour, radius - (isMajor ? 5 : 2), size);
+    return (
+      <Line
+        key={hour}
+        x1={outer.x}
+        y1={outer.y}
+        x2={inner.x}
+        y2={inner.y}
+        stroke={color}
+        strokeOpacity={isMajor ? 0.9 : 0.45}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
+    );
+  });
 }

@@ -1,9 +1,9 @@
+import { minutesInDay } from 'date-fns/constants';
 import { mean, sum } from 'jstat';
 
 // Clock minutes count from midnight. They may be negative or exceed a day, so that times on both
 // sides of midnight can be compared.
-export const MINUTES_PER_DAY = 1440;
-const RADIANS_PER_MINUTE = (2 * Math.PI) / MINUTES_PER_DAY;
+const RADIANS_PER_MINUTE = (2 * Math.PI) / minutesInDay;
 
 /** Converts an HH:mm `time`. */
 export function toClockMinutes(time: string): number {
@@ -11,8 +11,8 @@ export function toClockMinutes(time: string): number {
 }
 
 /** Returns the equivalent from 0 to 1439. */
-export function wrapClockMinutes(minutes: number): number {
-  return ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+function wrapClockMinutes(minutes: number): number {
+  return ((minutes % minutesInDay) + minutesInDay) % minutesInDay;
 }
 
 /** Returns HH:mm. */
@@ -31,7 +31,7 @@ export function countClockMinutesBetween(fromTime: string, toTime: string): numb
 /** Returns the clock minutes of `time` that are within 12 hours of `referenceMinutes`. */
 export function alignClockTime(time: string, referenceMinutes: number): number {
   const minutes = toClockMinutes(time);
-  return minutes + MINUTES_PER_DAY * Math.round((referenceMinutes - minutes) / MINUTES_PER_DAY);
+  return minutes + minutesInDay * Math.round((referenceMinutes - minutes) / minutesInDay);
 }
 
 /** Averages one or more HH:mm `times` across midnight: 23:30 and 00:30 give 0. */
