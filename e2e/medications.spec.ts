@@ -27,6 +27,37 @@ test('a dose is missed after two hours, and can be corrected', async ({ page }) 
     .toMatchObject([{ date: '2026-03-10', time: '08:00', status: 'taken' }]);
 });
 
+test('a double tap on Today does not mark the dose below', async ({ page }) => {
+  const zinc = { entity: 'medication', data: { ...IRON.data, name: 'Zinc' } } as const;
+  await openTodayAtNine(page, [IRON, zinc]);
+
+  await page.getByRole('button', { name: 'Mark Iron as taken' }).dblclick({ delay: 100 });
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByRole('button', { name: 'Mark Zinc as taken' })).toBeVisible();
+});
+
+test('marking a dose can be undone', async ({ page }) => {
+  await openTodayAtNine(page, [IRON]);
+  await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByRole('button', { name: /Due · 8:00/ })).toBeVisible();
+});
+
+test("yesterday's dose is corrected from the week of days", async ({ page }) => {
+  const data = { ...IRON.data, start: '2026-03-09', created_at: '2026-03-08T12:00:00.000Z' };
+  await openTodayAtNine(page, [{ ...IRON, data }]);
+  await page.getByRole('button', { name: /^Medications/ }).click();
+
+  await page.getByRole('button', { name: 'Monday 9 March: 0 of 1 taken' }).click();
+  await page.getByRole('button', { name: /Missed · 8:00/ }).click();
+  await page.getByRole('button', { name: 'Mark as taken' }).click();
+
+  await expect(page.getByRole('button', { name: /^Monday 9 March: 1 of 1 taken/ })).toBeVisible();
+});
+
 test('undoing the deletion of a medication keeps its doses', async ({ page }) => {
   const email = await openTodayAtNine(page, [IRON]);
   await page.getByRole('button', { name: 'Mark Iron as taken' }).click();

@@ -1,4 +1,5 @@
 import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+import { IRON, openTodayAtNine } from '../support/medications';
 
 test('medications', async ({ page }) => {
   await signInWithSampleData(page);
@@ -24,4 +25,24 @@ test('first medication', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Vita');
   await page.getByRole('button', { name: 'Add a time' }).click();
   await captureScreen(page, 'medications-add');
+});
+
+test('a day with every dose status and a long name', async ({ page }) => {
+  const records = [
+    { name: 'Hydrochlorothiazide', dose: '12.5 mg with breakfast', times: ['06:00', '08:30'] },
+    { name: 'Levothyroxine', dose: '50 mcg', times: ['06:30', '07:30', '18:00', '22:30'] },
+  ].map((fields) => ({ entity: 'medication' as const, data: { ...IRON.data, ...fields } }));
+  await openTodayAtNine(page, [IRON, ...records]);
+  await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
+  await captureScreen(page, 'medications-due-on-today');
+
+  await page.getByRole('button', { name: /^Medications/ }).click();
+  await page.getByRole('button', { name: /Missed · 6:30/ }).click();
+  await captureScreen(page, 'medications-dose-missed');
+
+  await page.getByRole('button', { name: 'Mark as skipped' }).click();
+  await captureScreen(page, 'medications-every-status', { fullHeight: true });
+
+  await page.getByRole('button', { name: /^Monday 9 March/ }).click();
+  await captureScreen(page, 'medications-day-without-doses');
 });

@@ -1,8 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { listDates, shiftDate, toCalendarDate } from '../time/calendar';
 import { getWallClockInstant } from '../time/local-time';
 import { getSchedule, type Medication } from './schedule';
 
-const MISSED_AFTER_MS = 2 * 3_600_000;
+const MISSED_AFTER_MS = 2 * millisecondsInHour;
 
 export type LoggedStatus = 'taken' | 'skipped' | 'missed';
 export type DoseStatus = LoggedStatus | 'due' | 'upcoming';
@@ -33,9 +35,14 @@ export function getDoseId(medicationId: string, date: string, time: string): str
   return `${medicationId}:${date}:${time}`;
 }
 
+/** Whether a dose at `scheduledAt` would be due at `now`, if it had no mark. */
+export function isInDuePeriod(scheduledAt: number, now: number): boolean {
+  return now >= scheduledAt && now < scheduledAt + MISSED_AFTER_MS;
+}
+
 function getUnloggedStatus(scheduledAt: number, now: number): DoseStatus {
-  if (now < scheduledAt) return 'upcoming';
-  return now < scheduledAt + MISSED_AFTER_MS ? 'due' : 'missed';
+  if (isInDuePeriod(scheduledAt, now)) return 'due';
+  return now < scheduledAt ? 'upcoming' : 'missed';
 }
 
 interface DoseQuery {
@@ -53,8 +60,9 @@ interface DoseQuery {
  */
 export function listDoses({ medications, logs, fromDate, toDate, now }: DoseQuery): Dose[] {
   const statusesById = new Map(logs.map(({ id, data }) => [id, data.status]));
+  const dates = listDates(fromDate, toDate);
   const doses = medications.flatMap(({ id: medicationId, data: medication }) => {
-    const scheduledSlots = listDates(fromDate, toDate)
+    const scheduledSlots = dates
       .flatMap((date) => getSchedule(medication, date).times.map((time) => ({ date, time })))
       // A dose that was over before the medication was added is not a missed one.
       .filter(
@@ -92,6 +100,11 @@ export function listDoses({ medications, logs, fromDate, toDate, now }: DoseQuer
   );
 }
 
+/** `doses` is earliest first. */
+export function findNextDose(doses: readonly Dose[]): Dose | undefined {
+  return doses.find(({ status }) => status === 'due' || status === 'upcoming');
+}
+
 /**
  * Returns the date from which new `times` apply. It is tomorrow when starting today could ask for a
  * second dose, or would replace one of today's doses with one that is already missed.
@@ -125,7 +138,7 @@ export interface Adherence extends Record<LoggedStatus, number> {
   percent: number | null;
 }
 
-export function computeAdherence(doses: Dose[]): Adherence {
+export function computeAdherence(doses: readonly Dose[]): Adherence {
   const countDoses = (status: LoggedStatus) =>
     doses.filter((dose) => dose.status === status).length;
   const counts = {

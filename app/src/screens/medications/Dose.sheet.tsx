@@ -1,17 +1,20 @@
 import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { formatRelativeDate } from '@/lib/time/format';
 import { useRouteParameters } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 
-import { DOSE_STATUS_LABELS, formatDoseTitle } from './dose-text';
+import { DoseWeek } from './components/DoseWeek';
+import { formatDoseTitle, STATUS_APPEARANCE } from './dose-appearance';
 import { useDoses, useLogDose } from './hooks/useDoses';
 
 export function DoseSheet() {
@@ -24,6 +27,7 @@ export function DoseSheet() {
   const closeForm = useCloseForm();
   if (!dose) return <SheetLayout title="This dose is no longer scheduled">{null}</SheetLayout>;
 
+  const { label, icon, color } = STATUS_APPEARANCE[dose.status];
   return (
     <SheetLayout
       title={formatDoseTitle(dose)}
@@ -56,10 +60,18 @@ export function DoseSheet() {
         </>
       }
     >
-      <Text className="text-muted">
-        {DOSE_STATUS_LABELS[dose.status]} · {formatRelativeDate(date, today)},{' '}
-        {formatTime(dose.time)}
-      </Text>
+      <View className="gap-4 rounded-3xl bg-inset p-4">
+        <View accessible className="flex-row items-center gap-3">
+          <IconBadge icon={icon} color={color} size={52} isSolid />
+          <View className="flex-1">
+            <Text variant="figure">{label}</Text>
+            <Text className="text-muted">
+              Dose at {formatTime(dose.time)} · {formatRelativeDate(date, today)}
+            </Text>
+          </View>
+        </View>
+        <DoseWeek dose={dose} />
+      </View>
     </SheetLayout>
   );
 }

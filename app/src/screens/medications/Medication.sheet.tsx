@@ -102,7 +102,7 @@ export function MedicationSheet() {
         control={control}
         name="dose"
         label="Amount"
-        placeholder="Such as 200 mg or 1 tablet"
+        placeholder="200 mg, or 1 tablet"
         autoCapitalize="none"
       />
       <DoseTimesField

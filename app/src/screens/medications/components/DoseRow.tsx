@@ -1,8 +1,6 @@
+import { cn } from 'heroui-native';
 import Check from 'lucide-react-native/icons/check';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import Pill from 'lucide-react-native/icons/pill';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
@@ -11,31 +9,30 @@ import { Touchable } from '@/components/Touchable';
 import type { Dose } from '@/lib/medications/doses';
 import { useAppNavigation } from '@/navigation/hooks';
 
-import { DOSE_STATUS_LABELS, formatDoseTitle } from '../dose-text';
+import { formatDoseTitle, STATUS_APPEARANCE } from '../dose-appearance';
 import { useLogDose } from '../hooks/useDoses';
 
-const STATUS_BADGES = {
-  upcoming: { icon: Pill, color: 'medications' },
-  due: { icon: Pill, color: 'medications' },
-  taken: { icon: Check, color: 'accent' },
-  skipped: { icon: SkipForward, color: 'muted' },
-  missed: { icon: ClockAlert, color: 'mood' },
-} as const;
+// In points at the default text size. A narrower screen shows the button under the name.
+const MINIMUM_ROW_WIDTH = 340;
 
 export function DoseRow({ dose }: { dose: Dose }) {
   const navigation = useAppNavigation();
   const formatTime = useTimeFormat();
   const logDose = useLogDose();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MINIMUM_ROW_WIDTH;
+  const { label, icon, color } = STATUS_APPEARANCE[dose.status];
   const content = {
-    ...STATUS_BADGES[dose.status],
+    icon,
+    color,
     title: formatDoseTitle(dose),
-    subtitle: `${DOSE_STATUS_LABELS[dose.status]} · ${formatTime(dose.time)}`,
+    subtitle: `${label} · ${formatTime(dose.time)}`,
   };
   const openDose = () => navigation.navigate('Dose', { doseId: dose.id, date: dose.date });
   if (dose.status !== 'due') return <ListRow {...content} onPress={openDose} />;
   return (
-    <View className="flex-row items-center gap-2">
-      <Touchable onPress={openDose} className={`${ROW_CLASS_NAME} flex-1`}>
+    <View className={isStacked ? 'pb-3' : 'flex-row items-center gap-2'}>
+      <Touchable onPress={openDose} className={cn(ROW_CLASS_NAME, !isStacked && 'flex-1')}>
         <ListRowContent {...content} />
       </Touchable>
       <Button

@@ -7,14 +7,8 @@ import { ClockTimeField } from '@/components/forms/ClockTimeField';
 import { FieldError } from '@/components/forms/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
+import { suggestNextTime } from '@/lib/medications/dose-times';
 import { MEDICATION_LIMITS } from '@/lib/medications/medication-form';
-
-const SUGGESTED_INTERVAL_HOURS = 6;
-
-function suggestNextTime(time = '02:00'): string {
-  const hour = (Number(time.slice(0, 2)) + SUGGESTED_INTERVAL_HOURS) % 24;
-  return `${String(hour).padStart(2, '0')}${time.slice(2)}`;
-}
 
 interface DoseTimesFieldProps {
   times: string[];
@@ -30,7 +24,6 @@ export function DoseTimesField({ times, error, onChange }: DoseTimesFieldProps) 
           <View className="flex-1">
             <ClockTimeField
               label={times.length > 1 ? `Dose ${index + 1}` : 'Every day at'}
-
               value={time}
               onChange={(newTime) =>
                 onChange(times.map((other, otherIndex) => (otherIndex === index ? newTime : other)))
@@ -55,7 +48,7 @@ export function DoseTimesField({ times, error, onChange }: DoseTimesFieldProps) 
           icon={Plus}
           label="Add a time"
           className="self-start"
-          onPress={() => onChange([...times, suggestNextTime(times.at(-1))])}
+          onPress={() => onChange([...times, suggestNextTime(times)])}
         />
       )}
     </View>

@@ -1,16 +1,12 @@
-import { ListGroup } from '@/components/ListGroup';
+import { isInDuePeriod } from '@/lib/medications/doses';
+import { useCurrentMinute, useToday } from '@/stores/clock';
 
-import { useTodayDoses } from '../hooks/useDoses';
-import { DoseRow } from './DoseRow';
+import { useListedDoses } from '../hooks/useDoses';
+import { DoseList } from './DoseList';
 
+/** A marked dose keeps its row, so that a double tap cannot mark the dose below it. */
 export function DueDosesCard() {
-  const dueDoses = useTodayDoses().filter(({ status }) => status === 'due');
-  if (dueDoses.length === 0) return null;
-  return (
-    <ListGroup>
-      {dueDoses.map((dose) => (
-        <DoseRow key={dose.id} dose={dose} />
-      ))}
-    </ListGroup>
-  );
+  const now = useCurrentMinute();
+  const doses = useListedDoses(useToday());
+  return <DoseList doses={doses.filter(({ scheduledAt }) => isInDuePeriod(scheduledAt, now))} />;
 }

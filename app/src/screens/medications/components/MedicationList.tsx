@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import type { LocalRecord } from '@/services/records/entities';
 import { useToday } from '@/stores/clock';
 
-import { formatDoseTitle } from '../dose-text';
+import { formatDoseTitle } from '../dose-appearance';
 
 export function MedicationList({
   medications,

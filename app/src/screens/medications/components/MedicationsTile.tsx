@@ -3,21 +3,22 @@ import Pill from 'lucide-react-native/icons/pill';
 import { ProgressRing } from '@/components/charts/ProgressRing';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
 import { ModuleTile } from '@/components/ModuleTile';
-import { computeAdherence } from '@/lib/medications/doses';
+import { computeAdherence, findNextDose } from '@/lib/medications/doses';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 import { useHasRecords } from '@/stores/records';
 
-import { useDoses, useTodayDoses } from '../hooks/useDoses';
+import { useListedDoses } from '../hooks/useDoses';
 
 export function MedicationsTile() {
   const navigation = useAppNavigation();
   const formatTime = useTimeFormat();
   const hasMedications = useHasRecords(['medication']);
   const today = useToday();
-  const doses = useDoses(today, today);
+  const listedDoses = useListedDoses(today);
+  const doses = listedDoses.filter(({ date }) => date === today);
   const { taken } = computeAdherence(doses);
-  const next = useTodayDoses().find(({ status }) => status === 'due' || status === 'upcoming');
+  const next = findNextDose(listedDoses);
   const caption = next ? `Next ${formatTime(next.time)}` : 'doses taken';
   return (
     <ModuleTile

@@ -3,7 +3,8 @@ import Pill from 'lucide-react-native/icons/pill';
 import { TrendCard } from '@/components/TrendCard';
 import { useAppNavigation } from '@/navigation/hooks';
 
-import { AdherenceChart, useAdherenceDoses } from './AdherenceChart';
+import { ADHERENCE_DAY_COUNT, useAdherenceDoses } from '../hooks/useDoses';
+import { AdherenceChart } from './AdherenceChart';
 
 export function MedicationsTrendCard() {
   const navigation = useAppNavigation();
@@ -11,7 +12,7 @@ export function MedicationsTrendCard() {
   return (
     <TrendCard
       title="Medications"
-      subtitle={doses ? 'Last 30 days' : 'Mark a dose to see your record'}
+      subtitle={doses ? `Last ${ADHERENCE_DAY_COUNT} days` : 'Mark a dose to see your record'}
       icon={Pill}
       color="medications"
       onPress={() => navigation.navigate('Medications')}

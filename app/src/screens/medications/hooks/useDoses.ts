@@ -1,10 +1,19 @@
 import { useMemo } from 'react';
 
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { type Dose, listDoses, type LoggedStatus, toDoseLog } from '@/lib/medications/doses';
+import {
+  computeAdherence,
+  type Dose,
+  isInDuePeriod,
+  listDoses,
+  type LoggedStatus,
+  toDoseLog,
+} from '@/lib/medications/doses';
 import { shiftDate } from '@/lib/time/calendar';
 import { useCurrentMinute, useToday } from '@/stores/clock';
 import { useAllRecords, useRecordsInRange } from '@/stores/records';
+
+export const ADHERENCE_DAY_COUNT = 30;
 
 export function useDoses(fromDate: string, toDate: string): Dose[] {
   const medications = useAllRecords('medication');
@@ -16,16 +25,24 @@ export function useDoses(fromDate: string, toDate: string): Dose[] {
   );
 }
 
-/** Includes a dose from late yesterday while it is still due. */
-export function useTodayDoses(): Dose[] {
-  const today = useToday();
-  return useDoses(shiftDate(today, -1), today).filter(
-    ({ date, status }) => date === today || status === 'due',
+/** The doses of `date`. Today's also include those of late yesterday that are in their due period. */
+export function useListedDoses(date: string): Dose[] {
+  const isToday = date === useToday();
+  const now = useCurrentMinute();
+  return useDoses(isToday ? shiftDate(date, -1) : date, date).filter(
+    (dose) => dose.date === date || isInDuePeriod(dose.scheduledAt, now),
   );
 }
 
+/** Returns the recent doses, or null while none is taken, skipped or missed. */
+export function useAdherenceDoses(): Dose[] | null {
+  const today = useToday();
+  const doses = useDoses(shiftDate(today, 1 - ADHERENCE_DAY_COUNT), today);
+  return computeAdherence(doses).percent === null ? null : doses;
+}
+
 export function useLogDose(): (dose: Dose, status: LoggedStatus) => boolean {
-  const { saveRecord } = useRecordActions();
+  const { saveRecordWithUndo } = useRecordActions();
   return (dose, status) =>
-    saveRecord('dose_log', dose.id, toDoseLog(dose, status), `Marked as ${status}`);
+    saveRecordWithUndo('dose_log', dose.id, toDoseLog(dose, status), `Marked as ${status}`);
 }
