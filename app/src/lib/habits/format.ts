@@ -1,6 +1,6 @@
 import { formatInteger } from '../numbers/format';
 import { isScheduledOn } from './schedule';
-import { type Completion, getCompletionRatio, type HabitHistory } from './history';
+import type { Completion, HabitHistory } from './history';
 
 export function formatStreak(dayCount: number): string {
   return `${formatInteger(dayCount)}-day streak`;
@@ -10,10 +10,9 @@ export function describeCompletion({ doneCount, scheduledCount }: Completion): s
   return scheduledCount === 0 ? 'Nothing planned' : `${doneCount} of ${scheduledCount} done`;
 }
 
-/** Returns "82%", or a dash when nothing was scheduled. */
-export function formatCompletionPercent(completion: Completion): string {
-  const ratio = getCompletionRatio(completion);
-  return ratio === null ? '–' : `${Math.round(ratio * 100)}%`;
+/** Returns "82%", rounded down so that only a full record is "100%", or a dash when nothing was scheduled. */
+export function formatCompletionPercent({ doneCount, scheduledCount }: Completion): string {
+  return scheduledCount === 0 ? '–' : `${Math.floor((100 * doneCount) / scheduledCount)}%`;
 }
 
 export function describeHabitDay(habit: HabitHistory, date: string, today: string): string {
