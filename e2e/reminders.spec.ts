@@ -29,6 +29,28 @@ test('quiet hours silence a dose, and say so', async ({ page }) => {
   await expect.poll(() => listNotifications(page)).toEqual([]);
 });
 
+test('quiet hours say when they would silence the daily check-in', async ({ page }) => {
+  await openTodayAtNine(page, []);
+  await openReminders(page);
+  await page.getByRole('switch', { name: /^Daily check-in/ }).click();
+
+  await page.getByRole('button', { name: /^Quiet hours/ }).click();
+  await page.getByLabel('From').fill('19:00');
+
+  await expect(page.getByText('This silences Daily check-in at 20:00.')).toBeVisible();
+});
+
+test('closing changed quiet hours asks first', async ({ page }) => {
+  await openTodayAtNine(page, []);
+  await openReminders(page);
+  await page.getByRole('button', { name: /^Quiet hours/ }).click();
+  await page.getByLabel('From').fill('21:00');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+});
+
 test('with notifications denied, Today still lists the due dose', async ({ page }) => {
   await denyNotifications(page);
 

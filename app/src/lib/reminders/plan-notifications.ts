@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import { listDates, shiftDate, toCalendarDate } from '../time/calendar';
 import { getWallClockInstant } from '../time/local-time';
 import { listReminders, PLANNED_DAY_COUNT, type ReminderSources } from './list-reminders';
@@ -6,7 +8,6 @@ import type { PlannedNotification, Reminder } from './types';
 
 /** iOS keeps 64 pending notifications. */
 const MAXIMUM_NOTIFICATION_COUNT = 60;
-const WEEK_DAY_COUNT = 7;
 const RENEWAL_REQUEST = 'Open Dayleaf to keep your reminders coming.';
 
 function groupReminders<Key>(
@@ -35,7 +36,7 @@ function planDaily(
   showsNames: boolean,
 ): Map<string, PlannedNotification> {
   const today = toCalendarDate(new Date(now));
-  const weekDates = listDates(today, shiftDate(today, WEEK_DAY_COUNT));
+  const weekDates = listDates(today, shiftDate(today, daysInWeek));
   const notificationsByTime = new Map<string, PlannedNotification>();
   for (const [time, group] of groupReminders(reminders, (reminder) => reminder.time)) {
     const firingDates = weekDates.filter((date) => getWallClockInstant(date, time) > now);
@@ -68,7 +69,7 @@ export function planNotifications(sources: ReminderSources): PlannedNotification
   const showsNames = sources.settings.shows_names;
   const reminders = listReminders(sources);
   const today = toCalendarDate(new Date(sources.now));
-  const weekEnd = shiftDate(today, WEEK_DAY_COUNT);
+  const weekEnd = shiftDate(today, daysInWeek);
   const weekReminders = reminders.filter(({ kind, date }) => kind === 'visit' || date <= weekEnd);
   const fitsWeek = planDated(weekReminders, showsNames).length <= MAXIMUM_NOTIFICATION_COUNT;
 
@@ -95,7 +96,7 @@ export function planNotifications(sources: ReminderSources): PlannedNotification
     routine.at(-1) !== last ||
     reminders.some(
       ({ kind, date }) =>
-        kind !== 'visit' && date > shiftDate(today, PLANNED_DAY_COUNT - WEEK_DAY_COUNT),
+        kind !== 'visit' && date > shiftDate(today, PLANNED_DAY_COUNT - daysInWeek),
     );
   if (last && routine.includes(last) && continuesAfterPlan) last.body += ` ${RENEWAL_REQUEST}`;
   return plan;

@@ -19,7 +19,8 @@ const SUGGESTED_QUIET_HOURS = { start: '22:00', end: '07:00' };
 
 export function QuietHoursSheet() {
   const saved = getQuietHours(useProfile());
-  const [quietHours, setQuietHours] = useState(saved ?? SUGGESTED_QUIET_HOURS);
+  const [initialHours] = useState(saved ?? SUGGESTED_QUIET_HOURS);
+  const [quietHours, setQuietHours] = useState(initialHours);
   const silenced = useSilencedReminders(quietHours);
   const updateProfile = useUpdateProfile();
   const closeForm = useCloseForm();
@@ -34,6 +35,9 @@ export function QuietHoursSheet() {
   return (
     <SheetLayout
       title="Quiet hours"
+      hasUnsavedChanges={
+        quietHours.start !== initialHours.start || quietHours.end !== initialHours.end
+      }
       footer={
         <>
           <Button

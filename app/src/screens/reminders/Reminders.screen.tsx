@@ -64,7 +64,7 @@ export function RemindersScreen() {
   const profile = useProfile();
   const settings = useReminderSettings();
   const quietHours = getQuietHours(profile);
-  const silenced = useSilencedReminders(quietHours);
+  const silenced = useSilencedReminders(quietHours).filter(({ openForm }) => openForm);
   const formatTime = useTimeFormat();
   const { saveRecord } = useRecordActions();
   const updateSettings = (changes: Partial<ReminderSettings>) =>

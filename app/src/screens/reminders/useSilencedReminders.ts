@@ -9,10 +9,11 @@ interface SilencedReminder {
   key: string;
   name: string;
   time: string;
-  openForm: () => void;
+  /** Absent for the daily check-in, whose time is set on the Reminders screen. */
+  openForm?: () => void;
 }
 
-/** Lists the doses and habits whose reminder falls inside `quietHours`. */
+/** Lists the doses, habits and check-in whose reminder falls inside `quietHours`. */
 export function useSilencedReminders(quietHours: QuietHours | null): SilencedReminder[] {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -38,8 +39,10 @@ export function useSilencedReminders(quietHours: QuietHours | null): SilencedRem
           openForm: () => navigation.navigate('HabitForm', { habitId: id }),
         },
   );
+  const checkIn = { key: 'checkin', name: 'Daily check-in', time: settings.checkin_time };
   return [
     ...(settings.medication && modules.includes('medications') ? doses : []),
     ...(settings.habit && modules.includes('habits') ? habits : []),
+    ...(settings.checkin && modules.includes('mood') ? [checkIn] : []),
   ].filter(({ time }) => isInQuietHours(time, quietHours));
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { NotificationResponse } from '@/device/notifications';
@@ -9,7 +10,7 @@ import { getWallClockInstant } from '@/lib/time/local-time';
 
 import type { RecordStore } from '../records/record-store';
 
-const HALF_DAY_MS = 12 * 3_600_000;
+const HALF_DAY_MS = millisecondsInDay / 2;
 
 const responseDataSchema = z.object({ targets: z.array(reminderTargetSchema) });
 
