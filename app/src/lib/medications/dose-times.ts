@@ -5,7 +5,7 @@ import { toClockMinutes, toClockTime } from '../time/clock-minutes';
 const HOURS_IN_DAY = 24;
 const SUGGESTED_INTERVAL_MINUTES = 6 * minutesInHour;
 
-export type DayPart = 'morning' | 'midday' | 'evening' | 'night';
+type DayPart = 'morning' | 'midday' | 'evening' | 'night';
 
 /** `time` is HH:mm. */
 export function getDayPart(time: string): DayPart {

@@ -3,7 +3,7 @@ import type { components } from '@/services/api/schema';
 import { formatInteger } from '../numbers/format';
 import { getLocalDate } from '../time/local-time';
 
-export type DrinkData = components['schemas']['WaterEntryData'];
+type DrinkData = components['schemas']['WaterEntryData'];
 export type WaterGoalData = components['schemas']['WaterGoalData'];
 
 export const GLASS_ML = 250;

@@ -93,7 +93,7 @@ export function toSleepEntry(values: SleepFormValues, savedEntry: SleepEntry | n
   };
 }
 
-export interface SleepFormContext {
+interface SleepFormContext {
   savedEntry: SleepEntry | null;
   getCurrentTime: () => number;
   /** Lists the entries, other than the edited one, whose wake date is in the inclusive range. */

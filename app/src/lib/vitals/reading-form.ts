@@ -60,7 +60,7 @@ function parseValue(text: string, { range, unit, savedValue }: ValueRules): numb
   return value >= range[0] && value <= range[1] ? value : error;
 }
 
-export interface ReadingFormContext {
+interface ReadingFormContext {
   savedReading: VitalReading | null;
   units: DisplayUnits;
   getCurrentTime: () => number;

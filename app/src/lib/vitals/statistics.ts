@@ -6,7 +6,7 @@ import type { VitalContext, VitalReading } from './reading';
 
 // Every function here takes readings of one type, oldest first.
 
-export interface ReadingAverage {
+interface ReadingAverage {
   value1: number;
   value2: number | null;
   readingCount: number;
