@@ -16,7 +16,7 @@ interface FigureProps {
 export function Figure({ value, unit, caption, isLarge = false, className }: FigureProps) {
   return (
     <View className={cn('shrink', className)}>
-      <View className="flex-row flex-wrap items-baseline gap-x-1">
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <Text variant={isLarge ? 'display' : 'figure'} className="tabular-nums">
           {value}
         </Text>

@@ -1,6 +1,7 @@
 import { createContext, use, useMemo } from 'react';
 
 import { useProfile } from '@/stores/profile';
+import { useHasRecords } from '@/stores/records';
 
 import type { TrackingModule } from './types';
 
@@ -17,4 +18,11 @@ export function useEnabledModules(): TrackingModule[] {
   const modules = useModules();
   const enabledIds = useProfile().modules;
   return useMemo(() => modules.filter(({ id }) => enabledIds.includes(id)), [modules, enabledIds]);
+}
+
+/** True until an enabled module has an entry. */
+export function useIsFirstUse(): boolean {
+  const modules = useEnabledModules();
+  const entities = useMemo(() => modules.flatMap((module) => module.entities), [modules]);
+  return !useHasRecords(entities);
 }

@@ -1,7 +1,13 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
 import { StateCard } from '@/components/feedback/StateCard';
 import { useTimestampFormat } from '@/components/hooks/useTimestampFormat';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
+import { formatCount } from '@/lib/numbers/format';
 import { useRejectedRecords, useSyncService, useSyncStatus } from '@/stores/sync';
 
 import { RejectedRecordCard } from './components/RejectedRecordCard';
@@ -24,14 +30,30 @@ export function SyncStatusScreen() {
           onPress: () => void syncService.syncNow(),
         }}
       />
-      {syncedAt && (
-        <Text variant="caption" className="text-center">
-          Last synced: {formatTimestamp(syncedAt.toISOString())}
-        </Text>
-      )}
       {rejectedRecords.map((record) => (
         <RejectedRecordCard key={`${record.entity}/${record.id}`} record={record} />
       ))}
+      <ListGroup>
+        <ListRow
+          icon={Clock}
+          title="Last synced"
+          subtitle={syncedAt ? formatTimestamp(syncedAt.toISOString()) : 'Not yet'}
+        />
+        <ListRow
+          icon={Smartphone}
+          color="calm"
+          title="Waiting on this phone"
+          subtitle={
+            status.queuedCount > 0
+              ? formatCount(status.queuedCount, 'change', 'changes')
+              : 'Nothing'
+          }
+        />
+      </ListGroup>
+      <Text variant="caption" className="px-4">
+        Logging never waits for a connection. If you change the same entry on two phones, the later
+        change is kept.
+      </Text>
     </StackLayout>
   );
 }

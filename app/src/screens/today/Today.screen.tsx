@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AccountNotices } from '@/components/account/AccountNotices';
@@ -10,10 +9,9 @@ import { IconButton } from '@/components/IconButton';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { formatCount } from '@/lib/numbers/format';
 import { formatDate } from '@/lib/time/format';
-import { useEnabledModules, useModules } from '@/modules';
+import { useEnabledModules, useIsFirstUse, useModules } from '@/modules';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useCurrentMinute, useToday } from '@/stores/clock';
-import { useHasRecords } from '@/stores/records';
 import { useSyncStatus } from '@/stores/sync';
 
 import { FirstEntryCard } from './components/FirstEntryCard';
@@ -30,8 +28,7 @@ export function TodayScreen() {
   const hour = new Date(useCurrentMinute()).getHours();
   const allModules = useModules();
   const modules = useEnabledModules();
-  const entities = useMemo(() => modules.flatMap((module) => module.entities), [modules]);
-  const isFirstUse = !useHasRecords(entities);
+  const isFirstUse = useIsFirstUse();
   return (
     <TabLayout
       overline={formatDate(today, 'EEEE d MMMM')}
