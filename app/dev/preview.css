@@ -62,3 +62,12 @@ svg {
 textarea[aria-label='Message'] {
   field-sizing: content;
 }
+
+/* A phone flattens the two views around a toast, so they take no touches. */
+.pointer-events-box-none {
+  pointer-events: none;
+}
+
+.pointer-events-box-none > * > * {
+  pointer-events: auto;
+}
