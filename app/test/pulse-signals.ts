@@ -46,6 +46,20 @@ export function createPulseSamples(bpm: number, options: SignalOptions = {}): Pu
   return createSamples(() => modulate, options);
 }
 
+/** A fingertip whose beats have a sharp edge, and repeat the cycle of `intervalsMs`. */
+export function createIrregularPulseSamples(intervalsMs: number[]): PulseSample[] {
+  let [beatCount, startMs, intervalMs] = [0, 0, 0];
+  const modulate: Modulation = (timeSeconds) => {
+    while (1000 * timeSeconds >= startMs + intervalMs) {
+      startMs += intervalMs;
+      intervalMs = intervalsMs[beatCount++ % intervalsMs.length] ?? Infinity;
+    }
+    const phase = (1000 * timeSeconds - startMs) / intervalMs;
+    return -0.012 * Math.min(phase / 0.25, (1 - phase) / 0.75);
+  };
+  return createSamples(() => modulate, {});
+}
+
 /** First-order autoregressive noise: white at a `correlation` of 0, a random walk at 1. */
 function createNoise(random: Random, correlation: number): Modulation {
   let level = 0;
@@ -60,6 +74,15 @@ function createMovement(random: Random): Modulation {
       (total, { hz, phase }) => total + 0.002 * Math.sin(2 * Math.PI * (hz * timeSeconds + phase)),
       0,
     );
+}
+
+/** Adds movement of 0.1 to 1.3 Hz, whose amplitude is about three times that of the pulse. */
+export function addSlowMovement(samples: PulseSample[]): PulseSample[] {
+  const modulate = createMovement(createRandom(1));
+  return samples.map(({ timeMs, red, green, blue }) => {
+    const gain = 1 + modulate(timeMs / 3000);
+    return { timeMs, red: red * gain, green: green * gain, blue: blue * gain };
+  });
 }
 
 function createSteps(getStepSeconds: () => number, getLevel: (step: number) => number): Modulation {
@@ -83,6 +106,14 @@ function createRandomSteps(random: Random): Modulation {
 function createRegularSteps(random: Random, getLevel: (step: number) => number): Modulation {
   const stepSeconds = 0.4 + random();
   return createSteps(() => stepSeconds, getLevel);
+}
+
+function createFastSteps(random: Random): Modulation {
+  const stepSeconds = 0.15 + 0.2 * random();
+  return createSteps(
+    () => stepSeconds,
+    (step) => 0.02 * (step % 2),
+  );
 }
 
 function createWave(frequencyHz: number): Modulation {
@@ -117,6 +148,7 @@ export const PULSE_FREE_SIGNALS = {
   'random exposure steps': (options) => createSamples(createRandomSteps, options),
   'alternating exposure steps': (options) =>
     createSamples((random) => createRegularSteps(random, (step) => 0.02 * (step % 2)), options),
+  'fast exposure steps': (options) => createSamples(createFastSteps, options),
   'rising exposure steps': (options) =>
     createSamples((random) => createRegularSteps(random, (step) => 0.002 * step), options),
   'repeated frames': (options) => repeatFrames(createPulseSamples(70, options), 15),

@@ -1,5 +1,11 @@
 import { median, quantile, sampleCorrelation, sum } from 'simple-statistics';
-import { computeDifferences, findPeaks, interpolateValue, type Peak } from './signal';
+import {
+  computeDifferences,
+  findPeaks,
+  interpolateValue,
+  type Peak,
+  SAMPLE_RATE_HZ,
+} from './signal';
 
 // Fractions of the period. A premature beat has a short interval, and a long pause after it.
 const MIN_INTERVAL = 0.5;
@@ -9,6 +15,9 @@ const MAX_PAUSE = 1.6;
 const MISSED_BEAT_TOLERANCE = 0.2;
 /** A fraction of the median peak height. Dicrotic waves stay below it. */
 const MIN_BEAT_HEIGHT = 0.4;
+/** A fraction of the median beat height. */
+const MIN_TALL_PEAK_HEIGHT = 0.6;
+const MAX_TALL_PEAKS_PER_BEAT = 1.4;
 
 /** Returns the fractional index of each beat, in ascending order. */
 export function findBeats(waveform: number[], period: number): number[] {
@@ -20,10 +29,21 @@ export function findBeats(waveform: number[], period: number): number[] {
   }
   const expectedBeatCount = waveform.length / period;
   const medianHeight = peaks[Math.floor(expectedBeatCount / 2)]?.height ?? Infinity;
+  // The fewer frames a beat spans, the more its sampled height varies.
+  const minHeight = MIN_BEAT_HEIGHT * Math.sqrt(Math.min(1, period / SAMPLE_RATE_HZ));
   return peaks
-    .filter((peak) => peak.height >= MIN_BEAT_HEIGHT * medianHeight)
+    .filter((peak) => peak.height >= minHeight * medianHeight)
     .map((peak) => peak.index)
     .sort((left, right) => left - right);
+}
+
+/** Whether many tall peaks lie between `beats`, as when alternating intervals double the period. */
+export function hasUncountedBeats(waveform: number[], beats: number[]): boolean {
+  const medianHeight = median(beats.map((beat) => interpolateValue(waveform, beat)));
+  const tallPeaks = findPeaks(waveform).filter(
+    (peak) => peak.height >= MIN_TALL_PEAK_HEIGHT * medianHeight,
+  );
+  return tallPeaks.length > MAX_TALL_PEAKS_PER_BEAT * beats.length;
 }
 
 /** Returns the intervals between `beats`, without those that span a missed beat. */

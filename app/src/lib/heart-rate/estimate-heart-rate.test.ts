@@ -1,4 +1,12 @@
-import { createPulseSamples, degradeTiming, PULSE_FREE_SIGNALS } from '../../../test/pulse-signals';
+import { mean } from 'simple-statistics';
+import {
+  addSlowMovement,
+  createIrregularPulseSamples,
+  createPulseSamples,
+  degradeTiming,
+  PULSE_FREE_SIGNALS,
+} from '../../../test/pulse-signals';
+import { createRandom } from '../../../test/random';
 import { estimateHeartRate } from './estimate-heart-rate';
 
 const RATES = [40, 55, 72, 100, 140, 180];
@@ -10,6 +18,27 @@ describe('a pulse', () => {
 
   it.each(RATES)('of %i bpm is read with dropped frames and uneven timestamps', (bpm) => {
     expect(estimateHeartRate(degradeTiming(createPulseSamples(bpm)))).toBeCloseTo(bpm, 0);
+  });
+
+  it('of 180 bpm is read through slower movement', () => {
+    const samples = degradeTiming(addSlowMovement(createPulseSamples(180)));
+
+    expect(estimateHeartRate(samples)).toBeCloseTo(180, 0);
+  });
+
+  it.each([140, 180])('of about %i bpm is read when its intervals vary by ±20%%', (bpm) => {
+    const random = createRandom(2);
+    const intervalsMs = Array.from(
+      { length: bpm / 2 },
+      () => (60_000 / bpm) * (0.8 + 0.4 * random()),
+    );
+    const samples = degradeTiming(createIrregularPulseSamples(intervalsMs));
+
+    expect(estimateHeartRate(samples)).toBeCloseTo(60_000 / mean(intervalsMs), 0);
+  });
+
+  it('is refused, not halved, when short and long intervals alternate', () => {
+    expect(estimateHeartRate(degradeTiming(createIrregularPulseSamples([440, 720])))).toBeNull();
   });
 
   it('is read at 30 frames a second', () => {
@@ -83,6 +112,15 @@ describe('input without a pulse', () => {
     ['a single timestamp', { timeMs: 0 }],
   ])('is refused: %s', (_name, overrides) => {
     const samples = createPulseSamples(72).map((sample) => ({ ...sample, ...overrides }));
+
+    expect(estimateHeartRate(samples)).toBeNull();
+  });
+
+  it.each([170, 250])('is refused: an exposure that alternates every %i ms', (stepMs) => {
+    const samples = PULSE_FREE_SIGNALS.drift({}).map((sample) => ({
+      ...sample,
+      red: sample.red + 4 * (Math.floor(sample.timeMs / stepMs) % 2),
+    }));
 
     expect(estimateHeartRate(samples)).toBeNull();
   });

@@ -1,16 +1,25 @@
-import { sampleSkewness, sum } from 'simple-statistics';
+import { median, sum } from 'simple-statistics';
+import {
+  type Band,
+  createScaledBand,
+  DEFAULT_BAND,
+  NARROW_BAND,
+  splitIntoSegments,
+  WIDE_BAND,
+} from './bands';
 import {
   computeMeanInterval,
   findBeats,
+  hasUncountedBeats,
   measureShapeCorrelation,
   selectPlausibleIntervals,
 } from './beats';
 import { isAliasedFlicker } from './flicker';
 import { CHANNELS, getDurationSeconds, type PulseSample, selectDistinctFrames } from './frames';
-import { estimatePeriod, measurePeriodicity } from './period';
+import { estimatePeriod, measurePeriodicity, type Period } from './period';
 import { SAMPLE_RATE_HZ } from './signal';
 import { recoversBetweenEdges, removeSteps } from './steps';
-import { extractWaveform } from './waveform';
+import { extractWaveform, measureSkewness } from './waveform';
 
 /** Over a shorter time, noise is too often periodic by chance. */
 const MIN_DURATION_SECONDS = 15;
@@ -18,28 +27,15 @@ const MAX_DURATION_SECONDS = 300;
 /** Distinct frames per second. 180 bpm needs more than 6. */
 const MIN_FRAME_RATE = 8;
 const MIN_BPM = 35;
-
-interface Band {
-  highCutoffHz: number;
-  maxBpm: number;
-}
-
-/**
- * Tried in order. The wide band keeps the sharp edges of a fast pulse, and the narrow band
- * separates a slow pulse from sensor noise.
- */
-const BANDS: Band[] = [
-  { highCutoffHz: 5, maxBpm: 210 },
-  { highCutoffHz: 8, maxBpm: 210 },
-  { highCutoffHz: 2.5, maxBpm: 100 },
-];
+const MIN_FAST_PULSE_HZ = 1.3;
 
 const MIN_COVERAGE = 0.8;
-const MAX_PERIOD_DISAGREEMENT = 0.15;
+const MAX_RATE_DISAGREEMENT = 0.15;
 const MIN_SHAPE_CORRELATION = 0.82;
 const MIN_PULSE_SCORE = 0.78;
 const SKEWNESS_WEIGHT = 0.4;
 const MIN_STEP_FREE_SHARE = 0.6;
+const MIN_STEP_FREE_PERIODICITY = 0.35;
 
 interface Reading {
   bpm: number;
@@ -47,20 +43,28 @@ interface Reading {
   quality: number;
 }
 
+/** Noise is neither periodic nor skewed. An irregular pulse is still skewed by its sharp beats. */
+function computePulseScore(period: Period, skewness: number): number {
+  // Skewness by chance falls with the square root of the beat count, so a fast pulse needs less.
+  const pulseHz = SAMPLE_RATE_HZ / period.length;
+  const significance = skewness * Math.sqrt(Math.max(1, pulseHz));
+  return period.periodicity + SKEWNESS_WEIGHT * Math.min(1, significance);
+}
+
 /** Returns null unless one channel's `levels` pass every quality check. */
 function readChannel(timesMs: number[], levels: number[], band: Band): Reading | null {
-  const waveform = extractWaveform(timesMs, levels, band.highCutoffHz);
-  const period = estimatePeriod(waveform);
-  const skewness = sampleSkewness(waveform);
-  // Noise is neither periodic nor skewed. An irregular pulse is still skewed by its sharp beats.
-  const pulseScore = period.periodicity + SKEWNESS_WEIGHT * Math.min(1, skewness);
-  if (Number.isNaN(pulseScore) || pulseScore < MIN_PULSE_SCORE) return null;
+  const waveform = extractWaveform(timesMs, levels, band);
+  const segments = splitIntoSegments(waveform, band);
+  const period = estimatePeriod(segments);
+  const skewness = measureSkewness(segments);
+  if (computePulseScore(period, skewness) < MIN_PULSE_SCORE) return null;
 
   const beats = findBeats(waveform, period.length);
   const intervals = selectPlausibleIntervals(beats, period.length);
   if (sum(intervals) < MIN_COVERAGE * waveform.length) return null;
+  if (hasUncountedBeats(waveform, beats)) return null;
   const meanInterval = computeMeanInterval(beats, period.length);
-  if (Math.abs(meanInterval / period.length - 1) > MAX_PERIOD_DISAGREEMENT) return null;
+  if (Math.abs(meanInterval / period.length - 1) > MAX_RATE_DISAGREEMENT) return null;
   const bpm = (60 * SAMPLE_RATE_HZ) / meanInterval;
   if (bpm < MIN_BPM || bpm > band.maxBpm) return null;
 
@@ -68,14 +72,28 @@ function readChannel(timesMs: number[], levels: number[], band: Band): Reading |
   if (shapeCorrelation < MIN_SHAPE_CORRELATION) return null;
 
   // Exposure steps at a regular rate resemble beats, but have nothing periodic between them.
-  const stepFreeWaveform = extractWaveform(timesMs, removeSteps(levels), band.highCutoffHz);
-  const stepFreePeriodicity = measurePeriodicity(stepFreeWaveform, period.length);
-  const minPeriodicity = MIN_STEP_FREE_SHARE * measurePeriodicity(waveform, period.length);
+  const stepFreeWaveform = extractWaveform(timesMs, removeSteps(levels), band);
+  const stepFreeSegments = splitIntoSegments(stepFreeWaveform, band);
+  const stepFreePeriodicity = measurePeriodicity(stepFreeSegments, period.length);
+  const minPeriodicity = Math.max(
+    MIN_STEP_FREE_PERIODICITY,
+    MIN_STEP_FREE_SHARE * measurePeriodicity(segments, period.length),
+  );
   if (stepFreePeriodicity < minPeriodicity && !recoversBetweenEdges(levels, beats.length))
     return null;
 
   return { bpm, skewness, quality: shapeCorrelation + period.periodicity };
 }
+
+/** Returns DEFAULT_BAND and, when `levels` have a short period, a band scaled to it. */
+function selectPrimaryBands(timesMs: number[], levels: number[]): Band[] {
+  const waveform = extractWaveform(timesMs, levels, DEFAULT_BAND);
+  const band = createScaledBand(estimatePeriod(splitIntoSegments(waveform, DEFAULT_BAND)).length);
+  return band.pulseHz >= MIN_FAST_PULSE_HZ ? [DEFAULT_BAND, band] : [DEFAULT_BAND];
+}
+
+/** Tried in order, until one gives a reading. */
+const BAND_SELECTORS = [selectPrimaryBands, () => [WIDE_BAND], () => [NARROW_BAND]];
 
 /** Returns the mean rate in beats per minute, unrounded, or null when no pulse can be read. */
 export function estimateHeartRate(samples: PulseSample[]): number | null {
@@ -86,11 +104,15 @@ export function estimateHeartRate(samples: PulseSample[]): number | null {
 
   const timesMs = frames.map((frame) => frame.timeMs);
   const channelLevels = CHANNELS.map((channel) => frames.map((frame) => frame[channel]));
-  for (const band of BANDS) {
-    const [best] = channelLevels
-      .flatMap((levels) => readChannel(timesMs, levels, band) ?? [])
-      .sort((left, right) => right.quality - left.quality);
-    if (best && !isAliasedFlicker(frames, best.skewness)) return best.bpm;
+  for (const selectBands of BAND_SELECTORS) {
+    const readings = channelLevels.flatMap((levels) =>
+      selectBands(timesMs, levels).flatMap((band) => readChannel(timesMs, levels, band) ?? []),
+    );
+    const [best] = readings.sort((left, right) => right.quality - left.quality);
+    if (!best || isAliasedFlicker(frames, best.skewness)) continue;
+    // A single reading may miss a few weak beats, so all that agree with the best one count.
+    const rates = readings.map((reading) => reading.bpm);
+    return median(rates.filter((bpm) => Math.abs(bpm / best.bpm - 1) <= MAX_RATE_DISAGREEMENT));
   }
   return null;
 }

@@ -1,9 +1,9 @@
 import FFT from 'fft.js';
+import { sumSimple } from 'simple-statistics';
 
 /** Every signal is resampled to this rate, whatever the camera's frame rate. */
 export const SAMPLE_RATE_HZ = 30;
 
-const LOW_CUTOFF_HZ = 0.6;
 const FILTER_ORDER = 4;
 
 /** Returns the difference between each value and the one before it. */
@@ -33,7 +33,11 @@ export function resampleSignal(timesMs: number[], values: number[]): number[] {
 }
 
 /** A zero-phase band-pass with a Butterworth magnitude response. */
-export function applyBandPass(values: number[], highCutoffHz: number): number[] {
+export function applyBandPass(
+  values: number[],
+  lowCutoffHz: number,
+  highCutoffHz: number,
+): number[] {
   // The padding keeps the filter's response to one end from wrapping around to the other.
   const size = 2 ** Math.ceil(Math.log2(values.length + 4 * SAMPLE_RATE_HZ));
   const fft = new FFT(size);
@@ -44,7 +48,7 @@ export function applyBandPass(values: number[], highCutoffHz: number): number[] 
   const filteredSpectrum = spectrum.map((component, index) => {
     const bin = Math.floor(index / 2);
     const frequencyHz = (Math.min(bin, size - bin) * SAMPLE_RATE_HZ) / size;
-    const highPassLoss = 1 + (LOW_CUTOFF_HZ / frequencyHz) ** (2 * FILTER_ORDER);
+    const highPassLoss = 1 + (lowCutoffHz / frequencyHz) ** (2 * FILTER_ORDER);
     const lowPassLoss = 1 + (frequencyHz / highCutoffHz) ** (2 * FILTER_ORDER);
     return component / Math.sqrt(highPassLoss * lowPassLoss);
   });
@@ -55,16 +59,16 @@ export function applyBandPass(values: number[], highCutoffHz: number): number[] 
 
 /** Returns the normalised autocorrelation of zero-mean `values` at each lag from 0 to `maxLag`. */
 export function computeAutocorrelation(values: number[], maxLag: number): number[] {
+  // The energy of the two overlapping parts, each of which loses one value per lag.
+  let energy = 2 * sumSimple(values.map((value) => value * value));
   return Array.from({ length: maxLag + 1 }, (_, lag) => {
     let product = 0;
-    let energy = 0;
     for (let index = lag; index < values.length; index++) {
-      const current = values[index] ?? 0;
-      const delayed = values[index - lag] ?? 0;
-      product += 2 * current * delayed;
-      energy += current * current + delayed * delayed;
+      product += (values[index] ?? 0) * (values[index - lag] ?? 0);
     }
-    return energy > 0 ? product / energy : 0;
+    const correlation = energy > 0 ? (2 * product) / energy : 0;
+    energy -= (values[lag] ?? 0) ** 2 + (values.at(-1 - lag) ?? 0) ** 2;
+    return correlation;
   });
 }
 

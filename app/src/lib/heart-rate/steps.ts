@@ -3,7 +3,8 @@ import { computeDifferences } from './signal';
 
 /** A step is this many times the change in the frames on either side of it. */
 const MIN_STEP_RATIO = 2;
-const MIN_STEP_QUANTILE = 0.9;
+/** Fast steps can make up more than a third of all changes. */
+const MIN_STEP_QUANTILE = 0.6;
 /** A fraction of the edge's height. */
 const MIN_RECOVERY = 0.4;
 
