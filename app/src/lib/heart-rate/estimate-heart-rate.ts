@@ -37,6 +37,15 @@ const SKEWNESS_WEIGHT = 0.4;
 const MIN_STEP_FREE_SHARE = 0.6;
 const MIN_STEP_FREE_PERIODICITY = 0.35;
 
+/** One channel, filtered to one band. */
+interface Analysis {
+  levels: number[];
+  band: Band;
+  waveform: number[];
+  segments: number[][];
+  period: Period;
+}
+
 interface Reading {
   bpm: number;
   skewness: number;
@@ -51,12 +60,24 @@ function computePulseScore(period: Period, skewness: number): number {
   return period.periodicity + SKEWNESS_WEIGHT * Math.min(1, significance);
 }
 
-/** Returns null unless one channel's `levels` pass every quality check. */
-function readChannel(timesMs: number[], levels: number[], band: Band): Reading | null {
+function analyzeChannel(timesMs: number[], levels: number[], band: Band): Analysis {
   const waveform = extractWaveform(timesMs, levels, band);
   const segments = splitIntoSegments(waveform, band);
-  const period = estimatePeriod(segments);
+  return { levels, band, waveform, segments, period: estimatePeriod(segments) };
+}
+
+/** Adds an analysis in a band scaled to the period, when that period is short. */
+function addScaledAnalysis(timesMs: number[], analysis: Analysis): Analysis[] {
+  const band = createScaledBand(analysis.period.length);
+  if (analysis.band !== DEFAULT_BAND || band.pulseHz < MIN_FAST_PULSE_HZ) return [analysis];
+  return [analysis, analyzeChannel(timesMs, analysis.levels, band)];
+}
+
+/** Returns null unless `analysis` passes every quality check. */
+function readPulse(timesMs: number[], analysis: Analysis): Reading | null {
+  const { levels, band, waveform, segments, period } = analysis;
   const skewness = measureSkewness(segments);
+  if (skewness < (band.minSkewness ?? 0)) return null;
   if (computePulseScore(period, skewness) < MIN_PULSE_SCORE) return null;
 
   const beats = findBeats(waveform, period.length);
@@ -85,16 +106,6 @@ function readChannel(timesMs: number[], levels: number[], band: Band): Reading |
   return { bpm, skewness, quality: shapeCorrelation + period.periodicity };
 }
 
-/** Returns DEFAULT_BAND and, when `levels` have a short period, a band scaled to it. */
-function selectPrimaryBands(timesMs: number[], levels: number[]): Band[] {
-  const waveform = extractWaveform(timesMs, levels, DEFAULT_BAND);
-  const band = createScaledBand(estimatePeriod(splitIntoSegments(waveform, DEFAULT_BAND)).length);
-  return band.pulseHz >= MIN_FAST_PULSE_HZ ? [DEFAULT_BAND, band] : [DEFAULT_BAND];
-}
-
-/** Tried in order, until one gives a reading. */
-const BAND_SELECTORS = [selectPrimaryBands, () => [WIDE_BAND], () => [NARROW_BAND]];
-
 /** Returns the mean rate in beats per minute, unrounded, or null when no pulse can be read. */
 export function estimateHeartRate(samples: PulseSample[]): number | null {
   const frames = selectDistinctFrames(samples);
@@ -104,10 +115,10 @@ export function estimateHeartRate(samples: PulseSample[]): number | null {
 
   const timesMs = frames.map((frame) => frame.timeMs);
   const channelLevels = CHANNELS.map((channel) => frames.map((frame) => frame[channel]));
-  for (const selectBands of BAND_SELECTORS) {
-    const readings = channelLevels.flatMap((levels) =>
-      selectBands(timesMs, levels).flatMap((band) => readChannel(timesMs, levels, band) ?? []),
-    );
+  for (const band of [DEFAULT_BAND, WIDE_BAND, NARROW_BAND]) {
+    const readings = channelLevels
+      .flatMap((levels) => addScaledAnalysis(timesMs, analyzeChannel(timesMs, levels, band)))
+      .flatMap((analysis) => readPulse(timesMs, analysis) ?? []);
     const [best] = readings.sort((left, right) => right.quality - left.quality);
     if (!best || isAliasedFlicker(frames, best.skewness)) continue;
     // A single reading may miss a few weak beats, so all that agree with the best one count.
