@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { getMonthRange } from '@/lib/time/calendar';
 import type { EntityName, LocalRecord } from '@/services/records/entities';
+import { MAX_DATE } from '@/services/records/record-queries';
 
 import { useRecordMonths, useRecordSelector } from './records';
 
 const PAGE_RECORD_COUNT = 60;
-const LAST_DATE = '9999-12-31';
 
 interface PagedRecords<E extends EntityName> {
   /** Oldest first. */
@@ -27,7 +27,7 @@ export function usePagedRecords<E extends EntityName>(
   const [minimumCount, setMinimumCount] = useState(PAGE_RECORD_COUNT);
   const months = useRecordMonths(entity);
   const loadedRecords = useRecordSelector((store) => {
-    let firstDate = LAST_DATE;
+    let firstDate = MAX_DATE;
     let recordCount = 0;
     for (const month of [...months].reverse()) {
       if (recordCount >= minimumCount) break;
@@ -35,7 +35,7 @@ export function usePagedRecords<E extends EntityName>(
       recordCount += store.listRange(entity, fromDate, toDate).filter(isIncluded).length;
       firstDate = fromDate;
     }
-    return store.listRange(entity, firstDate, LAST_DATE);
+    return store.listRange(entity, firstDate, MAX_DATE);
   });
   const records = useMemo(() => loadedRecords.filter(isIncluded), [loadedRecords, isIncluded]);
   return { records, loadMore: () => setMinimumCount(records.length + PAGE_RECORD_COUNT) };

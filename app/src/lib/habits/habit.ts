@@ -27,15 +27,6 @@ export function getCheckId(habitId: string, date: string): string {
   return `${habitId}:${date}`;
 }
 
-/** Returns the dates of `checks` by habit id, in their given order. */
-export function groupCheckedDates(
-  checks: readonly { data: components['schemas']['HabitCheckData'] }[],
-): Partial<Record<string, string[]>> {
-  const datesByHabit: Partial<Record<string, string[]>> = {};
-  for (const { data } of checks) (datesByHabit[data.habit_id] ??= []).push(data.date);
-  return datesByHabit;
-}
-
 export function createHabit(values: HabitFormValues, today: string): HabitData {
   const schedules = [{ effective_from: today, weekdays: values.weekdays }];
   return { ...values, archived: false, schedules };

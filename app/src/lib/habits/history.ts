@@ -1,4 +1,5 @@
 import { listDates, shiftDate } from '../time/calendar';
+import type { CheckedDates } from './checked-dates';
 import type { HabitData } from './habit';
 import { isScheduledOn, type Schedule } from './schedule';
 import { computeStreak, type Streak } from './streak';
@@ -9,7 +10,7 @@ export interface HabitHistory extends Streak {
   id: string;
   data: HabitData;
   schedules: Schedule[];
-  checkedDates: ReadonlySet<string>;
+  checkedDates: CheckedDates;
 }
 
 export interface Completion {
@@ -23,19 +24,19 @@ function moveStartBack(habit: HabitData, date: string | undefined): HabitData {
   return { ...habit, schedules: [{ ...first, effective_from: date }, ...later] };
 }
 
-/** `checkedDates` is ascending. A check before the habit was created moves its start back. */
+/** A check before the habit was created moves its start back. */
 export function buildHabitHistory(
   { id, data: storedData }: { id: string; data: HabitData },
-  checkedDates: readonly string[],
+  checkedDates: CheckedDates,
   today: string,
 ): HabitHistory {
-  const data = moveStartBack(storedData, checkedDates[0]);
+  const data = moveStartBack(storedData, checkedDates.firstDate);
   const schedules = data.schedules.map(({ effective_from, weekdays }) => ({
     effectiveFrom: effective_from,
     weekdays,
   }));
   const streak = computeStreak(schedules, checkedDates, today);
-  return { id, data, schedules, checkedDates: new Set(checkedDates), ...streak };
+  return { id, data, schedules, checkedDates, ...streak };
 }
 
 /** The habits to show for `date`. An archived one shows only on its past days. */

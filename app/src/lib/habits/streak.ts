@@ -1,4 +1,5 @@
 import { getEpochDayWeekday, toEpochDay } from '../time/calendar';
+import type { CheckedDates } from './checked-dates';
 import type { Schedule } from './schedule';
 
 export interface Streak {
@@ -12,10 +13,9 @@ export interface Streak {
  */
 export function computeStreak(
   schedules: readonly Schedule[],
-  checkedDates: readonly string[],
+  checkedDates: CheckedDates,
   today: string,
 ): Streak {
-  const checkedDays = new Set(checkedDates.map(toEpochDay));
   const lastDay = toEpochDay(today);
   const periods = schedules
     .map(({ effectiveFrom, weekdays }) => ({ firstDay: toEpochDay(effectiveFrom), weekdays }))
@@ -24,10 +24,13 @@ export function computeStreak(
   let currentStreak = 0;
   let bestStreak = 0;
   for (const [index, { firstDay, weekdays }] of periods.entries()) {
-    const nextFirstDay = periods[index + 1]?.firstDay ?? Infinity;
-    for (let day = firstDay; day < nextFirstDay && day <= lastDay; day += 1) {
-      if (!weekdays.includes(getEpochDayWeekday(day))) continue;
-      if (checkedDays.has(day)) currentStreak += 1;
+    const endDay = Math.min(periods[index + 1]?.firstDay ?? Infinity, lastDay + 1);
+    const isScheduledByOffset = Array.from({ length: 7 }, (_, offset) =>
+      weekdays.includes(getEpochDayWeekday(firstDay + offset)),
+    );
+    for (let day = firstDay; day < endDay; day += 1) {
+      if (!isScheduledByOffset[(day - firstDay) % 7]) continue;
+      if (checkedDates.hasEpochDay(day)) currentStreak += 1;
       else if (day < lastDay) currentStreak = 0;
       if (currentStreak > bestStreak) bestStreak = currentStreak;
     }

@@ -103,3 +103,11 @@ test('a mood factor covers only scheduled days that have an outcome', () => {
     ['2027-01-08', true],
   ]);
 });
+
+test('a summary that an earlier release stored as a list of dates is recomputed', () => {
+  const { device, restart } = createFixture(createDailyHabit(TODAY), ['2027-01-10', TODAY]);
+  const { entries } = device.storage.instances.get('account');
+  entries.set('summary/habit_check/2027-01', JSON.stringify({ a: ['2027-01-10', TODAY] }));
+
+  expect(listHabitHistories(restart().records, TODAY)[0].currentStreak).toBe(2);
+});

@@ -1,3 +1,4 @@
+import { CheckedDates } from '@/lib/habits/checked-dates';
 import { compareHabits } from '@/lib/habits/habit';
 import { buildHabitHistory, type HabitHistory } from '@/lib/habits/history';
 import type { RecordStore } from '@/services/records/record-store';
@@ -17,10 +18,7 @@ export function listHabitHistories(store: RecordStore, today: string): readonly 
   if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.histories;
 
   const histories = habits
-    .map((habit) => {
-      const checkedDates = summaries.flatMap(({ summary }) => summary[habit.id] ?? []);
-      return buildHabitHistory(habit, checkedDates, today);
-    })
+    .map((habit) => buildHabitHistory(habit, new CheckedDates(habit.id, summaries), today))
     .sort((first, second) => compareHabits(first.data, second.data));
   cacheByStore.set(store, { inputs, histories });
   return histories;

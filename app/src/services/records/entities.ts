@@ -1,4 +1,4 @@
-import { groupCheckedDates } from '@/lib/habits/habit';
+import { summarizeCheckMonth } from '@/lib/habits/checked-dates';
 import { summarizeWorkoutMonth } from '@/lib/movement/totals';
 import { getLocalDate, type LocalInstant } from '@/lib/time/local-time';
 import type { PushedChange } from '../api/types';
@@ -20,7 +20,7 @@ export interface EntityDefinition<Data> {
   parent?: { entity: EntityName; field: keyof Data & string };
   /** A large, nullable field that is stored apart and read only by `getFullData`. */
   lazyField?: keyof Data & string;
-  /** Reduces a month's records, which lack the lazy field, to JSON that the store caches. */
+  /** Reduces a month's records, which lack the lazy field, to JSON that MonthSummaries stores. */
   summarizeMonth?(records: readonly { id: string; data: Data }[]): unknown;
 }
 
@@ -57,7 +57,7 @@ export const ENTITIES = {
   habit_check: {
     getDate: (data) => data.date,
     parent: { entity: 'habit', field: 'habit_id' },
-    summarizeMonth: groupCheckedDates,
+    summarizeMonth: summarizeCheckMonth,
   },
   cycle_day: { getDate: (data) => data.date },
   pregnancy: {},

@@ -2,6 +2,14 @@ import type { StorageInstance } from '@/device/storage';
 import { parseJson } from '@/lib/json/parse-json';
 import { ignoreWriteError } from '../storage/errors';
 
+/** Raise it when any `summarizeMonth` changes its result. Stored summaries are then recomputed. */
+const SUMMARY_VERSION = 2;
+
+interface StoredSummary {
+  version: number;
+  summary: unknown;
+}
+
 /** A persistent cache of one value per month, computed from that month's records. */
 export class MonthSummaries {
   constructor(
@@ -10,11 +18,12 @@ export class MonthSummaries {
   ) {}
 
   getOrCompute(month: string, compute: () => unknown): unknown {
-    const stored = parseJson(this.storage.getString(`${this.key}/${month}`));
-    if (stored !== undefined) return stored;
-    const summary = compute();
-    ignoreWriteError(() => this.storage.set(`${this.key}/${month}`, JSON.stringify(summary)));
-    return summary;
+    const key = `${this.key}/${month}`;
+    const stored = parseJson(this.storage.getString(key)) as StoredSummary | null | undefined;
+    if (stored?.version === SUMMARY_VERSION) return stored.summary;
+    const computed: StoredSummary = { version: SUMMARY_VERSION, summary: compute() };
+    ignoreWriteError(() => this.storage.set(key, JSON.stringify(computed)));
+    return computed.summary;
   }
 
   /** Call it before the month's rows are written, so that a crash leaves no outdated summary. */

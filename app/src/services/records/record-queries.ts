@@ -1,7 +1,8 @@
+import { getMonth } from '@/lib/time/calendar';
 import type { RowTable } from './row-table';
 import { getRejection, UNDATED, type RowData, type StoredRow } from './stored-row';
 
-const MAX_DATE = '9999-12-31';
+export const MAX_DATE = '9999-12-31';
 
 interface UntypedRecord {
   id: string;
@@ -40,9 +41,13 @@ export class RecordQueries {
   }
 
   listRange(fromDate = UNDATED, toDate = MAX_DATE): readonly UntypedRecord[] {
-    return getOrCompute(this.results, `range/${fromDate}/${toDate}`, () =>
-      this.table.listIndexedMonths().flatMap((month) => this.listMonth(month, fromDate, toDate)),
-    );
+    return getOrCompute(this.results, `range/${fromDate}/${toDate}`, () => {
+      const firstMonth = getMonth(fromDate);
+      return this.table
+        .listIndexedMonths()
+        .filter((month) => month >= firstMonth && month <= toDate)
+        .flatMap((month) => this.listMonth(month, fromDate, toDate));
+    });
   }
 
   listMonths(): readonly string[] {
@@ -54,14 +59,8 @@ export class RecordQueries {
   }
 
   listMonthSummaries(): readonly { month: string; summary: unknown }[] {
-    const { definition, monthSummaries } = this.table;
-    const summarizeMonth = (month: string) =>
-      definition.summarizeMonth?.(this.listMonth(month, UNDATED, MAX_DATE));
     return getOrCompute(this.results, 'summaries', () =>
-      this.table.listIndexedMonths().map((month) => ({
-        month,
-        summary: monthSummaries.getOrCompute(month, () => summarizeMonth(month)),
-      })),
+      this.table.listIndexedMonths().map((month) => this.getMonthSummary(month)),
     );
   }
 
@@ -71,6 +70,19 @@ export class RecordQueries {
     );
   }
 
+  private getMonthResults(month: string): Map<string, unknown> {
+    return getOrCompute(this.resultsByMonth, month, () => new Map<string, unknown>());
+  }
+
+  private getMonthSummary(month: string): { month: string; summary: unknown } {
+    const { definition, monthSummaries } = this.table;
+    const summarize = () => definition.summarizeMonth?.(this.listMonth(month, UNDATED, MAX_DATE));
+    return getOrCompute(this.getMonthResults(month), 'summary', () => ({
+      month,
+      summary: monthSummaries.getOrCompute(month, summarize),
+    }));
+  }
+
   private hasRecordsInMonth(month: string): boolean {
     return !this.table.iterateMonth(month, UNDATED, MAX_DATE).next().done;
   }
@@ -78,10 +90,7 @@ export class RecordQueries {
   private listMonth(month: string, fromDate: string, toDate: string): UntypedRecord[] {
     const firstDate = fromDate > `${month}-00` ? fromDate : `${month}-00`;
     const lastDate = toDate < `${month}-31` ? toDate : `${month}-31`;
-    if (firstDate > lastDate) return [];
-
-    const monthResults = getOrCompute(this.resultsByMonth, month, () => new Map<string, unknown>());
-    return getOrCompute(monthResults, `${firstDate}/${lastDate}`, () =>
+    return getOrCompute(this.getMonthResults(month), `${firstDate}/${lastDate}`, () =>
       [...this.table.iterateMonth(month, firstDate, lastDate)]
         .map(([id, row]) => {
           const record = this.toRecord(id, row);
