@@ -9,7 +9,7 @@ import { SignInScreen } from '@/screens/sign-in/SignIn.screen';
 import { StoreUnavailableScreen } from '@/screens/sign-in/StoreUnavailable.screen';
 import { useOptionalProfile } from '@/stores/profile';
 import { useAccount, useSession } from '@/stores/session';
-import { useSyncStatus } from '@/stores/sync';
+import { useHasCompletedFirstSync } from '@/stores/sync';
 
 import { ModuleServices } from './ModuleServices';
 import { SignedInStack } from './SignedInStack';
@@ -48,7 +48,7 @@ function AccountGate() {
 function ProfileGate() {
   const account = useAccount();
   const profile = useOptionalProfile();
-  const { hasCompletedFirstSync } = useSyncStatus();
+  const hasCompletedFirstSync = useHasCompletedFirstSync();
 
   // Onboarding before the first pull would overwrite the profile that the server holds.
   if (account.has_profile && !hasCompletedFirstSync) return <RestoringScreen />;

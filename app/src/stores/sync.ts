@@ -17,6 +17,10 @@ export function useSyncStatus(): SyncStatus {
   return useStore(useSyncService().status);
 }
 
+export function useHasCompletedFirstSync(): boolean {
+  return useStore(useSyncService().status, (status) => status.hasCompletedFirstSync);
+}
+
 /** The records that the server refused. `getRejectionMessage` words each reason. */
 export function useRejectedRecords(): ResolvableRecord[] {
   const store = useRecordStore();

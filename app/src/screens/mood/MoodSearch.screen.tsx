@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { searchMoodEntries } from '@/lib/mood/search';
 import { formatCount } from '@/lib/numbers/format';
-import { useRecordSelector } from '@/stores/records';
+import { usePreloadRecords, useRecordSelector } from '@/stores/records';
 
 import { SearchFilters, type SearchFilterValues } from './components/history/SearchFilters';
 import { Timeline } from './components/history/Timeline';
@@ -25,14 +25,14 @@ const EMPTY_SEARCH: SearchValues = { query: '', scores: [], tags: [] };
 export function MoodSearchScreen() {
   const [search, setSearch] = useState(EMPTY_SEARCH);
   const deferredSearch = useDeferredValue(search);
-  // The history is read after the first frame, and before the member has typed.
-  const isOpen = useDeferredValue(true, false);
-  const records = useRecordSelector((store) => (isOpen ? store.listAll('mood_entry') : null));
-  const entries = useMemo(() => toMoodEntries(records ?? []), [records]);
+  const { query, scores, tags } = deferredSearch;
+  const hasCriteria = query.trim() !== '' || scores.length > 0 || tags.length > 0;
+  usePreloadRecords('mood_entry');
+  const records = useRecordSelector((store) => (hasCriteria ? store.listAll('mood_entry') : null));
+  const entries = useMemo(() => records && toMoodEntries(records), [records]);
   const { getTag } = useMoodTags();
   const results = useMemo(() => {
-    const { query, scores, tags } = deferredSearch;
-    if (query.trim() === '' && scores.length === 0 && tags.length === 0) return null;
+    if (!entries) return null;
     return searchMoodEntries(entries, { ...deferredSearch, getTagName: (key) => getTag(key).name });
   }, [entries, deferredSearch, getTag]);
 

@@ -11,7 +11,7 @@ import { formatCount } from '@/lib/numbers/format';
 import { formatDate } from '@/lib/time/format';
 import { useEnabledModules, useIsFirstUse, useModules } from '@/modules';
 import { useAppNavigation } from '@/navigation/hooks';
-import { useCurrentMinute, useToday } from '@/stores/clock';
+import { useCurrentHour, useToday } from '@/stores/clock';
 import { useSyncStatus } from '@/stores/sync';
 
 import { FirstEntryCard } from './components/FirstEntryCard';
@@ -25,7 +25,7 @@ function getGreeting(hour: number): string {
 
 export function TodayScreen() {
   const today = useToday();
-  const hour = new Date(useCurrentMinute()).getHours();
+  const hour = useCurrentHour();
   const allModules = useModules();
   const modules = useEnabledModules();
   const isFirstUse = useIsFirstUse();
