@@ -34,7 +34,7 @@ const MAX_RATE_DISAGREEMENT = 0.15;
 const MIN_SHAPE_CORRELATION = 0.82;
 const MIN_PULSE_SCORE = 0.78;
 const SKEWNESS_WEIGHT = 0.4;
-const MIN_STEP_FREE_SHARE = 0.6;
+const MIN_STEP_FREE_SHARE = 0.7;
 const MIN_STEP_FREE_PERIODICITY = 0.35;
 
 /** One channel, filtered to one band. */
