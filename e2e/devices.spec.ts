@@ -10,30 +10,18 @@ import {
   waitForMail,
 } from './support';
 import {
-  createProtectedAccount,
   enterForeground,
   expireSession,
   fillRecoveryCode,
-  openNewSignInLink,
-  openYouRow,
   pressButton,
   requestApproval,
   saveJournal,
-  saveRecoveryCode,
   signInAsProtectedMember,
   signInAsSponsoredMember,
 } from './support/account';
 
-const WRONG_RECOVERY_CODE = 'AAAAA-AAAAA-AAAAA-AAAAA';
-
 const getTodayTab = (page: Page) => page.getByRole('button', { name: 'Today', exact: true });
-const getSignInButton = (page: Page) =>
-  page.getByRole('button', { name: 'Send me a sign-in link' });
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function pressSheetButton(page: Page, name: string) {
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-}
 
 test.describe('a new phone', () => {
   test('does not get in with the work mailbox alone', async ({ page, openPhone }) => {
@@ -138,81 +126,4 @@ test.describe('a phone whose session expired with an unsynced journal', () => {
     expect(await readStorage(page)).not.toContain('MARKER');
     expect(await pullRecords(secondEmail, 'mood_entry')).toEqual([]);
   });
-});
-
-test.describe('signing out the last phone of a protected account', () => {
-  let email: string;
-  let recoveryCode: string;
-
-  test.beforeEach(async ({ page }) => {
-    ({ email, recoveryCode } = await signInAsProtectedMember(page, { isOnlyDevice: true }));
-  });
-
-  test('needs the right recovery code', async ({ page }) => {
-    await openYouRow(page, 'Sign out');
-    await fillRecoveryCode(page, WRONG_RECOVERY_CODE);
-    await pressSheetButton(page, 'Sign out');
-    await expect(page.getByRole('alert')).toContainText("That recovery code isn't right");
-
-    await fillRecoveryCode(page, recoveryCode);
-    await pressSheetButton(page, 'Sign out');
-
-    await expect(getSignInButton(page)).toBeVisible();
-  });
-
-  test('offers a new code, which then signs in', async ({ page }) => {
-    await openYouRow(page, 'Sign out');
-    await pressButton(page, 'Lost the code? Get a new one');
-    const newCode = await saveRecoveryCode(page);
-    await pressButton(page, 'Continue to sign out');
-    await pressSheetButton(page, 'Sign out');
-    await expect(getSignInButton(page)).toBeVisible();
-
-    await openNewSignInLink(page, email);
-    await fillRecoveryCode(page, newCode);
-    await pressButton(page, 'Sign in with the code');
-
-    await expect(getTodayTab(page)).toBeVisible();
-  });
-
-  test('offline, needs the code that this phone saved', async ({ page }) => {
-    await openYouRow(page, 'Sign-in protection');
-    await pressButton(page, 'Get a new recovery code');
-    const newCode = await saveRecoveryCode(page);
-    await page.reload();
-    await pressButton(page, 'You');
-    await page.context().setOffline(true);
-    await pressButton(page, 'Sign out');
-
-    await fillRecoveryCode(page, recoveryCode);
-    await pressSheetButton(page, 'Sign out anyway');
-    await expect(page.getByRole('alert')).toContainText("That isn't the code this phone last used");
-    await fillRecoveryCode(page, newCode);
-    await pressSheetButton(page, 'Sign out anyway');
-
-    await expect(getSignInButton(page)).toBeVisible();
-  });
-
-  test('offline, is not offered on a phone that never saw the code', async ({ page }) => {
-    await page.context().setOffline(true);
-
-    await openYouRow(page, 'Sign out');
-
-    await expect(page.getByText(/Signing out has to wait for a connection/)).toBeVisible();
-    await expect(page.getByRole('dialog').getByRole('button', { name: /^Sign out/ })).toHaveCount(
-      0,
-    );
-  });
-});
-
-test('a protected account is warned before leaving onboarding', async ({ page }) => {
-  const { email, recoveryCode } = await createProtectedAccount();
-  await openNewSignInLink(page, email);
-  await fillRecoveryCode(page, recoveryCode);
-  await pressButton(page, 'Sign in with the code');
-  await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
-
-  await pressButton(page, 'Back to sign-in');
-
-  await expect(page.getByText(/Sign out only if you have your recovery code/)).toBeVisible();
 });

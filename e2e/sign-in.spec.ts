@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openMailedLink, requestSignInMail, signIn, test, waitForMail } from './support';
+import {
+  expect,
+  openMailedLink,
+  pullRecords,
+  requestSignInMail,
+  signIn,
+  test,
+  waitForMail,
+} from './support';
 import { finishOnboarding } from './support/onboarding';
 
 async function requestLink(page: Page, email: string) {
@@ -73,6 +81,34 @@ test('onboarding cannot finish until the medical notice is accepted', async ({ p
   await page.getByRole('button', { name: 'Start using Dayleaf' }).click();
 
   await expect(page.getByRole('alert')).toHaveText('Tick the box to continue.');
+});
+
+test.describe('the modules step of onboarding', () => {
+  test.beforeEach(async ({ page, email }) => {
+    await signIn(page, email);
+    await page.getByLabel('Name').fill('Member');
+    await page.getByRole('button', { name: 'Continue' }).click();
+  });
+
+  test('turns cycle tracking on', async ({ page, email }) => {
+    await page.getByRole('switch', { name: 'Cycle' }).click();
+
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await page.getByRole('checkbox', { name: /not a medical device/ }).click();
+    await page.getByRole('button', { name: 'Start using Dayleaf' }).click();
+
+    await expect.poll(() => pullRecords(email, 'profile')).toMatchObject([{ cycle_enabled: true }]);
+  });
+
+  test('needs at least one module', async ({ page }) => {
+    await expect(page.getByRole('switch', { name: 'Mood' })).toBeChecked();
+    const enabledSwitches = page.getByRole('switch', { checked: true });
+    for (const tile of (await enabledSwitches.all()).reverse()) await tile.click();
+
+    await page.getByRole('button', { name: 'Continue' }).click();
+
+    await expect(page.getByRole('alert')).toHaveText('Choose at least one.');
+  });
 });
 
 test('staff get no member tabs', async ({ page }) => {

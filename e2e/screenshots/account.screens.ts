@@ -16,11 +16,11 @@ import {
   pressButton,
   readDisplayedCode,
   requestApproval,
+  saveJournal,
   signInAsProtectedMember,
   signInAsSponsoredMember,
+  WRONG_RECOVERY_CODE,
 } from '../support/account';
-
-const WRONG_RECOVERY_CODE = 'AAAAA-AAAAA-AAAAA-AAAAA';
 
 test('joining an employer', async ({ page }) => {
   await signInAsNewMember(page, { profile: { name: 'Member' } });
@@ -176,4 +176,23 @@ test('signing out the last phone', async ({ page }) => {
   await enterForeground(page);
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'sign-out-offline');
+});
+
+test('signing out with unsaved work', async ({ page }) => {
+  await signInAsNewMember(page);
+  await pressButton(page, 'Care');
+  await pressButton(page, 'Book a test');
+  await page.getByRole('checkbox', { name: 'Full blood count' }).click();
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Check in' })).toBeVisible();
+  await page.context().setOffline(true);
+  await saveJournal(page, 'Not synced');
+  await openYouRow(page, 'Sign out');
+  await captureScreen(page, 'sign-out-unsaved');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Privacy/);
+  await pressButton(page, /^Delete account/);
+  await pressButton(page, 'Delete my account');
+  await captureScreen(page, 'privacy-delete-unsaved');
 });

@@ -33,6 +33,7 @@ test.describe('a member', () => {
     for (const [title, name] of [
       ['Your employer', 'privacy-employer'],
       ['The lab', 'privacy-lab'],
+      ['Professionals', 'privacy-professionals'],
       ['Dayleaf', 'privacy-dayleaf'],
     ] as const) {
       await pressButton(page, title);
@@ -107,7 +108,7 @@ test.describe('a member', () => {
 
   test('delete', async ({ page, openPhone }) => {
     await pressButton(page, 'Delete account');
-    await captureScreen(page, 'privacy-delete');
+    await captureScreen(page, 'privacy-delete', { fullHeight: true });
 
     await pressButton(page, 'Back');
     await deleteAccount(page);

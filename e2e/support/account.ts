@@ -3,6 +3,7 @@ import { createEmailAddress, getApiClient, requestSignInMail } from './api';
 import { openMailedLink, signInAsNewMember } from './sign-in';
 
 export const EMPLOYER_CODE = 'EVERGREEN';
+export const WRONG_RECOVERY_CODE = 'AAAAA-AAAAA-AAAAA-AAAAA';
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();

@@ -12,6 +12,7 @@ import { useAccount, useSession } from '@/stores/session';
 import { useHasCompletedFirstSync } from '@/stores/sync';
 
 import { ModuleServices } from './ModuleServices';
+import { RoleTabs } from './RoleTabs';
 import { SignedInStack } from './SignedInStack';
 
 /** Chooses the part of the app that the session allows. */
@@ -51,11 +52,13 @@ function ProfileGate() {
   const hasCompletedFirstSync = useHasCompletedFirstSync();
 
   // Onboarding before the first pull would overwrite the profile that the server holds.
-  if (account.has_profile && !hasCompletedFirstSync) return <RestoringScreen />;
-  if (!profile) return <OnboardingScreen />;
+  if (account.has_profile && !hasCompletedFirstSync) {
+    return <SignedInStack key="restoring" rootScreen={RestoringScreen} />;
+  }
+  if (!profile) return <SignedInStack key="onboarding" rootScreen={OnboardingScreen} />;
   return (
     <>
-      <SignedInStack />
+      <SignedInStack rootScreen={RoleTabs} />
       <ModuleServices />
       {account.role === 'member' && <VisitReminders />}
     </>

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 
 import { DeferWhileLocked } from '@/components/lock/DeferWhileLocked';
 import { LockCover } from '@/components/lock/LockCover';
@@ -13,7 +14,6 @@ import { reminderRoutes } from '@/screens/reminders/routes';
 import { todayRoutes } from '@/screens/today/routes';
 import { youRoutes } from '@/screens/you/routes';
 
-import { RoleTabs } from './RoleTabs';
 import { getScreenOptions } from './screen-options';
 import type { StackParameters } from './types';
 
@@ -34,7 +34,7 @@ function getPresentation({ name }: { name: string }) {
   return ROUTES.find((route) => route.name === name)?.presentation ?? 'screen';
 }
 
-export function SignedInStack() {
+export function SignedInStack({ rootScreen }: { rootScreen: ComponentType }) {
   const background = useColor('background');
   return (
     <NavigationContainer
@@ -46,7 +46,7 @@ export function SignedInStack() {
           <DeferWhileLocked fallback={<LockCover />}>{children}</DeferWhileLocked>
         )}
       >
-        <Stack.Screen name="Tabs" component={RoleTabs} />
+        <Stack.Screen name="Tabs" component={rootScreen} />
         {ROUTES.map(({ name, component }) => (
           <Stack.Screen
             key={name}

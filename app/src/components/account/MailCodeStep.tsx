@@ -9,8 +9,8 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { StateCard } from '../feedback/StateCard';
 import { useToasts } from '../feedback/useToasts';
-import { MAIL_CODE_LENGTH, MailCodeField } from '../forms/MailCodeField';
 import { Text } from '../Text';
+import { SHORT_CODE_LENGTH, ShortCodeField } from './ShortCodeField';
 
 interface MailCodeStepProps {
   title: string;
@@ -41,6 +41,12 @@ export function MailCodeStep({
     onSuccess: () => showMessage('A new e-mail is on its way'),
     onError: showError,
   });
+
+  function changeCode(newCode: string) {
+    setCode(newCode);
+    if (submission.isError) submission.reset();
+  }
+
   return (
     <StepLayout
       title={title}
@@ -49,7 +55,7 @@ export function MailCodeStep({
         <>
           <Button
             label={submitLabel}
-            isDisabled={code.length < MAIL_CODE_LENGTH}
+            isDisabled={code.length < SHORT_CODE_LENGTH}
             isBusy={submission.isPending}
             onPress={submission.mutate}
           />
@@ -66,10 +72,11 @@ export function MailCodeStep({
       <StateCard icon={MailCheck} title="Check your e-mail" message={message} />
       <Card>
         {prompt ? <Text variant="label">{prompt}</Text> : null}
-        <MailCodeField
+        <ShortCodeField
+          label="Code from the e-mail"
           value={code}
           error={submission.error && getErrorMessage(submission.error)}
-          onChange={setCode}
+          onChange={changeCode}
         />
       </Card>
     </StepLayout>

@@ -20,7 +20,6 @@ export function RecoveryCodeField<Values extends FieldValues, Output>(
     <FormTextField
       label="Recovery code"
       placeholder="20 letters and digits"
-
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

@@ -1,5 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 // An uninstalled app or a lost phone stays in the device list, so only recent use counts.
-const MAX_IDLE_MS = 14 * 24 * 60 * 60_000;
+const MAX_IDLE_MS = 14 * millisecondsInDay;
 
 interface ListedDevice {
   is_current: boolean;

@@ -5,4 +5,4 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter your full e-mail address.');
+  .regex(/^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/, 'Enter your full e-mail address.');

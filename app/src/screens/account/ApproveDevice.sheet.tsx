@@ -2,10 +2,10 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
+import { SHORT_CODE_LENGTH, ShortCodeField } from '@/components/account/ShortCodeField';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
-import { MAIL_CODE_LENGTH, MailCodeField } from '@/components/forms/MailCodeField';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
@@ -30,6 +30,11 @@ export function ApproveDeviceSheet() {
     }),
   );
 
+  function changeCode(newCode: string) {
+    setCode(newCode);
+    if (approval.isError) approval.reset();
+  }
+
   function handleApproved() {
     showMessage(`${deviceName} can sign in now`);
     navigation.goBack();
@@ -52,18 +57,18 @@ export function ApproveDeviceSheet() {
       footer={
         <Button
           label="Allow sign-in"
-          isDisabled={code.length < MAIL_CODE_LENGTH}
+          isDisabled={code.length < SHORT_CODE_LENGTH}
           isBusy={approval.isPending}
           onPress={() => approval.mutate(undefined, { onSuccess: handleApproved })}
         />
       }
     >
       <Text className="text-muted">It will be able to open all of your records.</Text>
-      <MailCodeField
+      <ShortCodeField
         label="Code on the new phone"
         value={code}
         error={approval.error && describeApprovalError(approval.error)}
-        onChange={setCode}
+        onChange={changeCode}
       />
       <Notice
         icon={TriangleAlert}

@@ -8,6 +8,7 @@ import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { useTimestampFormat } from '@/components/hooks/useTimestampFormat';
+import { IntroCard } from '@/components/IntroCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -35,23 +36,12 @@ export function DevicesScreen() {
 }
 
 function DeviceList({ devices }: { devices: Device[] }) {
-  const navigation = useAppNavigation();
   const [deviceToRevoke, setDeviceToRevoke] = useState<Device | null>(null);
+  const currentDevice = devices.find((device) => device.is_current);
   const otherDevices = devices.filter((device) => !device.is_current);
   return (
     <>
-      <SectionHeader isSmall title="This phone" />
-      <ListGroup>
-        {devices
-          .filter((device) => device.is_current)
-          .map((device) => (
-            <DeviceRow
-              key={device.id}
-              device={device}
-              onSignOut={() => navigation.navigate('SignOut', {})}
-            />
-          ))}
-      </ListGroup>
+      {currentDevice && <CurrentDeviceCard device={currentDevice} />}
       <SectionHeader isSmall title="Other phones" />
       <ListGroup>
         {otherDevices.map((device) => (
@@ -71,6 +61,25 @@ function DeviceList({ devices }: { devices: Device[] }) {
         <RevokeDialog device={deviceToRevoke} onClose={() => setDeviceToRevoke(null)} />
       )}
     </>
+  );
+}
+
+function CurrentDeviceCard({ device }: { device: Device }) {
+  const navigation = useAppNavigation();
+  const formatTimestamp = useTimestampFormat();
+  return (
+    <IntroCard
+      icon={Smartphone}
+      title={`This phone: ${device.device_name}`}
+      message={`Signed in: ${formatTimestamp(device.created_at)}`}
+    >
+      <Button
+        isCompact
+        variant="secondary"
+        label="Sign out this phone"
+        onPress={() => navigation.navigate('SignOut', {})}
+      />
+    </IntroCard>
   );
 }
 
@@ -94,20 +103,19 @@ function UnknownDeviceHelp() {
 function DeviceRow({ device, onSignOut }: { device: Device; onSignOut: () => void }) {
   const today = useToday();
   const formatTimestamp = useTimestampFormat();
-  const signInLine = `Signed in: ${formatTimestamp(device.created_at)}`;
   const lastUseDate = formatRelativeDate(toCalendarDate(new Date(device.renewed_at)), today);
   return (
     <ListRow
       icon={Smartphone}
-      color={device.is_current ? 'accent' : 'movement'}
+      color="movement"
       title={device.device_name}
-      subtitle={device.is_current ? signInLine : `${signInLine}\nLast used: ${lastUseDate}`}
+      subtitle={`Signed in: ${formatTimestamp(device.created_at)}\nLast used: ${lastUseDate}`}
       trailing={
         <Button
           isCompact
           variant="danger-plain"
           label="Sign out"
-          accessibilityLabel={`Sign out ${device.is_current ? 'this phone' : device.device_name}`}
+          accessibilityLabel={`Sign out ${device.device_name}`}
           className="-mr-2 px-2"
           onPress={onSignOut}
         />

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Building from 'lucide-react-native/icons/building-2';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { EmployerCodeField } from '@/components/account/EmployerCodeField';
 import { Button } from '@/components/Button';
 import { useToasts } from '@/components/feedback/useToasts';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
@@ -63,17 +62,7 @@ export function EmployerCodeSheet() {
           ? `The new employer replaces ${employerName} as your sponsor. Your records stay as they are.`
           : 'Dayleaf works the same without a code, and you can add one at any time in Settings.'}
       </Text>
-      <FormTextField
-        control={form.control}
-        name="code"
-        label="Employer code"
-        hint="We tell your employer nothing about you."
-        icon={Building}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={64}
-        onSubmitEditing={submitCode}
-      />
+      <EmployerCodeField control={form.control} name="code" onSubmitEditing={submitCode} />
     </SheetLayout>
   );
 }

@@ -1,25 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Route from 'lucide-react-native/icons/route';
-import { useEffect } from 'react';
 
 import { RecoveryCodeField, useRecoveryCodeForm } from '@/components/account/RecoveryCodeField';
+import { UnsavedWorkNotice } from '@/components/account/UnsavedWorkNotice';
+import { useUnsavedWork } from '@/components/account/useUnsavedWork';
 import type { ButtonProps } from '@/components/Button';
-import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { useRouteParameters } from '@/navigation/hooks';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { isKnownRecoveryCode } from '@/services/session/known-recovery-code';
-import { useUnsavedDraftKey } from '@/stores/check-in-drafts';
-import { useHasActiveRun } from '@/stores/run';
 import { useSessionService } from '@/stores/session';
-import { useSyncService, useSyncStatus } from '@/stores/sync';
 import { useAccountValueStore } from '@/stores/values';
 
 import { SignOutActions } from './components/SignOutActions';
-import { SignOutCheckNotice, UnsyncedNotice } from './components/SignOutNotices';
+import { SignOutCheckNotice } from './components/SignOutCheckNotice';
 import { useSignOutCheck } from './hooks/useSignOutCheck';
 
 const UNKNOWN_CODE_MESSAGE = "That isn't the code this phone last used. Check it, or reconnect.";
@@ -30,15 +25,8 @@ export function SignOutSheet() {
   const values = useAccountValueStore();
   const { showError } = useToasts();
   const check = useSignOutCheck(hasConfirmedCode);
-  const hasActiveRun = useHasActiveRun();
-  const hasJournalDraft = useUnsavedDraftKey() !== undefined;
+  const unsavedWork = useUnsavedWork();
   const form = useRecoveryCodeForm();
-
-  const syncService = useSyncService();
-  const { phase, queuedCount, rejectedCount } = useSyncStatus();
-  useEffect(() => void syncService.syncNow(), [syncService]);
-  const unsyncedCount = queuedCount + rejectedCount;
-  const isSyncing = phase === 'syncing' && queuedCount > 0;
 
   const signOut = () => void sessionService.signOut().catch(showError);
   const codeCheck = useMutation({
@@ -57,12 +45,12 @@ export function SignOutSheet() {
     else form.setError('recoveryCode', { message: UNKNOWN_CODE_MESSAGE });
   });
 
-  const losesChanges = hasActiveRun || hasJournalDraft || (unsyncedCount > 0 && !isSyncing);
+  const losesChanges = unsavedWork.warnings.length > 0;
   const safeLabel = isUnreachable ? 'Sign out anyway' : 'Sign out';
   const signOutButton: ButtonProps = {
     label: losesChanges ? 'Sign out and lose changes' : safeLabel,
     variant: losesChanges ? 'danger' : 'primary',
-    isBusy: isSyncing || check.status === 'checking' || codeCheck.isPending,
+    isBusy: unsavedWork.isSyncing || check.status === 'checking' || codeCheck.isPending,
     onPress: asksForCode ? submitCode : signOut,
   };
 
@@ -74,21 +62,7 @@ export function SignOutSheet() {
       <Text className="text-muted">
         Your synced records stay in your account, and are removed from this phone.
       </Text>
-      {hasActiveRun && (
-        <Notice
-          icon={Route}
-          color="danger"
-          message="Your run in progress will be lost. Finish it first to keep it."
-        />
-      )}
-      {hasJournalDraft && (
-        <Notice
-          icon={NotebookPen}
-          color="danger"
-          message="Your unsaved note will be lost. Save its check-in first to keep it."
-        />
-      )}
-      <UnsyncedNotice unsyncedCount={unsyncedCount} isSyncing={isSyncing} />
+      <UnsavedWorkNotice {...unsavedWork} />
       <SignOutCheckNotice check={check} />
       {asksForCode && <RecoveryCodeField control={form.control} name="recoveryCode" />}
     </SheetLayout>

@@ -1,4 +1,3 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,10 +7,8 @@ import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import { FieldError } from '@/components/forms/FieldError';
 import { useHardwareBack } from '@/components/hooks/useHardwareBack';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
 import { MedicalNotice } from '@/components/profile/MedicalNotice';
-import { ModuleSwitches } from '@/components/profile/ModuleSwitches';
+import { PrivacyPromises } from '@/components/profile/PrivacyPromises';
 import { ProfileFields, useProfileForm } from '@/components/profile/ProfileFields';
 import { UnitsControl } from '@/components/profile/UnitsControl';
 import { StepHeader } from '@/components/StepHeader';
@@ -19,21 +16,22 @@ import { Text } from '@/components/Text';
 import { PageLayout } from '@/layouts/Page.layout';
 import { toModuleFields } from '@/lib/profile/module-fields';
 import { useModules } from '@/modules';
+import { useAppNavigation } from '@/navigation/hooks';
 import { useDevice } from '@/stores/device';
 import { PROFILE_ID } from '@/stores/profile';
 
-import { useEarlySignOut } from './hooks/useEarlySignOut';
+import { ModuleGrid } from './components/ModuleGrid';
 
 const STEPS = [
   { title: 'A little about you', subtitle: 'You can change any of this later.' },
   { title: 'What would you like to track?', subtitle: 'Today shows only what you choose.' },
-  { title: 'Before you start', subtitle: 'Two things worth knowing.' },
+  { title: 'Before you start', subtitle: 'What Dayleaf is, and what it is not.' },
 ] as const;
 
 export function OnboardingScreen() {
+  const navigation = useAppNavigation();
   const { locale } = useDevice();
   const modules = useModules();
-  const { requestSignOut, dialog } = useEarlySignOut();
   const { saveRecord } = useRecordActions();
   const form = useProfileForm();
   const [stepIndex, setStepIndex] = useState(0);
@@ -45,10 +43,12 @@ export function OnboardingScreen() {
   const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
   const { title, subtitle } = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
+  const lacksModule = stepIndex === 1 && enabledIds.length === 0;
 
   useHardwareBack(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null);
 
   const submitStep = form.handleSubmit((values) => {
+    if (lacksModule) return;
     if (!isLastStep) return setStepIndex(stepIndex + 1);
     if (!hasAccepted) return setHasTriedToFinish(true);
     saveRecord('profile', PROFILE_ID, {
@@ -62,16 +62,35 @@ export function OnboardingScreen() {
 
   return (
     <PageLayout
+      // Each step starts scrolled to the top.
+      key={stepIndex}
       header={
         <StepHeader
           stepIndex={stepIndex}
           stepCount={STEPS.length}
           backLabel={stepIndex === 0 ? 'Back to sign-in' : 'Back'}
-          onBack={() => (stepIndex === 0 ? requestSignOut() : setStepIndex(stepIndex - 1))}
+          onBack={() =>
+            stepIndex === 0 ? navigation.navigate('SignOut', {}) : setStepIndex(stepIndex - 1)
+          }
         />
       }
       footer={
-        <Button label={isLastStep ? 'Start using Dayleaf' : 'Continue'} onPress={submitStep} />
+        <>
+          {isLastStep && (
+            <View className="px-1 pb-2">
+              <CheckboxRow
+                label="I understand that Dayleaf is not a medical device"
+                isChecked={hasAccepted}
+                onChange={setHasAccepted}
+              />
+              <FieldError
+                message={hasTriedToFinish && !hasAccepted ? 'Tick the box to continue.' : null}
+              />
+            </View>
+          )}
+          <FieldError message={lacksModule ? 'Choose at least one.' : null} />
+          <Button label={isLastStep ? 'Start using Dayleaf' : 'Continue'} onPress={submitStep} />
+        </>
       }
     >
       <View className="gap-1 px-1 py-2">
@@ -91,32 +110,13 @@ export function OnboardingScreen() {
           </View>
         </Card>
       )}
-      {stepIndex === 1 && (
-        <ModuleSwitches modules={modules} enabledIds={enabledIds} onChange={setEnabledIds} />
-      )}
+      {stepIndex === 1 && <ModuleGrid enabledIds={enabledIds} onChange={setEnabledIds} />}
       {isLastStep && (
         <>
-          <ListGroup>
-            <ListRow
-              icon={ShieldCheck}
-              title="Your records stay with you"
-              subtitle="They are never sold, used for ads or shown to an employer."
-            />
-          </ListGroup>
           <MedicalNotice />
-          <Card className="gap-1 py-2">
-            <CheckboxRow
-              label="I understand that Dayleaf is not a medical device"
-              isChecked={hasAccepted}
-              onChange={setHasAccepted}
-            />
-          </Card>
-          <FieldError
-            message={hasTriedToFinish && !hasAccepted ? 'Tick the box to continue.' : null}
-          />
+          <PrivacyPromises />
         </>
       )}
-      {dialog}
     </PageLayout>
   );
 }

@@ -2,8 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { cn } from 'heroui-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
-import Pencil from 'lucide-react-native/icons/pencil';
+import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { View } from 'react-native';
 
 import { ErrorCard } from '@/components/feedback/ErrorCard';
@@ -20,9 +22,10 @@ import { useAccessRecords } from './hooks/useAccessRecords';
 
 const TITLE = 'Access history';
 
-const STYLE_BY_ACTION = {
-  opened: { icon: Eye, color: 'nutrition' },
-  changed: { icon: Pencil, color: 'mood' },
+const STYLE_BY_RESOURCE = {
+  booking: { icon: FlaskConical, color: 'calm' },
+  report: { icon: FileText, color: 'nutrition' },
+  consultation: { icon: Stethoscope, color: 'sleep' },
 } as const;
 
 export function AccessHistoryScreen() {
@@ -105,7 +108,7 @@ function AccessRow({ record, isFirst, isLast }: AccessRowProps) {
     >
       {!isFirst && <View className="h-px bg-separator" />}
       <ListRow
-        {...STYLE_BY_ACTION[record.action]}
+        {...STYLE_BY_RESOURCE[record.resource]}
         title={describeAccess(record)}
         subtitle={`${record.staff_name} · ${formatTimestamp(record.accessed_at)}`}
       />

@@ -5,18 +5,19 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
+import { UnsavedWorkNotice } from '@/components/account/UnsavedWorkNotice';
+import { useUnsavedWork } from '@/components/account/useUnsavedWork';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { RequestError } from '@/components/feedback/RequestError';
 import { IntroCard } from '@/components/IntroCard';
+import { SectionHeader } from '@/components/SectionHeader';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { formatCount } from '@/lib/numbers/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useAccount, useSessionService } from '@/stores/session';
-import { useSyncService, useSyncStatus } from '@/stores/sync';
 
 import { BookingCancellations, describeCancellations } from './components/BookingCancellations';
-import { StatementList } from './components/StatementList';
+import { StepTimeline } from './components/StepTimeline';
 import { useDeletionPreview } from './hooks/useDeletionPreview';
 
 export function DeleteAccountScreen() {
@@ -37,19 +38,25 @@ export function DeleteAccountScreen() {
         message="This removes your account and everything you have logged."
       />
       <BookingCancellations />
-      <StatementList
-        title="What happens"
-        color="muted"
-        statements={[
+      <SectionHeader isSmall title="What happens" />
+      <StepTimeline
+        steps={[
           {
             icon: LogOut,
+            color: 'mood',
             title: 'Today',
             detail:
               'Every phone is signed out, and your records are removed from this one. Any upcoming lab visit is cancelled.',
           },
-          { icon: Undo, title: 'If you change your mind', detail: undoByProtection[protection] },
+          {
+            icon: Undo,
+            color: 'accent',
+            title: 'If you change your mind',
+            detail: undoByProtection[protection],
+          },
           {
             icon: CalendarX,
+            color: 'danger',
             title: 'After 14 days',
             detail:
               "Everything is removed for good, except any payment's reference, amount and date. Copies in our backups go as those expire.",
@@ -69,9 +76,7 @@ export function DeleteAccountScreen() {
 
 function DeleteDialog({ onClose }: { onClose: () => void }) {
   const sessionService = useSessionService();
-  const syncService = useSyncService();
-  const { phase, queuedCount, rejectedCount } = useSyncStatus();
-  const lostCount = rejectedCount + (phase === 'idle' ? 0 : queuedCount);
+  const unsavedWork = useUnsavedWork();
   const preview = useDeletionPreview();
   const deletion = useMutation({
     async mutationFn() {
@@ -80,27 +85,24 @@ function DeleteDialog({ onClose }: { onClose: () => void }) {
         const { data } = await preview.refetch({ throwOnError: true });
         if (data?.cancellations.length) return;
       }
-      // Queued rows are pushed first, so that undoing the deletion restores them too.
-      await syncService.syncNow();
       await sessionService.deleteAccount();
     },
   });
-  const lossNote =
-    lostCount > 0 ? ` ${formatCount(lostCount, 'change')} that can't sync will be lost now.` : '';
   return (
     <ConfirmDialog
       isOpen
       title="Delete your account?"
-      message={`You'll be signed out now, and your records will be removed in 14 days.${describeCancellations(preview.data)}${lossNote}`}
+      message={`You'll be signed out now, and your records will be removed in 14 days.${describeCancellations(preview.data)}`}
       action={{
         label: 'Delete account',
-        isBusy: deletion.isPending || preview.isFetching,
+        isBusy: deletion.isPending || preview.isFetching || unsavedWork.isSyncing,
         onPress: deletion.mutate,
       }}
       cancelLabel="Keep my account"
       // A request that was sent cannot be cancelled.
       onCancel={() => !deletion.isPending && onClose()}
     >
+      <UnsavedWorkNotice {...unsavedWork} />
       <RequestError error={deletion.error} />
     </ConfirmDialog>
   );

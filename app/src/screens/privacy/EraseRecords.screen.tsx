@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 
@@ -28,17 +29,20 @@ export function EraseRecordsScreen() {
         color="vitals"
         title="Clear one thing, keep the rest"
         message="Its records are erased from your account and from all your phones. This can't be undone."
-      />
+      >
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Download}
+          label="Export a copy first"
+          onPress={() => navigation.navigate('Export')}
+        />
+      </IntroCard>
       <ListGroup>
         {modules.map((module) => (
           <ModuleRow key={module.id} module={module} onPress={() => setSelectedModule(module)} />
         ))}
       </ListGroup>
-      <Button
-        variant="plain"
-        label="Export a copy first"
-        onPress={() => navigation.navigate('Export')}
-      />
       {selectedModule && (
         <EraseDialog module={selectedModule} onClose={() => setSelectedModule(null)} />
       )}

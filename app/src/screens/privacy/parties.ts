@@ -6,11 +6,16 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import type { ColorName } from '@/components/theme/colors';
 
-import type { Statement } from './components/StatementList';
+import type { Visibility } from './components/VisibilityGrid';
 
 export type PartyId = 'employer' | 'lab' | 'professionals' | 'dayleaf';
 
-interface PartySection {
+interface Statement {
+  title: string;
+  detail: string;
+}
+
+export interface PartySection {
   title: string;
   kind: 'visible' | 'never' | 'note';
   statements: Statement[];
@@ -24,23 +29,13 @@ export interface Party {
   color: ColorName;
   headline: string;
   message: string;
+  visibility: Visibility;
   sections: PartySection[];
 }
 
 const LOGGED_RECORDS: Statement = {
   title: 'Anything you log',
   detail: 'Moods, journal, routes, sleep and all the rest',
-};
-
-const ACCESS_HISTORY_SECTION: PartySection = {
-  title: 'Good to know',
-  kind: 'note',
-  statements: [
-    {
-      title: 'You can check',
-      detail: 'If staff ever open or change something of yours, Access history shows it.',
-    },
-  ],
 };
 
 export const PARTIES: Record<PartyId, Party> = {
@@ -51,6 +46,7 @@ export const PARTIES: Record<PartyId, Party> = {
     color: 'accent',
     headline: 'Nothing about you',
     message: 'An employer can pay for Dayleaf, but has no login and gets no report on any person.',
+    visibility: {},
     sections: [
       {
         title: 'They can see',
@@ -92,6 +88,7 @@ export const PARTIES: Record<PartyId, Party> = {
     color: 'calm',
     headline: 'Only tests booked with them',
     message: "Without a booking, the lab doesn't know that you use Dayleaf.",
+    visibility: { name: 'On a booking', 'lab-tests': 'And their results' },
     sections: [
       {
         title: 'With a booking, paid or not, they can see',
@@ -122,9 +119,13 @@ export const PARTIES: Record<PartyId, Party> = {
         ],
       },
       {
-        ...ACCESS_HISTORY_SECTION,
+        title: 'Good to know',
+        kind: 'note',
         statements: [
-          ...ACCESS_HISTORY_SECTION.statements,
+          {
+            title: 'You can check',
+            detail: 'If staff ever open or change something of yours, Access history shows it.',
+          },
           {
             title: 'The payment provider',
             detail: 'We send it the amount and no test names. It sees what you enter on its page.',
@@ -144,6 +145,7 @@ export const PARTIES: Record<PartyId, Party> = {
     color: 'sleep',
     headline: 'Only what you send them',
     message: "Until you start a conversation, a professional doesn't know that you use Dayleaf.",
+    visibility: { name: 'If you write', messages: 'Sent to them' },
     sections: [
       {
         title: 'The one you write to can see',
@@ -191,6 +193,12 @@ export const PARTIES: Record<PartyId, Party> = {
     headline: 'Our server can decrypt your records',
     message:
       'That is how they reach a new phone and your export. They are not end-to-end encrypted.',
+    visibility: {
+      name: 'On our server',
+      logs: 'On our server',
+      'lab-tests': 'On our server',
+      messages: 'On our server',
+    },
     sections: [
       {
         title: 'We hold',

@@ -1,9 +1,8 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
+import { StatusPage } from '@/components/account/StatusPage';
 import { StateCard } from '@/components/feedback/StateCard';
 import { useSessionService } from '@/stores/session';
-
-import { StatusPage } from './components/StatusPage';
 
 export function StoreUnavailableScreen() {
   const sessionService = useSessionService();

@@ -3,23 +3,18 @@ import Ruler from 'lucide-react-native/icons/ruler';
 
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
-import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { useUpdateProfile } from '@/components/hooks/useUpdateProfile';
 import { ListGroup } from '@/components/ListGroup';
 import { DataRows } from '@/components/privacy/DataRows';
 import { UnitsControl } from '@/components/profile/UnitsControl';
+import { SectionHeader } from '@/components/SectionHeader';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { useProfile } from '@/stores/profile';
 import { useAccount } from '@/stores/session';
 
 import { AccountRows } from './components/AccountRows';
 import { RemindersRow } from './components/RemindersRow';
-
-const THEME_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
+import { ThemePicker } from './components/ThemePicker';
 
 export function SettingsScreen() {
   const { role } = useAccount();
@@ -29,12 +24,7 @@ export function SettingsScreen() {
     <StackLayout title="Settings">
       <Card>
         <CardHeader icon={Palette} color="sleep" title="Theme" />
-        <SegmentedControl
-          label="Theme"
-          options={THEME_OPTIONS}
-          value={profile.theme}
-          onChange={(theme) => updateProfile({ theme })}
-        />
+        <ThemePicker value={profile.theme} onChange={(theme) => updateProfile({ theme })} />
       </Card>
       {role === 'member' && (
         <Card>
@@ -47,7 +37,9 @@ export function SettingsScreen() {
           <RemindersRow />
         </ListGroup>
       )}
+      <SectionHeader isSmall title="Your account" />
       <AccountRows />
+      <SectionHeader isSmall title="Your data" />
       <DataRows />
     </StackLayout>
   );

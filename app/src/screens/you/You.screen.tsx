@@ -13,6 +13,7 @@ import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { useEnabledModules, useModules } from '@/modules';
@@ -24,7 +25,7 @@ import { AccountRows } from './components/AccountRows';
 import { RemindersRow } from './components/RemindersRow';
 
 const ROLE_LABELS = {
-  member: 'Your account',
+  member: 'Profile and settings',
   professional: 'Health professional',
   lab_operator: 'Lab operator',
 };
@@ -60,10 +61,11 @@ export function YouScreen() {
         <ListRow
           leading={<IconBadge icon={ShieldCheck} size={44} isSolid />}
           title="Privacy"
-          subtitle="Who can see what, app lock and your data"
+          subtitle="Who sees what, lock and export"
           onPress={() => navigation.navigate('Privacy')}
         />
       </ListGroup>
+      <SectionHeader isSmall title="The app" />
       <ListGroup>
         {role === 'member' && (
           <ListRow
@@ -90,6 +92,7 @@ export function YouScreen() {
           onPress={() => navigation.navigate('About')}
         />
       </ListGroup>
+      <SectionHeader isSmall title="Your account" />
       <AccountRows />
       <Button
         variant="secondary"

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { DeviceServices } from '@/device/services';
 import type { ApiClient } from '../api/client';
 import type { Account } from '../api/types';
+import { ignoreWriteError } from '../storage/errors';
 import { createStorageHandle, type StorageHandle } from '../storage/storage-handle';
 import { createValueStore, defineAccountValue } from '../storage/value-store';
 import type { SyncDevice } from '../sync/sync.service';
@@ -113,7 +114,7 @@ export class LocalSession {
     if (session.status !== 'signed-in' || session.account.id !== account.id) return;
     if (JSON.stringify(account) === JSON.stringify(session.account)) return;
     this.state.setState({ session: { status: 'signed-in', account } });
-    accountServices.values.set(CACHED_ACCOUNT, account);
+    ignoreWriteError(() => accountServices.values.set(CACHED_ACCOUNT, account));
   }
 
   /** Signs out, but keeps the records and the queue for the same account's next sign-in. */

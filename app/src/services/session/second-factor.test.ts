@@ -2,7 +2,11 @@ import { createTestDevice } from '../../../test/device';
 import { createAccount, createErrorResponse } from '../../../test/scripted-api';
 import { startServices } from '../../../test/start-services';
 import { storeSession } from '../../../test/stored-session';
-import { isKnownRecoveryCode } from './known-recovery-code';
+import {
+  confirmRecoveryCode,
+  isKnownRecoveryCode,
+  saveKnownRecoveryCode,
+} from './known-recovery-code';
 import { readPendingApproval } from './pending-approval';
 
 const ACCOUNT = createAccount({ protection: 'on' });
@@ -123,6 +127,44 @@ describe('a device whose session expired', () => {
       { token: 'stored-token' },
     ]);
   });
+});
+
+describe('confirming a new recovery code', () => {
+  const CONFIRM_ROUTE = 'POST /account/recovery-code/confirm';
+
+  beforeEach(async () => {
+    await storeSession(device, ACCOUNT, ({ values }) => saveKnownRecoveryCode(values, 'OLD'));
+    app = await startServices(device);
+  });
+
+  it('stops recognising the old code when the reply is lost', async () => {
+    app.server.setHandler(CONFIRM_ROUTE, () => createErrorResponse(500, 'internal_error'));
+
+    await expect(confirmRecoveryCode(app.session.api, app.values, 'NEW')).rejects.toThrow();
+
+    expect(isKnownRecoveryCode(app.values, 'OLD')).toBe(false);
+  });
+
+  it('succeeds when the storage cannot keep the digest', async () => {
+    app.server.setHandler(CONFIRM_ROUTE, () => {
+      device.storage.failWritesAfter(0);
+      return ACCOUNT;
+    });
+
+    const { data } = await confirmRecoveryCode(app.session.api, app.values, 'NEW');
+
+    expect(data).toEqual(ACCOUNT);
+  });
+});
+
+it('publishes an account change that the storage cannot cache', async () => {
+  await storeSession(device, createAccount({ protection: 'off' }));
+  app = await startServices(device);
+  device.storage.failWritesAfter(0);
+
+  app.session.updateAccount(ACCOUNT);
+
+  expect(getState().session.account.protection).toBe('on');
 });
 
 it('keeps an account change over an older refresh that arrives later', async () => {

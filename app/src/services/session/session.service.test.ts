@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { createMemoryDevice } from '../../../test/memory-device';
 import { createMoodEntry } from '../../../test/mood-entry';
@@ -16,7 +17,6 @@ const ACCOUNT = createAccount();
 const OTHER_ACCOUNT = createAccount({ id: 'other-id', email: 'other@example.com' });
 const SIGNED_OUT = { status: 'signed-out', reason: null, email: null };
 const DRAFT = defineAccountValue('draft', z.string());
-const DAY_MS = 24 * 60 * 60_000;
 
 let device;
 let server;
@@ -128,8 +128,8 @@ describe('signing in', () => {
 
 describe('renewal', () => {
   it.each([
-    [DAY_MS - 1, 'stored-token'],
-    [DAY_MS, 'renewed-token'],
+    [millisecondsInDay - 1, 'stored-token'],
+    [millisecondsInDay, 'renewed-token'],
   ])('after %i ms uses %s', async (ageMs, expectedToken) => {
     await storeSession(device);
     server.setHandler('POST /auth/renew', () => ({ session_token: 'renewed-token' }));

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
 import { createSerialQueue } from '@/lib/events/serial-queue';
 import { createApiClient, getData, type ApiClient, type Fetch } from '../api/client';
@@ -13,7 +14,7 @@ import {
 } from './pending-approval';
 import { sendRevocations } from './revocation-queue';
 
-const RENEWAL_INTERVAL_MS = 24 * 60 * 60_000;
+const RENEWAL_INTERVAL_MS = millisecondsInDay;
 // Allows a row of several megabytes on a slow connection.
 const SYNC_TIMEOUT_MS = 120_000;
 

@@ -40,3 +40,14 @@ it('sees a write made through another store on the same storage', () => {
 
   expect(values.get(DRAFT)).toEqual({ text: 'From a background task' });
 });
+
+it.each([
+  ['chat/draft/', true],
+  ['labs/', false],
+])('has a value under the prefix %s: %p', (prefix, expected) => {
+  const values = createValueStore(openInstance());
+
+  values.set(defineAccountValue('chat/draft/a', z.string()), 'Hello');
+
+  expect(values.hasPrefix(prefix)).toBe(expected);
+});

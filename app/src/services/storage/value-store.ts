@@ -41,6 +41,8 @@ export interface ValueStore<Scope extends ValueScope> {
   /** Throws StorageWriteError when the write fails. */
   set<Value>(key: ValueKey<Scope, Value>, value: Value): void;
   remove(key: ValueKey<Scope, unknown>): void;
+  /** Whether any value's name starts with `namePrefix`. It lists every key of the storage. */
+  hasPrefix(namePrefix: string): boolean;
   /** Removes every value whose name starts with `namePrefix`. */
   removeByPrefix(namePrefix: string): void;
   subscribe(listener: () => void): () => void;
@@ -52,6 +54,11 @@ export function createValueStore<Scope extends ValueScope>(
   const changes = createEmitter();
   const parsedValues = new Map<string, { text: string | undefined; value: unknown }>();
   const getStorageKey = ({ name }: { name: string }) => `value/${name}`;
+
+  function listStorageKeys(namePrefix: string): string[] {
+    const keyPrefix = getStorageKey({ name: namePrefix });
+    return storage.getAllKeys().filter((key) => key.startsWith(keyPrefix));
+  }
 
   return {
     get<Value>(key: ValueKey<Scope, Value>) {
@@ -73,10 +80,9 @@ export function createValueStore<Scope extends ValueScope>(
       parsedValues.delete(key.name);
       changes.emit();
     },
+    hasPrefix: (namePrefix) => listStorageKeys(namePrefix).length > 0,
     removeByPrefix(namePrefix) {
-      const keyPrefix = getStorageKey({ name: namePrefix });
-      const keys = storage.getAllKeys().filter((key) => key.startsWith(keyPrefix));
-      keys.forEach((key) => storage.remove(key));
+      listStorageKeys(namePrefix).forEach((key) => storage.remove(key));
       changes.emit();
     },
     subscribe: changes.subscribe,

@@ -6,7 +6,7 @@ import { IntroCard } from '@/components/IntroCard';
 import { StepLayout } from '@/layouts/Step.layout';
 import { normalizeRecoveryCode } from '@/lib/account/recovery-code';
 import { getErrorMessage } from '@/services/api/error-messages';
-import { saveKnownRecoveryCode } from '@/services/session/known-recovery-code';
+import { confirmRecoveryCode } from '@/services/session/known-recovery-code';
 import { useAccountValueStore } from '@/stores/values';
 
 import { useAccountMutation } from '../hooks/useAccountMutation';
@@ -20,12 +20,7 @@ interface ConfirmCodeStepProps {
 export function ConfirmCodeStep({ issuedCode, onBack, onConfirmed }: ConfirmCodeStepProps) {
   const values = useAccountValueStore();
   const form = useRecoveryCodeForm();
-  const confirmation = useAccountMutation(async (api) => {
-    const body = { recovery_code: issuedCode };
-    const reply = await api.POST('/account/recovery-code/confirm', { body });
-    saveKnownRecoveryCode(values, issuedCode);
-    return reply;
-  });
+  const confirmation = useAccountMutation((api) => confirmRecoveryCode(api, values, issuedCode));
   const showFieldError = (message: string) => form.setError('recoveryCode', { message });
   const confirmCode = form.handleSubmit(({ recoveryCode }) => {
     // Compared here, so that a mistyped copy is reported without a request.

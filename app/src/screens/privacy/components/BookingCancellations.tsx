@@ -4,13 +4,15 @@ import TestTubes from 'lucide-react-native/icons/test-tubes';
 
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { Notice } from '@/components/feedback/Notice';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { SectionHeader } from '@/components/SectionHeader';
 import { formatRefundQuote, formatTestNames } from '@/lib/labs/labels';
 import { formatSlotDate } from '@/lib/labs/slots';
 import { formatCount } from '@/lib/numbers/format';
 import type { Schemas } from '@/services/api/types';
 
 import { useDeletionPreview } from '../hooks/useDeletionPreview';
-import { StatementList } from './StatementList';
 
 /** Returns a sentence with a leading space, or an empty string when nothing would be cancelled. */
 export function describeCancellations(preview: Schemas['DeletionPreview'] | undefined): string {
@@ -35,15 +37,20 @@ export function BookingCancellations() {
   return (
     <>
       {data.cancellations.length > 0 && (
-        <StatementList
-          title="Lab visits that will be cancelled"
-          icon={TestTubes}
-          color="calm"
-          statements={data.cancellations.map(({ booking, quote }) => ({
-            title: formatTestNames(booking.tests),
-            detail: `${formatSlotDate(booking)}\n${formatRefundQuote(quote)}`,
-          }))}
-        />
+        <>
+          <SectionHeader isSmall title="Lab visits that will be cancelled" />
+          <ListGroup>
+            {data.cancellations.map(({ booking, quote }) => (
+              <ListRow
+                key={booking.id}
+                icon={TestTubes}
+                color="calm"
+                title={formatTestNames(booking.tests)}
+                subtitle={`${formatSlotDate(booking)}\n${formatRefundQuote(quote)}`}
+              />
+            ))}
+          </ListGroup>
+        </>
       )}
       {data.in_progress_count > 0 && (
         <Notice

@@ -3,37 +3,28 @@ import { format } from 'date-fns';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
+import { StatusPage } from '@/components/account/StatusPage';
 import { RequestError } from '@/components/feedback/RequestError';
 import { StateCard } from '@/components/feedback/StateCard';
 import { useToasts } from '@/components/feedback/useToasts';
-import { PageLayout } from '@/layouts/Page.layout';
 import { useAccount, useSessionService } from '@/stores/session';
 
 const formatRemovalDate = (removalAt: string) => format(new Date(removalAt), 'd MMMM yyyy');
-
-function CenteredPage({ children }: { children: ReactNode }) {
-  return (
-    <PageLayout>
-      <View className="flex-1 justify-center gap-3">{children}</View>
-    </PageLayout>
-  );
-}
 
 /** Confirms a deletion request once, in place of `children`. */
 export function GoodbyeGate({ removalAt, children }: { removalAt?: string; children: ReactNode }) {
   const [isDismissed, setIsDismissed] = useState(false);
   if (!removalAt || isDismissed) return children;
   return (
-    <CenteredPage>
+    <StatusPage>
       <StateCard
         icon={Leaf}
         title="Take care"
         message={`You're signed out, and your records are off this phone. Your account will be removed on ${formatRemovalDate(removalAt)}. Until then, you can sign in to keep it.`}
         action={{ label: 'Done', variant: 'secondary', onPress: () => setIsDismissed(true) }}
       />
-    </CenteredPage>
+    </StatusPage>
   );
 }
 
@@ -57,7 +48,7 @@ export function PendingDeletionGate({ children }: { children: ReactNode }) {
     onPress: () => choice.mutate(action),
   });
   return (
-    <CenteredPage>
+    <StatusPage>
       <StateCard
         icon={Undo}
         title="Keep your account?"
@@ -70,6 +61,6 @@ export function PendingDeletionGate({ children }: { children: ReactNode }) {
         }}
       />
       <RequestError error={choice.error} />
-    </CenteredPage>
+    </StatusPage>
   );
 }

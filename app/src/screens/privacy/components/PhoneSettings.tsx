@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import Bug from 'lucide-react-native/icons/bug';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
@@ -17,11 +18,13 @@ import { useCrashReportSetting } from '@/stores/crash-reports';
 import { useDevice } from '@/stores/device';
 import { useAccountValue, useAccountValueStore } from '@/stores/values';
 
-const MINUTE_MS = 60_000;
-const DEFAULT_TIMEOUT_MS = MINUTE_MS;
+const DEFAULT_TIMEOUT_MS = millisecondsInMinute;
 const TIMEOUT_OPTIONS = [
   { value: 0, label: 'At once' },
-  ...[1, 5, 15].map((minutes) => ({ value: minutes * MINUTE_MS, label: `${minutes} min` })),
+  ...[1, 5, 15].map((minutes) => ({
+    value: minutes * millisecondsInMinute,
+    label: `${minutes} min`,
+  })),
 ];
 
 export function PhoneSettings() {
@@ -51,7 +54,7 @@ function describeLock(timeoutMs: number | null, hasPasscode: boolean): string {
   if (timeoutMs === null) return 'Face, fingerprint or passcode';
   if (!hasPasscode) return 'Paused until this phone has a passcode';
   if (timeoutMs === 0) return 'As soon as you leave';
-  return `After ${formatCount(timeoutMs / MINUTE_MS, 'minute')} away`;
+  return `After ${formatCount(timeoutMs / millisecondsInMinute, 'minute')} away`;
 }
 
 function AppLockSetting() {

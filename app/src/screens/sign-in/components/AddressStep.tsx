@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import Building from 'lucide-react-native/icons/building-2';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,10 +7,10 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { EmailField } from '@/components/account/EmailField';
+import { EmployerCodeField } from '@/components/account/EmployerCodeField';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { FieldError } from '@/components/forms/FieldError';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -101,17 +100,13 @@ export function AddressStep({ defaultValues, reason, onSent, onLostMailbox }: Ad
         onSubmitEditing={requestLink}
       />
       {hasEmployerCode && (
-        <FormTextField
+        <EmployerCodeField
           control={control}
           name="employerCode"
           isLabelHidden
-          label="Employer code"
           placeholder="Employer code"
-          hint="We tell your employer nothing about you."
-          icon={Building}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={64}
+          enterKeyHint="send"
+          onSubmitEditing={requestLink}
         />
       )}
       <FieldError message={request.error && getErrorMessage(request.error)} />

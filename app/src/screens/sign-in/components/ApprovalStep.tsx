@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { CodeDisplay } from '@/components/account/CodeDisplay';
+import { StatusPage } from '@/components/account/StatusPage';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { Notice } from '@/components/feedback/Notice';
@@ -22,7 +23,6 @@ import { StepLayout } from '@/layouts/Step.layout';
 import type { PendingApproval } from '@/services/session/pending-approval';
 
 import { useApprovalProgress } from '../hooks/useApprovalProgress';
-import { StatusPage } from './StatusPage';
 
 const DENIED_STATE = {
   icon: ShieldX,

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { View } from 'react-native';
 
+import { StatusPage } from '@/components/account/StatusPage';
 import { AppMark } from '@/components/brand/AppMark';
 import { StateCard } from '@/components/feedback/StateCard';
 import { Text } from '@/components/Text';
@@ -9,7 +10,6 @@ import { getErrorMessage } from '@/services/api/error-messages';
 import { hasErrorCode } from '@/services/api/errors';
 
 import type { SignInLinkState } from '../hooks/useSignInLink';
-import { StatusPage } from './StatusPage';
 
 interface LinkStepProps {
   link: SignInLinkState;

@@ -4,6 +4,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 
 import { RecoveryCodeField, useRecoveryCodeForm } from '@/components/account/RecoveryCodeField';
+import { StatusPage } from '@/components/account/StatusPage';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
@@ -16,8 +17,6 @@ import { hasErrorCode } from '@/services/api/errors';
 import type { PendingApproval } from '@/services/session/pending-approval';
 import type { SignInProof } from '@/services/session/session.service';
 import { useSessionService } from '@/stores/session';
-
-import { StatusPage } from './StatusPage';
 
 interface SecondFactorStepProps {
   proof: SignInProof;

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { AppMark } from '@/components/brand/AppMark';
 import { Glow } from '@/components/Glow';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { Icon } from '@/components/Icon';
 import { MoodFace } from '@/components/mood/MoodFace';
 import type { ColorName } from '@/components/theme/colors';
@@ -19,6 +20,14 @@ const SATELLITES: { icon: LucideIcon; color: ColorName; left: number; top: numbe
 ];
 
 export function SignInIllustration() {
+  // Large text needs the space for the address field.
+  if (useIsLargeText()) {
+    return (
+      <View className="flex-1 items-center justify-end pt-6">
+        <AppMark size={72} />
+      </View>
+    );
+  }
   return (
     <View aria-hidden className="-mx-4 min-h-72 flex-1 items-center justify-center">
       <Glow color="accent" origin="center" />

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useState } from 'react';
 
 import { hasErrorCode } from '@/services/api/errors';
@@ -8,7 +9,7 @@ import { useSessionService } from '@/stores/session';
 
 // An approval usually arrives within minutes, but a request can stay open for days.
 const FAST_POLL_INTERVAL_MS = 2000;
-const FAST_POLL_DURATION_MS = 3 * 60_000;
+const FAST_POLL_DURATION_MS = 3 * millisecondsInMinute;
 const SLOW_POLL_INTERVAL_MS = 15_000;
 
 /** Polls `request` in the foreground until it is answered. An approval signs the device in. */

@@ -1,22 +1,17 @@
 import { useState } from 'react';
-import { z } from 'zod';
 
+import { getChatDraftKey } from '@/services/chat/drafts';
 import { StorageWriteError } from '@/services/storage/errors';
-import { defineAccountValue } from '@/services/storage/value-store';
 import { useAccountValue, useAccountValueStore } from '@/stores/values';
 
-function getDraftKey(consultationId: string) {
-  return defineAccountValue(`chat/draft/${consultationId}`, z.string());
-}
-
 export function useStoredDraft(consultationId: string): string | null {
-  return useAccountValue(getDraftKey(consultationId));
+  return useAccountValue(getChatDraftKey(consultationId));
 }
 
 /** The composer's text, which is stored on each change so that it outlives the screen and the app. */
 export function useDraft(consultationId: string): [string, (text: string) => void] {
   const values = useAccountValueStore();
-  const key = getDraftKey(consultationId);
+  const key = getChatDraftKey(consultationId);
   const [draft, setDraft] = useState(() => values.get(key) ?? '');
 
   function updateDraft(text: string) {

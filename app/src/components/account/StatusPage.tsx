@@ -7,7 +7,7 @@ import { PageLayout } from '@/layouts/Page.layout';
 export function StatusPage({ children }: { children: ReactNode }) {
   return (
     <PageLayout>
-      <View className="flex-1 justify-center">{children}</View>
+      <View className="flex-1 justify-center gap-3">{children}</View>
     </PageLayout>
   );
 }

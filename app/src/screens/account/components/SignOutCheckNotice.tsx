@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -6,7 +5,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { Notice } from '@/components/feedback/Notice';
-import { formatCount } from '@/lib/numbers/format';
 import { hasErrorCode } from '@/services/api/errors';
 import { useAccount } from '@/stores/session';
 
@@ -17,24 +15,6 @@ const FALLBACK_MESSAGES: Record<OfflineFallback, string> = {
   wait: 'If you sign out now with no other phone signed in, getting back in takes 7 days.',
   none: 'Signing out has to wait for a connection, or you could lose your account.',
 };
-
-interface UnsyncedNoticeProps {
-  unsyncedCount: number;
-  isSyncing: boolean;
-}
-
-export function UnsyncedNotice({ unsyncedCount, isSyncing }: UnsyncedNoticeProps) {
-  if (isSyncing) return <Notice icon={RefreshCw} message="Syncing your latest changes first…" />;
-  if (unsyncedCount === 0) return null;
-  const subject = formatCount(unsyncedCount, 'change has', 'changes have');
-  return (
-    <Notice
-      icon={CircleAlert}
-      color="danger"
-      message={`${subject} not synced yet and will be lost. Stay signed in to keep everything.`}
-    />
-  );
-}
 
 export function SignOutCheckNotice({ check }: { check: SignOutCheck }) {
   const hasRecoveryCode = useAccount().protection === 'on';

@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Route from 'lucide-react-native/icons/route';
+import TestTubes from 'lucide-react-native/icons/test-tubes';
+import { useEffect } from 'react';
+
+import { formatCount } from '@/lib/numbers/format';
+import { useHasBookingDraft } from '@/stores/bookings';
+import { useHasUnsentText } from '@/stores/chat';
+import { useUnsavedDraftKey } from '@/stores/check-in-drafts';
+import { useHasActiveRun } from '@/stores/run';
+import { useSyncService, useSyncStatus } from '@/stores/sync';
+
+export interface UnsavedWork {
+  warnings: { icon: LucideIcon; message: string }[];
+  /** True while queued rows are being pushed. `warnings` then leaves them out. */
+  isSyncing: boolean;
+}
+
+/** Starts a sync, and lists what exists only on this device and so is destroyed by a wipe. */
+export function useUnsavedWork(): UnsavedWork {
+  const syncService = useSyncService();
+  useEffect(() => void syncService.syncNow(), [syncService]);
+  const { phase, queuedCount, rejectedCount } = useSyncStatus();
+  const isSyncing = phase === 'syncing' && queuedCount > 0;
+  const unsyncedCount = rejectedCount + (isSyncing ? 0 : queuedCount);
+
+  const hasActiveRun = useHasActiveRun();
+  const hasJournalDraft = useUnsavedDraftKey() !== undefined;
+  const hasUnsentText = useHasUnsentText();
+  const hasBookingDraft = useHasBookingDraft();
+
+  const warnings = [
+    unsyncedCount > 0 && {
+      icon: CloudOff,
+      message: `${formatCount(unsyncedCount, 'change has', 'changes have')} not synced yet and will be lost.`,
+    },
+    hasActiveRun && { icon: Route, message: 'Your run in progress will be lost.' },
+    hasJournalDraft && { icon: NotebookPen, message: 'Your unsaved note will be lost.' },
+    hasUnsentText && { icon: MessageCircle, message: 'Your unsent messages will be lost.' },
+    hasBookingDraft && { icon: TestTubes, message: 'Your unfinished lab booking will be lost.' },
+  ].filter((warning) => warning !== false);
+  return { warnings, isSyncing };
+}

@@ -1,0 +1,69 @@
+import { cn } from 'heroui-native';
+import Check from 'lucide-react-native/icons/check';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { type TrackingModule, useModules } from '@/modules';
+
+const MIN_TILE_WIDTH = 88;
+
+interface ModuleGridProps {
+  enabledIds: string[];
+  onChange: (enabledIds: string[]) => void;
+}
+
+/** One tile per module, so that every choice is visible without scrolling. */
+export function ModuleGrid({ enabledIds, onChange }: ModuleGridProps) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {useModules().map((module) => {
+        const isOn = enabledIds.includes(module.id);
+        const otherIds = enabledIds.filter((id) => id !== module.id);
+        return (
+          <ModuleChoice
+            key={module.id}
+            module={module}
+            isOn={isOn}
+            onPress={() => onChange(isOn ? otherIds : [...otherIds, module.id])}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+interface ModuleChoiceProps {
+  module: TrackingModule;
+  isOn: boolean;
+  onPress: () => void;
+}
+
+function ModuleChoice({ module, isOn, onPress }: ModuleChoiceProps) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      accessibilityHint={module.description}
+      className="min-h-34 grow basis-[30%] items-center gap-2.5 rounded-3xl bg-surface px-1 pt-8 pb-3"
+      style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
+      onPress={onPress}
+    >
+      <IconBadge icon={module.icon} color={module.color} size={48} isSolid={isOn} />
+      <Text className={cn('text-center font-semibold text-sm', !isOn && 'text-muted')}>
+        {module.title}
+      </Text>
+      <View
+        className={cn(
+          'absolute top-2.5 right-2.5 size-5 items-center justify-center rounded-full',
+          isOn ? 'bg-accent' : 'border-[1.5px] border-muted',
+        )}
+      >
+        {isOn && <Icon icon={Check} color="accent-foreground" size={13} />}
+      </View>
+    </Touchable>
+  );
+}
