@@ -188,6 +188,7 @@ test('signing out with unsaved work', async ({ page }) => {
   await page.context().setOffline(true);
   await saveJournal(page, 'Not synced');
   await openYouRow(page, 'Sign out');
+  await expect(page.getByText('Check-in saved')).toHaveCount(0);
   await captureScreen(page, 'sign-out-unsaved');
 
   await pressButton(page, 'Close');

@@ -6,9 +6,8 @@ import { StepLayout } from '@/layouts/Step.layout';
 import { getErrorMessage } from '@/services/api/error-messages';
 
 import { Button } from '../Button';
-import { Card } from '../Card';
-import { StateCard } from '../feedback/StateCard';
 import { useToasts } from '../feedback/useToasts';
+import { IntroCard } from '../IntroCard';
 import { Text } from '../Text';
 import { SHORT_CODE_LENGTH, ShortCodeField } from './ShortCodeField';
 
@@ -69,16 +68,19 @@ export function MailCodeStep({
         </>
       }
     >
-      <StateCard icon={MailCheck} title="Check your e-mail" message={message} />
-      <Card>
-        {prompt ? <Text variant="label">{prompt}</Text> : null}
+      <IntroCard icon={MailCheck} title="Check your e-mail" message={message}>
+        {prompt ? (
+          <Text variant="label" className="border-t border-separator pt-3">
+            {prompt}
+          </Text>
+        ) : null}
         <ShortCodeField
           label="Code from the e-mail"
           value={code}
           error={submission.error && getErrorMessage(submission.error)}
           onChange={changeCode}
         />
-      </Card>
+      </IntroCard>
     </StepLayout>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { type TrackingModule, useModules } from '@/modules';
 
-const MIN_TILE_WIDTH = 88;
+const MIN_TILE_WIDTH = 86;
 
 interface ModuleGridProps {
   enabledIds: string[];

@@ -63,11 +63,11 @@ function ThemePreview({ theme }: { theme: 'light' | 'dark' }) {
       <View className="flex-1 gap-1.5 bg-background p-2">
         <View className="h-1.5 w-1/2 rounded-full bg-foreground" />
         <View className="flex-1 flex-row items-end gap-1 rounded-lg bg-surface p-1.5">
-          <View className="h-1/2 flex-1 rounded-sm bg-mood" />
-          <View className="h-full flex-1 rounded-sm bg-sleep" />
-          <View className="h-3/4 flex-1 rounded-sm bg-movement" />
+          <View className="h-1/2 flex-1 rounded-sm bg-score-2" />
+          <View className="h-full flex-1 rounded-sm bg-score-4" />
+          <View className="h-3/4 flex-1 rounded-sm bg-score-3" />
         </View>
-        <View className="h-3.5 rounded-full bg-accent" />
+        <View className="h-3.5 rounded-full bg-score-5" />
       </View>
     </ScopedTheme>
   );
