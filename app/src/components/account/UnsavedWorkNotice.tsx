@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 
 import { Notice } from '../feedback/Notice';
-import { Icon } from '../Icon';
+import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
 import type { UnsavedWork } from './useUnsavedWork';
 
@@ -17,7 +17,7 @@ export function UnsavedWorkNotice({ warnings, isSyncing }: UnsavedWork) {
           </Text>
           {warnings.map(({ icon, message }) => (
             <View key={message} className="flex-row items-center gap-2.5">
-              <Icon icon={icon} color="danger" size={18} />
+              <InlineIcon icon={icon} color="danger" size={18} />
               <Text className="flex-1 text-sm">{message}</Text>
             </View>
           ))}
