@@ -7,7 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from dayleaf.habits.entities import HABIT, HABIT_CHECK, HabitCheckData, HabitData, HabitSchedule
-from dev.sample_data.year import SampleRow, SampleYear, generate_uuid
+from dev.sample_data.year import SampleDay, SampleRow, SampleYear, generate_uuid
 
 EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
 # The change in the probability of a check per point of wellbeing.
@@ -50,14 +50,18 @@ def generate_rows(year: SampleYear, random: Random) -> Iterator[SampleRow]:
         )
         yield SampleRow(HABIT, habit_id, data)
         for day in year.days:
-            begun = [schedule for schedule in schedules if schedule.effective_from <= day.date]
-            if not begun or day.date.isoweekday() not in begun[-1].weekdays:
-                continue
-            probability = habit.check_probability + WELLBEING_EFFECT * day.wellbeing
-            age = (year.today - day.date).days
-            is_checked = age <= habit.unbroken_day_count or random.random() < probability
-            if day.date == year.today:
-                is_checked = habit.is_checked_today
-            if is_checked:
+            if is_scheduled(schedules, day) and decide_check(habit, day, random):
                 check = HabitCheckData(habit_id=UUID(habit_id), date=day.date)
                 yield SampleRow(HABIT_CHECK, f"{habit_id}:{day.date}", check)
+
+
+def is_scheduled(schedules: list[HabitSchedule], day: SampleDay) -> bool:
+    started = [schedule for schedule in schedules if schedule.effective_from <= day.date]
+    return bool(started) and day.date.isoweekday() in started[-1].weekdays
+
+
+def decide_check(habit: SampleHabit, day: SampleDay, random: Random) -> bool:
+    if day.days_ago == 0:
+        return habit.is_checked_today
+    probability = habit.check_probability + WELLBEING_EFFECT * day.wellbeing
+    return day.days_ago <= habit.unbroken_day_count or random.random() < probability

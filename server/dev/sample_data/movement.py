@@ -22,6 +22,7 @@ LAST_SECONDS_PER_KM = 335
 # The latest short run is the fastest, so that Recent always shows a record.
 RECORD_SECONDS_PER_KM = 318
 SKIP_PROBABILITY = 0.25
+UNSKIPPED_DAY_COUNT = 14
 # Days before today, modulo 7.
 SHORT_RUN_OFFSET, TYPED_WORKOUT_OFFSET, LONG_RUN_OFFSET = 1, 3, 4
 # Type, minutes and kcal per minute.
@@ -48,8 +49,8 @@ def generate_rows(year: SampleYear, random: Random) -> Iterator[SampleRow]:
 
 
 def generate_workout(year: SampleYear, day: SampleDay, random: Random) -> WorkoutData | None:
-    days_ago = (year.today - day.date).days
-    if days_ago > 14 and random.random() < SKIP_PROBABILITY:
+    days_ago = day.days_ago
+    if days_ago > UNSKIPPED_DAY_COUNT and random.random() < SKIP_PROBABILITY:
         return None
     start = year.get_local_time(day, random.choice((7.0, 7.5, 8.5, 18.0)) + random.random() / 2)
     if days_ago % 7 == TYPED_WORKOUT_OFFSET:

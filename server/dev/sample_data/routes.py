@@ -16,6 +16,8 @@ MAX_STEP_METERS = 200
 OUTLINE_SIZE = 100
 
 Point = tuple[float, float]
+# Metres and seconds from the start of a run.
+Progress = tuple[float, float]
 
 # The corners of each loop, in blocks east and north of the origin.
 SHORT_LOOPS: tuple[Sequence[Point], ...] = (
@@ -42,10 +44,10 @@ def _interpolate(start: Point, end: Point, fraction: float) -> Point:
 def project_loop(corners: Sequence[Point]) -> list[Point]:
     """Return the loop in metres east and north, with its corners cut as a runner cuts them."""
     points = [corners[0]]
-    for previous, corner, following in zip(corners, corners[1:], corners[2:], strict=False):
+    for previous, corner, next_corner in zip(corners, corners[1:], corners[2:], strict=False):
         points += [
             _interpolate(corner, neighbour, CORNER_CUT_BLOCKS / dist(corner, neighbour))
-            for neighbour in (previous, following)
+            for neighbour in (previous, next_corner)
         ]
     return [
         (
@@ -79,14 +81,13 @@ def _build_outline(line: Sequence[Point]) -> list[list[int]]:
     return [[x, y] for x, y in zip(scale_values(xs), scale_values(ys), strict=True)]
 
 
-def _find_best_effort(samples: Sequence[Point], meters: int) -> int | None:
-    """`samples` are (metres, seconds) from the start."""
-    times = []
+def _find_best_effort(samples: Sequence[Progress], meters: int) -> int | None:
+    durations = []
     for start_meters, start_seconds in samples:
         end = next((end for end in samples if end[0] - start_meters >= meters), None)
         if end:
-            times.append(round((end[1] - start_seconds) * meters / (end[0] - start_meters)))
-    return min(times, default=None)
+            durations.append(round((end[1] - start_seconds) * meters / (end[0] - start_meters)))
+    return min(durations, default=None)
 
 
 def generate_route(
@@ -94,7 +95,7 @@ def generate_route(
 ) -> tuple[list[RoutePoint], RouteSummary, float]:
     """Return a run along `line` from `start_time` in epoch milliseconds, and its metres."""
     points = _subdivide_line(line)
-    samples: list[Point] = [(0, 0)]
+    samples: list[Progress] = [(0, 0)]
     drift = 0.05
     for start, end in pairwise(points):
         meters = dist(start, end)

@@ -9,11 +9,11 @@ from dev.sample_data.year import SampleRow, SampleYear, generate_uuid, get_utc_o
 UNLOGGED_NIGHT_PROBABILITY = 0.07
 USUAL_DURATION_HOURS = 7.3
 HOURS_PER_WELLBEING_POINT = 0.9
-STEPS_PER_HOUR = 12
+FIVE_MINUTE_INTERVALS_PER_HOUR = 12
 
 
 def round_to_five_minutes(hours: float) -> float:
-    return round(hours * STEPS_PER_HOUR) / STEPS_PER_HOUR
+    return round(hours * FIVE_MINUTE_INTERVALS_PER_HOUR) / FIVE_MINUTE_INTERVALS_PER_HOUR
 
 
 def generate_rows(year: SampleYear, random: Random) -> Iterator[SampleRow]:

@@ -32,11 +32,11 @@ class Measurement(NamedTuple):
     source: Literal["manual", "camera"] = "manual"
 
 
-def generate_measurements(day: SampleDay, days_ago: int, random: Random) -> Iterator[Measurement]:
+def generate_measurements(day: SampleDay, random: Random) -> Iterator[Measurement]:
     if random.random() < 0.5:
-        weight = random.gauss(CURRENT_WEIGHT_KG + DAILY_WEIGHT_LOSS_KG * days_ago, 0.2)
+        weight = random.gauss(CURRENT_WEIGHT_KG + DAILY_WEIGHT_LOSS_KG * day.days_ago, 0.2)
         yield Measurement("weight", 7.5, "after_waking", round(weight, 1))
-    if days_ago == 0 or random.random() < 0.4:
+    if day.days_ago == 0 or random.random() < 0.4:
         systolic = random.gauss(119 - 3 * day.wellbeing, 4)
         diastolic = random.gauss(0.64 * systolic, 2)
         yield Measurement("bp", 8.2, "resting", round(systolic), round(diastolic))
@@ -54,7 +54,7 @@ def generate_measurements(day: SampleDay, days_ago: int, random: Random) -> Iter
 
 def generate_rows(year: SampleYear, random: Random) -> Iterator[SampleRow]:
     for day in year.days:
-        for measurement in generate_measurements(day, (year.today - day.date).days, random):
+        for measurement in generate_measurements(day, random):
             local_time = year.get_local_time(day, measurement.hours + random.uniform(0, 0.3))
             data = VitalReadingData(
                 type=measurement.type,

@@ -23,6 +23,7 @@ class SampleRow(NamedTuple):
 @dataclass(frozen=True)
 class SampleDay:
     date: date
+    days_ago: int
     # The day's deviation from the usual mood, in score points; its standard deviation is 0.6.
     wellbeing: float
 
@@ -42,7 +43,7 @@ class SampleYear:
         wellbeing = 0.0
         for days_ago in reversed(range(DAY_COUNT)):
             wellbeing = WELLBEING_AUTOCORRELATION * wellbeing + random.gauss(0, 0.52)
-            self.days.append(SampleDay(self.today - timedelta(days=days_ago), wellbeing))
+            self.days.append(SampleDay(self.today - timedelta(days=days_ago), days_ago, wellbeing))
 
     def get_local_time(self, day: SampleDay, hours: float) -> datetime:
         """Return the wall-clock time `hours` after the start of `day`, to the minute."""
