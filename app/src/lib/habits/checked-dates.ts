@@ -44,6 +44,10 @@ export class CheckedDates {
     return index < 0 ? undefined : shiftDate('1970-01-01', this.startDay + index);
   }
 
+  equals(other: CheckedDates): boolean {
+    return this.startDay === other.startDay && this.flags === other.flags;
+  }
+
   has(date: string): boolean {
     return this.hasEpochDay(toEpochDay(date));
   }

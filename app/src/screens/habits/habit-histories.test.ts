@@ -111,3 +111,10 @@ test('a summary that an earlier release stored as a list of dates is recomputed'
 
   expect(listHabitHistories(restart().records, TODAY)[0].currentStreak).toBe(2);
 });
+
+test('a streak ends when a day passes unchecked, with no write', () => {
+  const { records } = createFixture(createDailyHabit('2027-01-10'), ['2027-01-10']);
+  listHabitHistories(records, TODAY);
+
+  expect(listHabitHistories(records, '2027-01-12')[0].currentStreak).toBe(0);
+});

@@ -24,7 +24,7 @@ import {
 
 export type { RowWrite };
 
-export interface TableChange {
+interface TableChange {
   /** The months whose records changed. Empty when only sync state did. */
   months: ReadonlySet<string>;
 }

@@ -7,7 +7,7 @@ import { createStorageHandle } from './storage-handle';
 
 const DEVICE_INSTANCE_ID = 'device';
 
-export type ValueScope = 'account' | 'device';
+type ValueScope = 'account' | 'device';
 
 /** Erasing a module removes the values under its id, so any value that holds its data goes there. */
 type AccountValueName =
