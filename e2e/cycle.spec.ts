@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, pullRecords, signIn, signInAsNewMember, test, type TestRecord } from './support';
+import { createPeriodDay } from './support/cycle';
 import { finishOnboarding } from './support/onboarding';
-
-function createPeriodDay(date: string): TestRecord {
-  const data = { date, flow: 'medium' as const, symptoms: [], bbt_c: null, ovulation_test: null };
-  return { entity: 'cycle_day', id: date, data };
-}
 
 async function openCycle(page: Page, now: string, records: TestRecord[]) {
   await page.clock.install({ time: new Date(now) });
@@ -51,6 +47,53 @@ test('pregnancy mode shows the weeks in place of estimates', async ({ page }) =>
 
   await expect(page.getByText('7 weeks', { exact: true })).toBeVisible();
   await expect(page.getByText('Next period')).toHaveCount(0);
+});
+
+test('a double tap turns pregnancy mode on once', async ({ page }) => {
+  const email = await openCycle(page, '2026-02-20T17:00:00Z', []);
+  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+
+  await page.getByRole('button', { name: 'Turn on' }).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+
+  await expect.poll(() => pullRecords(email, 'pregnancy')).toHaveLength(1);
+});
+
+test('closing pregnancy mode asks before a changed due date is lost', async ({ page }) => {
+  await openCycle(page, '2026-02-20T17:00:00Z', []);
+  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await page.getByLabel('Due date').fill('2026-07-30');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+});
+
+test('turning pregnancy mode off can be undone', async ({ page }) => {
+  const data = { due_date: '2026-10-08', active: true, ended_on: null };
+  await page.clock.install({ time: new Date('2026-02-20T17:00:00Z') });
+  await signInAsNewMember(page, { modules: ['cycle'], records: [{ entity: 'pregnancy', data }] });
+  await page.getByRole('button', { name: /^Pregnancy/ }).click();
+  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await page.getByRole('button', { name: 'Turn off pregnancy mode' }).click();
+  await page.getByRole('button', { name: 'Turn off', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByText('7 weeks', { exact: true })).toBeVisible();
+});
+
+test('a cleared day comes back with Undo', async ({ page }) => {
+  await openCycle(page, '2026-03-10T17:00:00Z', [createPeriodDay('2026-03-01')]);
+  await page.getByRole('button', { name: /^1 March/ }).click();
+  await page.getByRole('button', { name: 'Clear day' }).click();
+  await expect(page.getByText('Start from your latest period')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByRole('button', { name: '1 March, Period, logged' })).toBeVisible();
 });
 
 test('deleting an ended pregnancy record brings the estimates back', async ({ page }) => {

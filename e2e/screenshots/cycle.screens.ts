@@ -1,4 +1,5 @@
 import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+import { createPeriodDay } from '../support/cycle';
 
 test('cycle', async ({ page }) => {
   await signInWithSampleData(page);
@@ -6,10 +7,20 @@ test('cycle', async ({ page }) => {
   await captureScreen(page, 'cycle', { fullHeight: true });
 
   await page.getByRole('button', { name: 'Log today' }).click();
+  await page.getByRole('checkbox', { name: 'Light' }).click();
   await page.getByRole('checkbox', { name: 'Tiredness' }).click();
   await page.getByRole('textbox', { name: 'Basal temperature' }).fill('3.6');
   await page.getByRole('button', { name: 'Save day' }).click();
   await captureScreen(page, 'cycle-day-error');
+});
+
+test('a late period', async ({ page }) => {
+  await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
+  const records = ['2026-02-07', '2026-02-08', '2026-02-09'].map(createPeriodDay);
+  await signInAsNewMember(page, { modules: ['cycle'], records });
+  await page.getByRole('button', { name: /^Cycle/ }).click();
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await captureScreen(page, 'cycle-late', { fullHeight: true });
 });
 
 test('first use and pregnancy', async ({ page }) => {

@@ -20,6 +20,12 @@ export function hasFlow({ flow }: { flow: string | null }): boolean {
   return flow !== null && flow !== 'none';
 }
 
+export function listFlowDates(
+  days: readonly { data: { date: string; flow: string | null } }[],
+): string[] {
+  return days.filter(({ data }) => hasFlow(data)).map(({ data }) => data.date);
+}
+
 /** Groups yyyy-MM-dd dates, in any order, into periods, oldest first. */
 export function findPeriods(flowDates: string[]): Period[] {
   const periods: Period[] = [];

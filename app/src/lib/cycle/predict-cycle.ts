@@ -6,6 +6,7 @@ const DEFAULT_CYCLE_LENGTH = 28;
 const MINIMUM_CYCLE_COUNT = 2;
 const AVERAGED_CYCLE_COUNT = 6;
 const LUTEAL_DAY_COUNT = 14;
+const EXPECTED_PERIOD_DAY_COUNT = 5;
 
 export interface CyclePrediction {
   lastStart: string;
@@ -43,4 +44,15 @@ export function predictCycle(
     fertileStart: shiftDate(ovulation, -5),
     fertileEnd: shiftDate(ovulation, 1),
   };
+}
+
+export function isFertileDate(
+  { fertileStart, fertileEnd }: CyclePrediction,
+  date: string,
+): boolean {
+  return date >= fertileStart && date <= fertileEnd;
+}
+
+export function isExpectedPeriodDate({ nextStart }: CyclePrediction, date: string): boolean {
+  return date >= nextStart && date < shiftDate(nextStart, EXPECTED_PERIOD_DAY_COUNT);
 }

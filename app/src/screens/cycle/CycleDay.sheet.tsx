@@ -17,13 +17,7 @@ import { useProfile } from '@/stores/profile';
 import { useRecordStore } from '@/stores/records';
 
 import { ChipGroup } from './components/ChipGroup';
-
-const FLOW_OPTIONS = [
-  { value: 'none', label: 'None' },
-  { value: 'light', label: 'Light' },
-  { value: 'medium', label: 'Medium' },
-  { value: 'heavy', label: 'Heavy' },
-] as const;
+import { FlowPicker } from './components/FlowPicker';
 
 const TEST_OPTIONS = [
   { value: 'negative', label: 'Negative' },
@@ -87,11 +81,12 @@ export function CycleDaySheet() {
       }
       footer={<Button label="Save day" isDisabled={isEmpty && !saved} onPress={saveDay} />}
     >
+      <FlowPicker value={day.flow} onChange={(flow) => setDay({ ...day, flow })} />
       <ChipGroup
-        title="Period flow"
-        options={FLOW_OPTIONS}
-        selectedValues={[day.flow]}
-        onToggle={(flow) => setDay({ ...day, flow: flow === day.flow ? null : flow })}
+        title="Symptoms"
+        options={SYMPTOM_OPTIONS}
+        selectedValues={day.symptoms}
+        onToggle={(symptom) => setDay({ ...day, symptoms: toggleItem(day.symptoms, symptom) })}
       />
       <TextField
         label="Basal temperature"
@@ -104,12 +99,6 @@ export function CycleDaySheet() {
           setTemperatureText(text);
           setTemperatureError(undefined);
         }}
-      />
-      <ChipGroup
-        title="Symptoms"
-        options={SYMPTOM_OPTIONS}
-        selectedValues={day.symptoms}
-        onToggle={(symptom) => setDay({ ...day, symptoms: toggleItem(day.symptoms, symptom) })}
       />
       <ChipGroup
         title="Ovulation test"

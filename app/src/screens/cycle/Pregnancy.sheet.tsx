@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
-import { useToasts } from '@/components/feedback/useToasts';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
@@ -24,30 +23,26 @@ export function PregnancySheet() {
   const { random } = useDevice();
   const { current, pregnancy } = useCycle();
   const [saved] = useState(pregnancy);
-  const [dueDate, setDueDate] = useState(
+  const [id] = useState(() => saved?.id ?? random.createUuid());
+  const [initialDueDate] = useState(
     saved?.data.due_date ?? shiftDate(current?.lastStart ?? today, PREGNANCY_DAY_COUNT),
   );
+  const [dueDate, setDueDate] = useState(initialDueDate);
   const [isEnding, setIsEnding] = useState(false);
   const [endDate, setEndDate] = useState(today);
-  const { saveRecord } = useRecordActions();
-  const { showMessage } = useToasts();
+  const { saveRecord, saveRecordWithUndo } = useRecordActions();
   const closeForm = useCloseForm();
 
   function savePregnancy() {
     const data = { due_date: dueDate, active: true, ended_on: null };
-    if (saveRecord('pregnancy', saved?.id ?? random.createUuid(), data, 'Due date saved'))
-      closeForm();
+    if (saveRecord('pregnancy', id, data, 'Due date saved')) closeForm();
   }
 
   if (saved && isEnding) {
-    const { id, data } = saved;
+    const { data } = saved;
     const endPregnancy = () => {
-      if (!saveRecord('pregnancy', id, { ...data, active: false, ended_on: endDate })) return;
-      showMessage('Pregnancy mode is off', {
-        label: 'Undo',
-        onPress: () => saveRecord('pregnancy', id, data),
-      });
-      closeForm();
+      const endedData = { ...data, active: false, ended_on: endDate };
+      if (saveRecordWithUndo('pregnancy', id, endedData, 'Pregnancy mode is off')) closeForm();
     };
     return (
       <SheetLayout
@@ -72,6 +67,7 @@ export function PregnancySheet() {
   return (
     <SheetLayout
       title="Pregnancy mode"
+      hasUnsavedChanges={dueDate !== initialDueDate}
       action={
         saved && (
           <DeleteRecordButton

@@ -1,6 +1,6 @@
 import Flower from 'lucide-react-native/icons/flower';
 
-import { findPeriods, hasFlow, MAXIMUM_CYCLE_LENGTH } from '@/lib/cycle/periods';
+import { findPeriods, listFlowDates, MAXIMUM_CYCLE_LENGTH } from '@/lib/cycle/periods';
 import { countDaysBetween, listDates, shiftDate } from '@/lib/time/calendar';
 import type { MoodFactor } from '@/modules';
 import type { RecordStore } from '@/services/records/record-store';
@@ -12,9 +12,7 @@ export function listCycleMoodFactors(
   toDate: string,
 ): MoodFactor[] {
   const days = store.listRange('cycle_day', shiftDate(fromDate, -MAXIMUM_CYCLE_LENGTH), toDate);
-  const periods = findPeriods(
-    days.filter(({ data }) => hasFlow(data)).map(({ data }) => data.date),
-  );
+  const periods = findPeriods(listFlowDates(days));
   const presenceByDate = new Map<string, boolean>();
   periods.forEach(({ start, end }, index) => {
     const lastDate = periods[index + 1]?.start ?? toDate;

@@ -6,29 +6,26 @@ import { Card } from '@/components/Card';
 import { MonthCalendar } from '@/components/MonthCalendar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import type { CurrentCycle } from '@/lib/cycle/cycle-history';
 import { hasFlow } from '@/lib/cycle/periods';
-import { getMonth, getMonthRange, shiftDate } from '@/lib/time/calendar';
+import { isExpectedPeriodDate, isFertileDate } from '@/lib/cycle/predict-cycle';
+import { getMonth, getMonthRange } from '@/lib/time/calendar';
 import { formatDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 import { useRecordsInRange } from '@/stores/records';
 
-import type { CurrentCycle } from '../hooks/useCycle';
-
-const ESTIMATED_PERIOD_DAY_COUNT = 5;
-
 const MARKS = {
-  period: { label: 'Period', className: 'border-cycle bg-cycle' },
-  expected: { label: 'Estimated period', className: 'border-cycle border-dashed' },
-  fertile: { label: 'Estimated fertile window', className: 'border-calm' },
+  period: { label: 'Period', className: 'bg-cycle' },
+  expected: { label: 'Estimated period', className: 'border-2 border-cycle border-dashed' },
+  fertile: { label: 'Estimated fertile window', className: 'bg-calm opacity-25' },
 };
+const LOGGED_DOT_CLASS_NAME = 'size-1 rounded-full bg-muted';
 
 function getEstimatedMark(date: string, cycle: CurrentCycle | null, today: string) {
   if (!cycle) return null;
-  if (date >= cycle.fertileStart && date <= cycle.fertileEnd) return MARKS.fertile;
-  const isExpected =
-    date >= cycle.nextStart && date < shiftDate(cycle.nextStart, ESTIMATED_PERIOD_DAY_COUNT);
-  return isExpected && date >= today ? MARKS.expected : null;
+  if (isFertileDate(cycle, date)) return MARKS.fertile;
+  return date >= today && isExpectedPeriodDate(cycle, date) ? MARKS.expected : null;
 }
 
 export function CycleCalendar({ cycle }: { cycle: CurrentCycle | null }) {
@@ -50,17 +47,16 @@ export function CycleCalendar({ cycle }: { cycle: CurrentCycle | null }) {
         onPress={() => navigation.navigate('CycleDay', { date })}
         className="h-11 w-full items-center opacity-100"
       >
-        <View
-          className={cn(
-            'size-9 items-center justify-center rounded-full border-2 border-transparent',
-            date === today && 'bg-inset',
-            mark?.className,
+        <View className="size-8.5 items-center justify-center">
+          <View className={cn('absolute inset-0 rounded-full', mark?.className)} />
+          {date === today && (
+            <View className="absolute -inset-0.75 rounded-full border-2 border-foreground" />
           )}
-        >
           <Text
             maxFontSizeMultiplier={1.2}
             className={cn(
-              date > today && 'text-muted',
+              'tabular-nums',
+              date > today && !mark && 'text-muted',
               date === today && 'font-bold',
               isPeriodDay && 'font-semibold text-accent-foreground',
             )}
@@ -68,7 +64,7 @@ export function CycleCalendar({ cycle }: { cycle: CurrentCycle | null }) {
             {Number(date.slice(8))}
           </Text>
         </View>
-        {day && !isPeriodDay && <View className="mt-0.5 size-1 rounded-full bg-muted" />}
+        {day && !isPeriodDay && <View className={cn('mt-1.25', LOGGED_DOT_CLASS_NAME)} />}
       </Touchable>
     );
   }
@@ -76,14 +72,23 @@ export function CycleCalendar({ cycle }: { cycle: CurrentCycle | null }) {
   return (
     <Card>
       <MonthCalendar month={month} onMonthChange={setMonth} renderDay={renderDay} />
-      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1.5 border-separator border-t pt-3">
         {Object.values(MARKS).map(({ label, className }) => (
-          <View key={label} className="flex-row items-center gap-1.5">
-            <View className={cn('size-3.5 rounded-full border-2', className)} />
-            <Text variant="caption">{label}</Text>
-          </View>
+          <MarkKey key={label} label={label} className={cn('size-3.5 rounded-full', className)} />
         ))}
+        <MarkKey label="Logged" className={LOGGED_DOT_CLASS_NAME} />
       </View>
     </Card>
+  );
+}
+
+function MarkKey({ label, className }: { label: string; className?: string }) {
+  return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      <View className={className} />
+      <Text variant="caption" className="shrink">
+        {label}
+      </Text>
+    </View>
   );
 }

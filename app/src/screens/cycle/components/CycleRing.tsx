@@ -3,17 +3,17 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/Text';
 import { type ColorName, useColors } from '@/components/theme/colors';
+import type { CurrentCycle } from '@/lib/cycle/cycle-history';
+import { isFertileDate } from '@/lib/cycle/predict-cycle';
 import { shiftDate } from '@/lib/time/calendar';
 
-import type { CurrentCycle } from '../hooks/useCycle';
-
-const SIZE = 232;
-const RADIUS = 102;
+const SIZE = 252;
+const RADIUS = 112;
 const MAXIMUM_DOT_RADIUS = 7;
 
 function getDayColor(date: string, cycle: CurrentCycle): ColorName {
   if (date <= cycle.periodEnd) return 'cycle';
-  return date >= cycle.fertileStart && date <= cycle.fertileEnd ? 'calm' : 'muted';
+  return isFertileDate(cycle, date) ? 'calm' : 'muted';
 }
 
 /** One dot per day of the cycle, clockwise from the top, with a ring around today. */

@@ -1,13 +1,12 @@
-import Droplet from 'lucide-react-native/icons/droplet';
-import Sprout from 'lucide-react-native/icons/sprout';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { type ColorName, useColor } from '@/components/theme/colors';
+import type { CurrentCycle } from '@/lib/cycle/cycle-history';
 import { getMonth } from '@/lib/time/calendar';
 import { formatDate } from '@/lib/time/format';
 
-import type { CurrentCycle } from '../hooks/useCycle';
 import { CycleRing } from './CycleRing';
 
 export function PredictionCard({ cycle }: { cycle: CurrentCycle }) {
@@ -18,29 +17,36 @@ export function PredictionCard({ cycle }: { cycle: CurrentCycle }) {
       ? `your last ${cycleCount} cycles, ${cycleLength} days on average`
       : `a ${cycleLength}-day cycle until you have logged two of your own`;
   return (
-    <Card glow={{ color: 'cycle', origin: 'top' }} className="gap-0">
+    <Card glow={{ color: 'cycle', origin: 'top' }}>
       <CycleRing cycle={cycle} />
-      <ListRow
-        icon={Droplet}
-        color="cycle"
-        title="Next period"
-        subtitle="Estimate"
-        trailing={<Text variant="heading">{formatDate(nextStart, 'd MMM')}</Text>}
-      />
-      <ListRow
-        icon={Sprout}
-        color="calm"
-        title="Fertile window"
-        subtitle="Estimate"
-        trailing={
-          <Text variant="heading" className="shrink">
-            {formatDate(fertileStart, startPattern)}–{formatDate(fertileEnd, 'd MMM')}
-          </Text>
-        }
-      />
-      <Text variant="caption" className="mt-1">
+      <View className="flex-row flex-wrap gap-2">
+        <Estimate color="cycle" title="Next period" dates={formatDate(nextStart, 'd MMM')} />
+        <Estimate
+          color="calm"
+          title="Fertile window"
+          dates={`${formatDate(fertileStart, startPattern)}–${formatDate(fertileEnd, 'd MMM')}`}
+        />
+      </View>
+      <Text variant="caption" className="px-1">
         Estimates use {basis}. They are not a method of contraception.
       </Text>
     </Card>
+  );
+}
+
+/** Its dot is the key to the ring's dots of the same `color`. */
+function Estimate({ color, title, dates }: { color: ColorName; title: string; dates: string }) {
+  const backgroundColor = useColor(color);
+  return (
+    <View accessible className="min-w-2/5 grow rounded-2xl bg-inset p-3">
+      <View className="flex-row items-center gap-1.5">
+        <View className="size-2.5 rounded-full" style={{ backgroundColor }} />
+        <Text className="font-semibold text-sm">{title}</Text>
+      </View>
+      <Text variant="section" className="mt-1">
+        {dates}
+      </Text>
+      <Text variant="caption">Estimate</Text>
+    </View>
   );
 }

@@ -20,9 +20,11 @@ export function PregnancyCard({ dueDate }: { dueDate: string }) {
         strokeWidth={14}
       >
         <Text variant="title">{formatCount(weeks, 'week')}</Text>
-        <Text className="text-muted">and {formatCount(days, 'day')}</Text>
+        <Text maxFontSizeMultiplier={1.4} className="text-muted">
+          and {formatCount(days, 'day')}
+        </Text>
       </ProgressRing>
-      <View className="flex-row justify-around self-stretch">
+      <View className="flex-row flex-wrap justify-around gap-3 self-stretch">
         <Figure className="items-center" value={formatDate(dueDate, 'd MMM')} caption="Due date" />
         <Figure
           className="items-center"
@@ -30,7 +32,9 @@ export function PregnancyCard({ dueDate }: { dueDate: string }) {
           caption={daysToGo >= 0 ? 'To go' : 'Since the due date'}
         />
       </View>
-      <Text variant="caption">Cycle estimates are paused.</Text>
+      <Text variant="caption" className="text-center">
+        Cycle estimates are paused.
+      </Text>
     </Card>
   );
 }
