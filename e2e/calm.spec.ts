@@ -58,3 +58,20 @@ test('a deleted session comes back with Undo', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /5 min$/ })).toBeVisible();
 });
+
+test('a session that the phone cannot store is not reported as saved', async ({
+  page,
+  allowError,
+}) => {
+  allowError(/StorageWriteError/);
+  await startSession(page, 'Focus');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
+    };
+  });
+
+  await page.clock.fastForward('05:00');
+
+  await expect(page.getByText(/Your focus time couldn't be saved/)).toBeVisible();
+});

@@ -15,6 +15,12 @@ test('breathe', async ({ page }) => {
   await captureScreen(page, 'breathe-edit');
 });
 
+test('focus', async ({ page }) => {
+  await signInWithSampleData(page);
+  await page.getByRole('button', { name: /^Focus/ }).click();
+  await captureScreen(page, 'focus', { fullHeight: true });
+});
+
 test('first sessions', async ({ page }) => {
   await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
   await signInAsNewMember(page, { modules: ['mood', 'calm'] });
@@ -32,6 +38,7 @@ test('first sessions', async ({ page }) => {
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /^Breathe/ }).click();
+  await captureScreen(page, 'breathe-empty');
   await page.getByRole('button', { name: 'Start breathing' }).click();
   await captureScreen(page, 'breathe-guide');
 });

@@ -42,8 +42,7 @@ export function BreathingGuideScreen() {
     AccessibilityInfo.announceForAccessibility(INSTRUCTIONS[action]);
   }, [action, isRunning, hasHaptics, haptics]);
 
-  if (timer.status === 'finished')
-    return <SessionFinished name={pattern.name} minutes={timer.minutes} />;
+  if (timer.status === 'finished') return <SessionFinished name={pattern.name} timer={timer} />;
   return (
     <StackLayout
       title={pattern.name}
@@ -73,6 +72,7 @@ export function BreathingGuideScreen() {
             className={cn('rounded-full px-3 py-2', index === phaseIndex ? 'bg-calm' : 'bg-inset')}
           >
             <Text
+              maxFontSizeMultiplier={1.4}
               className={cn(
                 'font-semibold text-sm',
                 index === phaseIndex ? 'text-accent-foreground' : 'text-muted',

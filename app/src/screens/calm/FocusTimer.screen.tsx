@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { View } from 'react-native';
 
 import { ProgressRing } from '@/components/charts/ProgressRing';
@@ -15,16 +16,16 @@ import { useSessionTimer } from './hooks/useSessionTimer';
 export function FocusTimerScreen() {
   const { promptIndex, minutes } = useRouteParameters<'FocusTimer'>();
   const prompt = getFocusPrompt(promptIndex);
-  const timer = useSessionTimer(null, minutes * 60);
+  const durationSeconds = minutes * secondsInMinute;
+  const timer = useSessionTimer(null, durationSeconds);
 
-  if (timer.status === 'finished')
-    return <SessionFinished name="Your focus time" minutes={timer.minutes} />;
+  if (timer.status === 'finished') return <SessionFinished name="Your focus time" timer={timer} />;
   return (
     <StackLayout title={prompt.title} footer={<TimerControls timer={timer} />}>
       <View className="-mx-4 min-h-80 flex-1 items-center justify-center">
         <Glow color="calm" origin="center" />
         <ProgressRing
-          progress={timer.remainingSeconds / (minutes * 60)}
+          progress={timer.remainingSeconds / durationSeconds}
           color="calm"
           size={260}
           strokeWidth={12}

@@ -1,4 +1,5 @@
 import { Card } from '@/components/Card';
+import { CardHeader } from '@/components/CardHeader';
 import { Figure } from '@/components/Figure';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -8,6 +9,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useHasRecords } from '@/stores/records';
 
 import { useRecentSessions } from '../hooks/useRecentSessions';
+import { SESSION_ICONS } from '../session-icons';
 import { SessionRow } from './SessionRow';
 import { WeekMinutesChart } from './WeekMinutesChart';
 
@@ -23,23 +25,34 @@ export function RecentSessions({ kind }: { kind: SessionKind }) {
         title="Last 7 days"
         action={{ label: 'See all', onPress: () => navigation.navigate('SessionHistory') }}
       />
-      <Card>
-        <Figure
-          value={String(sumMinutes(sessions))}
-          unit="min"
-          caption={formatCount(sessions.length, 'session')}
-        />
-        {sessions.length > 0 && <WeekMinutesChart sessions={sessions} />}
-      </Card>
-      {sessions.length > 0 && (
-        <ListGroup>
-          {sessions
-            .slice(-ROW_COUNT)
-            .reverse()
-            .map((session) => (
-              <SessionRow key={session.id} session={session} />
-            ))}
-        </ListGroup>
+      {sessions.length === 0 ? (
+        <Card>
+          <CardHeader
+            icon={SESSION_ICONS[kind]}
+            color="calm"
+            title="No sessions"
+            subtitle="One minute is enough to begin."
+          />
+        </Card>
+      ) : (
+        <>
+          <Card>
+            <Figure
+              value={String(sumMinutes(sessions))}
+              unit="min"
+              caption={formatCount(sessions.length, 'session')}
+            />
+            <WeekMinutesChart sessions={sessions} />
+          </Card>
+          <ListGroup>
+            {sessions
+              .slice(-ROW_COUNT)
+              .reverse()
+              .map((session) => (
+                <SessionRow key={session.id} session={session} />
+              ))}
+          </ListGroup>
+        </>
       )}
     </>
   );

@@ -11,7 +11,17 @@ import { formatCount } from '@/lib/numbers/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useProfile } from '@/stores/profile';
 
-export function SessionFinished({ name, minutes }: { name: string; minutes: number }) {
+import type { SessionTimer } from '../hooks/useSessionTimer';
+
+function describeSave(name: string, { minutes, isSaved }: SessionTimer): string {
+  if (minutes === 0) return "Less than half a minute isn't saved. Come back any time.";
+  return isSaved
+    ? `${name} is saved to your day.`
+    : `${name} couldn't be saved. Free up some space on this phone.`;
+}
+
+export function SessionFinished({ name, timer }: { name: string; timer: SessionTimer }) {
+  const { minutes } = timer;
   const navigation = useAppNavigation();
   const tracksMood = useProfile().modules.includes('mood');
   return (
@@ -22,11 +32,7 @@ export function SessionFinished({ name, minutes }: { name: string; minutes: numb
         <Text variant="title" role="heading" className="mt-4 text-center">
           {minutes > 0 ? `${formatCount(minutes, 'minute')} for you` : 'A short pause'}
         </Text>
-        <Text className="text-center text-muted">
-          {minutes > 0
-            ? `${name} is saved to your day.`
-            : "Less than half a minute isn't saved. Come back any time."}
-        </Text>
+        <Text className="text-center text-muted">{describeSave(name, timer)}</Text>
       </View>
       {tracksMood && (
         <MoodPromptCard

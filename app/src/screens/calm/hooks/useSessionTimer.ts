@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { useKeepAwake } from '@/components/hooks/useKeepAwake';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
@@ -11,12 +12,15 @@ import {
 } from '@/lib/calm/stopwatch';
 import { toLocalInstant } from '@/lib/time/local-time';
 import { useDevice } from '@/stores/device';
+import { useRecord } from '@/stores/records';
 
 export interface SessionTimer {
   elapsedSeconds: number;
   remainingSeconds: number;
   /** The time spent, rounded. Nothing is saved while it is 0. */
   minutes: number;
+  /** False when the device refused to store `minutes`. */
+  isSaved: boolean;
   status: 'running' | 'paused' | 'finished';
   togglePause: () => void;
   finish: () => void;
@@ -33,20 +37,24 @@ export function useSessionTimer(
   const { random, haptics } = useDevice();
   const { saveRecord } = useRecordActions();
   const [start] = useState(() => ({ id: random.createUuid(), date: new Date() }));
+  const savedMinutes = useRecord('session', start.id)?.data.minutes ?? 0;
   const [now, setNow] = useState(start.date.getTime());
   const [stopwatch, setStopwatch] = useState<Stopwatch>({ completedMs: 0, runningSince: now });
   const [hasEndedEarly, setHasEndedEarly] = useState(false);
 
   const elapsedMs = getElapsedMs(stopwatch, now);
-  const elapsedSeconds = Math.min(durationSeconds, Math.floor(elapsedMs / 1000));
-  const minutes = Math.round(elapsedSeconds / 60);
+  const elapsedSeconds = Math.min(durationSeconds, Math.floor(elapsedMs / millisecondsInSecond));
+  const minutes = Math.round(elapsedSeconds / secondsInMinute);
   const isFinished = hasEndedEarly || elapsedSeconds === durationSeconds;
   const isRunning = !isFinished && stopwatch.runningSince !== null;
   useKeepAwake(isRunning);
 
   useEffect(() => {
     if (!isRunning) return;
-    const timer = setTimeout(() => setNow(Date.now()), 1000 - (elapsedMs % 1000));
+    const timer = setTimeout(
+      () => setNow(Date.now()),
+      millisecondsInSecond - (elapsedMs % millisecondsInSecond),
+    );
     return () => clearTimeout(timer);
   }, [isRunning, elapsedMs, now]);
 
@@ -61,7 +69,8 @@ export function useSessionTimer(
       utc_offset_minutes,
     });
   });
-  useEffect(() => {
+  // Before the paint, so that the last frame never shows the session as unsaved.
+  useLayoutEffect(() => {
     if (minutes > 0) saveSession(minutes);
   }, [minutes]);
 
@@ -80,6 +89,7 @@ export function useSessionTimer(
     elapsedSeconds,
     remainingSeconds: durationSeconds - elapsedSeconds,
     minutes,
+    isSaved: savedMinutes === minutes,
     status: isFinished ? 'finished' : activeStatus,
     togglePause: () => changeStopwatch(isRunning ? pauseStopwatch : resumeStopwatch),
     finish: () => setHasEndedEarly(true),
