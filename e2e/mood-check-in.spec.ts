@@ -27,6 +27,16 @@ test('a check-in keeps its feelings, a new tag and a prompted note', async ({ pa
     );
 });
 
+test('a check-in cannot be saved over a new tag that is still being typed', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(1)]);
+  await pressButton(page, 'Good');
+  await pressButton(page, 'New tag');
+
+  await page.getByLabel('Tag name').fill('Choir');
+
+  await expect(page.getByRole('button', { name: 'Save check-in' })).toBeDisabled();
+});
+
 test('a draft survives the app being killed, until it is saved', async ({ page }) => {
   await startOnFixedDate(page, [createCheckIn(1)]);
   await pressButton(page, 'Low');

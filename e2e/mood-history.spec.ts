@@ -54,6 +54,38 @@ test('the weekly review compares the week with the one before', async ({ page })
   await expect(page.getByText('2.0 higher than the week before')).toBeVisible();
 });
 
+test('a tag of an old weekly review opens on a range that includes that week', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(35, { tags: ['Travel'] })]);
+  await openMood(page);
+  await pressButton(page, /^Weekly review/);
+  for (let weekCount = 0; weekCount < 5; weekCount += 1) await pressButton(page, 'Previous week');
+
+  await pressButton(page, /^Travel,/);
+
+  await expect(page.getByText('Latest: Wed 4 Feb')).toBeVisible();
+});
+
+test('Patterns counts the feeling words of the range', async ({ page }) => {
+  const checkIns = [1, 2, 40].map((daysAgo) => createCheckIn(daysAgo, { feelings: ['Steady'] }));
+  await startOnFixedDate(page, checkIns);
+
+  await openMood(page);
+
+  await expect(page.getByRole('img', { name: 'Steady, 2 times' })).toBeVisible();
+});
+
+test('a day leads to the others of its week, and a face fills an empty one', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(1)]);
+  await openMood(page, 'Calendar');
+  await pressButton(page, 'Tuesday 10 March, Okay');
+
+  await pressButton(page, 'Monday 9 March, no check-in');
+  await pressButton(page, 'Great');
+  await pressButton(page, 'Save check-in');
+
+  await expect(page.getByRole('button', { name: 'Monday 9 March, Great' })).toBeVisible();
+});
+
 test('a missed day of an earlier year can be filled in from the calendar', async ({ page }) => {
   await startOnFixedDate(page, [createCheckIn(1)]);
   await openMood(page, 'Calendar');

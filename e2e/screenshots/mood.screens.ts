@@ -52,6 +52,7 @@ test('patterns', async ({ page }) => {
   await openMood(page);
   await captureScreen(page, 'mood-patterns', { fullHeight: true });
   await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(page.getByRole('img', { name: /last 12 months/ })).toBeVisible();
   await captureScreen(page, 'mood-patterns-year');
 
   await pressButton(page, /^Outdoors,/);
@@ -129,6 +130,9 @@ test('no pattern', async ({ page }) => {
   await page.getByRole('radio', { name: '7 days' }).click();
   await expect(page.getByText('No clear pattern yet')).toBeVisible();
   await captureScreen(page, 'mood-patterns-none');
+  await page.getByRole('radio', { name: '90 days' }).click();
+  await expect(page.getByText('Each dot is a day.')).toBeVisible();
+  await captureScreen(page, 'mood-patterns-trend');
 });
 
 test('reading a slow file', async ({ page }) => {
@@ -141,4 +145,22 @@ test('reading a slow file', async ({ page }) => {
   await chooseImportFile(page, DAYLIO_CSV);
   await expect(page.getByText('Reading your file…')).toBeVisible();
   await captureScreen(page, 'mood-import-reading');
+});
+
+test('long names', async ({ page }) => {
+  const name = 'Volunteering at the neighbourhood community garden project';
+  const tag = { key: name, name, icon: 'plant', position: 0, is_archived: false };
+  const checkIns = Array.from({ length: 60 }, (_, daysAgo) =>
+    daysAgo % 3 === 0
+      ? createCheckIn(daysAgo, { score: 5, tags: [name], feelings: ['Grateful'] })
+      : createCheckIn(daysAgo, { score: 2 + (daysAgo % 2), tags: ['Work'] }),
+  );
+  await startOnFixedDate(page, [{ entity: 'mood_tag', data: tag }, ...checkIns]);
+  await openMood(page);
+  await captureScreen(page, 'mood-patterns-long-name', { fullHeight: true });
+  await pressButton(page, /^Brighter on days/);
+  await captureScreen(page, 'mood-tag-long-name');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Check in');
+  await captureScreen(page, 'mood-check-in-long-name');
 });

@@ -16,7 +16,7 @@ describe('buildWeeklyReview', () => {
       toDate: '2027-01-10',
       mean: 4.5,
       journalCount: 1,
-      tagCounts: [{ tag: 'run', entryCount: 1 }],
+      entries: [{ score: 4 }, { score: 5 }],
     });
   });
 

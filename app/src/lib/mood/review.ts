@@ -1,21 +1,13 @@
 import { getWeekStart, shiftDate } from '../time/calendar';
-import { type MoodDay, selectMoodDays } from './entry';
-import {
-  averageMoodDays,
-  type DailyMean,
-  listDailyMeans,
-  type MoodSummary,
-  summarizeMoodDays,
-} from './statistics';
-import { countTags, type TagCount } from './tag-statistics';
+import { type MoodDay, type MoodRecord, selectMoodDays } from './entry';
+import { averageMoodDays, type MoodSummary, summarizeMoodDays } from './statistics';
 
 export interface WeeklyReview extends MoodSummary {
   fromDate: string;
   toDate: string;
-  dailyMeans: DailyMean[];
+  entries: MoodRecord[];
   /** This week's mean minus the previous week's; null when either week is empty. */
   meanChange: number | null;
-  tagCounts: TagCount[];
   journalCount: number;
 }
 
@@ -33,10 +25,9 @@ export function buildWeeklyReview(days: readonly MoodDay[], date: string): Weekl
     ...summary,
     fromDate,
     toDate,
-    dailyMeans: listDailyMeans(weekDays, fromDate, toDate),
+    entries,
     meanChange:
       summary.mean === null || previous.mean === null ? null : summary.mean - previous.mean,
-    tagCounts: countTags(entries),
     journalCount: entries.filter((entry) => entry.journal?.trim()).length,
   };
 }

@@ -1,6 +1,7 @@
 import { createMoodRecord } from '../../../test/mood-record';
 import { groupMoodDays } from './entry';
 import {
+  computeMovingAverage,
   computeScoreDistribution,
   computeTimeOfDayAverages,
   computeWeekdayAverages,
@@ -86,4 +87,10 @@ test('the time of day is that of the clock on which the entry was logged', () =>
   expect(getTimeOfDay(createMoodRecord('2027-03-11T07:30', { utc_offset_minutes: -480 }))).toBe(
     'night',
   );
+});
+
+test('the moving average bridges a short gap, but not a long one or the ends', () => {
+  const dailyMeans = [null, 2, null, 4, null, null, null, 5, null].map((mean) => ({ mean }));
+
+  expect(computeMovingAverage(dailyMeans, 1)).toEqual([null, 2, 3, 4, 4, null, 5, 5, null]);
 });

@@ -63,6 +63,26 @@ export function summarizeMoodDays(days: readonly MoodDay[]): MoodSummary {
   return { ...averageMoodDays(days), entryCount, ...extremes };
 }
 
+/**
+ * Returns, for each of `dailyMeans`, the mean of the logged days up to `radius` days either side.
+ * It is null where none of them was logged, and before the first logged day and after the last.
+ */
+export function computeMovingAverage(
+  dailyMeans: readonly DailyMean[],
+  radius: number,
+): (number | null)[] {
+  const means = dailyMeans.map((day) => day.mean);
+  const firstIndex = means.findIndex((value) => value !== null);
+  const lastIndex = means.findLastIndex((value) => value !== null);
+  return means.map((_, index) => {
+    if (index < firstIndex || index > lastIndex) return null;
+    const nearbyMeans = means
+      .slice(Math.max(0, index - radius), index + radius + 1)
+      .filter((value) => value !== null);
+    return nearbyMeans.length > 0 ? mean(nearbyMeans) : null;
+  });
+}
+
 /** Counts the entries of each score, from 1 to 5. */
 export function computeScoreDistribution(entries: readonly MoodRecord[]): ScoreShare[] {
   return MOOD_SCORES.map((score) => {

@@ -16,8 +16,6 @@ export interface TagSummary<Entry extends MoodRecord> {
   withTag: MoodAverage;
   withoutTag: MoodAverage;
   distribution: ScoreShare[];
-  /** The other tags of the same entries, most frequent first. */
-  relatedTags: TagCount[];
   lastDate: string | null;
 }
 
@@ -49,7 +47,6 @@ export function summarizeTag<Entry extends MoodRecord>(
     withTag: averageMoodDays(taggedDays),
     withoutTag: averageMoodDays(days.filter((day) => !day.tags.includes(tag))),
     distribution: computeScoreDistribution(entries),
-    relatedTags: countTags(entries).filter((count) => count.tag !== tag),
     lastDate: taggedDays.at(-1)?.date ?? null,
   };
 }

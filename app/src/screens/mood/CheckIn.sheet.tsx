@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { Chip } from '@/components/forms/Chip';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
@@ -26,9 +27,13 @@ export function CheckInSheet() {
   const isEditing = parameters.entryId !== undefined;
   const { random } = useDevice();
   const [id] = useState(() => parameters.entryId ?? random.createUuid());
-  const saved = useRecord('mood_entry', id)?.data;
+  const stored = useRecord('mood_entry', id)?.data;
+  // An entry that another phone deletes during the edit is saved again with its own time.
+  const [storedAtOpening] = useState(stored);
+  const saved = stored ?? storedAtOpening;
   const form = useCheckInForm(parameters, saved);
   const [step, setStep] = useState<'fields' | 'journal' | 'support'>('fields');
+  const [isAddingTag, setIsAddingTag] = useState(false);
   const { saveRecord, removeRecord } = useRecordActions();
   const closeForm = useCloseForm();
   const instant = form.values.instant ?? (isEditing ? saved : undefined);
@@ -60,19 +65,15 @@ export function CheckInSheet() {
           <IconButton icon={Trash} color="danger" label="Delete check-in" onPress={deleteEntry} />
         ) : (
           !instant && (
-            <Chip
-              icon={Calendar}
-              label="Now"
-              accessibilityLabel="Now, change the time"
-              onPress={() => form.setField('instant', toLocalInstant(new Date()))}
-            />
+            <NowButton onPress={() => form.setField('instant', toLocalInstant(new Date()))} />
           )
         )
       }
       footer={
         <Button
           label="Save check-in"
-          isDisabled={form.values.score === null}
+          // A save would drop the name of a tag that is still being typed.
+          isDisabled={form.values.score === null || isAddingTag}
           onPress={form.handleSubmit(saveEntry)}
         />
       }
@@ -81,8 +82,19 @@ export function CheckInSheet() {
         key={form.resetCount}
         form={form}
         instant={instant}
+        isAddingTag={isAddingTag}
+        onAddingTagChange={setIsAddingTag}
         onOpenJournal={() => setStep('journal')}
       />
     </SheetLayout>
+  );
+}
+
+function NowButton({ onPress }: { onPress: () => void }) {
+  const accessibilityLabel = 'Now, change the time';
+  return useIsLargeText() ? (
+    <IconButton icon={Calendar} label={accessibilityLabel} onPress={onPress} />
+  ) : (
+    <Chip icon={Calendar} label="Now" accessibilityLabel={accessibilityLabel} onPress={onPress} />
   );
 }

@@ -81,9 +81,12 @@ export function MoodSearchScreen() {
               }}
             />
           ) : (
-            <Text className="px-6 pt-10 text-center text-muted">
-              Type a word, or pick a face or a tag. The search runs on this phone.
-            </Text>
+            <StateCard
+              icon={Search}
+              color="mood"
+              title="Find a moment"
+              message="Type a word, or pick a face or a tag. The search runs on this phone."
+            />
           )
         }
       />

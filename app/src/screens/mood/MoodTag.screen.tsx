@@ -56,7 +56,12 @@ export function MoodTagScreen() {
       </Card>
       <TagComparisonCard tagKey={tagKey} dayCount={dayCount} summary={summary} />
       {lastDate && <DistributionCard distribution={summary.distribution} />}
-      <TagCountsCard title="Often together" counts={summary.relatedTags} dayCount={dayCount} />
+      <TagCountsCard
+        title="Often together"
+        entries={entries}
+        excludedTagKey={tagKey}
+        dayCount={dayCount}
+      />
     </>
   );
 

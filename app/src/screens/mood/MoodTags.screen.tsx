@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRowContent, ROW_CLASS_NAME } from '@/components/ListRow';
@@ -69,14 +70,7 @@ export function MoodTagsScreen() {
           <ListGroup>
             {archivedTags.map((tag) => (
               <TagRow key={tag.key} tag={tag}>
-                <Button
-                  isCompact
-                  variant="secondary"
-                  icon={ArchiveRestore}
-                  label="Restore"
-                  accessibilityLabel={`Restore ${tag.name}`}
-                  onPress={() => saveTag({ ...tag, is_archived: false }, 'Tag restored')}
-                />
+                <RestoreButton tag={tag} />
               </TagRow>
             ))}
           </ListGroup>
@@ -106,5 +100,23 @@ function TagRow({ tag, children }: { tag: MoodTag; children: ReactNode }) {
       </Touchable>
       {children}
     </View>
+  );
+}
+
+function RestoreButton({ tag }: { tag: MoodTag }) {
+  const saveTag = useSaveTag();
+  const accessibilityLabel = `Restore ${tag.name}`;
+  const restoreTag = () => saveTag({ ...tag, is_archived: false }, 'Tag restored');
+  return useIsLargeText() ? (
+    <IconButton icon={ArchiveRestore} label={accessibilityLabel} onPress={restoreTag} />
+  ) : (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={ArchiveRestore}
+      label="Restore"
+      accessibilityLabel={accessibilityLabel}
+      onPress={restoreTag}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { StateCard } from '@/components/feedback/StateCard';
@@ -13,15 +12,18 @@ import { PeriodHeader } from '@/components/PeriodHeader';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { MoodDay } from '@/lib/mood/entry';
 import { buildWeeklyReview } from '@/lib/mood/review';
-import { getWeekStart, shiftDate } from '@/lib/time/calendar';
+import { countDaysBetween, getWeekStart, shiftDate } from '@/lib/time/calendar';
 import { formatDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 
-import { DayButton } from './components/history/DayButton';
+import { WeekStrip } from './components/history/WeekStrip';
+import { MoodSummary } from './components/MoodSummary';
+import { FeelingsCard } from './components/patterns/FeelingsCard';
 import { TagCountsCard } from './components/patterns/TagCountsCard';
+import { describeDay } from './describe-day';
 import { useMoodDays } from './hooks/useMoodEntries';
-import { DEFAULT_DAY_COUNT } from './mood-ranges';
+import { findCoveringDayCount } from './mood-ranges';
 
 function describeChange(meanChange: number | null): string | undefined {
   if (meanChange === null) return undefined;
@@ -42,30 +44,18 @@ export function WeeklyReviewScreen() {
 
   return (
     <StackLayout title="Weekly review">
-      <Card glow={mean === null ? undefined : { color: getMoodColor(mean) }} className="gap-4">
+      <Card
+        glow={mean === null ? undefined : { color: getMoodColor(mean), origin: 'top' }}
+        className="gap-4"
+      >
         <PeriodHeader
           title={`${formatDate(weekStart, 'd MMM')} – ${formatDate(review.toDate, endPattern)}`}
           unit="week"
           isLatest={weekStart >= currentWeekStart}
           onShift={(weekCount) => setWeekStart(shiftDate(weekStart, 7 * weekCount))}
         />
-        {mean !== null && (
-          <View className="flex-row items-center gap-4">
-            <MoodFace score={mean} size={64} />
-            <Figure
-              value={mean.toFixed(1)}
-              unit="average"
-              caption={describeChange(review.meanChange)}
-            />
-          </View>
-        )}
-        <View className="-mx-1 flex-row">
-          {review.dailyMeans.map(({ date, mean: dayMean }) => (
-            <View key={date} className="flex-1">
-              <DayButton date={date} mean={dayMean} labelPattern="EEE" today={today} />
-            </View>
-          ))}
-        </View>
+        {mean !== null && <MoodSummary mean={mean} caption={describeChange(review.meanChange)} />}
+        <WeekStrip weekStart={weekStart} highlightedDate={today} />
       </Card>
       {mean === null ? (
         <StateCard
@@ -75,15 +65,15 @@ export function WeeklyReviewScreen() {
           message="Tap a day to add one, or go back a week."
         />
       ) : (
-        <Card className="flex-row">
+        <Card className="flex-row flex-wrap justify-around gap-x-5">
           <Figure
-            className="flex-1"
+            className="items-center"
             value={String(review.dayCount)}
             unit="of 7"
             caption="Days logged"
           />
-          <Figure className="flex-1" value={String(review.entryCount)} caption="Check-ins" />
-          <Figure className="flex-1" value={String(review.journalCount)} caption="Notes" />
+          <Figure className="items-center" value={String(review.entryCount)} caption="Check-ins" />
+          <Figure className="items-center" value={String(review.journalCount)} caption="Notes" />
         </Card>
       )}
       {highestDay && lowestDay && (
@@ -92,10 +82,11 @@ export function WeeklyReviewScreen() {
           <DayRow title="Lowest day" day={lowestDay} />
         </ListGroup>
       )}
+      <FeelingsCard entries={review.entries} />
       <TagCountsCard
         title="Part of this week"
-        counts={review.tagCounts}
-        dayCount={DEFAULT_DAY_COUNT}
+        entries={review.entries}
+        dayCount={findCoveringDayCount(countDaysBetween(weekStart, today))}
       />
     </StackLayout>
   );
@@ -106,8 +97,9 @@ function DayRow({ title, day }: { title: string; day: MoodDay }) {
   return (
     <ListRow
       leading={<MoodFace score={day.mood} />}
-      title={title}
-      subtitle={`${formatDate(day.date, 'EEEE')} · ${day.mood.toFixed(1)}`}
+      title={`${title} · ${formatDate(day.date, 'EEEE')}`}
+      subtitle={describeDay(day)}
+      subtitleLineCount={2}
       onPress={() => navigation.navigate('MoodDay', { date: day.date })}
     />
   );

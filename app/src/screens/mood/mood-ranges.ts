@@ -16,3 +16,9 @@ export const MOOD_RANGES = [
 export function describeRange(dayCount: number): string {
   return dayCount === YEAR_DAY_COUNT ? '12 months' : `${dayCount} days`;
 }
+
+/** Returns the shortest range from the default up that reaches `daysAgo`, or else the longest. */
+export function findCoveringDayCount(daysAgo: number): number {
+  const range = MOOD_RANGES.find(({ value }) => value >= DEFAULT_DAY_COUNT && value > daysAgo);
+  return range?.value ?? YEAR_DAY_COUNT;
+}

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FieldError } from '@/components/forms/FieldError';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { TrailingRow } from '@/components/TrailingRow';
 import { type LocalInstant, toLocalInstant, toWallClockDate } from '@/lib/time/local-time';
 
 import type { CheckInForm } from '../../hooks/useCheckInForm';
@@ -19,18 +20,36 @@ interface CheckInFieldsProps {
   form: CheckInForm;
   /** Undefined for a check-in that takes the time of its save. */
   instant: LocalInstant | undefined;
+  isAddingTag: boolean;
+  onAddingTagChange: (isAddingTag: boolean) => void;
   onOpenJournal: () => void;
 }
 
-export function CheckInFields({ form, instant, onOpenJournal }: CheckInFieldsProps) {
+export function CheckInFields({
+  form,
+  instant,
+  isAddingTag,
+  onAddingTagChange,
+  onOpenJournal,
+}: CheckInFieldsProps) {
   const { values, errors, setField, draftStatus } = form;
   return (
     <>
       {draftStatus === 'restored' && (
         <View className="flex-row items-center gap-2.5 rounded-2xl bg-inset pl-3.5">
-          <Icon icon={NotebookPen} color="mood" size={18} />
-          <Text className="flex-1 py-2 text-sm">Your unsaved note is below.</Text>
-          <Button isCompact variant="danger-plain" label="Discard" onPress={form.discardDraft} />
+          <InlineIcon icon={NotebookPen} color="mood" size={18} />
+          <TrailingRow
+            trailing={
+              <Button
+                isCompact
+                variant="danger-plain"
+                label="Discard"
+                onPress={form.discardDraft}
+              />
+            }
+          >
+            <Text className="py-2 text-sm">Your unsaved note is below.</Text>
+          </TrailingRow>
         </View>
       )}
       {instant && (
@@ -53,7 +72,12 @@ export function CheckInFields({ form, instant, onOpenJournal }: CheckInFieldsPro
         />
       )}
       <FieldError message={errors.feelings?.message} />
-      <TagPicker value={values.tags} onChange={(tags) => setField('tags', tags)} />
+      <TagPicker
+        value={values.tags}
+        onChange={(tags) => setField('tags', tags)}
+        isAdding={isAddingTag}
+        onAddingChange={onAddingTagChange}
+      />
       <FieldError message={errors.tags?.message} />
       <Touchable
         aria-label={values.journal ? 'Edit your note' : 'Write a note'}

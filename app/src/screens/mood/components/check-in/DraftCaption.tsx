@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
 import { FieldError } from '@/components/forms/FieldError';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
 import type { DraftStatus } from '../../hooks/useCheckInForm';
@@ -13,7 +13,7 @@ export function DraftCaption({ status }: { status: DraftStatus }) {
   }
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon icon={Lock} color="muted" size={14} />
+      <InlineIcon icon={Lock} color="muted" size={14} />
       <Text variant="caption" className="shrink">
         Private to your account{status !== 'none' && ' · Draft saved'}
       </Text>

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { getMoodColor } from '@/components/mood/mood-scores';
 import { Text } from '@/components/Text';
-import { useColor } from '@/components/theme/colors';
 import { Touchable } from '@/components/Touchable';
 import { toggleItem } from '@/lib/lists/toggle-item';
 import { listFeelings } from '@/lib/mood/feelings';
+
+import { MoodTint } from '../MoodTint';
 
 interface FeelingPickerProps {
   score: number;
@@ -17,7 +17,6 @@ interface FeelingPickerProps {
 }
 
 export function FeelingPicker({ score, value, onChange }: FeelingPickerProps) {
-  const backgroundColor = useColor(getMoodColor(score));
   // Fixed at mount, so that a word does not move when it is pressed.
   const [feelings] = useState(() => listFeelings(score, value));
   return (
@@ -35,10 +34,7 @@ export function FeelingPicker({ score, value, onChange }: FeelingPickerProps) {
                 onPress={() => onChange(toggleItem(value, feeling))}
                 className="min-h-9 justify-center overflow-hidden rounded-full px-3.5"
               >
-                <View
-                  className="absolute inset-0"
-                  style={{ backgroundColor, opacity: isSelected ? 1 : 0.16 }}
-                />
+                <MoodTint score={score} isSolid={isSelected} />
                 <Text
                   className={cn('font-semibold text-[14px]', isSelected && 'text-score-foreground')}
                 >

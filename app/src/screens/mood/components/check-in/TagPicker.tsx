@@ -24,16 +24,18 @@ interface TagPickerProps {
   /** Tag keys. */
   value: string[];
   onChange: (keys: string[]) => void;
+  /** Whether the form for a new tag is open. */
+  isAdding: boolean;
+  onAddingChange: (isAdding: boolean) => void;
 }
 
-export function TagPicker({ value, onChange }: TagPickerProps) {
+export function TagPicker({ value, onChange, isAdding, onAddingChange }: TagPickerProps) {
   const navigation = useAppNavigation();
   const today = useToday();
   const recentEntries = useMoodEntries(shiftDate(today, 1 - RECENT_DAY_COUNT), today);
   const { tags, getTag } = useMoodTags();
   const [initialKeys] = useState(value);
   const [isExpanded, setIsExpanded] = useState(false);
-  const [isAdding, setIsAdding] = useState(false);
 
   const activeTags = tags.filter((tag) => !tag.is_archived);
   const activeKeys = orderRecentTagsFirst(activeTags, recentEntries).map((tag) => tag.key);
@@ -72,10 +74,13 @@ export function TagPicker({ value, onChange }: TagPickerProps) {
             onPress={() => setIsExpanded(true)}
           />
         )}
-        {!isAdding && <Chip icon={Plus} label="New tag" onPress={() => setIsAdding(true)} />}
+        {!isAdding && <Chip icon={Plus} label="New tag" onPress={() => onAddingChange(true)} />}
       </View>
       {isAdding && (
-        <NewTagForm onAdd={(key) => onChange([...value, key])} onClose={() => setIsAdding(false)} />
+        <NewTagForm
+          onAdd={(key) => onChange([...value, key])}
+          onClose={() => onAddingChange(false)}
+        />
       )}
     </View>
   );

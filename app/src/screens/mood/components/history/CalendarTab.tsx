@@ -41,7 +41,7 @@ export function CalendarTab() {
           renderDay={(date) => (
             <DayButton
               date={date}
-              today={today}
+              isHighlighted={date === today}
               mean={moodByDate.get(date) ?? null}
               labelPattern="d"
             />

@@ -9,19 +9,20 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useToday } from '@/stores/clock';
 
 interface DayButtonProps {
   date: string;
-  today: string;
   /** Null for a day without a check-in. */
   mean: number | null;
   /** The date-fns pattern of the text under the face. */
   labelPattern: string;
+  isHighlighted: boolean;
 }
 
-export function DayButton({ date, today, mean, labelPattern }: DayButtonProps) {
+export function DayButton({ date, mean, labelPattern, isHighlighted }: DayButtonProps) {
   const navigation = useAppNavigation();
-  const isFuture = date > today && mean === null;
+  const isFuture = date > useToday() && mean === null;
   return (
     <Touchable
       aria-label={`${formatDate(date, 'EEEE d MMMM')}, ${mean === null ? 'no check-in' : getMoodLabel(mean)}`}
@@ -36,12 +37,12 @@ export function DayButton({ date, today, mean, labelPattern }: DayButtonProps) {
       ) : (
         <MoodFace score={mean} size={34} />
       )}
-      <View className={cn('rounded-full px-1.5', date === today && 'bg-foreground')}>
+      <View className={cn('rounded-full px-1', isHighlighted && 'bg-foreground')}>
         <Text
           maxFontSizeMultiplier={1.2}
           className={cn(
             'text-xs tabular-nums',
-            date === today ? 'font-semibold text-background' : 'text-muted',
+            isHighlighted ? 'font-semibold text-background' : 'text-muted',
           )}
         >
           {formatDate(date, labelPattern)}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { getMoodLabel } from '@/components/mood/mood-scores';
 import { MoodFace } from '@/components/mood/MoodFace';
 import { Text } from '@/components/Text';
@@ -55,9 +55,9 @@ export function EntryRow({ entry, query = '', isExpanded = false }: EntryRowProp
             {tags.map(getTag).map(({ name, icon }, index) => (
               <View
                 key={index}
-                className="max-w-full flex-row items-center gap-1 rounded-full bg-inset px-2.5 py-1"
+                className="max-w-full flex-row items-center gap-1 rounded-[14px] bg-inset px-2.5 py-1"
               >
-                <Icon icon={getTagIcon(icon)} color="muted" size={13} />
+                <InlineIcon icon={getTagIcon(icon)} color="muted" size={13} />
                 <Text className="shrink font-medium text-sm">{name}</Text>
               </View>
             ))}

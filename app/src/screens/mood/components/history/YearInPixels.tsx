@@ -48,9 +48,9 @@ export function YearInPixels({ onSelectMonth }: { onSelectMonth: (month: string)
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-around gap-x-1.5 gap-y-1">
+      <View className="flex-row flex-wrap justify-around gap-x-1 gap-y-1">
         {MOOD_SCORES.map((score) => (
-          <View key={score} className="flex-row items-center gap-1">
+          <View key={score} className="flex-row items-center gap-0.75">
             <MoodFace score={score} size={16} />
             <Text className="text-muted text-xs">{getMoodLabel(score)}</Text>
           </View>

@@ -1,12 +1,18 @@
 import { View } from 'react-native';
 
-import { LineChart } from '@/components/charts/LineChart';
+import { LineChart, type LineSeries } from '@/components/charts/LineChart';
 import { Figure } from '@/components/Figure';
 import { getMoodColor } from '@/components/mood/mood-scores';
 import { MoodFace } from '@/components/mood/MoodFace';
+import { Text } from '@/components/Text';
 import { getDateAxisLabels } from '@/lib/charts/date-labels';
 import type { MoodDay } from '@/lib/mood/entry';
-import { averageMoodDays, listDailyMeans } from '@/lib/mood/statistics';
+import {
+  averageMoodDays,
+  computeMovingAverage,
+  type DailyMean,
+  listDailyMeans,
+} from '@/lib/mood/statistics';
 import { formatCount } from '@/lib/numbers/format';
 import { shiftDate } from '@/lib/time/calendar';
 import { formatRelativeDate } from '@/lib/time/format';
@@ -15,8 +21,24 @@ import { useToday } from '@/stores/clock';
 import { describeRange } from '../../mood-ranges';
 import { MOOD_SCALE } from './mood-scale';
 
-/** Over a longer period a strong line hides the points. */
-const MAX_CONNECTED_DAY_COUNT = 90;
+/** Over a longer period a line through every day hides the points, so it shows their trend. */
+const MAX_CONNECTED_DAY_COUNT = 30;
+/** The trend averages about a twelfth of the period. */
+const TREND_RADIUS_SHARE = 1 / 24;
+
+function buildSeries(dailyMeans: DailyMean[]): LineSeries[] {
+  const days: LineSeries = {
+    color: 'muted',
+    values: dailyMeans.map(({ mean }) => mean),
+    pointColors: dailyMeans.map(({ mean }) => (mean === null ? 'muted' : getMoodColor(mean))),
+  };
+  if (dailyMeans.length <= MAX_CONNECTED_DAY_COUNT) return [days];
+  const radius = Math.round(dailyMeans.length * TREND_RADIUS_SHARE);
+  return [
+    { ...days, marks: 'points' },
+    { color: 'foreground', marks: 'line', values: computeMovingAverage(dailyMeans, radius) },
+  ];
+}
 
 interface DailyMoodChartProps {
   /** The logged days among the last `dayCount`. */
@@ -53,14 +75,11 @@ export function DailyMoodChart({ days, dayCount }: DailyMoodChartProps) {
           axisLabel: axisLabels[index],
           detail: `${formatRelativeDate(day.date, today)} · ${day.mean?.toFixed(1) ?? 'No check-in'}`,
         }))}
-        series={[
-          {
-            color: dayCount > MAX_CONNECTED_DAY_COUNT ? 'inset' : 'muted',
-            values: dailyMeans.map((day) => day.mean),
-            pointColors: dailyMeans.map((day) => getMoodColor(day.mean ?? mean)),
-          },
-        ]}
+        series={buildSeries(dailyMeans)}
       />
+      {dayCount > MAX_CONNECTED_DAY_COUNT && (
+        <Text variant="caption">Each dot is a day. The line is their trend.</Text>
+      )}
     </>
   );
 }

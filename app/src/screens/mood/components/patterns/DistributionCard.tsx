@@ -2,29 +2,20 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
-import { getMoodColor, getMoodLabel } from '@/components/mood/mood-scores';
+import { getMoodLabel } from '@/components/mood/mood-scores';
 import { MoodFace } from '@/components/mood/MoodFace';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/theme/colors';
 import type { ScoreShare } from '@/lib/mood/statistics';
 import { formatCount } from '@/lib/numbers/format';
 
+import { DistributionBar } from './DistributionBar';
+
 export function DistributionCard({ distribution }: { distribution: ScoreShare[] }) {
-  const getColor = useColors(distribution.map(({ score }) => getMoodColor(score)));
   const totalCount = distribution.reduce((total, { entryCount }) => total + entryCount, 0);
   return (
     <Card>
       <CardHeader title="Mood mix" subtitle={formatCount(totalCount, 'check-in')} />
-      <View aria-hidden className="h-4 flex-row gap-0.5 overflow-hidden rounded-full">
-        {distribution
-          .filter(({ share }) => share > 0)
-          .map(({ score, share }) => (
-            <View
-              key={score}
-              style={{ flex: share, backgroundColor: getColor(getMoodColor(score)) }}
-            />
-          ))}
-      </View>
+      <DistributionBar distribution={distribution} className="h-4" />
       <View className="flex-row pt-1">
         {distribution.map(({ score, share }) => (
           <View key={score} accessible className="flex-1 items-center">

@@ -22,7 +22,7 @@ export function PatternCards({ analysis, dayCount }: { analysis: MoodAnalysis; d
           icon={Sparkles}
           color="mood"
           title="No clear pattern yet"
-          subtitle={`Nothing in the last ${describeRange(dayCount)} differs by more than chance. More days can bring out a smaller one.`}
+          subtitle={`Nothing in the last ${describeRange(dayCount)} stands out from chance and your usual week. More days can bring out a smaller one.`}
         />
       </Card>
     );

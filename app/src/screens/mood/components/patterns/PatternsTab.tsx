@@ -8,7 +8,6 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { MoodDay } from '@/lib/mood/entry';
 import { computeScoreDistribution } from '@/lib/mood/statistics';
-import { countTags } from '@/lib/mood/tag-statistics';
 import { useAppNavigation } from '@/navigation/hooks';
 
 import { useMoodAnalysis } from '../../hooks/useMoodAnalysis';
@@ -17,6 +16,7 @@ import { DEFAULT_DAY_COUNT, MIN_PATTERN_DAY_COUNT, MOOD_RANGES } from '../../moo
 import { MoodToolList } from '../MoodToolList';
 import { DailyMoodChart } from './DailyMoodChart';
 import { DistributionCard } from './DistributionCard';
+import { FeelingsCard } from './FeelingsCard';
 import { PatternCards } from './PatternCards';
 import { TagCountsCard } from './TagCountsCard';
 import { TimeOfDayCard } from './TimeOfDayCard';
@@ -68,8 +68,9 @@ function RangeStatistics({ days, dayCount }: { days: MoodDay[]; dayCount: number
   const entries = days.flatMap((day) => day.entries);
   return (
     <>
-      <TagCountsCard title="Most used tags" counts={countTags(entries)} dayCount={dayCount} />
+      <TagCountsCard title="Most used tags" entries={entries} dayCount={dayCount} />
       <DistributionCard distribution={computeScoreDistribution(entries)} />
+      <FeelingsCard entries={entries} />
       <WeekdayCard days={days} />
       <TimeOfDayCard entries={entries} />
     </>

@@ -16,17 +16,20 @@ interface ShortfallCardProps {
   shortfall: PatternShortfall;
 }
 
-function describeNextStep({ analysis, shortfall: { nearestFactor } }: ShortfallCardProps): string {
+function describeNextStep({ analysis, shortfall }: ShortfallCardProps): string {
+  const { nearestFactor, missingDayCount } = shortfall;
   const factor = nearestFactor && analysis.factorById.get(nearestFactor.factor);
   if (!factor) {
     return `Add tags as you check in. A tag needs ${MIN_DAY_COUNT_PER_SIDE} days with it and ${MIN_DAY_COUNT_PER_SIDE} without.`;
   }
   const { missingDayCountWith, missingDayCountWithout } = nearestFactor;
+  if (missingDayCountWith + missingDayCountWithout < missingDayCount) {
+    return 'Keep checking in, on ordinary days too, and tag what was part of them.';
+  }
   const missingSides = [
     missingDayCountWith > 0 && `${formatCount(missingDayCountWith, 'more day')} like that`,
     missingDayCountWithout > 0 && formatCount(missingDayCountWithout, 'other day'),
   ].filter(Boolean);
-  if (missingSides.length === 0) return 'Keep checking in, on ordinary days too.';
   return `Comparing days ${describeFactor(factor).phrase} takes ${missingSides.join(' and ')}.`;
 }
 

@@ -28,7 +28,7 @@ export function TagComparisonCard({ tagKey, dayCount, summary }: TagComparisonCa
         subtitle={
           pattern
             ? `Clearly ${pattern.meanDifference > 0 ? 'brighter' : 'lower'} with this tag over the last ${describeRange(patternDayCount)}. That doesn't show a cause.`
-            : 'Any difference here could be chance.'
+            : 'Any difference here could be chance, or the day of the week.'
         }
       />
       <ComparisonRows

@@ -5,59 +5,51 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
-import { MeterRow } from '@/components/charts/MeterRow';
 import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
+import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { TagCount } from '@/lib/mood/tag-statistics';
+import type { MoodRecord } from '@/lib/mood/entry';
+import { computeScoreDistribution } from '@/lib/mood/statistics';
+import { countTags } from '@/lib/mood/tag-statistics';
 import { formatCount } from '@/lib/numbers/format';
 import { useAppNavigation } from '@/navigation/hooks';
 
 import { useMoodTags } from '../../hooks/useMoodTags';
 import { getTagIcon } from '../../tag-icons';
+import { DistributionBar } from './DistributionBar';
 
 const COLLAPSED_ROW_COUNT = 5;
 
 interface TagCountsCardProps {
   title: string;
-  /** Most frequent first. Nothing is rendered without one. */
-  counts: TagCount[];
+  entries: readonly MoodRecord[];
+  excludedTagKey?: string;
   /** The range with which a tag's page opens. */
   dayCount: number;
 }
 
-export function TagCountsCard({ title, counts, dayCount }: TagCountsCardProps) {
+/** Lists the tags of `entries`, most frequent first. Nothing is rendered without one. */
+export function TagCountsCard({ title, entries, excludedTagKey, dayCount }: TagCountsCardProps) {
   const navigation = useAppNavigation();
-  const { getTag } = useMoodTags();
   const [isExpanded, setIsExpanded] = useState(false);
+  const counts = countTags(entries).filter(({ tag }) => tag !== excludedTagKey);
   const maximumCount = counts[0]?.entryCount;
   if (maximumCount === undefined) return null;
   return (
     <Card className="gap-0 pb-2">
-      <View className="pb-1">
-        <CardHeader title={title} />
+      <View className="pb-1.5">
+        <CardHeader title={title} subtitle="Coloured by how you felt" />
       </View>
-      {(isExpanded ? counts : counts.slice(0, COLLAPSED_ROW_COUNT)).map(({ tag, entryCount }) => {
-        const { name, icon } = getTag(tag);
-        return (
-          <Touchable
-            key={tag}
-            aria-label={`${name}, ${formatCount(entryCount, 'time')}`}
-            onPress={() => navigation.push('MoodTag', { tagKey: tag, dayCount })}
-            className="min-h-11 flex-row items-center gap-2"
-          >
-            <Icon icon={getTagIcon(icon)} color="muted" size={18} />
-            <View className="flex-1">
-              <MeterRow
-                label={name}
-                valueLabel={`${entryCount}×`}
-                fraction={entryCount / maximumCount}
-                color="mood"
-              />
-            </View>
-            <Icon icon={ChevronRight} color="muted" size={16} />
-          </Touchable>
-        );
-      })}
+      {(isExpanded ? counts : counts.slice(0, COLLAPSED_ROW_COUNT)).map(({ tag }) => (
+        <TagCountRow
+          key={tag}
+          tagKey={tag}
+          entries={entries.filter((entry) => entry.tags.includes(tag))}
+          maximumCount={maximumCount}
+          onPress={() => navigation.push('MoodTag', { tagKey: tag, dayCount })}
+        />
+      ))}
       {counts.length > COLLAPSED_ROW_COUNT && (
         <Button
           isCompact
@@ -67,5 +59,37 @@ export function TagCountsCard({ title, counts, dayCount }: TagCountsCardProps) {
         />
       )}
     </Card>
+  );
+}
+
+interface TagCountRowProps {
+  tagKey: string;
+  /** The entries that have the tag. */
+  entries: MoodRecord[];
+  /** The number of entries that fills the bar. */
+  maximumCount: number;
+  onPress: () => void;
+}
+
+function TagCountRow({ tagKey, entries, maximumCount, onPress }: TagCountRowProps) {
+  const { name, icon } = useMoodTags().getTag(tagKey);
+  return (
+    <Touchable
+      aria-label={`${name}, ${formatCount(entries.length, 'time')}`}
+      onPress={onPress}
+      className="flex-row items-center gap-3 py-2"
+    >
+      <IconBadge icon={getTagIcon(icon)} color="muted" />
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text className="shrink font-medium">{name}</Text>
+          <Text className="font-semibold text-[14px] tabular-nums">{entries.length}×</Text>
+        </View>
+        <View style={{ width: `${(entries.length / maximumCount) * 100}%` }}>
+          <DistributionBar distribution={computeScoreDistribution(entries)} className="h-2" />
+        </View>
+      </View>
+      <Icon icon={ChevronRight} color="muted" size={16} />
+    </Touchable>
   );
 }
