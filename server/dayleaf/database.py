@@ -1,14 +1,14 @@
 """The engine, the declarative base, and the transactions that row-level security depends on."""
 
 import enum
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator, Callable, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, Text, text
+from sqlalchemy import DateTime, Enum, Executable, MetaData, Text, text
 from sqlalchemy.exc import DBAPIError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
@@ -71,8 +71,6 @@ def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
         async_creator=open_connection,
         pool_size=pool_size,
         max_overflow=0,
-        # Replaces the connections that a PostgreSQL restart closed, before a request uses one.
-        pool_pre_ping=True,
         hide_parameters=True,
     )
 
@@ -80,13 +78,31 @@ def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
 class Database:
     def __init__(self, database_url: str, pool_size: int = 5) -> None:
         self.engine = create_engine(database_url, pool_size)
-        self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        # Without autobegin, no statement can run after an early commit, outside the request role.
+        self._create_session = async_sessionmaker(
+            self.engine, expire_on_commit=False, autobegin=False
+        )
         self.commit_listeners: list[Callable[[AsyncSession], None]] = []
 
     @asynccontextmanager
-    async def _begin(self) -> AsyncIterator[AsyncSession]:
-        async with self._create_session() as session, session.begin():
+    async def _begin(
+        self, first_statement: Executable, parameters: Mapping[str, str]
+    ) -> AsyncIterator[AsyncSession]:
+        async with self._create_session() as session:
+            await session.begin()
+            try:
+                await session.execute(first_statement, parameters)
+            except DBAPIError as error:
+                if not error.connection_invalidated:
+                    raise
+                # A PostgreSQL restart closed the pool's connections, and the error has discarded
+                # them all. pool_pre_ping would detect it too, for three round trips a request.
+                await session.rollback()
+                await session.begin()
+                await session.execute(first_statement, parameters)
             yield session
+            if session.in_transaction():
+                await session.commit()
         for listener in self.commit_listeners:
             listener(session)
 
@@ -96,8 +112,7 @@ class Database:
 
         It commits on success and on CountedAttemptError, and rolls back on any other exception.
         """
-        async with self._begin() as session:
-            await session.execute(ENTER_REQUEST_ROLE, {"user_id": str(user_id or "")})
+        async with self._begin(ENTER_REQUEST_ROLE, {"user_id": str(user_id or "")}) as session:
             try:
                 yield session
             except CountedAttemptError:
@@ -107,8 +122,7 @@ class Database:
     @asynccontextmanager
     async def begin_maintenance(self) -> AsyncIterator[AsyncSession]:
         """Open a transaction that sees every row. For jobs and the CLI, never for a request."""
-        async with self._begin() as session:
-            await session.execute(ENTER_MAINTENANCE)
+        async with self._begin(ENTER_MAINTENANCE, {}) as session:
             yield session
 
     async def close(self) -> None:

@@ -7,6 +7,7 @@ from uuid import uuid4
 import pytest
 from alembic import command
 from sqlalchemy import func, select, text
+from sqlalchemy.exc import InvalidRequestError
 
 from dayleaf.accounts.models import Account
 from dayleaf.accounts.service import enter_or_create_account
@@ -51,6 +52,14 @@ async def test_a_reused_connection_does_not_keep_the_previous_caller(app, member
 
     async with app.state.database.begin_request() as session:
         assert await session.scalar(COUNT_ACCOUNTS) == 0
+
+
+async def test_no_statement_runs_after_an_early_commit(app):
+    async with app.state.database.begin_request() as session:
+        await session.commit()
+
+        with pytest.raises(InvalidRequestError):
+            await session.scalar(COUNT_ACCOUNTS)
 
 
 async def test_a_refused_request_changes_nothing(app, member):
