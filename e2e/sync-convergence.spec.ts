@@ -32,8 +32,13 @@ const stepArbitrary = fc.oneof(
   fc.record({ type: fc.constant('skew'), skewMs: skewArbitrary }),
 );
 
+const stepWithErasureArbitrary = fc.oneof(
+  { weight: 10, arbitrary: stepArbitrary },
+  fc.record({ type: fc.constant('erase') }),
+);
+
 type Edit = typeof editArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Step = typeof stepWithErasureArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** The edits of one row. Each save has a unique journal text, and null stands for a deletion. */
 class RowHistory {
@@ -87,6 +92,8 @@ async function runStep(step: Step, device: SimulatedDevice, rows: RowHistory[]):
       return device.crashDuringSync(step.writeCount);
     case 'restart':
       return device.restart();
+    case 'erase':
+      return device.eraseOnServer('mood');
     case 'skew':
       device.clockSkewMs = step.skewMs;
   }
@@ -103,14 +110,19 @@ async function syncAll(devices: SimulatedDevice[]): Promise<void> {
   for (const device of [...devices, ...devices]) await device.sync();
 }
 
-test('three devices converge and lose no acknowledged write', async ({ email }) => {
+/** Runs random steps on three devices, checks that they converge, and then calls `checkRow`. */
+async function checkConvergence(
+  email: string,
+  stepSource: fc.Arbitrary<Step>,
+  checkRow: (row: RowHistory, devices: SimulatedDevice[]) => void,
+): Promise<void> {
   test.slow();
   const logins = await signInDevices(email);
   const skewsArbitrary = fc.array(skewArbitrary, {
     minLength: DEVICE_COUNT,
     maxLength: DEVICE_COUNT,
   });
-  const stepsArbitrary = fc.array(fc.tuple(deviceIndex, stepArbitrary), {
+  const stepsArbitrary = fc.array(fc.tuple(deviceIndex, stepSource), {
     maxLength: 40,
     size: 'max',
   });
@@ -120,23 +132,60 @@ test('three devices converge and lose no acknowledged write', async ({ email }) 
     devices.forEach((device, index) => (device.clockSkewMs = skews[index]!));
     const rows = Array.from({ length: ROW_COUNT }, () => new RowHistory());
 
-    for (const [index, step] of steps) await runStep(step, devices[index]!, rows);
+    for (const [index, step] of steps) {
+      await runStep(step, devices[index]!, rows);
+      // No write that the server applied before an erasure may outlast it.
+      if (step.type === 'erase') devices.forEach(({ appliedChanges }) => appliedChanges.splice(0));
+    }
     await syncAll(devices);
 
-    const expectedRecords = devices[0]!.services.records.listAll('mood_entry');
+    const newDevice = new SimulatedDevice(logins[0]!);
+    await newDevice.sync();
+    const expectedRecords = newDevice.services.records.listAll('mood_entry');
     for (const { services } of devices) {
       const status = services.sync.status.getState();
       expect(status).toMatchObject({ phase: 'idle', queuedCount: 0, rejectedCount: 0 });
       expect(services.records.listAll('mood_entry')).toEqual(expectedRecords);
     }
-    for (const row of rows) {
-      const journal = row.readJournal(devices[0]!);
-      expect(journal).toBe(row.findLatestAcknowledgedJournal(devices));
-      expect(row.listPossibleOutcomes()).toContain(journal);
-    }
+    rows.forEach((row) => checkRow(row, devices));
   });
 
   await fc.assert(property, { seed: 20_260_310, numRuns: 40, endOnFailure: true });
+}
+
+test('three devices converge and lose no acknowledged write', async ({ email }) => {
+  await checkConvergence(email, stepArbitrary, (row, devices) => {
+    const journal = row.readJournal(devices[0]!);
+    expect(journal).toBe(row.findLatestAcknowledgedJournal(devices));
+    expect(row.listPossibleOutcomes()).toContain(journal);
+  });
+});
+
+test('three devices converge on the writes that follow the last erasure', async ({ email }) => {
+  await checkConvergence(email, stepWithErasureArbitrary, (row, devices) => {
+    expect(row.readJournal(devices[0]!)).toBe(row.findLatestAcknowledgedJournal(devices));
+  });
+});
+
+test('a phone that was offline for months cannot undo an erasure', async ({ email }) => {
+  const online = new SimulatedDevice(await signInDevice(email));
+  const offline = new SimulatedDevice(await signInDevice(email));
+  const { records } = offline.services;
+  const [editedId, deletedId, unchangedId] = [randomUUID(), randomUUID(), randomUUID()];
+  for (const id of [editedId, deletedId, unchangedId]) {
+    records.save('mood_entry', id, createMoodEntry());
+  }
+  await syncAll([offline, online]);
+  offline.clockSkewMs = -90 * DAY_MS;
+  records.save('mood_entry', editedId, createMoodEntry({ score: 5 }));
+  records.save('mood_entry', randomUUID(), createMoodEntry());
+  records.remove('mood_entry', deletedId);
+
+  await online.eraseOnServer('mood');
+  await syncAll([offline, online]);
+
+  expect(records.listAll('mood_entry')).toEqual([]);
+  expect(online.services.records.listAll('mood_entry')).toEqual([]);
 });
 
 test('a deletion wins over an earlier offline edit that syncs later', async ({ email }) => {

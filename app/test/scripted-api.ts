@@ -36,6 +36,7 @@ export function createSyncReply(
     server_time: new Date().toISOString(),
     database_epoch: 0,
     results: changes.map(() => ({ status: 'applied', code: null, message: null })),
+    erasures: [],
     changes: [],
     cursor,
     has_more: false,

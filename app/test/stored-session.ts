@@ -6,7 +6,7 @@ import { LocalSession } from '@/services/session/local-session';
 import type { MemoryDevice } from './memory-device';
 import { API_URL, createAccount } from './scripted-api';
 
-const TEST_STORE_KEY = 'k'.repeat(32);
+export const TEST_STORE_KEY = 'k'.repeat(32);
 
 /** Leaves `device` as a sign-in would, with whatever `seed` saves, so the app starts signed in. */
 export async function storeSession(

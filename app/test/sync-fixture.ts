@@ -15,6 +15,7 @@ export function createSyncFixture() {
     const reply = scripts.shift()?.(body);
     return reply instanceof Response ? reply : createSyncReply(body, reply ?? {});
   });
+  server.setHandler('POST /account/erase', () => ({ erased_count: 0 }));
   const restart = () => openAccountServices(device, { fetch: server.fetch });
 
   return {
@@ -24,6 +25,7 @@ export function createSyncFixture() {
     /** Scripts the next replies in order. Later ones apply every change. */
     queueReplies: (...nextScripts: ReplyScript[]) => void scripts.push(...nextScripts),
     listRequests: () => server.listRequests('POST /sync').map(({ body }) => body as SyncRequest),
+    listErasureRequests: () => server.listRequests('POST /account/erase').map(({ body }) => body),
   };
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, getData } from '@/services/api/client';
-import type { PushedChange, Schemas, SyncResponse } from '@/services/api/types';
+import type { ErasableModuleId, PushedChange, Schemas, SyncResponse } from '@/services/api/types';
 import type { AccountServices } from '@/services/session/account-services';
 import { createMemoryDevice } from '../../app/test/memory-device';
 import { openAccountServices } from '../../app/test/stored-session';
@@ -56,6 +56,13 @@ export class SimulatedDevice {
     await this.sync();
     this.device.storage.failWritesAfter(Infinity);
     this.restart();
+  }
+
+  /** Erases the module on the server, without a sync. */
+  async eraseOnServer(module: ErasableModuleId): Promise<void> {
+    const { network } = this.device;
+    const api = createApiClient({ baseUrl: API_URL, network, getToken: () => this.login.token });
+    await api.POST('/account/erase', { body: { module } });
   }
 
   restart(): void {

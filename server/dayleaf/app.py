@@ -43,7 +43,9 @@ from dayleaf.reminders.router import router as reminders_router
 from dayleaf.settings import Settings
 from dayleaf.sync.router import router as sync_router
 
+# Routes are matched in this order, and most requests are syncs.
 ROUTERS = (
+    sync_router,
     health_router,
     app_links_router,
     auth_router,
@@ -53,7 +55,6 @@ ROUTERS = (
     devices_router,
     notices_router,
     push_router,
-    sync_router,
     access_records_router,
     export_router,
     erasure_router,

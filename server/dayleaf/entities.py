@@ -37,3 +37,7 @@ ENTITIES = (
 )
 
 ENTITIES_BY_NAME = {entity.name: entity for entity in ENTITIES}
+ENTITIES_BY_MODULE = {
+    module: [entity for entity in ENTITIES if entity.module == module]
+    for module in sorted({entity.module for entity in ENTITIES if entity.module})
+}

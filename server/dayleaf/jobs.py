@@ -15,7 +15,7 @@ from dayleaf.bookings.service import cancel_expired_holds
 from dayleaf.clock import get_current_time
 from dayleaf.consultations.notices import send_message_notices
 from dayleaf.database import Database
-from dayleaf.erasure.service import remove_deleted_accounts
+from dayleaf.erasure.accounts import remove_deleted_accounts
 from dayleaf.logs import get_logger
 from dayleaf.rate_limits.models import RateLimitWindow
 from dayleaf.reminders.service import send_visit_reminders

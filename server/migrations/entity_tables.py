@@ -18,8 +18,7 @@ def create_entity_table(
     """Create an entity's table, with forced row-level security.
 
     `parent` is (a name in `columns`, the table that it references). The columns are nullable,
-    because a tombstone holds no value. Requests cannot delete a row: a device would never learn
-    of it.
+    because a tombstone holds no value.
     """
     data_column_names = ", ".join(f'"{name}"' for name in ["encrypted_fields", *columns])
     op.create_table(
@@ -46,4 +45,4 @@ def create_entity_table(
             None, table_name, parent_table_name, reference, ["user_id", "id"], ondelete="CASCADE"
         )
         op.create_index(f"ix_{table_name}_parent", table_name, reference)
-    enable_row_security(table_name, privileges="SELECT, INSERT, UPDATE")
+    enable_row_security(table_name)

@@ -36,7 +36,7 @@ def match_pending_approvals(user_id: UUID) -> ColumnElement[bool]:
     )
 
 
-async def _get_automatic_approval_time(
+async def _find_automatic_approval_time(
     session: AsyncSession, account: Account, approval: DeviceApproval
 ) -> datetime | None:
     """A member who lost their only device before saving a recovery code gets in by waiting.
@@ -89,7 +89,7 @@ async def start_approval(
         status=approval.status,
         confirmation_code=approval.confirmation_code,
         expires_at=approval.expires_at,
-        automatic_approval_at=await _get_automatic_approval_time(session, account, approval),
+        automatic_approval_at=await _find_automatic_approval_time(session, account, approval),
     )
 
 
@@ -110,7 +110,7 @@ async def poll_approval(
     session: AsyncSession, settings: Settings, approval_token: str
 ) -> ApprovalResult:
     account, approval = await _lock_approval(session, settings, approval_token)
-    automatic_approval_at = await _get_automatic_approval_time(session, account, approval)
+    automatic_approval_at = await _find_automatic_approval_time(session, account, approval)
     has_waited = automatic_approval_at is not None and automatic_approval_at <= get_current_time()
     status = ApprovalStatus.APPROVED if has_waited else approval.status
     sign_in = None

@@ -26,6 +26,10 @@ def _get_key_context(user_id: UUID) -> str:
     return f"member_key/{user_id}"
 
 
+def unwrap_member_key(master_cipher: Cipher, user_id: UUID, wrapped_key: bytes) -> Cipher:
+    return Cipher(master_cipher.decrypt(wrapped_key, _get_key_context(user_id)))
+
+
 async def verify_master_key(session: AsyncSession, master_cipher: Cipher) -> None:
     """Raise WrongMasterKeyError unless the key is the database's. A new database adopts it.
 
@@ -46,17 +50,16 @@ async def verify_master_key(session: AsyncSession, master_cipher: Cipher) -> Non
 
 async def load_member_cipher(session: AsyncSession, master_cipher: Cipher, user_id: UUID) -> Cipher:
     """Return the cipher for the member's data, creating its key on first use."""
-    context = _get_key_context(user_id)
     wrapped_key = await session.scalar(SELECT_WRAPPED_KEY, {"user_id": user_id})
     if wrapped_key is None:
         # A process started before a rotation must not wrap a new key under the old master key.
         await verify_master_key(session, master_cipher)
-        new_key = master_cipher.encrypt(secrets.token_bytes(KEY_BYTES), context)
+        new_key = master_cipher.encrypt(secrets.token_bytes(KEY_BYTES), _get_key_context(user_id))
         await session.execute(
             insert(MemberKey).values(user_id=user_id, wrapped_key=new_key).on_conflict_do_nothing()
         )
         wrapped_key = (await session.execute(SELECT_WRAPPED_KEY, {"user_id": user_id})).scalar_one()
-    return Cipher(master_cipher.decrypt(wrapped_key, context))
+    return unwrap_member_key(master_cipher, user_id, wrapped_key)
 
 
 async def load_member_ciphers(
@@ -65,8 +68,7 @@ async def load_member_ciphers(
     """Return the ciphers of those members whose key exists and is visible to the caller."""
     keys = await session.scalars(select(MemberKey).where(MemberKey.user_id.in_(user_ids)))
     return {
-        key.user_id: Cipher(master_cipher.decrypt(key.wrapped_key, _get_key_context(key.user_id)))
-        for key in keys
+        key.user_id: unwrap_member_key(master_cipher, key.user_id, key.wrapped_key) for key in keys
     }
 
 

@@ -4,8 +4,9 @@ from dayleaf.accounts.schemas import Account
 from dayleaf.accounts.service import describe_account, lock_account
 from dayleaf.auth.caller import CallerTransaction, CurrentMember
 from dayleaf.dependencies import MasterCipher
+from dayleaf.erasure.accounts import request_deletion
+from dayleaf.erasure.modules import erase_module
 from dayleaf.erasure.schemas import ModuleErasureRequest, ModuleErasureResult, ScheduledDeletion
-from dayleaf.erasure.service import erase_module, request_deletion
 
 router = APIRouter(prefix="/account", tags=["privacy"])
 
@@ -17,8 +18,10 @@ async def erase_module_records(
     session: CallerTransaction,
     master_cipher: MasterCipher,
 ) -> ModuleErasureResult:
-    """Erase one module's records. Every device receives the deletions at its next sync."""
-    erased_count = await erase_module(session, master_cipher, member.user_id, body.module)
+    """Erase one module's records. Every device receives the erasure at its next sync."""
+    erased_count = await erase_module(
+        session, master_cipher, member.user_id, body.module, body.erased_at
+    )
     return ModuleErasureResult(erased_count=erased_count)
 
 

@@ -1,22 +1,25 @@
 from datetime import datetime
-from typing import Annotated
 
 from pydantic import BaseModel, Field, field_validator
 
-from dayleaf.entities import ENTITIES
-
-ERASABLE_MODULES = sorted({entity.module for entity in ENTITIES if entity.module})
+from dayleaf.clock import get_current_time
+from dayleaf.sync.fields import Timestamp
+from dayleaf.sync.schemas import ErasableModule
+from dayleaf.sync.validation import MAX_CLOCK_LEAD
 
 
 class ModuleErasureRequest(BaseModel):
-    module: Annotated[str, Field(json_schema_extra={"enum": [*ERASABLE_MODULES]})]
+    module: ErasableModule
+    erased_at: Timestamp | None = Field(
+        default=None, description="Repeats an earlier erasure that a restored backup lacks."
+    )
 
-    @field_validator("module")
+    @field_validator("erased_at")
     @classmethod
-    def check_module(cls, module: str) -> str:
-        if module not in ERASABLE_MODULES:
-            raise ValueError(f"must be one of {', '.join(ERASABLE_MODULES)}")
-        return module
+    def check_clock_lead(cls, erased_at: datetime | None) -> datetime | None:
+        if erased_at and erased_at - get_current_time() > MAX_CLOCK_LEAD:
+            raise ValueError("must be at most 5 minutes ahead of the server's time")
+        return erased_at
 
 
 class ModuleErasureResult(BaseModel):

@@ -45,7 +45,9 @@ async def pull_rows(
     page = await load_page(session, SELECT_CHANGED_ROWS, vars(window))
     rows = page.rows
     cursor = rows[-1].sequence if page.is_full else window.last_sequence
-    if missing_sequences := winner_sequences.difference(row.sequence for row in rows):
+    if winner_sequences and (
+        missing_sequences := winner_sequences - {row.sequence for row in rows}
+    ):
         parameters = {"user_id": window.user_id, "sequences": list(missing_sequences)}
         winners = (await load_page(session, SELECT_ROWS_BY_SEQUENCE, parameters)).rows
         rows = winners + rows

@@ -5,13 +5,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
-from dayleaf.sync.models import ModuleErasure
+from dayleaf.sync.keys import NaturalKey
 from dayleaf.sync.schemas import (
     APPLIED,
+    ERASED,
     SUPERSEDED,
     Change,
     ChangeResult,
@@ -19,14 +18,12 @@ from dayleaf.sync.schemas import (
     create_rejection,
 )
 from dayleaf.sync.validation import InvalidChangeError, validate_change
-from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWrite, RowWriter, create_tombstone
+from dayleaf.sync.writer import SERVER_DEVICE_ID, STAMP_PRECISION, RowVersion, RowWrite, RowWriter
 
 ChangesByIndex = dict[int, Change]
+VersionsById = dict[str, RowVersion]
 
 PARENT_MISSING = create_rejection(RejectionCode.PARENT_MISSING, "data: the parent row is unknown")
-SELECT_ERASURES = select(ModuleErasure.module, ModuleErasure.erased_at).where(
-    ModuleErasure.user_id == bindparam("user_id")
-)
 
 
 class Push:
@@ -37,6 +34,7 @@ class Push:
         self.results: list[ChangeResult] = [APPLIED] * len(raw_changes)
         # Sequences of the rows that superseded a change.
         self.winner_sequences: set[int] = set()
+        self.written_row_count = 0
         self._changes: defaultdict[Entity, ChangesByIndex] = defaultdict(dict)
         for index, raw_change in enumerate(raw_changes):
             try:
@@ -51,30 +49,29 @@ class Push:
         return bool(self._changes)
 
     async def apply_changes(self, writer: RowWriter) -> None:
-        erasure_times = await _load_erasure_times(writer)
         for entity in ENTITIES:
             if entity in self._changes:
-                await self._apply_entity(writer, entity, erasure_times.get(entity.module))
+                await self._apply_entity(writer, entity)
                 await self._collect_winners(writer, entity)
 
-    async def _apply_entity(
-        self, writer: RowWriter, entity: Entity, erased_at: datetime | None
-    ) -> None:
+    async def _apply_entity(self, writer: RowWriter, entity: Entity) -> None:
         changes = self._drop_duplicates(self._changes[entity])
-        changes = await self._drop_outdated(writer, entity, changes)
-        deletion_times = await self._check_parents(writer, entity, changes)
+        versions = await writer.find_versions(entity, [change.id for change in changes.values()])
+        changes = self._drop_outdated(changes, versions)
+        if erased_at := writer.initial_state.erased_at_by_module.get(entity.module or ""):
+            changes = self._drop_erased(entity, changes, versions, erased_at)
+        parent_deletion_times = await self._check_parents(writer, entity, changes)
         rows, tombstones = [], []
         for index, change in changes.items():
-            deleted_at = deletion_times.get(index)
-            if erased_at and _is_erased(entity, change, erased_at):
-                deleted_at = erased_at
-            if deleted_at:
+            if deleted_at := parent_deletion_times.get(index):
                 self.results[index] = SUPERSEDED
-                tombstones.append(create_tombstone(change.id, change.updated_at, deleted_at))
+                stamp = max(deleted_at, change.updated_at + STAMP_PRECISION)
+                tombstones.append(RowWrite(change.id, stamp, None))
             elif self.results[index] is APPLIED:
                 rows.append(RowWrite(change.id, change.updated_at, change.data))
         await writer.write_rows(entity, rows, self.device_id)
         await writer.write_rows(entity, tombstones, SERVER_DEVICE_ID)
+        self.written_row_count += len(rows)
 
     def _drop_duplicates(self, changes: ChangesByIndex) -> ChangesByIndex:
         """Keep the latest change per id; among equal stamps, the last in the request."""
@@ -85,11 +82,8 @@ class Push:
             latest_indexes[change.id] = index
         return {index: changes[index] for index in latest_indexes.values()}
 
-    async def _drop_outdated(
-        self, writer: RowWriter, entity: Entity, changes: ChangesByIndex
-    ) -> ChangesByIndex:
+    def _drop_outdated(self, changes: ChangesByIndex, versions: VersionsById) -> ChangesByIndex:
         """Keep the changes that beat the stored row. A replay stays applied, without a write."""
-        versions = await writer.find_versions(entity, [change.id for change in changes.values()])
         newer_changes = {}
         for index, change in changes.items():
             stored = versions.get(change.id)
@@ -99,6 +93,18 @@ class Push:
             elif pushed_version < (stored.updated_at, stored.updated_by):
                 self.results[index] = SUPERSEDED
         return newer_changes
+
+    def _drop_erased(
+        self, entity: Entity, changes: ChangesByIndex, versions: VersionsById, erased_at: datetime
+    ) -> ChangesByIndex:
+        """Keep the changes that the erasure does not cover. Every stored row is later than it."""
+        kept_changes = {}
+        for index, change in changes.items():
+            if change.id not in versions and _is_erased(entity, change, erased_at):
+                self.results[index] = ERASED
+            else:
+                kept_changes[index] = change
+        return kept_changes
 
     async def _check_parents(
         self, writer: RowWriter, entity: Entity, changes: ChangesByIndex
@@ -134,11 +140,8 @@ class Push:
 def _is_erased(entity: Entity, change: Change, erased_at: datetime) -> bool:
     if change.updated_at <= erased_at:
         return True
-    if entity.backfill_date_field is None or change.data is None:
-        return False
-    return bool(getattr(change.data, entity.backfill_date_field) < erased_at.date())
-
-
-async def _load_erasure_times(writer: RowWriter) -> dict[str | None, datetime]:
-    result = await writer.session.execute(SELECT_ERASURES, {"user_id": writer.user_id})
-    return {row.module: row.erased_at for row in result}
+    if change.data is None:
+        # The row can be one that was erased, and a tombstone would store its date again.
+        return isinstance(entity.key, NaturalKey)
+    date_field = entity.backfill_date_field
+    return date_field is not None and getattr(change.data, date_field) < erased_at.date()

@@ -19,8 +19,8 @@ class InvalidChangeError(Exception):
 
 def validate_change(raw_change: object, now: datetime) -> tuple[Entity, Change]:
     """Return the entity and the parsed form of `raw_change`, or raise InvalidChangeError."""
-    entity = _find_entity(raw_change)
-    change = _parse_change(entity, raw_change)
+    change = raw_change if isinstance(raw_change, Change) else _parse_change(raw_change)
+    entity = ENTITIES_BY_NAME[change.entity]
     derived_id = None if change.data is None else entity.key.derive_id(change.data)
     if derived_id is not None and derived_id != change.id:
         raise InvalidChangeError(RejectionCode.INVALID_DATA, f"id: must be {derived_id}")
@@ -31,19 +31,13 @@ def validate_change(raw_change: object, now: datetime) -> tuple[Entity, Change]:
     return entity, change
 
 
-def _find_entity(raw_change: object) -> Entity:
+def _parse_change(raw_change: object) -> Change:
     name = raw_change.get("entity") if isinstance(raw_change, dict) else None
     if not isinstance(name, str) or name not in ENTITIES_BY_NAME:
         raise InvalidChangeError(RejectionCode.UNKNOWN_ENTITY, "entity: not a synced entity")
-    return ENTITIES_BY_NAME[name]
-
-
-def _parse_change(entity: Entity, raw_change: object) -> Change:
     try:
         # Strict mode accepts dates and UUIDs as strings only when its input is JSON.
-        return PUSHED_CHANGE_MODELS[entity.name].model_validate_json(
-            to_json(raw_change), strict=True
-        )
+        return PUSHED_CHANGE_MODELS[name].model_validate_json(to_json(raw_change), strict=True)
     except PydanticSerializationError:
         message = "data: holds an unpaired surrogate or is nested too deeply"
     except ValidationError as error:

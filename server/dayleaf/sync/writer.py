@@ -1,4 +1,4 @@
-"""The only code that writes entity rows."""
+"""The only code that stores entity rows."""
 
 from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
@@ -12,11 +12,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.clock import get_current_time
 from dayleaf.encryption.cipher import Cipher
-from dayleaf.encryption.service import load_member_cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.entity import Entity
 from dayleaf.sync.fields import EntityData, truncate_to_milliseconds
 from dayleaf.sync.models import SyncCounter
+from dayleaf.sync.state import SyncState, load_sync_state
 
 # The `updated_by` of rows that the server writes on its own.
 SERVER_DEVICE_ID = UUID(int=0)
@@ -28,14 +28,13 @@ LOCK_COUNTER = (
     .on_conflict_do_update(
         index_elements=[SyncCounter.user_id], set_={"last_sequence": SyncCounter.last_sequence}
     )
-    .returning(SyncCounter.last_sequence)
     .execution_options(dml_strategy="raw")
 )
 ADVANCE_COUNTER = (
     update(SyncCounter)
     .where(SyncCounter.user_id == bindparam("member_id"))
-    .values(last_sequence=bindparam("sequence"))
-    .execution_options(synchronize_session=False)
+    .values(last_sequence=bindparam("new_last_sequence"))
+    .cte("advance_counter")
 )
 
 
@@ -57,11 +56,6 @@ def get_current_stamp() -> datetime:
     return truncate_to_milliseconds(get_current_time())
 
 
-def create_tombstone(row_id: str, updated_at: datetime, deleted_at: datetime) -> RowWrite:
-    """Return a deletion stamped `deleted_at`, or later if it must be to beat `updated_at`."""
-    return RowWrite(row_id, max(deleted_at, updated_at + STAMP_PRECISION), None)
-
-
 @cache
 def _build_version_query(entity: Entity, column_name: str) -> Executable:
     columns = entity.table.c
@@ -77,7 +71,10 @@ def _build_version_query(entity: Entity, column_name: str) -> Executable:
 
 @cache
 def _build_upsert(entity: Entity) -> Insert:
-    """Build an upsert that takes one array per column, so its text is the same for any batch."""
+    """Build an upsert that takes one array per column, so its text is the same for any batch.
+
+    The same statement advances the counter.
+    """
     table = entity.table
     shared_names = ["user_id", "updated_by"]
     columns = [column for column in table.columns if column.name not in shared_names]
@@ -91,7 +88,7 @@ def _build_upsert(entity: Entity) -> Insert:
     return statement.on_conflict_do_update(
         index_elements=table.primary_key.columns,
         set_={name: statement.excluded[name] for name in ["updated_by", *names] if name != "id"},
-    )
+    ).add_cte(ADVANCE_COUNTER)
 
 
 class RowWriter:
@@ -101,19 +98,21 @@ class RowWriter:
     until the transaction ends.
     """
 
-    def __init__(self, session: AsyncSession, user_id: UUID, cipher: Cipher, sequence: int) -> None:
+    def __init__(self, session: AsyncSession, state: SyncState, cipher: Cipher) -> None:
         self.session = session
-        self.user_id = user_id
+        self.initial_state = state
+        self.user_id = state.user_id
         self.cipher = cipher
-        self.last_sequence = sequence
+        self.last_sequence = state.last_sequence
 
     @classmethod
     async def acquire_lock(
         cls, session: AsyncSession, master_cipher: Cipher, user_id: UUID
     ) -> Self:
-        result = await session.execute(LOCK_COUNTER, {"member_id": user_id})
-        cipher = await load_member_cipher(session, master_cipher, user_id)
-        return cls(session, user_id, cipher, result.scalar_one())
+        await session.execute(LOCK_COUNTER, {"member_id": user_id})
+        # A separate statement, so that its snapshot includes the previous lock holder's commit.
+        state = await load_sync_state(session, user_id)
+        return cls(session, state, await state.load_cipher(session, master_cipher))
 
     async def find_versions(
         self, entity: Entity, values: Collection[str], column_name: str = "id"
@@ -143,13 +142,13 @@ class RowWriter:
                 for name in entity.columns
             },
         }
-        await self.session.execute(
-            _build_upsert(entity), {"member_id": self.user_id, "device_id": device_id, **arrays}
-        )
         self.last_sequence = sequences[-1]
-        await self.session.execute(
-            ADVANCE_COUNTER, {"member_id": self.user_id, "sequence": self.last_sequence}
-        )
+        scalars = {
+            "member_id": self.user_id,
+            "device_id": device_id,
+            "new_last_sequence": self.last_sequence,
+        }
+        await self.session.execute(_build_upsert(entity), scalars | arrays)
         await self._delete_children(entity, [row for row in rows if row.data is None])
 
     async def _delete_children(self, entity: Entity, tombstones: Sequence[RowWrite]) -> None:

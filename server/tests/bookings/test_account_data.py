@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 from sqlalchemy import select
 
-from dayleaf.erasure.service import remove_deleted_accounts
+from dayleaf.erasure.accounts import remove_deleted_accounts
 from dayleaf.jobs import run_job
 from dayleaf.payments.models import RetainedPayment
 from tests.export.helpers import download_export

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from dayleaf.accounts.models import Account
-from dayleaf.erasure.service import remove_deleted_accounts
+from dayleaf.erasure.accounts import remove_deleted_accounts
 from dayleaf.jobs import JOB_INTERVALS, run_job
 from tests.sync.helpers import create_mood_change, get_key, pull_data, push_changes
 

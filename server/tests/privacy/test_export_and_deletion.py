@@ -1,7 +1,7 @@
 """Every member table is in the export, and is empty after deletion."""
 
 from dayleaf.entities import ENTITIES
-from dayleaf.erasure.service import remove_deleted_accounts
+from dayleaf.erasure.accounts import remove_deleted_accounts
 from dayleaf.export.service import EXPORTED_TABLES
 from dayleaf.jobs import run_job
 from tests.example_rows import EXAMPLE_ROWS

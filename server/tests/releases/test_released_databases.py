@@ -3,31 +3,19 @@
 import asyncio
 import json
 from io import BytesIO
-from pathlib import Path
 from uuid import UUID
 from zipfile import ZipFile
 
 import pytest
 from alembic import command
-from sqlalchemy import text
 
 from dayleaf.database import Database
 from dayleaf.encryption.cipher import parse_master_key
 from dayleaf.export.service import start_export
 from dev.database import create_alembic_config, create_temporary_database
+from tests.releases.helpers import RELEASE_DIRECTORY, insert_rows, read_release
 
-RELEASE_PATHS = sorted(Path(__file__).parent.glob("*.json"))
-
-
-async def insert_rows(database_url, rows_by_table):
-    database = Database(database_url)
-    async with database.begin_maintenance() as session:
-        for name, rows in rows_by_table.items():
-            statement = (
-                f"INSERT INTO {name} SELECT * FROM json_populate_recordset(NULL::{name}, :rows)"
-            )
-            await session.execute(text(statement), {"rows": json.dumps(rows)})
-    await database.close()
+RELEASE_PATHS = sorted(RELEASE_DIRECTORY.glob("*.json"))
 
 
 async def export_member(database_url, master_key, user_id):
@@ -41,7 +29,7 @@ async def export_member(database_url, master_key, user_id):
 
 @pytest.mark.parametrize("path", RELEASE_PATHS, ids=lambda path: path.stem)
 async def test_a_released_database_exports_every_value_after_migration(path):
-    release = json.loads(path.read_text(encoding="utf-8"))
+    release = read_release(path)
     async with create_temporary_database("dayleaf_release", release["revision"]) as url:
         await insert_rows(url, release["tables"])
 

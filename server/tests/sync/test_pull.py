@@ -131,12 +131,17 @@ async def test_every_reply_carries_the_database_epoch(member, settings, changes)
     assert (await post_sync(member, changes))["database_epoch"] == 2
 
 
-async def test_an_idle_sync_costs_three_statements(app, member):
+@pytest.mark.parametrize(
+    ("changes", "unpulled_count", "expected_count"),
+    [([], 0, 3), ([], 1, 4), ([create_mood_change()], 0, 6)],
+    ids=["idle", "pull", "push"],
+)
+async def test_the_statement_count_of_a_sync(app, member, changes, unpulled_count, expected_count):
     cursor = (await post_sync(member, create_example_changes()))["cursor"]
     statements = []
     engine = app.state.database.engine.sync_engine
     event.listen(engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
 
-    await post_sync(member, cursor=cursor)
+    await post_sync(member, changes, cursor - unpulled_count)
 
-    assert len(statements) == 3
+    assert len(statements) == expected_count

@@ -24,6 +24,6 @@ export async function eraseModule(
   module.entities.forEach((entity) => records.removeUnsynced(entity));
   values.removeByPrefix(`${module.id}/`);
   files.removeTemporaryFiles();
-  // The pull delivers the tombstones of the synced rows.
+  // The pull delivers the erasure, which removes the synced rows.
   await sync.syncNow();
 }

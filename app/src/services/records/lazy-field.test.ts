@@ -5,7 +5,7 @@ import { collectBatch } from '../sync/push-batch';
 import { createRecordStore, createRowTables } from './record-store';
 
 const DEFINITIONS = { walk: { getDate: (data) => data.date, lazyField: 'route' } };
-const CLOCK = { getDeviceTime: () => 1000, toServerTime: (time) => time };
+const CLOCK = { getDeviceTime: () => 1000, toServerTime: (time) => time, getErasedAt: () => null };
 const ROUTE = [{ lat: 51.5, lng: -0.12 }];
 
 function openStore(storage) {

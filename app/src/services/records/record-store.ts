@@ -47,8 +47,6 @@ export interface RecordStore {
   /** Reads only the records of months that changed. A month can be empty after a deletion. */
   listMonthSummaries<E extends EntityName>(entity: E): readonly MonthSummary<E>[];
   hasRecords(entity: EntityName): boolean;
-  /** True for a record that was deleted, and false for one that never existed. */
-  isDeleted(entity: EntityName, id: string): boolean;
   save<E extends EntityName>(entity: E, id: string, data: RecordInput<E>): void;
   /** Writes each index once. After a failure, some of `records` may have been saved. */
   saveMany<E extends EntityName>(
@@ -79,13 +77,13 @@ export function createRowTables(
 
 function createEditVersion(table: RowTable, id: string, clock: SyncClock): PendingVersion {
   const previous = table.getRow(id)?.version;
+  const previousStamp = previous?.updatedAt ?? clock.getErasedAt(table.entity);
   const editedAt = clock.getDeviceTime();
   return {
     state: 'queued',
-    updatedAt: Math.max(clock.toServerTime(editedAt), (previous?.updatedAt ?? 0) + 1),
+    updatedAt: Math.max(clock.toServerTime(editedAt), (previousStamp ?? 0) + 1),
     editedAt,
-    baseUpdatedAt:
-      previous?.state === 'synced' ? previous.updatedAt : (previous?.baseUpdatedAt ?? null),
+    baseUpdatedAt: previous && previous.state !== 'synced' ? previous.baseUpdatedAt : previousStamp,
   };
 }
 
@@ -167,7 +165,6 @@ export function createRecordStore(tables: readonly RowTable[], clock: SyncClock)
     listMonthSummaries: <E extends EntityName>(entity: E) =>
       getEntity(entity).queries.listMonthSummaries() as readonly MonthSummary<E>[],
     hasRecords: (entity) => getEntity(entity).queries.hasRecords(),
-    isDeleted: (entity, id) => getEntity(entity).table.getRow(id)?.data === null,
     save: (entity, id, data) => writeEdits(entity, [{ id, data }]),
     saveMany: writeEdits,
     remove: (entity, id) => removeMany(entity, [id]),

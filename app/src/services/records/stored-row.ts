@@ -13,7 +13,7 @@ export interface PendingVersion {
   updatedAt: number;
   /** The uncorrected device time of the edit, from which a refused stamp is recomputed. */
   editedAt: number;
-  /** The stamp of the server's row that this edit follows, or null if there is none. */
+  /** The stamp of the server's row or erasure that this edit follows, or null if there is none. */
   baseUpdatedAt: number | null;
   rejectionCode?: RejectionCode;
 }

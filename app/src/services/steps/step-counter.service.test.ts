@@ -1,6 +1,9 @@
 import { createMemoryDevice } from '../../../test/memory-device';
 import { createTestSteps } from '../../../test/steps';
-import { openAccountServices } from '../../../test/stored-session';
+import { openAccountServices, TEST_STORE_KEY } from '../../../test/stored-session';
+import { createRowTables } from '../records/record-store';
+import { openAccountStorage } from '../session/account-storage';
+import { applyErasures } from '../sync/erasures';
 import { disableStepCounting, enableStepCounting, startStepCounter } from './step-counter.service';
 import { STEP_STATUS, UNSAVED_STEP_COUNT } from './step-state';
 
@@ -24,11 +27,12 @@ function createFixture() {
         account.records.listAll('step_day').map(({ data }) => [data.date, data.steps]),
       ),
     listSavedCounts: () => account.records.listAll('step_day'),
-    eraseCounts: () =>
-      account.records.removeMany(
-        'step_day',
-        account.records.listAll('step_day').map(({ id }) => id),
-      ),
+    eraseCounts() {
+      const tables = createRowTables(openAccountStorage(device.storage, TEST_STORE_KEY));
+      applyErasures(tables, account.values, [
+        { module: 'movement', entities: ['step_day'], erased_at: new Date().toISOString() },
+      ]);
+    },
     disable: () => disableStepCounting(account),
     async enable() {
       await enableStepCounting(account, device);

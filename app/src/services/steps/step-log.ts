@@ -1,10 +1,18 @@
 import { MAX_DAILY_STEP_COUNT } from '@/lib/movement/limits';
 import type { StepCount } from '@/lib/movement/step-counts';
 import { toCalendarDate } from '@/lib/time/calendar';
+import { getLocalDate } from '@/lib/time/local-time';
 import type { AccountServices } from '../session/account-services';
+import { getErasedAt } from '../sync/erasures';
 import { UNSAVED_STEP_COUNT } from './step-state';
 
 export type StepAccount = Pick<AccountServices, 'deviceId' | 'records' | 'values'>;
+
+/** Compares with the erasure's local date, and with its UTC date, before which the server refuses. */
+function isBeforeErasure(date: string, erasedAt: number): boolean {
+  const instant = new Date(erasedAt);
+  return date < toCalendarDate(instant) || date < getLocalDate(instant.toISOString(), 0);
+}
 
 /** This phone's counts. Only a save creates a record, and so a sync. */
 export function createStepLog({ deviceId, records, values }: StepAccount) {
@@ -17,10 +25,10 @@ export function createStepLog({ deviceId, records, values }: StepAccount) {
   }
 
   function saveCounts(counts: readonly StepCount[]): void {
-    const today = toCalendarDate(new Date());
+    const erasedAt = getErasedAt(values, 'step_day');
     const changedRecords = counts
-      // Only an erasure deletes a count, and the system's history must not restore it.
-      .filter(({ date }) => date >= today || !records.isDeleted('step_day', getRecordId(date)))
+      // The system's history must not restore the days that were erased.
+      .filter(({ date }) => erasedAt === null || !isBeforeErasure(date, erasedAt))
       .map((count) => ({
         id: getRecordId(count.date),
         data: { ...count, steps: Math.min(count.steps, MAX_DAILY_STEP_COUNT), device_id: deviceId },

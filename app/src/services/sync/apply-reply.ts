@@ -69,13 +69,27 @@ function settlePushedRow(
   return { version: { ...local, state: 'rejected', rejectionCode: result.code ?? 'invalid_data' } };
 }
 
-/** Stores a reply's rows and results. Returns how many rows it wrote. */
+/** True if an erasure covers the pushed row, or has removed its parent here and on the server. */
+function isErasedRow(
+  { table, id }: PushedRow,
+  result: ChangeResult,
+  tables: readonly RowTable[],
+  clock: SyncClock,
+): boolean {
+  const { parent } = table.definition;
+  if (!parent || result.code !== 'parent_missing') return result.status === 'erased';
+  const parentId = String(table.getRow(id)?.data?.[parent.field]);
+  const parentRow = tables.find(({ entity }) => entity === parent.entity)?.getRow(parentId);
+  return !parentRow && clock.getErasedAt(parent.entity) !== null;
+}
+
+/** Stores a reply's rows and results. Returns how many rows it wrote or removed. */
 export function applyReply(
   tables: readonly RowTable[],
   batch: readonly PushedRow[],
   context: ReplyContext,
 ): number {
-  const { reply, deviceId } = context;
+  const { reply, deviceId, clock } = context;
   if (reply.results.length !== batch.length) {
     const message = `Expected ${batch.length} results, got ${reply.results.length}`;
     throw new ApiError('internal_error', message);
@@ -85,6 +99,7 @@ export function applyReply(
   // A pulled entity without a table is skipped. The build that declares it pulls from the start.
   for (const table of tables) {
     const writes = new Map<string, RowWrite>();
+    const erasedIds: string[] = [];
     const getVersion = (id: string) => (writes.get(id) ?? table.getRow(id))?.version;
 
     for (const pulled of reply.changes) {
@@ -92,17 +107,23 @@ export function applyReply(
       const write = mergePulledRow(getVersion(pulled.id), pulled, deviceId);
       if (write) writes.set(pulled.id, write);
     }
-    batch.forEach(({ table: pushedTable, id, version: pushed }, index) => {
+    batch.forEach((pushedRow, index) => {
+      const { table: pushedTable, id, version: pushed } = pushedRow;
       const result = reply.results[index];
       if (pushedTable !== table || !result) return;
       const local = getVersion(id);
       if (!local || local.state === 'synced') return;
+      if (isErasedRow(pushedRow, result, tables, clock)) {
+        if (local.updatedAt === pushed.updatedAt) erasedIds.push(id);
+        return;
+      }
       const write = settlePushedRow(local, pushed, result, context);
       if (write) writes.set(id, write);
     });
 
     table.writeRows(writes);
-    writeCount += writes.size;
+    table.removeRows(erasedIds);
+    writeCount += writes.size + erasedIds.length;
   }
   return writeCount;
 }

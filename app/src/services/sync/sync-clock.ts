@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineAccountValue, type ValueStore } from '../storage/value-store';
+import { getErasedAt } from './erasures';
 
 const CLOCK_OFFSET_MS = defineAccountValue('sync/clock-offset-ms', z.number());
 
@@ -10,6 +11,8 @@ const MAX_SAMPLE_ROUND_TRIP_MS = 10_000;
 export interface SyncClock {
   getDeviceTime(): number;
   toServerTime(deviceTime: number): number;
+  /** The stamp of the entity's latest erasure, which a new edit must exceed, or null. */
+  getErasedAt(entity: string): number | null;
   /** Updates the offset from a reply that has just arrived. */
   recordSample(requestDeviceTime: number, serverTime: number): void;
 }
@@ -22,6 +25,7 @@ export function createSyncClock(
   return {
     getDeviceTime,
     toServerTime: (deviceTime) => deviceTime + offsetMs,
+    getErasedAt: (entity) => getErasedAt(values, entity),
     recordSample(requestDeviceTime, serverTime) {
       const roundTripMs = getDeviceTime() - requestDeviceTime;
       if (roundTripMs < 0 || roundTripMs > MAX_SAMPLE_ROUND_TRIP_MS) return;

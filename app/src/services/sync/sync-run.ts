@@ -4,6 +4,7 @@ import { ApiError, hasErrorCode } from '../api/errors';
 import type { RowTable } from '../records/row-table';
 import { defineAccountValue, type ValueStore } from '../storage/value-store';
 import { applyReply } from './apply-reply';
+import { applyErasures, repeatErasures } from './erasures';
 import { collectBatch, MAX_BATCH_ROW_COUNT, rejectRow, type PushedRow } from './push-batch';
 import type { SyncClock } from './sync-clock';
 
@@ -41,7 +42,12 @@ function loadCursor(context: SyncContext): number {
 }
 
 /** A restored database lacks the writes since its backup, so each side sends all that it has. */
-function restartAfterRestore({ tables, values }: SyncContext, databaseEpoch: number): void {
+async function restartAfterRestore(
+  { api, tables, values }: SyncContext,
+  databaseEpoch: number,
+  signal: AbortSignal,
+): Promise<void> {
+  await repeatErasures(api, values, signal);
   tables.forEach((table) => table.requeueSyncedRows());
   values.remove(PULL_POSITION);
   // Stored last, so that a crash repeats the steps above.
@@ -59,11 +65,12 @@ async function exchangeBatch(context: SyncContext, batch: PushedRow[], signal: A
   if (knownEpoch === null) {
     values.set(DATABASE_EPOCH, reply.database_epoch);
   } else if (knownEpoch !== reply.database_epoch) {
-    restartAfterRestore(context, reply.database_epoch);
+    await restartAfterRestore(context, reply.database_epoch, signal);
     // The reply follows an invalid cursor, so it is dropped. Its pushed rows stay queued.
     return { hasMore: true, hasProgress: false };
   }
 
+  applyErasures(tables, values, reply.erasures);
   const writeCount = applyReply(tables, batch, { reply, deviceId, clock });
   values.set(PULL_POSITION, { cursor: reply.cursor, entities: tables.map(({ entity }) => entity) });
   return { hasMore: reply.has_more, hasProgress: writeCount > 0 || reply.cursor !== body.cursor };

@@ -1,7 +1,6 @@
-"""Erasure of one module's records, and deletion of a whole account."""
+"""Deletion of a whole account, after a grace period."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,37 +14,7 @@ from dayleaf.bookings.deletion import (
     retain_payments,
 )
 from dayleaf.clock import get_current_time
-from dayleaf.consultations.messages import withdraw_module_summaries
 from dayleaf.consultations.service import close_member_consultations
-from dayleaf.encryption.cipher import Cipher
-from dayleaf.entities import ENTITIES
-from dayleaf.sync.models import ModuleErasure
-from dayleaf.sync.writer import SERVER_DEVICE_ID, RowWriter, create_tombstone, get_current_stamp
-
-
-async def erase_module(
-    session: AsyncSession, master_cipher: Cipher, user_id: UUID, module: str
-) -> int:
-    """Replace the module's rows with tombstones, which other devices pull; return their count."""
-    writer = await RowWriter.acquire_lock(session, master_cipher, user_id)
-    erased_at = get_current_stamp()
-    await session.merge(ModuleErasure(user_id=user_id, module=module, erased_at=erased_at))
-    erased_count = 0
-    # Children go first, or deleting their parents would leave them uncounted.
-    for entity in reversed(ENTITIES):
-        if entity.module != module:
-            continue
-        columns = entity.table.c
-        live_rows = await session.execute(
-            select(columns.id, columns.updated_at).where(
-                columns.user_id == user_id, ~columns.is_deleted
-            )
-        )
-        tombstones = [create_tombstone(row.id, row.updated_at, erased_at) for row in live_rows]
-        await writer.write_rows(entity, tombstones, SERVER_DEVICE_ID)
-        erased_count += len(tombstones)
-    await withdraw_module_summaries(session, master_cipher, user_id, module)
-    return erased_count
 
 
 async def request_deletion(session: AsyncSession, account: Account) -> datetime:
