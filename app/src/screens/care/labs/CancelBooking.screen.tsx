@@ -72,6 +72,8 @@ export function CancelBookingScreen() {
       footer={
         currentQuote && (
           <View className="gap-2">
+            {/* Beside the button, because the reasons can be scrolled out of view. */}
+            <FieldError message={reasonState.error?.message} />
             <RequestError error={cancellation.error} />
             <Button
               variant="danger"
@@ -103,7 +105,6 @@ export function CancelBookingScreen() {
             <Text variant="heading" role="heading">
               {QUESTION}
             </Text>
-            <FieldError message={reasonState.error?.message} />
             <View role="radiogroup" aria-label={QUESTION}>
               {CANCEL_REASONS.map((value) => (
                 <ReasonOption

@@ -30,7 +30,13 @@ export function BookingCard({ booking, isDateShown }: BookingCardProps) {
       className={isStacked ? 'gap-1 py-3.5' : 'flex-row py-3.5'}
       onPress={() => navigation.navigate('ConsoleBooking', { bookingId: booking.id })}
     >
-      <View className={isStacked ? '' : 'min-w-20 max-w-28 border-separator border-r pr-2'}>
+      <View
+        className={
+          isStacked
+            ? 'flex-row flex-wrap items-baseline gap-x-2'
+            : 'min-w-20 max-w-28 border-separator border-r pr-2'
+        }
+      >
         <Text variant="label" className="tabular-nums">
           {title}
         </Text>

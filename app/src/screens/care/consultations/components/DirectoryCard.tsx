@@ -11,7 +11,7 @@ import { useProfessionals } from '../hooks/useProfessionals';
 import { getSpecialtyColor } from '../specialty-color';
 import { Avatar } from './Avatar';
 
-const MAX_AVATAR_COUNT = 5;
+const MAX_AVATAR_COUNT = 4;
 const AVATAR_SIZE = 44;
 
 /** Introduces the professionals to a member who has no conversation. */
