@@ -30,7 +30,7 @@ export function BookingSteps() {
             <IconBadge icon={icon} color="calm" size={48} />
             <Connector isVisible={index < STEPS.length - 1} />
           </View>
-          <Text variant="caption" className="px-1 text-center font-medium text-foreground">
+          <Text variant="caption" className="max-w-27 px-1 text-center font-medium text-foreground">
             {label}
           </Text>
         </View>
