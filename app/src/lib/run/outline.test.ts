@@ -1,5 +1,6 @@
 import { createRoute } from '../../../test/route-factory';
 import { simulateRun } from '../../../test/run-simulator';
+import { getDistanceToChord } from './geometry';
 import { getMapLines, getThumbnailOutline } from './outline';
 
 describe('getThumbnailOutline', () => {
@@ -23,6 +24,27 @@ describe('getThumbnailOutline', () => {
 
     expect(outline.length).toBeGreaterThanOrEqual(20);
     expect(outline.length).toBeLessThanOrEqual(40);
+  });
+
+  it.each([12, 25, 105])('keeps the oval of %i laps of a track', (lapCount) => {
+    const laps = simulateRun({
+      course: 'track',
+      distanceMeters: lapCount * 400,
+      intervalSeconds: 4,
+      spikeProbability: 0,
+    });
+
+    const outline = getThumbnailOutline(laps);
+
+    // The infield is 73 m wide, which is over 40 units, so its centre is far from every chord.
+    const chordDistances = outline.slice(1).map(([x, y], index) => {
+      const [startX, startY] = outline[index];
+      return getDistanceToChord(
+        { x: 50 - startX, y: 50 - startY },
+        { x: x - startX, y: y - startY },
+      );
+    });
+    expect(Math.min(...chordDistances)).toBeGreaterThan(15);
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-import { getOffset, type Coordinate, type Offset } from './geometry';
+import { getDistanceToChord, getOffset, type Coordinate, type Offset } from './geometry';
 import { splitSegments, type Route } from './route';
 
 export const THUMBNAIL_SIZE = 100;
@@ -10,6 +10,9 @@ const MIN_MAP_TOLERANCE_METERS = 1;
 /** Finer detail is under a pixel on a map that shows the whole line. */
 const MAP_TOLERANCE_FRACTION = 1 / 2000;
 const TOLERANCE_GROWTH_FACTOR = 1.3;
+const DEVIATION_SAMPLE_COUNT = 100;
+/** In thumbnail units; under the width of the drawn line. */
+const INVISIBLE_DEVIATION = 2;
 
 /** Whole numbers from 0 to `THUMBNAIL_SIZE`, with y pointing down as in SVG. */
 export type ThumbnailPoint = [x: number, y: number];
@@ -67,6 +70,43 @@ export function getMapLines(route: Route): Coordinate[][] {
   });
 }
 
+function getDistanceToLine(point: Offset, line: readonly Offset[]): number {
+  return line.reduce((nearestMeters, end, index) => {
+    const start = line[index - 1] ?? end;
+    const meters = getDistanceToChord(
+      { x: point.x - start.x, y: point.y - start.y },
+      { x: end.x - start.x, y: end.y - start.y },
+    );
+    return Math.min(nearestMeters, meters);
+  }, Infinity);
+}
+
+/** Returns the mean distance in metres from a sample of `points` to `line`. */
+function getMeanDeviation(points: readonly Offset[], line: readonly Offset[]): number {
+  const stride = Math.ceil(points.length / DEVIATION_SAMPLE_COUNT);
+  const samples = points.filter((_, index) => index % stride === 0);
+  return samples.reduce((sum, point) => sum + getDistanceToLine(point, line), 0) / samples.length;
+}
+
+/**
+ * Many laps leave too few points for each lap, so this also tries the first half of `points`, the
+ * first quarter and so on, and returns the line that lies nearest to all of them.
+ */
+function selectThumbnailLine(points: ProjectedPoint[], metersPerUnit: number): ProjectedPoint[] {
+  let best = { line: points, deviationMeters: Infinity };
+  for (let count = points.length; count >= 2; count = Math.floor(count / 2)) {
+    const line = simplifyToCount(
+      points.slice(0, count),
+      MAX_THUMBNAIL_POINT_COUNT,
+      metersPerUnit / 2,
+    );
+    const deviationMeters = getMeanDeviation(points, line);
+    if (deviationMeters < best.deviationMeters) best = { line, deviationMeters };
+    if (deviationMeters <= INVISIBLE_DEVIATION * metersPerUnit) break;
+  }
+  return best.line;
+}
+
 /** Returns the shape of `route` as one line, centred in a square. It holds no position or scale. */
 export function getThumbnailOutline(route: Route): ThumbnailPoint[] {
   const points = projectPoints(route);
@@ -76,7 +116,7 @@ export function getThumbnailOutline(route: Route): ThumbnailPoint[] {
   if (metersPerUnit <= 0) return [];
   const scale = (meters: number) =>
     Math.max(0, Math.round(THUMBNAIL_SIZE / 2 + meters / metersPerUnit));
-  return simplifyToCount(points, MAX_THUMBNAIL_POINT_COUNT, metersPerUnit / 2).map(({ x, y }) => [
+  return selectThumbnailLine(points, metersPerUnit).map(({ x, y }) => [
     scale(x - xRange.center),
     scale(yRange.center - y),
   ]);
