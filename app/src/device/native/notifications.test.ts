@@ -18,17 +18,46 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
-test('schedules a daily trigger with its buttons', async () => {
-  const trigger = { type: 'daily', time: '08:05' };
+const DAILY_REQUEST = {
+  id: 'a',
+  title: 'T',
+  body: 'B',
+  category: 'dose',
+  data: {},
+  trigger: { type: 'daily', time: '08:05' },
+};
 
-  await notifications.schedule({
-    id: 'a',
-    title: 'T',
-    body: 'B',
-    category: 'dose',
-    data: {},
-    trigger,
+/** Returns the adapter as a new process has it, before it has registered its categories. */
+function loadNewAdapter() {
+  let adapter;
+  jest.isolateModules(() => {
+    adapter = require('./notifications').notifications;
   });
+  return adapter;
+}
+
+test('keeps every category when each registration replaces the whole set', async () => {
+  let storedCategories = [];
+  ExpoNotifications.setNotificationCategoryAsync.mockImplementation(async (category) => {
+    const previousCategories = await Promise.resolve(storedCategories);
+    storedCategories = [...previousCategories, category];
+  });
+
+  await loadNewAdapter().schedule(DAILY_REQUEST);
+
+  expect(storedCategories).toEqual(['dose', 'habit', 'dose_and_habit']);
+});
+
+test('schedules after an earlier registration has failed', async () => {
+  const adapter = loadNewAdapter();
+  ExpoNotifications.setNotificationCategoryAsync.mockRejectedValueOnce(new Error('No context'));
+  await expect(adapter.schedule(DAILY_REQUEST)).rejects.toThrow('No context');
+
+  await expect(adapter.schedule(DAILY_REQUEST)).resolves.toBeUndefined();
+});
+
+test('schedules a daily trigger with its buttons', async () => {
+  await notifications.schedule(DAILY_REQUEST);
 
   expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'a',
@@ -59,6 +88,7 @@ test('reports the response that started the app, in milliseconds, and clears it'
 
 test.each([
   [{ granted: true, status: 'granted', canAskAgain: true }, 'granted'],
+  [{ granted: true, status: 'denied', canAskAgain: true }, 'denied'],
   [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
   [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
 ])('reads %j as %s', async (status, expected) => {

@@ -31,29 +31,30 @@ ExpoNotifications.setNotificationHandler({
   }),
 });
 
-let registration: Promise<unknown> | undefined;
+let isRegistered = false;
 
 /** Android 13 shows the permission prompt only after a channel exists. */
-function registerChannelAndCategories(): Promise<unknown> {
-  registration ??= Promise.all([
-    Platform.OS === 'android' &&
-      ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: 'Reminders',
-        importance: ExpoNotifications.AndroidImportance.HIGH,
-      }),
-    ...Object.entries(BUTTON_TITLES).map(([category, titles]) =>
-      ExpoNotifications.setNotificationCategoryAsync(
-        category,
-        // A killed app receives a button's action only if the button opens it.
-        Object.entries(titles).map(([identifier, buttonTitle]) => ({
-          identifier,
-          buttonTitle,
-          options: { opensAppToForeground: true },
-        })),
-      ),
-    ),
-  ]);
-  return registration;
+async function registerChannelAndCategories(): Promise<void> {
+  if (isRegistered) return;
+  if (Platform.OS === 'android') {
+    await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Reminders',
+      importance: ExpoNotifications.AndroidImportance.HIGH,
+    });
+  }
+  // On iOS each call reads and then replaces the whole set, so concurrent calls lose categories.
+  for (const [category, titles] of Object.entries(BUTTON_TITLES)) {
+    await ExpoNotifications.setNotificationCategoryAsync(
+      category,
+      // A killed app receives a button's action only if the button opens it.
+      Object.entries(titles).map(([identifier, buttonTitle]) => ({
+        identifier,
+        buttonTitle,
+        options: { opensAppToForeground: true },
+      })),
+    );
+  }
+  isRegistered = true;
 }
 
 function toPermission({
@@ -61,7 +62,8 @@ function toPermission({
   status,
   canAskAgain,
 }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  // On Android, `granted` is the permission alone, and `status` also covers the app's main switch.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   // Android reports `denied` with `canAskAgain` before the first prompt too.
   return status === 'undetermined' || canAskAgain ? 'undetermined' : 'denied';
 }
@@ -91,8 +93,8 @@ export const notifications: Notifications = {
   getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
   async requestPermission() {
     await registerChannelAndCategories();
-    const { granted } = await ExpoNotifications.requestPermissionsAsync();
-    return granted ? 'granted' : 'denied';
+    const permission = toPermission(await ExpoNotifications.requestPermissionsAsync());
+    return permission === 'granted' ? 'granted' : 'denied';
   },
   async listScheduledIds() {
     const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
