@@ -40,7 +40,10 @@ const config: ExpoConfig = {
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.health.READ_STEPS',
     ],
+    // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture registers its callback at start-up.
     blockedPermissions: [
+      // expo-network declares it to read the IP address. NetInfo checks for it before each use.
+      'android.permission.ACCESS_WIFI_STATE',
       // react-native-blob-util declares it for downloads, which expo-file-system makes instead.
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       // expo-screen-capture declares it for screenshot detection, which the app does not use.
@@ -48,7 +51,9 @@ const config: ExpoConfig = {
       // Files come from the system picker and go to the share sheet, which need no permission.
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Heart-rate scans are muted.
       'android.permission.RECORD_AUDIO',
+      // Expo's template declares it for development overlays.
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
     adaptiveIcon: {
@@ -100,7 +105,8 @@ const config: ExpoConfig = {
       'expo-sensors',
       { motionPermission: 'Dayleaf reads your step count to show it against your daily goal.' },
     ],
-    'react-native-health-connect',
+    ['./plugins/with-health-rationale.ts', { privacyPolicyUrl: process.env.PRIVACY_POLICY_URL }],
+    './plugins/without-background-fetch.ts',
     '@config-plugins/react-native-pdf',
     [
       'expo-splash-screen',

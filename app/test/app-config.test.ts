@@ -1,3 +1,7 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import config from '../app.config';
 
 const getPluginOptions = (name) => config.plugins.find((plugin) => plugin[0] === name)[1];
@@ -14,4 +18,70 @@ it('refuses cleartext HTTP on both platforms', () => {
 
 it('describes Face ID, without which iOS asks only for the passcode', () => {
   expect(getPluginOptions('expo-local-authentication').faceIDPermission).toContain('Face ID');
+});
+
+describe('the generated native projects', () => {
+  let manifest;
+  let strings;
+  let infoPlist;
+
+  beforeAll(() => {
+    const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+      cwd: path.join(__dirname, '..'),
+      env: { ...process.env, EXPO_OFFLINE: '1', PRIVACY_POLICY_URL: 'https://example.com/privacy' },
+    });
+    const { android, ios } = JSON.parse(output)._internal.modResults;
+    manifest = android.manifest.manifest;
+    strings = android.strings.resources.string;
+    infoPlist = ios.infoPlist;
+  });
+
+  const getName = (element) => element.$['android:name'];
+  const filterByAction = (elements, actionName) =>
+    elements.filter((element) =>
+      element['intent-filter'].some(({ action }) => action.map(getName).includes(actionName)),
+    );
+
+  it('open only the rationale from Health Connect up to Android 13', () => {
+    const activities = filterByAction(
+      manifest.application[0].activity,
+      'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+    );
+
+    expect(activities.map(getName)).toEqual(['.PermissionsRationaleActivity']);
+  });
+
+  it('open only the rationale from Health Connect from Android 14', () => {
+    const aliases = filterByAction(
+      manifest.application[0]['activity-alias'],
+      'android.intent.action.VIEW_PERMISSION_USAGE',
+    );
+
+    expect(aliases).toMatchObject([
+      { $: { 'android:targetActivity': '.PermissionsRationaleActivity' } },
+    ]);
+  });
+
+  it('define every string that the rationale reads', () => {
+    const sourcePath = path.join(__dirname, '../plugins/PermissionsRationaleActivity.kt');
+    const usedNames = readFileSync(sourcePath, 'utf8').match(/(?<=\(R\.string\.)\w+/g);
+
+    expect(strings.map(({ $ }) => $.name)).toEqual(expect.arrayContaining(usedNames));
+  });
+
+  it('link the rationale to PRIVACY_POLICY_URL', () => {
+    expect(strings.find(({ $ }) => $.name === 'privacy_policy_url')._).toBe(
+      'https://example.com/privacy',
+    );
+  });
+
+  it('run in the background on iOS only for a run and its spoken splits', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio', 'location']);
+  });
+
+  it('never ask for background location on Android', () => {
+    expect(manifest['uses-permission'].map(getName)).not.toContain(
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+    );
+  });
 });
