@@ -1,7 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { StepAccess, Steps } from '@/device/steps';
 
 const SCENARIO_KEY = 'dev.steps';
-const MILLISECONDS_PER_HOUR = 3_600_000;
 const LIVE_INTERVAL_MS = 1000;
 const STEPS_BY_WEEKDAY = [11_420, 7180, 9360, 5240, 8870, 6690, 12_950];
 
@@ -25,7 +26,7 @@ export const steps: Steps = {
   history: {
     ...createSource(0),
     async readCount(start) {
-      const hours = (Date.now() - start.getTime()) / MILLISECONDS_PER_HOUR;
+      const hours = (Date.now() - start.getTime()) / millisecondsInHour;
       const dayFraction = Math.min(1, 0.05 + hours / 24);
       return Math.round((STEPS_BY_WEEKDAY[start.getDay()] ?? 0) * dayFraction);
     },

@@ -1,6 +1,7 @@
 import { createRoute } from '../../../test/route-factory';
 import { createFix } from '../../../test/run-simulator';
-import { getDistance, getPathLength } from '../run/geometry';
+import { getPathLength } from '../../../test/run-track';
+import { getDistance } from '../run/geometry';
 import { exportGpx } from './export-gpx';
 import { importGpx } from './import-gpx';
 import { parseGpx } from './parse-gpx';

@@ -4,7 +4,7 @@ import type { Units } from '../run/units';
 import { cleanSegments } from './clean-segments';
 import { GpxError } from './errors';
 import { getImportedWorkoutId, type WorkoutSpan } from './identity';
-import type { ParsedGpx } from './parse-gpx';
+import type { GpxPoint, ParsedGpx } from './parse-gpx';
 import { fillMissingTimes, removeUnorderedTimes } from './point-times';
 
 /** Above this fraction of estimated times, the paces describe the estimate rather than the run. */
@@ -45,13 +45,22 @@ function spreadDuration(distances: number[], timing: GpxTiming | undefined): num
   return distances.map((meters) => timing.startTime + meters * millisecondsPerMeter);
 }
 
+function joinWithoutTimes(segments: GpxPoint[][]): RoutePoint[] {
+  return joinSegments(segments.map((points) => points.map((point) => ({ ...point, t: 0 }))));
+}
+
+/** Returns the route that `importGpx` would store, with 0 for every time. */
+export function getUntimedRoute(gpx: ParsedGpx): RoutePoint[] {
+  return joinWithoutTimes(cleanSegments(gpx.segments));
+}
+
 /**
  * Turns a parsed file into a workout. For a file without usable times it throws the `GpxError`
  * `timing_required`, unless it is given `timing`, which it otherwise ignores.
  */
 export function importGpx(gpx: ParsedGpx, units: Units, timing?: GpxTiming): ImportedWorkout {
   const segments = cleanSegments(gpx.segments);
-  const path = joinSegments(segments.map((points) => points.map((point) => ({ ...point, t: 0 }))));
+  const path = joinWithoutTimes(segments);
   const distances = getCumulativeTotals(path).map(({ distanceMeters }) => distanceMeters);
   if (!distances.at(-1)) throw new GpxError('no_track');
 

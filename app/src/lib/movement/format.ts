@@ -1,3 +1,5 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+
 import { formatCount, formatInteger } from '../numbers/format';
 import { BEST_EFFORT_DISTANCES } from '../run/best-efforts';
 import { convertPace, formatDistance, getDistanceUnitLabel } from '../run/format';
@@ -24,14 +26,15 @@ export function getPaceFormat(type: WorkoutType, units: Units): PaceFormat {
       ? {
           label: 'Speed' as const,
           unit: units === 'metric' ? 'km/h' : 'mph',
-          toChartValue: (pace: number) => 3600 / convertPace(pace, units),
+          toChartValue: (pace: number) => secondsInHour / convertPace(pace, units),
           formatChartValue: (speed: number) => speed.toFixed(1),
         }
       : {
           label: 'Pace' as const,
           unit: `/${getDistanceUnitLabel(units)}`,
-          toChartValue: (pace: number) => -convertPace(pace, units) / 60,
-          formatChartValue: (minutes: number) => formatTimerDuration(Math.abs(minutes) * 60),
+          toChartValue: (pace: number) => -convertPace(pace, units) / secondsInMinute,
+          formatChartValue: (minutes: number) =>
+            formatTimerDuration(Math.abs(minutes) * secondsInMinute),
         };
   return {
     ...scale,
@@ -84,7 +87,7 @@ export function describeRecord(
   if (!previousSeconds) return { title: `Your first ${label}`, subtitle: `Run in ${time}` };
 
   const gain = previousSeconds - seconds;
-  const margin = gain < 60 ? formatCount(gain, 'second') : formatTimerDuration(gain);
+  const margin = gain < secondsInMinute ? formatCount(gain, 'second') : formatTimerDuration(gain);
   const isStanding = listPersonalBests(recordRuns).some(
     (best) => best.key === distance.key && best.run.workoutId === run.workoutId,
   );

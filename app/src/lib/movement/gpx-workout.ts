@@ -1,3 +1,4 @@
+import { millisecondsInMinute, secondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { GpxError } from '../gpx/errors';
@@ -38,7 +39,8 @@ export function buildGpxWorkout(gpx: ParsedGpx, options: GpxWorkoutOptions): Gpx
   const { startTime, endTime, summary } = imported;
   if (endTime > options.currentTime) throw new GpxError('future_date');
   const isPlausible =
-    summary.elapsedSeconds <= MAX_ROUTE_MINUTES * 60 && summary.distanceMeters <= MAX_ROUTE_METERS;
+    summary.elapsedSeconds <= MAX_ROUTE_MINUTES * secondsInMinute &&
+    summary.distanceMeters <= MAX_ROUTE_METERS;
   if (!isPlausible) throw new GpxError('implausible');
   const data = buildRouteWorkout(imported.route, {
     type: imported.activity ?? 'run',
@@ -64,12 +66,16 @@ export function findSavedCopy(
 export function createTimingFormSchema(getCurrentTime: () => number) {
   return z
     .object({ start: startSchema, minutes: minutesSchema })
-    .refine(({ start, minutes }) => Date.parse(start.at) + minutes * 60_000 <= getCurrentTime(), {
-      path: ['start'],
-      message: 'It would end in the future.',
-    })
+    .refine(
+      ({ start, minutes }) =>
+        Date.parse(start.at) + minutes * millisecondsInMinute <= getCurrentTime(),
+      {
+        path: ['start'],
+        message: 'It would end in the future.',
+      },
+    )
     .transform(({ start, minutes }): GpxTiming => ({
       startTime: Date.parse(start.at),
-      durationSeconds: minutes * 60,
+      durationSeconds: minutes * secondsInMinute,
     }));
 }

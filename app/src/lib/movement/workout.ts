@@ -1,3 +1,5 @@
+import { secondsInMinute } from 'date-fns/constants';
+
 import type { components } from '@/services/api/schema';
 
 import { getBestEfforts } from '../run/best-efforts';
@@ -38,7 +40,7 @@ export function buildRouteWorkout(route: Route, details: RouteWorkoutDetails): F
   return {
     type,
     name,
-    minutes: Math.max(1, Math.round(movingSeconds / 60)),
+    minutes: Math.max(1, Math.round(movingSeconds / secondsInMinute)),
     kcal,
     distance_m: distanceMeters,
     started_at: new Date(firstPoint.t).toISOString(),
@@ -72,6 +74,6 @@ export function getWorkoutDate(workout: Workout): string {
 /** Returns epoch milliseconds. */
 export function getWorkoutSpan(workout: Workout): { startTime: number; endTime: number } {
   const startTime = Date.parse(workout.started_at);
-  const seconds = workout.route_summary?.elapsed_seconds ?? workout.minutes * 60;
+  const seconds = workout.route_summary?.elapsed_seconds ?? workout.minutes * secondsInMinute;
   return { startTime, endTime: startTime + seconds * 1000 };
 }

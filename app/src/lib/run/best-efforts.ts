@@ -53,8 +53,9 @@ export function getBestEfforts(
       findShortestTime(samples, coveredMeters),
       findShortestTime(reversedSamples, coveredMeters),
     );
-    if (seconds * MAX_EFFORT_SPEED >= meters)
+    if (seconds * MAX_EFFORT_SPEED >= meters) {
       efforts[key] = Math.round((seconds * meters) / coveredMeters);
+    }
   }
   return efforts;
 }

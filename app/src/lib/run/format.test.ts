@@ -1,4 +1,4 @@
-import { formatDistance, formatElevation, formatPace } from './format';
+import { formatDistance, formatElevation, formatPaceValue } from './format';
 
 describe('run formatting', () => {
   it.each([
@@ -10,12 +10,12 @@ describe('run formatting', () => {
   });
 
   it.each([
-    [300, 'metric', '5:00 /km'],
-    [359.6, 'metric', '6:00 /km'],
-    [300, 'imperial', '8:03 /mi'],
+    [300, 'metric', '5:00'],
+    [359.6, 'metric', '6:00'],
+    [300, 'imperial', '8:03'],
     [null, 'metric', null],
   ])('formats %s s/km in %s as %s', (pace, units, expected) => {
-    expect(formatPace(pace, units)).toBe(expected);
+    expect(formatPaceValue(pace, units)).toBe(expected);
   });
 
   it.each([

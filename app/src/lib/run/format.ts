@@ -30,12 +30,6 @@ export function formatPaceValue(secondsPerKilometer: number | null, units: Units
     : formatTimerDuration(convertPace(secondsPerKilometer, units));
 }
 
-/** Returns "5:00 /km" or "8:03 /mi", or null without a pace. */
-export function formatPace(secondsPerKilometer: number | null, units: Units): string | null {
-  const value = formatPaceValue(secondsPerKilometer, units);
-  return value === null ? null : `${value} /${getDistanceUnitLabel(units)}`;
-}
-
 /** Converts metres to metres or feet. */
 export function convertElevation(meters: number, units: Units): number {
   return units === 'metric' ? meters : meters / METERS_PER_FOOT;

@@ -27,14 +27,6 @@ export function getDistance(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** Returns the unfiltered sum of the distances between consecutive `points`, in metres. */
-export function getPathLength(points: readonly Coordinate[]): number {
-  return points.reduce(
-    (sum, point, index) => sum + getDistance(points[index - 1] ?? point, point),
-    0,
-  );
-}
-
 function wrapLongitude(degrees: number): number {
   if (degrees > 180) return degrees - 360;
   return degrees < -180 ? degrees + 360 : degrees;

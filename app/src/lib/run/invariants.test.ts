@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { createFix } from '../../../test/run-simulator';
+import { buildTrack } from '../../../test/run-track';
 import { summarizeRoute } from './summary';
-import { buildTrack, getRoute } from './track';
+import { getRoute } from './track';
 
 const stepMeters = fc.oneof(
   fc.integer({ min: -6, max: 6 }),

@@ -61,6 +61,13 @@ export function getCumulativeTotals(route: Route): RouteTotals[] {
   });
 }
 
+export function getRouteTotals(route: Route): RouteTotals {
+  return route.reduce(
+    (totals, point, index) => addStep(totals, route[index - 1], point),
+    ZERO_TOTALS,
+  );
+}
+
 export function splitSegments(route: Route): RoutePoint[][] {
   const segments: RoutePoint[][] = [];
   for (const point of route) {

@@ -5,7 +5,7 @@ import {
   simulateRun,
   START_TIME,
 } from '../../../test/run-simulator';
-import { computeRunDistance } from './track';
+import { computeRunDistance } from '../../../test/run-track';
 
 const shiftEast = (fix) => ({ ...fix, lng: fix.lng + 0.0015 });
 

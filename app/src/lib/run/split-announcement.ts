@@ -1,3 +1,5 @@
+import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
+
 import { formatCount } from '../numbers/format';
 import { convertPace } from './format';
 import { getCumulativeTotals, type Route } from './route';
@@ -10,9 +12,9 @@ const UNIT_NAMES: Record<Units, string> = { metric: 'kilometre', imperial: 'mile
 function formatSpokenDuration(totalSeconds: number): string {
   const roundedSeconds = Math.round(totalSeconds);
   const counts = {
-    hour: Math.floor(roundedSeconds / 3600),
-    minute: Math.floor(roundedSeconds / 60) % 60,
-    second: roundedSeconds % 60,
+    hour: Math.floor(roundedSeconds / secondsInHour),
+    minute: Math.floor(roundedSeconds / secondsInMinute) % minutesInHour,
+    second: roundedSeconds % secondsInMinute,
   };
   return Object.entries(counts)
     .filter(([, count]) => count > 0)

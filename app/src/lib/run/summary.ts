@@ -1,4 +1,3 @@
-import { getBestEfforts, type BestEfforts } from './best-efforts';
 import { getElevationGain } from './elevation';
 import { getPace } from './pace';
 import { getCumulativeTotals, ZERO_TOTALS, type Route, type RouteTotals } from './route';
@@ -13,7 +12,6 @@ export interface RunSummary extends RouteTotals {
   elevationGainMeters: number | null;
   splits: Split[];
   paceSeries: Split[];
-  bestEfforts: BestEfforts;
 }
 
 /** `units` sets only the length of the splits. */
@@ -27,6 +25,5 @@ export function summarizeRoute(route: Route, units: Units): RunSummary {
     elevationGainMeters: getElevationGain(route),
     splits: getSplits(cumulativeTotals, units),
     paceSeries: getPaceSeries(cumulativeTotals),
-    bestEfforts: getBestEfforts(route, cumulativeTotals),
   };
 }

@@ -1,16 +1,9 @@
 import { createFix, createStraightRun, simulateRun, START_TIME } from '../../../test/run-simulator';
-import { formatDistance, formatPace } from './format';
+import { buildTrack } from '../../../test/run-track';
+import { formatDistance, formatPaceValue } from './format';
 import { splitSegments } from './route';
 import { summarizeRoute } from './summary';
-import {
-  addFixes,
-  buildTrack,
-  createTrack,
-  endSegment,
-  getLiveStats,
-  getRoute,
-  startSegment,
-} from './track';
+import { addFixes, createTrack, endSegment, getLiveStats, getRoute, startSegment } from './track';
 
 const getTime = (seconds) => START_TIME + seconds * 1000;
 
@@ -45,7 +38,7 @@ describe('track', () => {
     const { distanceMeters, averagePace } = getLiveStats(track, getTime(450));
 
     expect(formatDistance(distanceMeters, 'metric')).toBe('1.00 km');
-    expect(formatPace(averagePace, 'metric')).toBe('5:00 /km');
+    expect(formatPaceValue(averagePace, 'metric')).toBe('5:00');
     expect(splitSegments(getRoute(track))).toHaveLength(2);
   });
 

@@ -8,7 +8,7 @@ import { isFixExpired, isUsableFix, type Fix } from './fix';
 import { getPace } from './pace';
 import {
   addStep,
-  getCumulativeTotals,
+  getRouteTotals,
   toRoutePoint,
   ZERO_TOTALS,
   type RoutePoint,
@@ -100,7 +100,7 @@ function getCurrentPace(
     ({ t }) => t <= latestTime - CURRENT_PACE_WINDOW_MS,
   );
   const recentPoints = [...settledPoints.slice(Math.max(0, windowStartIndex)), ...pendingPoints];
-  const totals = getCumulativeTotals(recentPoints).at(-1) ?? ZERO_TOTALS;
+  const totals = getRouteTotals(recentPoints);
   return totals.distanceMeters >= MIN_CURRENT_PACE_METERS ? getPace(totals) : null;
 }
 
@@ -124,20 +124,4 @@ export function getLiveStats(track: Track, now: number): LiveStats {
     position,
     pendingPoints,
   };
-}
-
-/** Returns the track of a finished run; each of `segments` holds the fixes between two pauses. */
-export function buildTrack(segments: readonly (readonly Fix[])[]): Track {
-  const track = createTrack();
-  for (const fixes of segments) {
-    startSegment(track);
-    addFixes(track, fixes);
-  }
-  endSegment(track);
-  return track;
-}
-
-/** Returns the distance in metres; each of `segments` holds the fixes between two pauses. */
-export function computeRunDistance(segments: readonly (readonly Fix[])[]): number {
-  return buildTrack(segments).settledTotals.distanceMeters;
 }

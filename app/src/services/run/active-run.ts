@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { buildRouteWorkout, type FullWorkout } from '@/lib/movement/workout';
 import { isUsableFix, type Fix } from '@/lib/run/fix';
 import type { Coordinate } from '@/lib/run/geometry';
@@ -110,7 +112,7 @@ export class ActiveRun {
     return {
       type: 'run',
       name: null,
-      minutes: Math.max(1, Math.round(getActiveMs(this.recording, now) / 60_000)),
+      minutes: Math.max(1, Math.round(getActiveMs(this.recording, now) / millisecondsInMinute)),
       kcal: null,
       distance_m: null,
       started_at: new Date(startTime).toISOString(),

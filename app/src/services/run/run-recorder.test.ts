@@ -1,6 +1,6 @@
 import { createRunFixture } from '../../../test/run-fixture';
 import { createFix } from '../../../test/run-simulator';
-import { formatDistance, formatPace } from '@/lib/run/format';
+import { formatDistance, formatPaceValue } from '@/lib/run/format';
 import { getActiveMs } from '@/lib/run/recording';
 import { splitSegments } from '@/lib/run/route';
 import { StorageWriteError } from '../storage/errors';
@@ -71,7 +71,7 @@ describe('pausing', () => {
 
     expect(getDistance()).toBe('1.00 km');
     expect(getActiveSeconds()).toBe(300);
-    expect(formatPace(app.getRun().stats.averagePace, 'metric')).toBe('5:00 /km');
+    expect(formatPaceValue(app.getRun().stats.averagePace, 'metric')).toBe('5:00');
     const { route } = app.getRecords().getFullData('workout', app.recorder.save());
     expect(splitSegments(route)).toHaveLength(2);
   });

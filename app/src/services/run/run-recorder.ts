@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 
 import type { Location } from '@/device/location';
@@ -14,9 +15,9 @@ import { announceNewSplit } from './spoken-splits';
 
 export const COUNTDOWN_MS = 3000;
 /** A process that the system restarts for a batch continues the run after a gap of at most this. */
-const MAX_RESTART_GAP_MS = 5 * 60_000;
+const MAX_RESTART_GAP_MS = 5 * millisecondsInMinute;
 /** Ends the location updates of a run that was forgotten. */
-const MAX_SEGMENT_MS = 24 * 60 * 60_000;
+const MAX_SEGMENT_MS = millisecondsInDay;
 
 type RunAccount = Pick<AccountServices, 'records' | 'values'>;
 
@@ -158,8 +159,9 @@ export class RunRecorder {
     }
     if (!this.account) await this.accessLog((values) => this.run?.flush(values));
     this.commit();
-    if (this.account)
+    if (this.account) {
       announceNewSplit(this.device.speech, this.account.records, run, previousMeters);
+    }
   }
 
   /** In the foreground the member is asked instead. */

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { DeviceServices } from '@/device/services';
 import { toCalendarDate } from '@/lib/time/calendar';
 import { createStepLog, type StepAccount } from './step-log';
@@ -6,9 +8,9 @@ import { STEP_STATUS, type StepStatus } from './step-state';
 
 const POLL_INTERVAL_MS = 20_000;
 // Bounds the syncs that walking causes while the app stays open.
-const SAVE_INTERVAL_MS = 5 * 60_000;
+const SAVE_INTERVAL_MS = 5 * millisecondsInMinute;
 // A live report after a longer silence can hold steps of the previous day.
-const MAX_MIDNIGHT_GAP_MS = 60_000;
+const MAX_MIDNIGHT_GAP_MS = millisecondsInMinute;
 
 type StepDevice = Pick<DeviceServices, 'appState' | 'crashReporter' | 'steps'>;
 

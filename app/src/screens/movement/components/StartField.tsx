@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { type LocalInstant, toLocalInstant, toWallClockDate } from '@/lib/time/local-time';
 import { useCurrentMinute } from '@/stores/clock';
@@ -9,7 +11,7 @@ interface StartFieldProps {
 }
 
 export function StartField({ value, error, onChange }: StartFieldProps) {
-  const endOfCurrentMinute = useCurrentMinute() + 59_999;
+  const endOfCurrentMinute = useCurrentMinute() + millisecondsInMinute - 1;
   return (
     <DateTimeField
       label="Started"

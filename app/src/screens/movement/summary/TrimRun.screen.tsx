@@ -15,7 +15,7 @@ import { trimToOffsets } from '@/lib/movement/route-profiles';
 import { replaceRoute, type Workout } from '@/lib/movement/workout';
 import { getWorkoutNoun } from '@/lib/movement/workout-types';
 import { formatDistance, formatDistanceValue, getDistanceUnitLabel } from '@/lib/run/format';
-import { getCumulativeTotals, type Route } from '@/lib/run/route';
+import { getRouteTotals, type Route } from '@/lib/run/route';
 import { formatTimerDuration } from '@/lib/time/format';
 import { useRouteParameters } from '@/navigation/hooks';
 import { useProfile } from '@/stores/profile';
@@ -44,10 +44,7 @@ function TrimForm({ workout, route }: { workout: Workout; route: Route }) {
   const [draggedRange, setDraggedRange] = useState<TrimRange | null>(null);
   const [start, end] = draggedRange ?? range;
   const keptRoute = useMemo(() => trimToOffsets(route, ...range), [route, range]);
-  const keptMeters = useMemo(
-    () => getCumulativeTotals(keptRoute).at(-1)?.distanceMeters ?? 0,
-    [keptRoute],
-  );
+  const keptMeters = useMemo(() => getRouteTotals(keptRoute).distanceMeters, [keptRoute]);
   const isTrimmed = range[0] > 0 || range[1] < totalSeconds;
   const isEmpty = keptRoute.length < 2;
   const noun = getWorkoutNoun(workout.type);

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { MoodPromptCard } from '@/components/mood/MoodPromptCard';
 import { getWorkoutSpan, type Workout } from '@/lib/movement/workout';
 import { shiftDate } from '@/lib/time/calendar';
@@ -6,7 +8,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useCurrentMinute, useToday } from '@/stores/clock';
 import { useRecordsInRange } from '@/stores/records';
 
-const PROMPT_PERIOD_MS = 3 * 3_600_000;
+const PROMPT_PERIOD_MS = 3 * millisecondsInHour;
 
 /** Asks about a run that is new or has just ended, until the member has checked in. */
 export function CheckInPrompt({ workout, isNew }: { workout: Workout; isNew: boolean }) {

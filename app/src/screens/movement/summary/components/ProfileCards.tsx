@@ -63,8 +63,9 @@ export function ElevationCard({ route, summary }: { route: Route; summary: RunSu
     const distances = paceSeries.map(({ endMeters }) => endMeters);
     return sampleAltitudes(route, distances);
   }, [route, paceSeries]);
-  if (!altitudes || altitudes.length < MIN_SAMPLE_COUNT || elevationGainMeters === null)
+  if (!altitudes || altitudes.length < MIN_SAMPLE_COUNT || elevationGainMeters === null) {
     return null;
+  }
   const values = altitudes.map((meters) => convertElevation(meters, units));
   const minimumTop = convertElevation(Math.min(...altitudes) + MIN_ALTITUDE_RANGE_METERS, units);
   const gain = formatElevation(elevationGainMeters, units);
