@@ -126,6 +126,7 @@ test('a run without distance shows no pace and can be discarded', async ({ page 
 
   await holdStopButton(page);
   await getButton(page, 'Discard run').click();
+  await getButton(page, 'Discard').click();
 
   await expect(page.getByText('Log your first entry')).toBeVisible();
   await expect(page.getByText('Run in progress')).toBeHidden();
@@ -143,6 +144,58 @@ test('a run without distance can be saved as a duration', async ({ page }) => {
   await expect
     .poll(() => pullRecords(email, 'workout'))
     .toMatchObject([{ minutes: 10, route: null }]);
+});
+
+test('a second tap on Start run does not cancel the countdown', async ({ page }) => {
+  await signInAsRunner(page);
+  await openRunScreen(page);
+
+  await getButton(page, 'Start run').dblclick({ delay: 100 });
+  await advanceSeconds(page, 5);
+
+  await expect(getButton(page, 'Pause')).toBeVisible();
+});
+
+test('a cancelled countdown records nothing', async ({ page }) => {
+  await signInAsRunner(page);
+  await openRunScreen(page);
+  await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
+  await getButton(page, 'Start run').click();
+
+  await getButton(page, 'Cancel').click();
+
+  await expect(getButton(page, 'Start run')).toBeVisible();
+});
+
+test('a second tap on Stop does not end a run without distance', async ({ page }) => {
+  await signInAsRunner(page, { access: 'granted', speed: 0 });
+  await openRunScreen(page);
+  await startRun(page, 600);
+
+  await getButton(page, 'Hold to stop').dblclick({ delay: 100 });
+
+  await getButton(page, 'Minimise run').click();
+  await expect(page.getByText('Run in progress')).toBeVisible();
+});
+
+test('the clock runs without GPS although auto-pause is on', async ({ page }) => {
+  await signInAsRunner(page, { access: 'granted', accuracy: 80 });
+  await openRunScreen(page);
+  await page.getByRole('switch', { name: /^Auto-pause/ }).click();
+
+  await getButton(page, 'Start without GPS').click();
+  await advanceSeconds(page, 125);
+
+  await expect(getFigure(page, /^Time: 2:/)).toBeVisible();
+});
+
+test('denied location offers a typed workout instead', async ({ page }) => {
+  await signInAsRunner(page, { access: 'blocked' });
+  await openRunScreen(page);
+
+  await page.getByRole('button', { name: /^Or add a workout yourself/ }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Add a workout' })).toBeVisible();
 });
 
 test('a dragged map can be recentred', async ({ page }) => {

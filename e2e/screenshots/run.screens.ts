@@ -42,6 +42,9 @@ test('a run without distance', async ({ page }) => {
   await startRun(page, 60);
   await page.getByRole('button', { name: 'Hold to stop' }).click();
   await captureScreen(page, 'run-no-distance');
+
+  await page.getByRole('button', { name: 'Discard run' }).click();
+  await captureScreen(page, 'run-discard');
 });
 
 test('a run', async ({ page }) => {

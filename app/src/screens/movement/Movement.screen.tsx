@@ -4,7 +4,6 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import RouteIcon from 'lucide-react-native/icons/route';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -17,14 +16,17 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { RecordRun } from '@/lib/movement/personal-records';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useToday } from '@/stores/clock';
 
 import { MovementSummaryCard } from './components/MovementSummaryCard';
 import { PersonalBestsCard } from './components/PersonalBestsCard';
+import { RouteIntroCard } from './components/RouteIntroCard';
 import { MONTH_DAY_COUNT, StepMonth } from './components/StepMonth';
 import { WeeklyTotals } from './components/WeeklyTotals';
 import { WorkoutRow } from './components/WorkoutRow';
 import { useStepPeriod } from './hooks/useSteps';
 import { useLatestMonths, useRecordRuns, useWeekTotals, WEEK_COUNT } from './hooks/useWorkouts';
+import { WORKOUT_ICONS } from './workout-icons';
 
 const RECENT_WORKOUT_COUNT = 3;
 
@@ -85,14 +87,12 @@ function RecentWorkouts({ recordRuns }: { recordRuns: readonly RecordRun[] }) {
   if (workouts.length === 0) {
     return (
       <>
-        <SectionHeader title="Recent" />
+        <RouteIntroCard
+          icon={WORKOUT_ICONS.run}
+          title="No runs or workouts yet"
+          message="Tap Run to map your first route, with your pace, splits and personal bests."
+        />
         <ListGroup>
-          <ListRow
-            icon={RouteIcon}
-            color="movement"
-            title="No runs or workouts yet"
-            subtitle="Tap Run to record your first route"
-          />
           <ListRow
             icon={FileDown}
             color="movement"
@@ -121,7 +121,9 @@ function RecentWorkouts({ recordRuns }: { recordRuns: readonly RecordRun[] }) {
 
 function StepMonthCard() {
   const period = useStepPeriod(MONTH_DAY_COUNT);
-  if (period.countsByDate.size === 0) return null;
+  const today = useToday();
+  // Today's count alone is already in the summary card.
+  if ([...period.countsByDate.keys()].every((date) => date === today)) return null;
   return (
     <Card>
       <CardHeader

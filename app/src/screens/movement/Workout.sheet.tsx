@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
+import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
-import { IconButton } from '@/components/IconButton';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { createWorkoutFormSchema, getWorkoutFormValues } from '@/lib/movement/workout-form';
 import {
@@ -27,8 +27,6 @@ import { StartField } from './components/StartField';
 import { WorkoutTypePicker } from './components/WorkoutTypePicker';
 import { useFullWorkout } from './hooks/useWorkouts';
 
-const FIELD_CLASS_NAME = 'grow basis-32';
-
 /** Adds or edits a workout. The duration and distance of one with a route cannot be typed. */
 export function WorkoutSheet() {
   const { workoutId } = useRouteParameters<'Workout'>();
@@ -37,7 +35,7 @@ export function WorkoutSheet() {
   const [id] = useState(() => workoutId ?? random.createUuid());
   const saved = useFullWorkout(id);
   const hasRoute = Boolean(saved?.route);
-  const { saveRecord, removeRecord } = useRecordActions();
+  const { saveRecord } = useRecordActions();
   const closeForm = useCloseForm();
   const [defaultValues] = useState(() =>
     getWorkoutFormValues(saved, units, toLocalInstant(new Date())),
@@ -47,6 +45,7 @@ export function WorkoutSheet() {
     defaultValues,
   });
   const { field: typeField } = useController({ control, name: 'type' });
+  const fieldClassName = useIsLargeText() ? 'w-full' : 'grow basis-32';
   const nameProps = { control, name: 'name', label: 'Name' } as const;
 
   const saveWorkout = handleSubmit((workout) => {
@@ -55,10 +54,6 @@ export function WorkoutSheet() {
     }
   });
 
-  function deleteWorkout() {
-    if (removeRecord('workout', id, 'Workout deleted')) closeForm();
-  }
-
   return (
     <SheetLayout
       title={workoutId ? 'Edit workout' : 'Add a workout'}
@@ -66,7 +61,12 @@ export function WorkoutSheet() {
       action={
         workoutId &&
         !hasRoute && (
-          <IconButton icon={Trash} color="danger" label="Delete workout" onPress={deleteWorkout} />
+          <DeleteRecordButton
+            entity="workout"
+            id={id}
+            label="Delete workout"
+            message="Workout deleted"
+          />
         )
       }
       footer={<Button label="Save workout" onPress={saveWorkout} />}
@@ -90,7 +90,7 @@ export function WorkoutSheet() {
             label="Duration"
             unit="min"
             inputMode="numeric"
-            className={FIELD_CLASS_NAME}
+            className={fieldClassName}
           />
         )}
         {!hasRoute && WORKOUT_TYPES[typeField.value].hasDistance && (
@@ -101,7 +101,7 @@ export function WorkoutSheet() {
             placeholder="Optional"
             unit={getDistanceUnitLabel(units)}
             inputMode="decimal"
-            className={FIELD_CLASS_NAME}
+            className={fieldClassName}
           />
         )}
         <FormTextField
@@ -111,10 +111,10 @@ export function WorkoutSheet() {
           placeholder="Optional"
           unit="kcal"
           inputMode="numeric"
-          className={FIELD_CLASS_NAME}
+          className={fieldClassName}
         />
         {!hasRoute && (
-          <FormTextField {...nameProps} placeholder="Optional" className={FIELD_CLASS_NAME} />
+          <FormTextField {...nameProps} placeholder="Optional" className={fieldClassName} />
         )}
       </View>
       <Controller

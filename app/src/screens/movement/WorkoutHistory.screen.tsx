@@ -92,7 +92,7 @@ export function WorkoutHistoryScreen() {
               )}
             >
               {!item.isFirst && <View className="h-px bg-separator" />}
-              <WorkoutRow workout={item.workout} recordRuns={recordRuns} />
+              <WorkoutRow workout={item.workout} recordRuns={recordRuns} isMonthShown={false} />
             </View>
           )
         }

@@ -1,9 +1,11 @@
+import { cn } from 'heroui-native';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ProgressRing } from '@/components/charts/ProgressRing';
 import { Figure } from '@/components/Figure';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -25,11 +27,12 @@ export function MovementSummaryCard({ week }: { week: WeekTotals | undefined }) 
   const { units } = useProfile();
   const today = useToday();
   const period = useStepPeriod(7);
+  const isStacked = useIsLargeText();
   return (
     <Card>
-      <View className="flex-row items-center gap-4">
+      <View className={cn('items-center gap-4', !isStacked && 'flex-row')}>
         <StepRing />
-        <View className="flex-1 gap-3">
+        <View className={cn('gap-3', isStacked ? 'self-stretch' : 'flex-1')}>
           <Figure
             value={formatTotalDistanceValue(week?.runMeters ?? 0, units)}
             unit={getDistanceUnitLabel(units)}

@@ -1,4 +1,5 @@
 import { BarChart } from '@/components/charts/BarChart';
+import { computeAxisScale } from '@/lib/charts/axis-scale';
 import { getDateAxisLabels } from '@/lib/charts/date-labels';
 import { formatStepAxisValue } from '@/lib/movement/format';
 import type { StepCount } from '@/lib/movement/step-counts';
@@ -6,6 +7,7 @@ import { formatCount } from '@/lib/numbers/format';
 import { formatRelativeDate } from '@/lib/time/format';
 import { useToday } from '@/stores/clock';
 
+import { useMovementSettings } from '../hooks/useMovementSettings';
 import type { StepPeriod } from '../hooks/useSteps';
 
 interface StepChartProps {
@@ -21,6 +23,7 @@ function describeCount(count: StepCount | undefined): string {
 
 export function StepChart({ period, isHighlighted, height }: StepChartProps) {
   const today = useToday();
+  const { step_goal: stepGoal } = useMovementSettings();
   const { dates, countsByDate } = period;
   const axisLabels = getDateAxisLabels(dates, today);
   const counts = [...countsByDate.values()];
@@ -30,6 +33,8 @@ export function StepChart({ period, isHighlighted, height }: StepChartProps) {
       summary={`${formatCount(totalSteps, 'step')} over the last ${dates.length} days, counted on ${formatCount(counts.length, 'day')}`}
       color="movement"
       height={height}
+      // The axis includes the goal, so that a few steps do not draw a full bar.
+      scale={computeAxisScale([0, stepGoal, ...counts.map(({ steps }) => steps)])}
       formatAxisValue={formatStepAxisValue}
       bars={dates.map((date, index) => {
         const count = countsByDate.get(date);

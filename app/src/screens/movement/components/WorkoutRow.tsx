@@ -1,17 +1,14 @@
-import Trophy from 'lucide-react-native/icons/trophy';
-import { View } from 'react-native';
-
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { listWorkoutFigures } from '@/lib/movement/format';
 import type { RecordRun } from '@/lib/movement/personal-records';
 import { getWorkoutDate, type WorkoutRecord } from '@/lib/movement/workout';
 import { getWorkoutTitle } from '@/lib/movement/workout-types';
-import { formatRelativeDate } from '@/lib/time/format';
+import { formatDate, formatRelativeDate } from '@/lib/time/format';
 import { useToday } from '@/stores/clock';
 import { useProfile } from '@/stores/profile';
 
 import { useOpenWorkout } from '../hooks/useOpenWorkout';
+import { RecordMark } from './RecordMark';
 import { WorkoutThumbnail } from './WorkoutThumbnail';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -19,14 +16,17 @@ const NO_BREAK_SPACE = '\u00A0';
 interface WorkoutRowProps {
   workout: WorkoutRecord;
   recordRuns?: readonly RecordRun[];
+  /** Under a month's heading, the row shows only the day. */
+  isMonthShown?: boolean;
 }
 
-export function WorkoutRow({ workout, recordRuns = [] }: WorkoutRowProps) {
+export function WorkoutRow({ workout, recordRuns = [], isMonthShown = true }: WorkoutRowProps) {
   const { units } = useProfile();
   const today = useToday();
   const openWorkout = useOpenWorkout();
+  const date = getWorkoutDate(workout.data);
   const details = [
-    formatRelativeDate(getWorkoutDate(workout.data), today),
+    isMonthShown ? formatRelativeDate(date, today) : formatDate(date, 'EEE d'),
     ...listWorkoutFigures(workout.data, units),
   ];
   return (
@@ -39,13 +39,5 @@ export function WorkoutRow({ workout, recordRuns = [] }: WorkoutRowProps) {
       trailing={recordRuns.some(({ workoutId }) => workoutId === workout.id) && <RecordMark />}
       onPress={() => openWorkout(workout)}
     />
-  );
-}
-
-export function RecordMark() {
-  return (
-    <View role="img" aria-label="Personal record">
-      <Icon icon={Trophy} color="mood" size={18} />
-    </View>
   );
 }

@@ -2,63 +2,69 @@ import { Skeleton } from 'heroui-native';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileX from 'lucide-react-native/icons/file-x';
-import Lock from 'lucide-react-native/icons/lock';
 import { ActivityIndicator, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/feedback/Notice';
-import { StateCard } from '@/components/feedback/StateCard';
 import { ListGroup } from '@/components/ListGroup';
 import { Text } from '@/components/Text';
 import { useColor } from '@/components/theme/colors';
 import { StackLayout } from '@/layouts/Stack.layout';
 
+import { RouteIntroCard } from '../components/RouteIntroCard';
 import { WorkoutRow } from '../components/WorkoutRow';
 import { ImportReview } from './ImportReview';
+import { ImportSteps } from './ImportSteps';
 import { ImportTimingForm } from './ImportTimingForm';
 import { useGpxImport } from './useGpxImport';
 
 export function ImportRunScreen() {
   const { state, chooseFile, applyTiming } = useGpxImport();
-  const chooseAnother = { label: 'Choose another file', onPress: chooseFile };
   if (state.step === 'review') return <ImportReview imported={state.imported} />;
   if (state.step === 'timing') {
-    return <ImportTimingForm onSubmit={(timing) => void applyTiming(state.gpx, timing)} />;
+    return (
+      <ImportTimingForm
+        gpx={state.gpx}
+        onSubmit={(timing) => void applyTiming(state.gpx, timing)}
+      />
+    );
   }
+  const chooseLabel = state.step === 'start' ? 'Choose a file' : 'Choose another file';
   return (
-    <StackLayout title="Import GPX">
+    <StackLayout
+      title="Import GPX"
+      footer={state.step !== 'reading' && <Button label={chooseLabel} onPress={chooseFile} />}
+    >
       {state.step === 'start' && (
         <>
-          <StateCard
+          <RouteIntroCard
             icon={FileDown}
-            color="movement"
             title="Bring in a run"
-            message="Export an activity as GPX from your watch or another app, then choose the file here. Walks, hikes and rides work too."
-            action={{ label: 'Choose a file', onPress: chooseFile }}
+            message="From your watch or another app, with its route and splits. Walks, hikes and rides work too."
           />
-          <Notice
-            icon={Lock}
-            message="The file is read on this phone. Nothing is saved until you have seen the route."
-          />
+          <ImportSteps />
         </>
       )}
       {state.step === 'reading' && <ReadingCard />}
       {state.step === 'failed' && (
-        <StateCard
-          icon={FileX}
-          color="danger"
-          title="Couldn’t import this file"
-          message={state.message}
-          action={chooseAnother}
-        />
+        <>
+          <RouteIntroCard
+            isRouteMissing
+            icon={FileX}
+            color="danger"
+            title="Couldn’t import this file"
+            message={state.message}
+          />
+          <ImportSteps />
+        </>
       )}
       {state.step === 'duplicate' && (
         <>
-          <StateCard
+          <RouteIntroCard
             icon={CopyCheck}
+            color="accent"
             title="You already have this one"
-            message="It matches the workout below."
-            action={chooseAnother}
+            message="It matches the workout below, so nothing was added."
           />
           <ListGroup>
             <WorkoutRow workout={state.savedCopy} />

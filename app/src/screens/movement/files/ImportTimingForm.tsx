@@ -1,26 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { startOfHour, subDays } from 'date-fns';
-import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
+import { DiscardGuard } from '@/components/feedback/DiscardGuard';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { StackLayout } from '@/layouts/Stack.layout';
-import type { GpxTiming } from '@/lib/gpx/import-gpx';
+import { getUntimedRoute, type GpxTiming } from '@/lib/gpx/import-gpx';
+import type { ParsedGpx } from '@/lib/gpx/parse-gpx';
 import { createTimingFormSchema } from '@/lib/movement/gpx-workout';
+import { formatDistance } from '@/lib/run/format';
+import { getRouteTotals } from '@/lib/run/route';
 import { toLocalInstant } from '@/lib/time/local-time';
+import { useProfile } from '@/stores/profile';
 
+import { RouteMap } from '../components/RouteMap';
 import { StartField } from '../components/StartField';
 
 const timingFormSchema = createTimingFormSchema(() => Date.now());
 
+interface ImportTimingFormProps {
+  gpx: ParsedGpx;
+  onSubmit: (timing: GpxTiming) => void;
+}
+
 /** Asks for the start and duration of a file without times. */
-export function ImportTimingForm({ onSubmit }: { onSubmit: (timing: GpxTiming) => void }) {
+export function ImportTimingForm({ gpx, onSubmit }: ImportTimingFormProps) {
+  const { units } = useProfile();
+  const route = useMemo(() => getUntimedRoute(gpx), [gpx]);
+  const { distanceMeters } = useMemo(() => getRouteTotals(route), [route]);
   const [start] = useState(() => toLocalInstant(startOfHour(subDays(new Date(), 1))));
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(timingFormSchema),
     defaultValues: { start, minutes: '' },
   });
@@ -30,27 +44,29 @@ export function ImportTimingForm({ onSubmit }: { onSubmit: (timing: GpxTiming) =
       title="Import GPX"
       footer={<Button label="Continue" onPress={handleSubmit((timing) => onSubmit(timing))} />}
     >
-      <Card className="gap-4">
-        <CardHeader
-          icon={Timer}
-          color="movement"
-          title="When was this?"
-          subtitle="The file has a route, but no times."
-        />
-        <StartField
-          value={field.value}
-          error={fieldState.error?.message}
-          onChange={field.onChange}
-        />
-        <FormTextField
-          control={control}
-          name="minutes"
-          dependentFields={['start']}
-          label="Duration"
-          unit="min"
-          inputMode="numeric"
-        />
+      <Card className="gap-0 p-0">
+        <RouteMap route={route} />
+        <View className="gap-4 p-4">
+          <CardHeader
+            title="When was this?"
+            subtitle={`The file has a route of ${formatDistance(distanceMeters, units)}, but no times.`}
+          />
+          <StartField
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+          <FormTextField
+            control={control}
+            name="minutes"
+            dependentFields={['start']}
+            label="Duration"
+            unit="min"
+            inputMode="numeric"
+          />
+        </View>
       </Card>
+      <DiscardGuard hasUnsavedChanges={formState.isDirty} />
     </StackLayout>
   );
 }

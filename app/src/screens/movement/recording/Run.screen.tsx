@@ -6,7 +6,7 @@ import { getGpsStrength } from '@/lib/run/fix';
 import { COUNTDOWN_MS } from '@/services/run/run-recorder';
 import { type RunSnapshot, useActiveRun } from '@/stores/run';
 
-import { CountdownPanel } from './components/CountdownPanel';
+import { Countdown } from './components/Countdown';
 import { LiveMap, PANEL_OVERLAP } from './components/LiveMap';
 import { LocationRequest } from './components/LocationRequest';
 import { ReadyPanel } from './components/ReadyPanel';
@@ -39,6 +39,9 @@ export function RunScreen() {
 
   // A run in progress can be saved without location.
   if (!run && !isGranted) return <LocationRequest {...locationAccess} />;
+  if (countdownSeconds > 0) {
+    return <Countdown remainingSeconds={countdownSeconds} onCancel={() => actions.discard()} />;
+  }
 
   return (
     <View className="flex-1 bg-surface">
@@ -57,15 +60,10 @@ export function RunScreen() {
           >
             <AccessNotice {...locationAccess} />
             {run?.hasWriteFailure && <WriteFailureNotice />}
-            {!run ? (
-              <ReadyPanel hasSignal={strength !== 'none'} onStart={actions.start} />
-            ) : countdownSeconds > 0 ? (
-              <CountdownPanel
-                remainingSeconds={countdownSeconds}
-                onCancel={() => actions.discard()}
-              />
-            ) : (
+            {run ? (
               <RecordingPanel run={run} actions={actions} />
+            ) : (
+              <ReadyPanel hasSignal={strength !== 'none'} onStart={actions.start} />
             )}
           </ScrollView>
         </View>

@@ -9,13 +9,15 @@ interface LocationProblem {
   icon: LucideIcon;
   title: string;
   message: string;
+  /** What to change in the system settings. */
+  remedy: string;
 }
 
 const NOT_ALLOWED: LocationProblem = {
   icon: MapPinOff,
   title: 'Location is not allowed',
-  message:
-    "Dayleaf can't draw your route or measure distance without it. In Settings, allow location while using the app.",
+  message: "Dayleaf can't draw your route or measure distance without it.",
+  remedy: 'Allow Dayleaf to use your location while you use the app',
 };
 
 export const LOCATION_PROBLEMS: Record<Exclude<LocationAccess, 'granted'>, LocationProblem> = {
@@ -25,13 +27,13 @@ export const LOCATION_PROBLEMS: Record<Exclude<LocationAccess, 'granted'>, Locat
   approximate: {
     icon: Crosshair,
     title: 'Precise location is off',
-    message:
-      'An approximate location can be off by several streets, so no distance would count. In Settings, turn on precise location for Dayleaf.',
+    message: 'An approximate location can be off by several streets, so no distance would count.',
+    remedy: 'Open Location for Dayleaf, and turn on precise location',
   },
   services_off: {
     icon: LocateOff,
     title: "Your phone's location is off",
-    message:
-      'No app can use GPS while it is off. Turn on location in Settings, then come back to start your run.',
+    message: 'No app can use GPS while it is off.',
+    remedy: 'Turn on location for this phone, then come back to start your run',
   },
 };

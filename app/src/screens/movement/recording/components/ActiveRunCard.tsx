@@ -19,6 +19,8 @@ import { type RunReadout, useRunReadout } from '../hooks/useRunReadout';
 import { NO_PACE } from './RunFigures';
 import { WriteFailureNotice } from './WriteFailureNotice';
 
+const COLUMN_CLASS_NAME = 'min-w-[30%] grow';
+
 const HEADINGS: Record<RunReadout['status'], { title: string; subtitle: string }> = {
   recording: { title: 'Run in progress', subtitle: 'Recording your route' },
   'auto-paused': { title: 'Run auto-paused', subtitle: 'It continues when you move' },
@@ -52,17 +54,26 @@ function RunCard({ run }: { run: RunSnapshot }) {
           color="movement"
           trailing={<Icon icon={ChevronRight} color="muted" size={18} />}
         />
-        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
-          <Figure value={readout.distance} unit={unitLabel} caption="Distance" />
-          <Figure value={readout.time} caption="Time" />
-          <Figure value={readout.averagePace ?? NO_PACE} caption={`Avg /${unitLabel}`} />
+        <View className="flex-row flex-wrap gap-2">
+          <Figure
+            className={COLUMN_CLASS_NAME}
+            value={readout.distance}
+            unit={unitLabel}
+            caption="Distance"
+          />
+          <Figure className={COLUMN_CLASS_NAME} value={readout.time} caption="Time" />
+          <Figure
+            className={COLUMN_CLASS_NAME}
+            value={readout.averagePace ?? NO_PACE}
+            caption={`Avg /${unitLabel}`}
+          />
         </View>
       </Touchable>
       {run.hasWriteFailure && <WriteFailureNotice />}
       {run.status === 'interrupted' && (
-        <View className="flex-row gap-2">
-          <Button label="Resume" icon={Play} className="flex-1" onPress={resumeRun} />
-          <Button label="Save run" variant="secondary" className="flex-1" onPress={actions.save} />
+        <View className="flex-row flex-wrap gap-2">
+          <Button label="Resume" icon={Play} className="grow" onPress={resumeRun} />
+          <Button label="Save run" variant="secondary" className="grow" onPress={actions.save} />
         </View>
       )}
     </Card>

@@ -1,37 +1,59 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { Button } from '@/components/Button';
 import { ErrorCard } from '@/components/feedback/ErrorCard';
-import { StateCard } from '@/components/feedback/StateCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { StackLayout } from '@/layouts/Stack.layout';
+import { useAppNavigation } from '@/navigation/hooks';
 
+import { RouteIntroCard } from '../../components/RouteIntroCard';
 import type { LocationAccessState } from '../hooks/useLocationAccess';
 import { LOCATION_PROBLEMS } from '../location-problems';
 
 /** The screen before location can be used: the explanation, or the problem and its remedy. */
 export function LocationRequest(props: LocationAccessState) {
   const { access, error, requestAccess, refreshAccess, openSettings } = props;
+  const navigation = useAppNavigation();
   if (access === 'undetermined') return <LocationExplanation onContinue={requestAccess} />;
+  if (!access || access === 'granted') {
+    return (
+      <StackLayout title="Run">
+        {error && <ErrorCard error={error} onRetry={refreshAccess} />}
+      </StackLayout>
+    );
+  }
+  const { remedy, ...problem } = LOCATION_PROBLEMS[access];
+  const retryAction =
+    access === 'denied'
+      ? { label: 'Ask me again', onPress: requestAccess }
+      : { label: 'Check again', onPress: refreshAccess };
   return (
-    <StackLayout title="Run">
-      {!access && error && <ErrorCard error={error} onRetry={refreshAccess} />}
-      {access && access !== 'granted' && (
-        <StateCard
-          {...LOCATION_PROBLEMS[access]}
+    <StackLayout
+      title="Run"
+      footer={
+        <>
+          <Button label="Open settings" onPress={openSettings} />
+          <Button variant="plain" {...retryAction} />
+        </>
+      }
+    >
+      <RouteIntroCard {...problem} isRouteMissing />
+      <ListGroup>
+        <ListRow icon={Settings} color="movement" title="In Settings" subtitle={remedy} />
+        <ListRow
+          icon={PenLine}
           color="movement"
-          action={{ label: 'Open settings', onPress: openSettings }}
-          secondaryAction={
-            access === 'denied'
-              ? { label: 'Ask me again', onPress: requestAccess }
-              : { label: 'Check again', onPress: refreshAccess }
-          }
+          title="Or add a workout yourself"
+          subtitle="Enter its time and distance, without a map"
+          onPress={() => navigation.replace('Workout', {})}
         />
-      )}
+      </ListGroup>
     </StackLayout>
   );
 }
@@ -39,9 +61,8 @@ export function LocationRequest(props: LocationAccessState) {
 function LocationExplanation({ onContinue }: { onContinue: () => void }) {
   return (
     <StackLayout title="Run" footer={<Button label="Continue" onPress={onContinue} />}>
-      <StateCard
+      <RouteIntroCard
         icon={MapPin}
-        color="movement"
         title="Map your run"
         message="Dayleaf uses your precise location to draw your route and measure distance and pace. Your phone will ask next."
       />

@@ -19,7 +19,9 @@ export function RecordingPanel({ run, actions }: { run: RunSnapshot; actions: Ru
   const { units } = useProfile();
   const readout = useRunReadout(run);
   const [question, setQuestion] = useState<'finish' | 'discard' | null>(null);
-  const progress = `${formatDistance(run.stats.distanceMeters, units)} in ${readout.time}`;
+  const progress = run.hasDistance
+    ? `${formatDistance(run.stats.distanceMeters, units)} in ${readout.time}`
+    : 'Your time so far';
 
   const discardRun = () => actions.discard(() => navigation.goBack());
   const keepAnswer: ButtonProps = {
@@ -44,15 +46,16 @@ export function RecordingPanel({ run, actions }: { run: RunSnapshot; actions: Ru
       />
     );
   }
+  // A second tap on Stop lands on one of the last two answers, so neither may end the run.
   if (question === 'finish' && !run.hasDistance) {
     return (
       <RunQuestion
         title="No distance was recorded"
         message="There is no route or pace to show. If you ran indoors, you can still save the time."
         answers={[
-          { ...continueAnswer, variant: 'primary' },
           { ...saveAnswer, label: 'Save the time only', variant: 'secondary' },
-          { ...discardAnswer, onPress: discardRun },
+          { ...continueAnswer, variant: 'primary' },
+          discardAnswer,
         ]}
       />
     );

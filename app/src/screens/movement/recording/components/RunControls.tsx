@@ -19,7 +19,7 @@ const HOLD_MS = 1000;
 const RELEASE_MS = 150;
 // The fill reports progress, so Reduce Motion must not skip it.
 const HOLD_TIMING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
-const CONTROL_CLASS_NAME = 'min-w-26 shrink items-center gap-2';
+const CONTROL_CLASS_NAME = 'w-28 items-center gap-2';
 const CIRCLE_CLASS_NAME = 'size-19 items-center justify-center overflow-hidden rounded-full';
 
 interface RunControlsProps {
@@ -66,7 +66,9 @@ export function RunControls({ isPaused, onTogglePause, onStop, onRequestStop }: 
         <View className={`${CIRCLE_CLASS_NAME} bg-accent`}>
           <Icon icon={isPaused ? Play : Pause} color="accent-foreground" size={30} />
         </View>
-        <Text variant="caption">{isPaused ? 'Resume' : 'Pause'}</Text>
+        <Text variant="caption" className="text-center">
+          {isPaused ? 'Resume' : 'Pause'}
+        </Text>
       </Touchable>
     </View>
   );

@@ -52,7 +52,12 @@ export function RunFigures({ readout }: { readout: RunReadout }) {
 
 function SmallFigure({ value, caption, label }: { value: string; caption: string; label: string }) {
   return (
-    <View accessible role="group" aria-label={label} className="min-w-[33%] grow items-center">
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      className="min-w-[33%] grow items-center px-1.5"
+    >
       <Text variant="figure">{value}</Text>
       <Text variant="caption">{caption}</Text>
     </View>

@@ -40,8 +40,10 @@ export function useRunActions(summaryTransition: 'replace' | 'push'): RunActions
         const hasRoute = recorder.state.getState().run?.hasDistance;
         const workoutId = recorder.save();
         if (!workoutId) return;
-        if (hasRoute)
-          return navigation[summaryTransition]('RunSummary', { workoutId, isNew: true });
+        if (hasRoute) {
+          navigation[summaryTransition]('RunSummary', { workoutId, isNew: true });
+          return;
+        }
         showMessage('Run saved without a route');
         if (summaryTransition === 'replace') navigation.goBack();
       }),

@@ -28,10 +28,12 @@ export function useRunReadout(run: RunSnapshot): RunReadout {
   const hasSignal = useClockValue((now) => position !== null && !isFixExpired(position, now));
   const segmentMs = activeSeconds * 1000 - run.finishedMs;
   const isAutoPaused = hasAutoPause && hasSignal && isStationary && segmentMs >= MIN_STOP_MS;
+  // Without any GPS, as on a treadmill, auto-pause would hold the clock at zero.
+  const showsMovingTime = hasAutoPause && (hasSignal || run.hasDistance);
   return {
     status: isAutoPaused ? 'auto-paused' : run.status,
     distance: formatDistanceValue(distanceMeters, units),
-    time: formatTimerDuration(hasAutoPause ? movingSeconds : activeSeconds),
+    time: formatTimerDuration(showsMovingTime ? movingSeconds : activeSeconds),
     averagePace: formatPaceValue(run.stats.averagePace, units),
     currentPace: formatPaceValue(hasSignal ? run.stats.currentPace : null, units),
   };

@@ -46,7 +46,9 @@ export function SplitsCard({ splits, paceFormat }: { splits: Split[]; paceFormat
             valueLabel={paceFormat.formatPace(pace)}
             fraction={getBarFraction(pace)}
             color="movement"
-            isDimmed={isPartial || pace !== fastestPace}
+            isDimmed={
+              isPartial || paceFormat.formatPace(pace) !== paceFormat.formatPace(fastestPace)
+            }
           />
         ))}
       </View>

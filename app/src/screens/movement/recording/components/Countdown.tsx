@@ -3,16 +3,18 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ProgressRing } from '@/components/charts/ProgressRing';
+import { Glow } from '@/components/Glow';
 import { Text } from '@/components/Text';
 import { COUNTDOWN_MS } from '@/services/run/run-recorder';
 import { useDevice } from '@/stores/device';
 
-interface CountdownPanelProps {
+interface CountdownProps {
   remainingSeconds: number;
   onCancel: () => void;
 }
 
-export function CountdownPanel({ remainingSeconds, onCancel }: CountdownPanelProps) {
+/** Fills the screen. The bottom padding keeps Cancel away from a second tap on Start run. */
+export function Countdown({ remainingSeconds, onCancel }: CountdownProps) {
   const { haptics } = useDevice();
   useEffect(() => {
     haptics.play('impact');
@@ -20,21 +22,25 @@ export function CountdownPanel({ remainingSeconds, onCancel }: CountdownPanelPro
   }, [haptics, remainingSeconds]);
 
   return (
-    <>
-      <View role="timer" className="items-center gap-3 pt-2">
+    <View className="flex-1 items-center justify-center gap-8 bg-background pt-safe-offset-16 pb-safe-offset-28">
+      <Glow color="movement" origin="center" />
+      <View role="timer" className="items-center gap-5">
+        <Text variant="title">Get ready</Text>
         <ProgressRing
           progress={(remainingSeconds * 1000) / COUNTDOWN_MS}
           color="movement"
-          size={168}
-          strokeWidth={10}
+          size={232}
+          strokeWidth={16}
         >
-          <Text allowFontScaling={false} className="font-bold text-7xl tabular-nums">
+          <Text
+            allowFontScaling={false}
+            className="font-bold text-[120px] leading-[140px] tabular-nums"
+          >
             {remainingSeconds}
           </Text>
         </ProgressRing>
-        <Text variant="heading">Get ready</Text>
       </View>
-      <Button variant="secondary" label="Cancel" onPress={onCancel} />
-    </>
+      <Button variant="secondary" label="Cancel" className="min-w-40" onPress={onCancel} />
+    </View>
   );
 }
