@@ -3,7 +3,6 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ProgressRing } from '@/components/charts/ProgressRing';
-import { Glow } from '@/components/Glow';
 import { Text } from '@/components/Text';
 import { COUNTDOWN_MS } from '@/services/run/run-recorder';
 import { useDevice } from '@/stores/device';
@@ -23,7 +22,6 @@ export function Countdown({ remainingSeconds, onCancel }: CountdownProps) {
 
   return (
     <View className="flex-1 items-center justify-center gap-8 bg-background pt-safe-offset-16 pb-safe-offset-28">
-      <Glow color="movement" origin="center" />
       <View role="timer" className="items-center gap-5">
         <Text variant="title">Get ready</Text>
         <ProgressRing

@@ -50,7 +50,7 @@ export function LocationRequest(props: LocationAccessState) {
           icon={PenLine}
           color="movement"
           title="Or add a workout yourself"
-          subtitle="Enter its time and distance, without a map"
+          subtitle="Enter its time and distance"
           onPress={() => navigation.replace('Workout', {})}
         />
       </ListGroup>
