@@ -30,9 +30,9 @@ export function MovementSummaryCard({ week }: { week: WeekTotals | undefined }) 
   const isStacked = useIsLargeText();
   return (
     <Card>
-      <View className={cn('items-center gap-4', !isStacked && 'flex-row')}>
+      <View className={cn('gap-4', isStacked ? 'items-start' : 'flex-row items-center')}>
         <StepRing />
-        <View className={cn('gap-3', isStacked ? 'self-stretch' : 'flex-1')}>
+        <View className={cn('gap-3', !isStacked && 'flex-1')}>
           <Figure
             value={formatTotalDistanceValue(week?.runMeters ?? 0, units)}
             unit={getDistanceUnitLabel(units)}

@@ -19,7 +19,7 @@ const HOLD_MS = 1000;
 const RELEASE_MS = 150;
 // The fill reports progress, so Reduce Motion must not skip it.
 const HOLD_TIMING = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
-const CONTROL_CLASS_NAME = 'w-28 items-center gap-2';
+const CONTROL_CLASS_NAME = 'min-w-24 shrink items-center gap-2';
 const CIRCLE_CLASS_NAME = 'size-19 items-center justify-center overflow-hidden rounded-full';
 
 interface RunControlsProps {
@@ -35,7 +35,7 @@ export function RunControls({ isPaused, onTogglePause, onStop, onRequestStop }: 
   const fillColor = useColor('movement');
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scale: holdProgress.get() }] }));
   return (
-    <View className="flex-row justify-center gap-2 pt-1">
+    <View className="flex-row justify-center gap-5 pt-1">
       <Pressable
         role="button"
         accessibilityHint="Asks whether to finish the run"
