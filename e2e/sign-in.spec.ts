@@ -36,6 +36,19 @@ test('the mailed code signs in when the mail is read elsewhere', async ({ page, 
   await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
 });
 
+test('correcting a wrong code clears its error', async ({ page, email }) => {
+  await page.goto('/');
+  await requestLink(page, email);
+  await page.getByLabel('Code from the e-mail').tap();
+  await page.keyboard.type('000 000');
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await page.getByLabel('Code from the e-mail').fill('00000');
+
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('a spent link offers a new one', async ({ page, email, openPhone }) => {
   const { link } = await requestSignInMail(email);
   await openMailedLink(page, link);

@@ -28,12 +28,12 @@ export function ShortCodeField({ label, value, error, onChange }: ShortCodeField
         {label}
       </Text>
       <View>
-        <View aria-hidden className="flex-row gap-2">
+        <View aria-hidden className="flex-row gap-1.5">
           {Array.from({ length: SHORT_CODE_LENGTH }, (_, index) => (
             <View
               key={index}
               className={cn(
-                'h-14 flex-1 items-center justify-center rounded-2xl border-[1.5px] border-transparent',
+                'h-14 flex-1 items-center justify-center rounded-xl border-[1.5px] border-transparent',
                 background,
                 isFocused && index === activeIndex && 'border-accent',
                 error && 'border-danger',

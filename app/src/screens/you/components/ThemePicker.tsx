@@ -62,12 +62,12 @@ function ThemePreview({ theme }: { theme: 'light' | 'dark' }) {
     <ScopedTheme theme={theme}>
       <View className="flex-1 gap-1.5 bg-background p-2">
         <View className="h-1.5 w-1/2 rounded-full bg-foreground" />
-        <View className="flex-1 flex-row items-end gap-1 rounded-lg bg-surface p-1.5">
-          <View className="h-1/2 flex-1 rounded-sm bg-score-2" />
-          <View className="h-full flex-1 rounded-sm bg-score-4" />
-          <View className="h-3/4 flex-1 rounded-sm bg-score-3" />
+        <View className="flex-1 justify-center gap-1 rounded-lg bg-surface px-1.5">
+          <View className="h-1.5 rounded-full bg-score-4" />
+          <View className="h-1.5 w-1/2 rounded-full bg-score-2" />
+          <View className="h-1.5 w-3/4 rounded-full bg-score-3" />
         </View>
-        <View className="h-3.5 rounded-full bg-score-5" />
+        <View className="h-2.5 rounded-full bg-score-5" />
       </View>
     </ScopedTheme>
   );
