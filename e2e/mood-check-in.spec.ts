@@ -104,6 +104,31 @@ test('a deletion can be undone', async ({ page }) => {
   await expect(page.getByText('Keep me')).toBeVisible();
 });
 
+test('an edit keeps the time of an entry that another phone has just deleted', async ({
+  page,
+  openPhone,
+}) => {
+  const email = await startOnFixedDate(page, [createCheckIn(1, { journal: 'Keep me' })]);
+  await openMood(page, 'Journal');
+  await pressButton(page, /Keep me/);
+  await page.context().setOffline(true);
+  const secondPhone = await openPhone();
+  await secondPhone.clock.install({ time: '2026-03-11T22:00:00.000Z' });
+  await signIn(secondPhone, email);
+  await openMood(secondPhone, 'Journal');
+  await pressButton(secondPhone, /Keep me/);
+  await pressButton(secondPhone, 'Delete check-in');
+  await expect.poll(() => pullRecords(email, 'mood_entry')).toEqual([]);
+  await page.context().setOffline(false);
+  await expect(page.getByText('Start with today')).toBeAttached();
+
+  await pressButton(page, 'Save check-in');
+
+  await expect
+    .poll(() => pullRecords(email, 'mood_entry'))
+    .toMatchObject([{ at: '2026-03-10T13:00:00.000Z' }]);
+});
+
 test('a very low score offers the help line and breathing, even offline', async ({ page }) => {
   await startOnFixedDate(page, [createCheckIn(1)]);
   await page.context().setOffline(true);

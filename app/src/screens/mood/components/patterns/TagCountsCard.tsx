@@ -81,9 +81,9 @@ function TagCountRow({ tagKey, entries, maximumCount, onPress }: TagCountRowProp
     >
       <IconBadge icon={getTagIcon(icon)} color="muted" />
       <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
           <Text className="shrink font-medium">{name}</Text>
-          <Text className="font-semibold text-[14px] tabular-nums">{entries.length}×</Text>
+          <Text className="ml-auto font-semibold text-[14px] tabular-nums">{entries.length}×</Text>
         </View>
         <View style={{ width: `${(entries.length / maximumCount) * 100}%` }}>
           <DistributionBar distribution={computeScoreDistribution(entries)} className="h-2" />
