@@ -29,10 +29,10 @@ export function StateCard({
     <Card glow={{ color, origin: 'top' }} className="gap-4 pt-6">
       <View className="items-center gap-1.5 pb-1">
         <IconBadge icon={icon} color={color} size={64} isSolid />
-        <Text variant="section" role="heading" className="mt-2 text-center">
+        <Text variant="section" role="heading" className="mt-2 self-stretch text-center">
           {title}
         </Text>
-        <Text className="text-center text-muted">{message}</Text>
+        <Text className="self-stretch text-center text-muted">{message}</Text>
       </View>
       {action && (
         <View className="gap-1">
