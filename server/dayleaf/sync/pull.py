@@ -1,19 +1,26 @@
 """Selects the rows that a device lacks."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
-from sqlalchemy import BigInteger, and_, any_, bindparam, or_
+from sqlalchemy import BigInteger, ColumnElement, Table, and_, any_, bindparam, or_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
-from dayleaf.sync.reader import StoredRow, build_page_query, load_page, render_data
+from dayleaf.sync.reader import (
+    MAX_PAGE_ROWS,
+    StoredRow,
+    build_page_end_query,
+    build_page_query,
+    load_page,
+    render_data,
+)
 
-SELECT_CHANGED_ROWS = build_page_query(
-    ENTITIES,
-    lambda table: and_(
+
+def _match_changed_rows(table: Table) -> ColumnElement[bool]:
+    return and_(
         table.c.sequence > bindparam("cursor"),
         table.c.sequence <= bindparam("last_sequence"),
         # The rows that this request applied are not echoed.
@@ -21,8 +28,11 @@ SELECT_CHANGED_ROWS = build_page_query(
             table.c.sequence <= bindparam("sequence_before_push"),
             table.c.updated_by != bindparam("device_id"),
         ),
-    ),
-)
+    )
+
+
+SELECT_CHANGED_ROWS = build_page_query(ENTITIES, _match_changed_rows)
+SELECT_PAGE_END = build_page_end_query(ENTITIES, _match_changed_rows)
 SELECT_ROWS_BY_SEQUENCE = build_page_query(
     ENTITIES,
     lambda table: table.c.sequence == any_(bindparam("sequences", type_=ARRAY(BigInteger))),
@@ -38,10 +48,19 @@ class PullWindow:
     last_sequence: int
 
 
+async def _narrow_window(session: AsyncSession, window: PullWindow) -> PullWindow:
+    """End a long window with its first page, or every table would render a full page of rows."""
+    if window.last_sequence - window.cursor <= MAX_PAGE_ROWS:
+        return window
+    page_end = await session.scalar(SELECT_PAGE_END, vars(window))
+    return replace(window, last_sequence=page_end) if page_end else window
+
+
 async def pull_rows(
     session: AsyncSession, window: PullWindow, winner_sequences: set[int]
 ) -> tuple[list[StoredRow], int]:
     """Return the next page, plus the rows at `winner_sequences`, and the next cursor."""
+    window = await _narrow_window(session, window)
     page = await load_page(session, SELECT_CHANGED_ROWS, vars(window))
     rows = page.rows
     cursor = rows[-1].sequence if page.is_full else window.last_sequence

@@ -104,6 +104,20 @@ def build_page_query(
     )
 
 
+def build_page_end_query(
+    entities: Iterable[Entity], build_condition: Callable[[Table], ColumnElement[bool]]
+) -> Executable:
+    """Build a statement for the sequence of row MAX_PAGE_ROWS of the bound `user_id`, if any."""
+    branches = [
+        select(entity.table.c.sequence)
+        .where(entity.table.c.user_id == bindparam("user_id"), build_condition(entity.table))
+        .order_by(entity.table.c.sequence)
+        .limit(MAX_PAGE_ROWS)
+        for entity in entities
+    ]
+    return union_all(*branches).order_by("sequence").offset(MAX_PAGE_ROWS - 1).limit(1)
+
+
 async def load_page(
     session: AsyncSession, page_query: Executable, parameters: Mapping[str, object]
 ) -> Page:

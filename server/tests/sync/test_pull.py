@@ -3,8 +3,10 @@ import asyncio
 import pytest
 from sqlalchemy import event
 
+from dayleaf.sync.reader import load_page
 from tests.sync.helpers import (
     EARLIER,
+    LATER,
     STAMP,
     create_example_changes,
     create_mood_change,
@@ -80,6 +82,37 @@ async def test_a_page_holds_at_most_2000_rows(member):
     await push_changes(member, create_mood_change())
 
     assert [len(page["changes"]) for page in await pull_pages(member)] == [2000, 1]
+
+
+async def test_pages_return_interleaved_entities_once(member):
+    batches = [
+        [create_mood_change() for _ in range(1990)],
+        create_example_changes(),
+        [create_mood_change() for _ in range(10)],
+    ]
+    for batch in batches:
+        await push_changes(member, *batch)
+
+    keys = [get_key(change) for page in await pull_pages(member) for change in page["changes"]]
+
+    assert sorted(keys) == sorted(get_key(change) for batch in batches for change in batch)
+
+
+async def test_an_edit_between_the_statements_of_a_pull_skips_no_row(
+    member, second_device, monkeypatch
+):
+    changes = [create_mood_change() for _ in range(2001)]
+    await push_changes(member, *changes[:2000])
+    await push_changes(member, changes[2000])
+
+    async def load_page_after_edit(*arguments):
+        monkeypatch.undo()
+        await push_changes(member, create_mood_change(changes[0]["id"], LATER))
+        return await load_page(*arguments)
+
+    monkeypatch.setattr("dayleaf.sync.pull.load_page", load_page_after_edit)
+
+    assert get_key(changes[2000]) in await pull_data(second_device)
 
 
 async def test_a_page_ends_at_2_mib(member):
