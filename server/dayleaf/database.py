@@ -1,14 +1,14 @@
 """The engine, the declarative base, and the transactions that row-level security depends on."""
 
 import enum
-from collections.abc import AsyncIterator, Callable, Mapping
+from collections.abc import AsyncIterator, Callable, Mapping, Sequence
 from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, Executable, MetaData, Text, text
+from sqlalchemy import ColumnElement, DateTime, Enum, Executable, MetaData, Text, bindparam, text
 from sqlalchemy.exc import DBAPIError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
@@ -17,7 +17,7 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 from dayleaf.errors import CountedAttemptError
 
@@ -56,6 +56,13 @@ class Base(DeclarativeBase):
 def create_enum_type(enum_class: type[enum.StrEnum], name: str) -> Enum:
     """Map enum_class to the PostgreSQL enum `name`, whose labels are the members' values."""
     return Enum(enum_class, name=name, values_callable=lambda members: [m.value for m in members])
+
+
+def match_enum_values(
+    column: InstrumentedAttribute[Any], values: Sequence[enum.StrEnum]
+) -> ColumnElement[bool]:
+    """Inline `values`, since a prepared statement's generic plan cannot use a partial index."""
+    return column.in_(bindparam(None, values, expanding=True, literal_execute=True))
 
 
 def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:

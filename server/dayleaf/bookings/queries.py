@@ -1,13 +1,11 @@
 """Row-level security limits these to a member's own bookings, and shows an operator all."""
 
 from collections.abc import Sequence
-from enum import StrEnum
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from dayleaf.bookings.details import Contact, read_details
 from dayleaf.bookings.models import Booking, BookingStatus
@@ -26,13 +24,6 @@ IS_PAST = or_(Booking.status == BookingStatus.CANCELLED, HAS_RELEASED_REPORT)
 class BookingPage(NamedTuple):
     bookings: Sequence[Booking]
     next_cursor: UUID | None
-
-
-def match_statuses(
-    column: InstrumentedAttribute[Any], statuses: Sequence[StrEnum]
-) -> ColumnElement[bool]:
-    """Inline `statuses`, since a prepared statement's generic plan cannot use a partial index."""
-    return column.in_(bindparam(None, statuses, expanding=True, literal_execute=True))
 
 
 def _require_booking(booking: Booking | None, booking_id: UUID) -> Booking:

@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, func, select, true
 from sqlalchemy.orm import aliased
 
 from dayleaf.consultations import schemas
 from dayleaf.consultations.content import read_content, read_member_name
 from dayleaf.consultations.models import Consultation, ConsultationStatus, Message, Party
 from dayleaf.consultations.participant import Participant
+from dayleaf.database import match_enum_values
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_ciphers
 from dayleaf.errors import ApiError, ErrorCode
@@ -59,14 +60,22 @@ async def _describe_matches(
     offset: int = 0,
     limit: int = 1,
 ) -> list[schemas.Consultation]:
-    is_last_message = and_(
-        Message.user_id == Consultation.user_id,
-        Message.consultation_id == Consultation.id,
-        Message.sequence == Consultation.last_sequence,
+    # The limit keeps the planner from joining by hash, which would read the whole thread.
+    last_message = aliased(
+        Message,
+        select(Message)
+        .where(
+            Message.user_id == Consultation.user_id,
+            Message.consultation_id == Consultation.id,
+            Message.sequence == Consultation.last_sequence,
+        )
+        .limit(1)
+        .lateral(),
     )
     result = await participant.session.execute(
-        select(Consultation, Message, _count_unread(participant.party))
-        .outerjoin(Message, is_last_message)
+        select(Consultation, last_message, _count_unread(participant.party))
+        .select_from(Consultation)
+        .outerjoin(last_message, true())
         .where(participant.match_consultations(), condition)
         .order_by(*order)
         .offset(offset)
@@ -102,23 +111,27 @@ async def describe_consultation(
     return matches[0]
 
 
-async def _load_page(
-    participant: Participant,
-    statuses: Sequence[ConsultationStatus],
-    order: SortKeys,
-    query: schemas.PageQuery,
-) -> schemas.ConsultationPage:
-    has_status = Consultation.status.in_(statuses)
-    matches = await _describe_matches(participant, has_status, order, query.offset, query.limit + 1)
+async def _sum_unread(participant: Participant, condition: ColumnElement[bool]) -> int:
     unread_count = await participant.session.scalar(
         select(func.sum(_count_unread(participant.party)))
         .select_from(Consultation)
-        .where(participant.match_consultations(), has_status)
+        .where(participant.match_consultations(), condition)
     )
+    return unread_count or 0
+
+
+async def _load_page(
+    participant: Participant,
+    condition: ColumnElement[bool],
+    order: SortKeys,
+    query: schemas.PageQuery,
+    unread_count: int,
+) -> schemas.ConsultationPage:
+    matches = await _describe_matches(participant, condition, order, query.offset, query.limit + 1)
     return schemas.ConsultationPage(
         consultations=matches[: query.limit],
         next_offset=query.offset + query.limit if len(matches) > query.limit else None,
-        unread_count=unread_count or 0,
+        unread_count=unread_count,
     )
 
 
@@ -127,11 +140,16 @@ async def load_member_page(
 ) -> schemas.ConsultationPage:
     # PostgreSQL sorts an enum in the order of its labels, so open precedes closed.
     order = (Consultation.status, *NEWEST_FIRST)
-    return await _load_page(member, list(ConsultationStatus), order, query)
+    return await _load_page(member, true(), order, query, await _sum_unread(member, true()))
 
 
 async def load_inbox_page(
     professional: Participant, query: schemas.InboxQuery
 ) -> schemas.ConsultationPage:
+    has_status = match_enum_values(Consultation.status, [query.status])
+    if query.status is ConsultationStatus.CLOSED:
+        # Closing a thread clears waiting_since, and marks it read for the professional.
+        return await _load_page(professional, has_status, NEWEST_FIRST, query, unread_count=0)
     order = (Consultation.waiting_since.asc().nulls_last(), *NEWEST_FIRST)
-    return await _load_page(professional, [query.status], order, query)
+    unread_count = await _sum_unread(professional, has_status)
+    return await _load_page(professional, has_status, order, query, unread_count)

@@ -22,6 +22,7 @@ from dayleaf.consultations.notices import NOTICE_DELAY
 from dayleaf.consultations.participant import Participant
 from dayleaf.consultations.service import lock_consultations
 from dayleaf.consultations.summaries import SharedSummary
+from dayleaf.database import match_enum_values
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_cipher
 from dayleaf.errors import ApiError, ErrorCode
@@ -99,7 +100,9 @@ async def withdraw_summary(
     message = await member.session.scalar(
         select(Message)
         .filter_by(user_id=consultation.user_id, consultation_id=consultation_id, id=message_id)
-        .where(Message.kind != MessageKind.TEXT)
+        .where(
+            match_enum_values(Message.kind, [MessageKind.SUMMARY, MessageKind.WITHDRAWN_SUMMARY])
+        )
     )
     if message is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"The consultation has no summary {message_id}.")
@@ -115,7 +118,9 @@ async def withdraw_module_summaries(
     consultations = await lock_consultations(session, Consultation.user_id == user_id)
     consultations_by_id = {consultation.id: consultation for consultation in consultations}
     cipher = await load_member_cipher(session, master_cipher, user_id)
-    query = select(Message).filter_by(user_id=user_id, kind=MessageKind.SUMMARY)
+    query = select(Message).where(
+        Message.user_id == user_id, match_enum_values(Message.kind, [MessageKind.SUMMARY])
+    )
     for message in await session.scalars(
         query.where(Message.consultation_id.in_(consultations_by_id))
     ):

@@ -46,7 +46,8 @@ class Consultation(Base):
             unique=True,
             postgresql_where=text("status = 'open'"),
         ),
-        Index(None, "professional_id", "status", "last_activity_at"),
+        Index(None, "professional_id", "last_activity_at"),
+        Index(None, "professional_id", "waiting_since", postgresql_where=text("status = 'open'")),
         Index(None, "notice_due_at", postgresql_where=text("notice_due_at IS NOT NULL")),
     )
 

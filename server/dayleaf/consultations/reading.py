@@ -14,6 +14,7 @@ from dayleaf.consultations.content import describe_message
 from dayleaf.consultations.models import Consultation, Message, MessageKind, Party
 from dayleaf.consultations.notices import find_newest_received
 from dayleaf.consultations.participant import Participant
+from dayleaf.database import match_enum_values
 from dayleaf.notices.models import NoticeKind
 from dayleaf.notices.service import withdraw_notices
 
@@ -54,7 +55,7 @@ async def load_message_page(
         page_query = page_query.where(Message.sequence < query.before)
     rows = (await participant.session.scalars(page_query.limit(query.limit + 1))).all()
     withdrawn = await participant.session.scalars(
-        in_thread.where(Message.kind == MessageKind.WITHDRAWN_SUMMARY)
+        in_thread.where(match_enum_values(Message.kind, [MessageKind.WITHDRAWN_SUMMARY]))
     )
     cipher = await participant.load_cipher(consultation)
     messages = sorted(rows[: query.limit], key=lambda message: message.sequence)

@@ -7,9 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.access_records.models import AccessAction
 from dayleaf.bookings.models import Booking
-from dayleaf.bookings.queries import lock_booking, match_statuses
+from dayleaf.bookings.queries import lock_booking
 from dayleaf.bookings.state_machine import change_refund_status
 from dayleaf.clock import get_current_time
+from dayleaf.database import match_enum_values
 from dayleaf.errors import ApiError, ErrorCode
 from dayleaf.lab_console.schemas import ConsoleBooking, ConsoleRefund
 from dayleaf.lab_console.service import Console
@@ -42,7 +43,7 @@ async def count_due_refunds(session: AsyncSession) -> int:
     refund_count = 0
     for model in (RetainedPayment, Payment):
         query = select(func.count()).where(
-            match_statuses(model.refund_status, OWED_REFUND_STATUSES)
+            match_enum_values(model.refund_status, OWED_REFUND_STATUSES)
         )
         refund_count += (await session.execute(query)).scalar_one()
     return refund_count
@@ -60,7 +61,7 @@ async def list_due_refunds(console: Console) -> list[ConsoleRefund]:
     result = await console.session.execute(
         select(Payment, Booking)
         .join(Booking)
-        .where(match_statuses(Payment.refund_status, OWED_REFUND_STATUSES))
+        .where(match_enum_values(Payment.refund_status, OWED_REFUND_STATUSES))
         .order_by(Payment.refund_updated_at)
         .limit(MAX_LISTED_REFUND_COUNT - len(refunds))
     )

@@ -15,12 +15,12 @@ from dayleaf.auth.caller import Caller
 from dayleaf.bookings import state_machine
 from dayleaf.bookings.details import BookingDetails, read_details
 from dayleaf.bookings.models import Booking, BookingStatus
-from dayleaf.bookings.queries import load_booking_page, match_statuses
+from dayleaf.bookings.queries import load_booking_page
 from dayleaf.bookings.reports import load_report, store_report
 from dayleaf.bookings.service import announce_released_report
 from dayleaf.bookings.views import describe_action, describe_booking
 from dayleaf.clock import get_current_time
-from dayleaf.database import switch_user
+from dayleaf.database import match_enum_values, switch_user
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.service import load_member_cipher, load_member_ciphers
 from dayleaf.errors import ApiError, ErrorCode
@@ -91,7 +91,7 @@ async def list_bookings(console: Console, filters: BookingFilter) -> ConsoleBook
     if filters.date:
         conditions.append(_match_days(await load_schedule(console.session), filters.date, 1))
     if filters.status:
-        conditions.append(match_statuses(Booking.status, filters.status))
+        conditions.append(match_enum_values(Booking.status, filters.status))
     if filters.has_report is not None:
         has_report = Booking.report_uploaded_at.is_not(None)
         conditions.append(has_report if filters.has_report else ~has_report)

@@ -52,6 +52,14 @@ async def test_closed_threads_are_listed_apart(professional, threads):
     assert await list_inbox_ids(professional, status="closed") == [threads[1][1]]
 
 
+async def test_the_last_closed_thread_comes_first(professional, threads):
+    for index in (2, 0, 1):
+        await post_close(professional, threads[index][1])
+
+    expected_ids = [threads[index][1] for index in (1, 0, 2)]
+    assert await list_inbox_ids(professional, status="closed") == expected_ids
+
+
 async def test_the_professional_learns_the_members_name_and_no_identifier(
     app, database, member, professional
 ):
