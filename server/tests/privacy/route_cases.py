@@ -85,6 +85,16 @@ class RouteCase:
     headers: dict[str, str] | None = None
 
 
+async def send_case(client, route, case, scenario):
+    method, path = route.split()
+    body = case.body and {
+        name: value.format(**scenario) if isinstance(value, str) else value
+        for name, value in case.body.items()
+    }
+    url = path.format(**scenario | {name: scenario[key] for name, key in case.path_keys.items()})
+    return await client.request(method, url, json=body, content=case.content, headers=case.headers)
+
+
 PROOF = {"token": "{link_token}", "device": create_device()}
 RECOVERY_CODE = {"recovery_code": "{recovery_code}"}
 RECOVERY = {"email": "{email}", **RECOVERY_CODE}

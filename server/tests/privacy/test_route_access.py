@@ -1,5 +1,6 @@
 """Every route against every caller. A route without an entry in ROUTE_CASES fails."""
 
+from dataclasses import replace
 from io import BytesIO
 from zipfile import ZipFile
 
@@ -11,8 +12,8 @@ from dayleaf.app import create_app
 from dev.outbox import Outbox
 from dev.settings import create_dev_settings
 from tests.example_rows import EXAMPLE_UUID, MARKER
-from tests.fixtures.sign_in import JOIN_CODE, save_recovery_code
-from tests.privacy.route_cases import ROUTE_CASES
+from tests.privacy.account_flows import start_account_flows
+from tests.privacy.route_cases import ROUTE_CASES, send_case
 from tests.privacy.tables import get_owner_column, list_member_tables
 
 OPENAPI_PATHS = create_app(create_dev_settings(), Outbox()).openapi()["paths"]
@@ -20,29 +21,11 @@ ROUTES = [f"{method.upper()} {path}" for path, item in OPENAPI_PATHS.items() for
 
 
 @pytest.fixture
-async def scenario(populated_member, employer, outbox, request_mail, request_approval):
+async def scenario(populated_member, employer, outbox):
     """The ids and secrets of an owner with records, an employer and every flow in progress."""
     owner = populated_member
-    await owner.client.post("/profile/join", json={"code": JOIN_CODE})
-    recovery_code = await save_recovery_code(owner)
-    change = {"new_email": "pending@example.com", "is_personal": True}
-    await owner.client.post("/account/email-change", json=change)
-    approval = (await request_approval(owner.email)).json()
-    notices = (await owner.client.get("/account/notices")).json()
-    return {
-        **owner.booking_values,
-        **owner.consultation_values,
-        "user_id": str(owner.user_id),
-        "email": owner.email,
-        "session_id": str(owner.session_id),
-        "recovery_code": recovery_code,
-        "email_change_code": outbox.list_mails(change["new_email"])[0].code,
-        "approval_id": notices["approvals"][0]["id"],
-        "notice_id": notices["updates"][0]["id"],
-        "approval_token": approval["approval_token"],
-        "confirmation_code": approval["confirmation_code"],
-        "link_token": (await request_mail(owner.email)).token,
-    }
+    account_values = await start_account_flows(owner, outbox)
+    return owner.booking_values | owner.consultation_values | account_values
 
 
 @pytest.fixture
@@ -60,15 +43,9 @@ async def other_clients(client, populated_member, create_caller, create_professi
 
 async def call_route(client, route, scenario, *, is_owner):
     case = ROUTE_CASES[route]
-    method, path = route.split()
-    body = case.body and {
-        name: value.format(**scenario) if isinstance(value, str) else value
-        for name, value in case.body.items()
-    }
     if case.secret_field and not is_owner:
-        body[case.secret_field] = "WRONG"
-    url = path.format(**scenario | {name: scenario[key] for name, key in case.path_keys.items()})
-    return await client.request(method, url, json=body, content=case.content, headers=case.headers)
+        case = replace(case, body=case.body | {case.secret_field: "WRONG"})
+    return await send_case(client, route, case, scenario)
 
 
 def read_text(response):
