@@ -60,6 +60,18 @@ test("yesterday's dose is corrected from the week of days", async ({ page }) => 
   await expect(page.getByRole('button', { name: /^Monday 9 March: 1 of 1 taken/ })).toBeVisible();
 });
 
+test("a medication added after its time shows tomorrow's dose as the next", async ({ page }) => {
+  await openTodayAtNine(page, []);
+  await page.getByRole('button', { name: /^Medications/ }).click();
+  await page.getByRole('button', { name: 'Add a medication' }).click();
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Iron');
+  await page.getByLabel('Every day at').fill('06:00');
+  await page.getByRole('button', { name: 'Save medication' }).click();
+
+  await expect(page.getByText('Next tomorrow at 6:00')).toBeVisible();
+});
+
 test('undoing the deletion of a medication keeps its doses', async ({ page }) => {
   const email = await openTodayAtNine(page, [IRON]);
   await page.getByRole('button', { name: 'Mark Iron as taken' }).click();

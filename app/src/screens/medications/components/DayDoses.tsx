@@ -1,10 +1,12 @@
 import { Card } from '@/components/Card';
+import { CardHeader } from '@/components/CardHeader';
 import { Figure } from '@/components/Figure';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
-import { Text } from '@/components/Text';
-import { computeAdherence, findNextDose } from '@/lib/medications/doses';
+import { computeAdherence, type Dose, findNextDose } from '@/lib/medications/doses';
+import { shiftDate } from '@/lib/time/calendar';
+import { useToday } from '@/stores/clock';
 
-import { useListedDoses } from '../hooks/useDoses';
+import { useDoses, useListedDoses } from '../hooks/useDoses';
 import { DoseList } from './DoseList';
 import { PillBox } from './PillBox';
 
@@ -14,13 +16,22 @@ export function DayDoses({ date }: { date: string }) {
   const listedDoses = useListedDoses(date);
   const doses = listedDoses.filter((dose) => dose.date === date);
   const { taken, skipped, missed } = computeAdherence(doses);
-  const nextDose = findNextDose(listedDoses);
-  const details = [
-    nextDose?.status === 'due' && 'A dose is due now',
-    nextDose?.status === 'upcoming' && `Next at ${formatTime(nextDose.time)}`,
+  const today = useToday();
+  const tomorrow = shiftDate(today, 1);
+  const nextDose = findNextDose([...listedDoses, ...useDoses(tomorrow, tomorrow)]);
+
+  function describeNextDose({ status, date: doseDate, time }: Dose): string {
+    if (status === 'due') return 'A dose is due now';
+    return `Next ${doseDate === tomorrow ? 'tomorrow ' : ''}at ${formatTime(time)}`;
+  }
+
+  const caption = [
+    date === today && nextDose && describeNextDose(nextDose),
     skipped > 0 && `${skipped} skipped`,
     missed > 0 && `${missed} missed`,
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <>
       <Card glow={{ color: 'medications' }}>
@@ -29,10 +40,10 @@ export function DayDoses({ date }: { date: string }) {
             isLarge
             value={String(taken)}
             unit={`of ${doses.length} taken`}
-            caption={details.join(' · ') || 'Nothing left to take'}
+            caption={caption}
           />
         ) : (
-          <Text variant="heading">No doses on this day</Text>
+          <CardHeader title="No doses on this day" subtitle={caption} />
         )}
         <PillBox doses={doses} />
       </Card>

@@ -30,7 +30,7 @@ export function PillBox({ doses }: { doses: readonly Dose[] }) {
             <Text maxFontSizeMultiplier={1.2} className="mt-0.5 font-medium text-muted text-xs">
               {label}
             </Text>
-            <View className="min-h-14 grow flex-row flex-wrap content-center items-center justify-center gap-1 p-1 pb-2">
+            <View className="min-h-14 grow flex-row flex-wrap content-center items-center justify-center gap-1 pt-1 pb-2">
               {partDoses.map(({ id, status }) => (
                 <DoseMark key={id} status={status} size={partDoses.length > 1 ? 24 : 36} />
               ))}

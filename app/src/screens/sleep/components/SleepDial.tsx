@@ -95,23 +95,28 @@ export function SleepDial({ bedTime, wakeTime, minutes, isLarge = false }: Sleep
 
 /** The dial has a fixed size, so its texts do not grow. */
 function Duration({ minutes, isLarge }: { minutes: number; isLarge: boolean }) {
-  const renderUnit = (unit: string) => (
-    <Text allowFontScaling={false} className="text-muted">
-      {unit}
-    </Text>
-  );
   const [hourText, minuteText] = formatHours(minutes).split(':');
+  const parts = [
+    { value: hourText, unit: 'h' },
+    { value: minuteText, unit: 'm' },
+  ];
   return (
-    <Text
-      allowFontScaling={false}
-      variant={isLarge ? 'title' : 'section'}
-      className={cn('tabular-nums', isLarge && 'my-4')}
-    >
-      {hourText}
-      {renderUnit('h ')}
-      {minuteText}
-      {renderUnit('m')}
-    </Text>
+    <View className={cn('flex-row gap-1', isLarge && 'my-4')}>
+      {parts.map(({ value, unit }) => (
+        <View key={unit} className="flex-row items-baseline">
+          <Text
+            allowFontScaling={false}
+            variant={isLarge ? 'title' : 'section'}
+            className="tabular-nums"
+          >
+            {value}
+          </Text>
+          <Text allowFontScaling={false} className="text-muted">
+            {unit}
+          </Text>
+        </View>
+      ))}
+    </View>
   );
 }
 
