@@ -21,13 +21,6 @@ export interface ReminderState {
   scheduledVisits: Visit[] | null;
 }
 
-function toRequest({ targets, ...notification }: PlannedNotification): NotificationRequest {
-  const content = { ...notification, data: { targets } };
-  // Android keeps a daily alarm in the old time zone, so the offset is part of the identity.
-  const identity = JSON.stringify([content, new Date().getTimezoneOffset()]);
-  return { ...content, id: createNamedUuid(identity, ID_NAMESPACE) };
-}
-
 /** Keeps the system's pending notifications equal to the plan. */
 export class ReminderService {
   readonly state = createStore<ReminderState>(() => ({ permission: null, scheduledVisits: null }));
@@ -36,6 +29,8 @@ export class ReminderService {
   // Force-stopping an Android app cancels its alarms but leaves them listed, so a new process
   // schedules everything again.
   private readonly scheduledIds = new Set<string>();
+  // Hashing a whole plan takes about 15 ms without a JIT, and most of it is unchanged.
+  private idsByIdentity = new Map<string, string>();
   private hasAskedForPermission = false;
 
   constructor(
@@ -119,10 +114,23 @@ export class ReminderService {
     const permission = await notifications.getPermission();
     this.state.setState({ permission });
     const allowedPlan = permission === 'granted' ? plan : [];
-    await this.replaceScheduled(allowedPlan.map(toRequest));
+    await this.replaceScheduled(this.createRequests(allowedPlan));
     const targetIds = new Set(allowedPlan.flatMap(({ targets }) => targets.map(({ id }) => id)));
     this.state.setState({
       scheduledVisits: sources.visits.filter(({ bookingId }) => targetIds.has(bookingId)),
+    });
+  }
+
+  private createRequests(plan: PlannedNotification[]): NotificationRequest[] {
+    const previousIds = this.idsByIdentity;
+    this.idsByIdentity = new Map();
+    return plan.map(({ targets, ...notification }) => {
+      const content = { ...notification, data: { targets } };
+      // Android keeps a daily alarm in the old time zone, so the offset is part of the identity.
+      const identity = JSON.stringify([content, new Date().getTimezoneOffset()]);
+      const id = previousIds.get(identity) ?? createNamedUuid(identity, ID_NAMESPACE);
+      this.idsByIdentity.set(identity, id);
+      return { ...content, id };
     });
   }
 
