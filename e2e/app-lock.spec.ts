@@ -1,15 +1,9 @@
-import { expect, signInAsNewMember, test } from './support';
-import {
-  answerPrompt,
-  openPrivacy,
-  removePasscode,
-  setAppState,
-  turnOnAppLock,
-} from './support/privacy';
+import { expect, openYouRow, pressButton, setAppState, signInAsNewMember, test } from './support';
+import { answerPrompt, removePasscode, turnOnAppLock } from './support/privacy';
 
 test.beforeEach(async ({ page }) => {
-  await signInAsNewMember(page, { profile: { name: 'Member' } });
-  await openPrivacy(page);
+  await signInAsNewMember(page);
+  await openYouRow(page, 'Privacy');
   await turnOnAppLock(page);
   await page.getByRole('radio', { name: 'At once' }).click();
 });
@@ -27,7 +21,7 @@ test('a restart shows only the lock until it is unlocked', async ({ page }) => {
 
 test('the lock covers an open sheet and dialog, which keep their draft', async ({ page }) => {
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Edit profile/ }).click();
+  await pressButton(page, /^Edit profile/);
   await page.getByLabel('Name').fill('New name');
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Discard your changes?')).toBeVisible();
@@ -60,7 +54,7 @@ test("removing the phone's passcode pauses the lock", async ({ page }) => {
   await removePasscode(page);
 
   await page.reload();
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
 
   await expect(page.getByText('Paused until this phone has a passcode')).toBeVisible();
 });

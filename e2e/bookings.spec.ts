@@ -1,10 +1,19 @@
 import { readFileSync } from 'node:fs';
-import { callDevRoute, expect, getApiClient, test } from './support';
-import { enterForeground, pressButton } from './support/account';
+import {
+  callDevRoute,
+  enterForeground,
+  expect,
+  expectHeading,
+  getApiClient,
+  getButton,
+  openYouRow,
+  pressButton,
+  signInAsNewMember,
+  test,
+} from './support';
 import {
   arrangeBooking,
   disableBooking,
-  expectHeading,
   fillSlot,
   finishCheckout,
   getDayAt,
@@ -13,11 +22,9 @@ import {
   openNewBooking,
   openReview,
   pickSlot,
-  signInAsMember,
 } from './support/bookings';
 import { createOperatorClient } from './support/console';
 import { API_URL } from './support/environment';
-import { openPrivacy } from './support/privacy';
 
 const createReminder = (dayCount: number, slot: string) => ({
   trigger: { type: 'date', fireAt: getDayAt(dayCount, '18:00').getTime() },
@@ -29,7 +36,7 @@ test.describe('booking', () => {
     'a payment confirms the booking and shows its reference',
     { tag: '@acceptance-6' },
     async ({ page }) => {
-      const email = await signInAsMember(page);
+      const email = await signInAsNewMember(page);
       await openReview(page);
       await pressButton(page, 'Book and pay $25.00');
 
@@ -43,7 +50,7 @@ test.describe('booking', () => {
   );
 
   test('going back to Care and restarting the app loses nothing', async ({ page }) => {
-    await signInAsMember(page);
+    await signInAsNewMember(page);
     await openReview(page);
 
     for (let step = 0; step < 4; step += 1) await pressButton(page, 'Back');
@@ -58,7 +65,7 @@ test.describe('booking', () => {
   });
 
   test('a retry after a lost reply books once', async ({ page }) => {
-    const email = await signInAsMember(page);
+    const email = await signInAsNewMember(page);
     await openReview(page);
     await page.route(
       '**/bookings',
@@ -79,7 +86,7 @@ test.describe('booking', () => {
   });
 
   test('a slot that was taken meanwhile returns to the picker', async ({ page }) => {
-    const email = await signInAsMember(page);
+    const email = await signInAsNewMember(page);
     await openReview(page);
     await fillSlot(page, email, getDayAt(3, '07:30'));
 
@@ -91,7 +98,7 @@ test.describe('booking', () => {
 
   test('the address and phone of the last booking are filled in', async ({ page, email }) => {
     await arrangeBooking(email);
-    await signInAsMember(page, email);
+    await signInAsNewMember(page, { email });
 
     await pressButton(page, 'Care');
     await pressButton(page, 'Book a test');
@@ -104,7 +111,7 @@ test.describe('booking', () => {
   });
 
   test('without a gateway, Care says that booking is unavailable', async ({ page }) => {
-    await disableBooking(page, await signInAsMember(page));
+    await disableBooking(page, await signInAsNewMember(page));
 
     await pressButton(page, 'Care');
 
@@ -195,7 +202,7 @@ test.describe('changes', () => {
     email,
   }) => {
     const { id } = await arrangeBooking(email, { slot_start: getDayAt(3, '09:00') });
-    await signInAsMember(page, email);
+    await signInAsNewMember(page, { email });
     await expect.poll(() => listVisitReminders(page)).toHaveLength(1);
 
     await (
@@ -216,7 +223,7 @@ test.describe('changes', () => {
     await openNewBooking(page, email, { reschedule_count: 3 });
 
     await expect(page.getByText(/has been moved 3 times/)).toBeVisible();
-    await expect(page.getByRole('button', { name: /^Reschedule/ })).toBeHidden();
+    await expect(getButton(page, /^Reschedule/)).toBeHidden();
   });
 
   test('offline, each action says so', async ({ page, email, context }) => {
@@ -232,8 +239,8 @@ test.describe('changes', () => {
 
   test('account deletion first shows the bookings that it cancels', async ({ page, email }) => {
     await arrangeBooking(email, { slot_start: new Date(Date.now() + 5 * 3_600_000) });
-    await signInAsMember(page, email);
-    await openPrivacy(page);
+    await signInAsNewMember(page, { email });
+    await openYouRow(page, 'Privacy');
 
     await pressButton(page, /^Delete account/);
 

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { expect, pullRecords, signInAsNewMember, test } from './support';
+import { expect, getButton, pressButton, pullRecords, signInAsNewMember, test } from './support';
 
 async function startSession(page: Page, tileName: string) {
   // In the past, so that no stamp is ahead of the server after the clock is moved on.
   await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
   const email = await signInAsNewMember(page, { modules: ['calm'] });
   await page.getByRole('button', { name: new RegExp(`^${tileName}`) }).click();
-  await page.getByRole('button', { name: /^Start/ }).click();
+  await pressButton(page, /^Start/);
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   return email;
 }
@@ -36,7 +36,7 @@ test('a focus session that is left early saves the time spent, without its pause
 
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByRole('button', { name: /^Focus .* 2 min$/ })).toBeVisible();
+  await expect(getButton(page, /^Focus .* 2 min$/)).toBeVisible();
 });
 
 test('a deleted session comes back with Undo', async ({ page }) => {
@@ -48,15 +48,15 @@ test('a deleted session comes back with Undo', async ({ page }) => {
     utc_offset_minutes: 0,
   } as const;
   await signInAsNewMember(page, { modules: ['calm'], records: [{ entity: 'session', data }] });
-  await page.getByRole('button', { name: /^Focus/ }).click();
+  await pressButton(page, /^Focus/);
   await page.getByRole('button', { name: 'See all' }).click();
-  await page.getByRole('button', { name: /5 min$/ }).click();
+  await pressButton(page, /5 min$/);
   await page.getByRole('button', { name: 'Delete session' }).click();
   await expect(page.getByText('No sessions yet')).toBeVisible();
 
   await page.getByRole('button', { name: 'Undo' }).click();
 
-  await expect(page.getByRole('button', { name: /5 min$/ })).toBeVisible();
+  await expect(getButton(page, /5 min$/)).toBeVisible();
 });
 
 test('a session that the phone cannot store is not reported as saved', async ({

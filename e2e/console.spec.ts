@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getApiClient, signInAsNewMember, test } from './support';
-import { pressButton } from './support/account';
+import {
+  expect,
+  getApiClient,
+  getButton,
+  openYouRow,
+  pressButton,
+  signInAsNewMember,
+  test,
+} from './support';
 import {
   advanceStage,
   type ArrangedBooking,
@@ -14,7 +21,6 @@ import {
   signInAsOperator,
   submitReport,
 } from './support/console';
-import { openPrivacy } from './support/privacy';
 
 async function readBooking(email: string, { id }: ArrangedBooking) {
   const params = { path: { booking_id: id } };
@@ -32,7 +38,7 @@ test(
   { tag: '@acceptance-9' },
   async ({ page, openPhone }) => {
     const memberPage = await openPhone();
-    const email = await signInAsNewMember(memberPage, { profile: { name: 'Member' } });
+    const email = await signInAsNewMember(memberPage);
     const booking = await arrangeConsoleBooking('confirmed', { email });
     await openAsOperator(page, booking);
 
@@ -44,7 +50,7 @@ test(
     await expect(page.getByRole('heading', { name: 'Report uploaded' })).toBeVisible();
 
     await pressButton(memberPage, 'Care');
-    await memberPage.getByRole('button', { name: /Report ready/ }).click();
+    await pressButton(memberPage, /Report ready/);
     await pressButton(memberPage, 'View report');
     await expect(memberPage.getByRole('img', { name: /^Page 1: Laboratory report/ })).toBeVisible();
   },
@@ -52,11 +58,11 @@ test(
 
 test("the operator's access shows in the member's access history", async ({ page, openPhone }) => {
   const memberPage = await openPhone();
-  const email = await signInAsNewMember(memberPage, { profile: { name: 'Member' } });
+  const email = await signInAsNewMember(memberPage);
   await openAsOperator(page, await arrangeConsoleBooking('confirmed', { email }));
   await advanceStage(page, 'sample collected');
 
-  await openPrivacy(memberPage);
+  await openYouRow(memberPage, 'Privacy');
   await pressButton(memberPage, /^Access history/);
 
   const rows = memberPage.getByText(/^Test Operator · /).locator('..');
@@ -98,7 +104,7 @@ test('double taps advance one stage, which the list then shows', async ({ page }
   await openAsOperator(page, booking);
 
   await page.getByRole('button', { name: 'Mark sample collected' }).dblclick();
-  await page.getByRole('button', { name: 'Confirm', exact: true }).dblclick();
+  await getButton(page, 'Confirm').dblclick();
   await expect(page.getByRole('button', { name: 'Mark in transit' })).toBeVisible();
   await pressButton(page, 'Back');
 

@@ -5,6 +5,8 @@ import {
   createEmailAddress,
   expect,
   getApiClient,
+  getButton,
+  pressButton,
   signIn,
   signInAsNewMember,
   test,
@@ -13,7 +15,6 @@ import {
 import {
   arrangeThread,
   createProfessional,
-  getCareTab,
   getComposer,
   getConversationRow,
   getMessageLog,
@@ -73,7 +74,7 @@ test("a professional's reply appears without a refresh @acceptance-12", async ({
 test('a member starts a thread after the emergency note', async ({ page }) => {
   const professional = await createProfessional();
   await signInAsNewMember(page);
-  await getCareTab(page).click();
+  await pressButton(page, 'Care');
   await page.getByRole('button', { name: 'Find a professional' }).click();
   await page.getByRole('button', { name: professional.name }).click();
   await expect(page.getByRole('dialog')).toContainText('not for emergencies');
@@ -88,12 +89,12 @@ test('a reply counts as unread until the thread is opened', async ({ page }) => 
   const { professional, consultationId } = await signInWithThread(page, { messages: [QUESTION] });
   await postMessage(professional.email, consultationId, 'When do you go to bed?');
   await expect(getConversationRow(page, professional.name)).toHaveAccessibleName(/1 unread/);
-  await expect(getCareTab(page)).toHaveText('1Care');
+  await expect(getButton(page, 'Care')).toHaveText('1Care');
 
   await openConversation(page, professional.name);
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(getCareTab(page)).toHaveText('Care');
+  await expect(getButton(page, 'Care')).toHaveText('Care');
 });
 
 test('a message written offline fails at once, and a retry sends it', async ({ page }) => {
@@ -128,7 +129,7 @@ test('a draft outlives a restart', async ({ page }) => {
   await getComposer(page).fill('Half a thought');
 
   await page.reload();
-  await getCareTab(page).click();
+  await pressButton(page, 'Care');
   await openConversation(page, professional.name);
 
   await expect(getComposer(page)).toHaveValue('Half a thought');
@@ -166,7 +167,7 @@ test('the professional sees the previewed summary until it is withdrawn', async 
   await expect(professionalPage.getByRole('group', { name: 'Summary' })).toHaveText(preview);
 
   await page.getByRole('button', { name: 'Withdraw summary' }).click();
-  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await pressButton(page, 'Withdraw');
 
   await expect(getMessageLog(professionalPage)).toContainText('This summary was withdrawn');
   await expect(professionalPage.getByRole('group', { name: 'Summary' })).toHaveCount(0);

@@ -1,13 +1,22 @@
 import type { Page } from '@playwright/test';
 
-import { expect, pullRecords, signIn, signInAsNewMember, test, type TestRecord } from './support';
+import {
+  expect,
+  getButton,
+  pressButton,
+  pullRecords,
+  signIn,
+  signInAsNewMember,
+  test,
+  type TestRecord,
+} from './support';
 import { createPeriodDay } from './support/cycle';
 import { finishOnboarding } from './support/onboarding';
 
 async function openCycle(page: Page, now: string, records: TestRecord[]) {
   await page.clock.install({ time: new Date(now) });
   const email = await signInAsNewMember(page, { modules: ['cycle'], records });
-  await page.getByRole('button', { name: /^Cycle/ }).click();
+  await pressButton(page, /^Cycle/);
   return email;
 }
 
@@ -17,7 +26,7 @@ test(
   async ({ page }) => {
     await openCycle(page, '2026-01-30T17:00:00Z', [createPeriodDay('2026-01-01')]);
 
-    await page.getByRole('button', { name: /^29 January/ }).click();
+    await pressButton(page, /^29 January/);
     await page.getByRole('checkbox', { name: 'Medium' }).click();
     await page.getByRole('button', { name: 'Save day' }).click();
 
@@ -30,10 +39,10 @@ test('a new member sees no cycle tracking until turning it on', async ({ page, e
   await signIn(page, email);
   await finishOnboarding(page);
   await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Cycle/ })).toHaveCount(0);
+  await expect(getButton(page, /^Cycle/)).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'You', exact: true }).click();
-  await page.getByRole('button', { name: /^What you track/ }).click();
+  await pressButton(page, 'You');
+  await pressButton(page, /^What you track/);
   await page.getByRole('switch', { name: /^Cycle/ }).click();
 
   await expect.poll(() => pullRecords(email, 'profile')).toMatchObject([{ cycle_enabled: true }]);
@@ -42,7 +51,7 @@ test('a new member sees no cycle tracking until turning it on', async ({ page, e
 test('pregnancy mode shows the weeks in place of estimates', async ({ page }) => {
   await openCycle(page, '2026-02-20T17:00:00Z', [createPeriodDay('2026-01-01')]);
 
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, /^Pregnancy mode/);
   await page.getByRole('button', { name: 'Turn on' }).click();
 
   await expect(page.getByText('7 weeks', { exact: true })).toBeVisible();
@@ -51,7 +60,7 @@ test('pregnancy mode shows the weeks in place of estimates', async ({ page }) =>
 
 test('a double tap turns pregnancy mode on once', async ({ page }) => {
   const email = await openCycle(page, '2026-02-20T17:00:00Z', []);
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, /^Pregnancy mode/);
 
   await page.getByRole('button', { name: 'Turn on' }).evaluate((button: HTMLElement) => {
     button.click();
@@ -63,7 +72,7 @@ test('a double tap turns pregnancy mode on once', async ({ page }) => {
 
 test('closing pregnancy mode asks before a changed due date is lost', async ({ page }) => {
   await openCycle(page, '2026-02-20T17:00:00Z', []);
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, /^Pregnancy mode/);
   await page.getByLabel('Due date').fill('2026-07-30');
 
   await page.getByRole('button', { name: 'Close' }).click();
@@ -75,10 +84,10 @@ test('turning pregnancy mode off can be undone', async ({ page }) => {
   const data = { due_date: '2026-10-08', active: true, ended_on: null };
   await page.clock.install({ time: new Date('2026-02-20T17:00:00Z') });
   await signInAsNewMember(page, { modules: ['cycle'], records: [{ entity: 'pregnancy', data }] });
-  await page.getByRole('button', { name: /^Pregnancy/ }).click();
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, /^Pregnancy/);
+  await pressButton(page, /^Pregnancy mode/);
   await page.getByRole('button', { name: 'Turn off pregnancy mode' }).click();
-  await page.getByRole('button', { name: 'Turn off', exact: true }).click();
+  await pressButton(page, 'Turn off');
 
   await page.getByRole('button', { name: 'Undo' }).click();
 
@@ -87,7 +96,7 @@ test('turning pregnancy mode off can be undone', async ({ page }) => {
 
 test('a cleared day comes back with Undo', async ({ page }) => {
   await openCycle(page, '2026-03-10T17:00:00Z', [createPeriodDay('2026-03-01')]);
-  await page.getByRole('button', { name: /^1 March/ }).click();
+  await pressButton(page, /^1 March/);
   await page.getByRole('button', { name: 'Clear day' }).click();
   await expect(page.getByText('Start from your latest period')).toBeVisible();
 
@@ -103,7 +112,7 @@ test('deleting an ended pregnancy record brings the estimates back', async ({ pa
     { entity: 'pregnancy', data },
   ]);
 
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, /^Pregnancy mode/);
   await page.getByRole('button', { name: 'Delete the record of 10 Jan 2026' }).click();
 
   await expect(page.getByText('29 Jan', { exact: true })).toBeVisible();

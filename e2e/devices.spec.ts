@@ -1,27 +1,24 @@
-import type { Page } from '@playwright/test';
-
 import {
   createEmailAddress,
+  enterForeground,
   expect,
+  getButton,
+  pressButton,
   pullRecords,
+  readStorage,
   signIn,
   signInAsNewMember,
   test,
   waitForMail,
 } from './support';
 import {
-  enterForeground,
   expireSession,
   fillRecoveryCode,
-  pressButton,
   requestApproval,
   saveJournal,
   signInAsProtectedMember,
   signInAsSponsoredMember,
 } from './support/account';
-
-const getTodayTab = (page: Page) => page.getByRole('button', { name: 'Today', exact: true });
-const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test.describe('a new phone', () => {
   test('does not get in with the work mailbox alone', async ({ page, openPhone }) => {
@@ -47,7 +44,7 @@ test.describe('a new phone', () => {
     await page.getByLabel('Code on the new phone').fill(approvalCode);
     await pressButton(page, 'Allow sign-in');
 
-    await expect(getTodayTab(secondPhone)).toBeVisible();
+    await expect(getButton(secondPhone, 'Today')).toBeVisible();
   });
 
   test('moves the account from a lost mailbox with the recovery code', async ({
@@ -75,7 +72,7 @@ test.describe('a new phone', () => {
   test('is announced on an open Today screen', async ({ page, openPhone }) => {
     await page.clock.install();
     const email = await signInAsNewMember(page);
-    await expect(getTodayTab(page)).toBeVisible();
+    await expect(getButton(page, 'Today')).toBeVisible();
 
     await signIn(await openPhone(), email);
     await page.clock.fastForward('01:00');

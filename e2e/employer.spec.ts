@@ -2,7 +2,10 @@ import {
   createEmailAddress,
   expect,
   getApiClient,
+  getButton,
   openMailedLink,
+  openYouRow,
+  pressButton,
   pullRecords,
   signIn,
   signInAsNewMember,
@@ -13,8 +16,6 @@ import {
   EMPLOYER_CODE,
   fillRecoveryCode,
   openNewSignInLink,
-  openYouRow,
-  pressButton,
   readDisplayedCode,
   saveJournal,
   saveRecoveryCode,
@@ -96,7 +97,7 @@ test('a saved recovery code signs a new phone in', async ({ page, openPhone }) =
   await fillRecoveryCode(secondPhone, recoveryCode.toLowerCase());
   await pressButton(secondPhone, 'Sign in with the code');
 
-  await expect(secondPhone.getByRole('button', { name: 'Today', exact: true })).toBeVisible();
+  await expect(getButton(secondPhone, 'Today')).toBeVisible();
 });
 
 test('the recovery code can be copied', async ({ page, context }) => {

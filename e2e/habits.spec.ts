@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect, pullRecords, signInAsNewMember, test, type TestRecord } from './support';
+import {
+  expect,
+  getButton,
+  pressButton,
+  pullRecords,
+  signInAsNewMember,
+  test,
+  type TestRecord,
+} from './support';
 import { createHabitRecords } from './support/habits';
 
 // The server refuses stamps from the future, so the page's clock is in the past.
@@ -13,12 +21,12 @@ async function signInWithHabits(page: Page, records: TestRecord[], time = THURSD
 }
 
 function getTile(page: Page) {
-  return page.getByRole('button', { name: /^Habits/ });
+  return getButton(page, /^Habits/);
 }
 
 async function openHabit(page: Page) {
   await getTile(page).click();
-  await page.getByRole('button', { name: /^Read,/ }).click();
+  await pressButton(page, /^Read,/);
 }
 
 test('ticking today after three days shows 4', { tag: '@acceptance-3' }, async ({ page }) => {
@@ -52,10 +60,10 @@ test('ticking a missed day repairs the streak', async ({ page }) => {
   await signInWithHabits(page, createHabitRecords(['2026-03-09', '2026-03-11']));
   await getTile(page).click();
 
-  await page.getByRole('button', { name: /^Tuesday 10 March/ }).click();
+  await pressButton(page, /^Tuesday 10 March/);
   await page.getByRole('checkbox', { name: 'Read' }).click();
 
-  await expect(page.getByRole('button', { name: /^Read, 3-day streak/ })).toBeVisible();
+  await expect(getButton(page, /^Read, 3-day streak/)).toBeVisible();
 });
 
 test('a new schedule keeps the streak of the old one', async ({ page }) => {
@@ -66,7 +74,7 @@ test('a new schedule keeps the streak of the old one', async ({ page }) => {
   await openHabit(page);
 
   await page.getByRole('button', { name: 'Edit habit' }).click();
-  await page.getByRole('button', { name: 'Every day', exact: true }).click();
+  await pressButton(page, 'Every day');
   await page.getByRole('button', { name: 'Save habit' }).click();
   await page.getByRole('checkbox', { name: 'Thursday 12 March' }).click();
 
@@ -98,7 +106,7 @@ test('an archived habit leaves the list and keeps its best streak', async ({ pag
   await signInWithHabits(page, createHabitRecords(LAST_THREE_DAYS));
   await openHabit(page);
 
-  await page.getByRole('button', { name: /^Archive habit/ }).click();
+  await pressButton(page, /^Archive habit/);
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('button', { name: 'Read Best: 3-day streak' })).toBeVisible();
@@ -109,12 +117,12 @@ test('undoing a synced deletion restores the checks on the server', async ({ pag
   const email = await signInWithHabits(page, createHabitRecords(LAST_THREE_DAYS));
   await openHabit(page);
   const deletionReply = page.waitForResponse('**/sync');
-  await page.getByRole('button', { name: /^Delete habit/ }).click();
+  await pressButton(page, /^Delete habit/);
   await deletionReply;
   expect(await pullRecords(email, 'habit_check')).toEqual([]);
 
   await page.getByRole('button', { name: 'Undo' }).click();
 
-  await expect(page.getByRole('button', { name: /^Read, 3-day streak/ })).toBeVisible();
+  await expect(getButton(page, /^Read, 3-day streak/)).toBeVisible();
   await expect.poll(() => pullRecords(email, 'habit_check')).toHaveLength(3);
 });

@@ -1,9 +1,9 @@
-import { expect, pullRecords, test } from './support';
+import { expect, getButton, pressButton, pullRecords, test } from './support';
 import { IRON, openTodayAtNine } from './support/medications';
 
 test('a medication added from a suggestion is due on Today', async ({ page }) => {
   await openTodayAtNine(page, []);
-  await page.getByRole('button', { name: /^Medications/ }).click();
+  await pressButton(page, /^Medications/);
   await page.getByRole('button', { name: 'Add a medication' }).click();
 
   await page.getByRole('textbox', { name: 'Name' }).fill('parac');
@@ -16,10 +16,10 @@ test('a medication added from a suggestion is due on Today', async ({ page }) =>
 
 test('a dose is missed after two hours, and can be corrected', async ({ page }) => {
   const email = await openTodayAtNine(page, [IRON]);
-  await page.getByRole('button', { name: /^Medications/ }).click();
+  await pressButton(page, /^Medications/);
 
   await page.clock.fastForward('01:01:00');
-  await page.getByRole('button', { name: /Missed · 8:00/ }).click();
+  await pressButton(page, /Missed · 8:00/);
   await page.getByRole('button', { name: 'Mark as taken' }).click();
 
   await expect
@@ -35,7 +35,7 @@ test('marking a dose on Today does not move the next one under the finger', asyn
 
   await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
 
-  await expect(page.getByRole('button', { name: /^Iron.*Taken · 8:00/ })).toBeVisible();
+  await expect(getButton(page, /^Iron.*Taken · 8:00/)).toBeVisible();
   expect(await zincButton.boundingBox()).toEqual(expectedBox);
 });
 
@@ -45,19 +45,19 @@ test('marking a dose can be undone', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Undo' }).click();
 
-  await expect(page.getByRole('button', { name: /Due · 8:00/ })).toBeVisible();
+  await expect(getButton(page, /Due · 8:00/)).toBeVisible();
 });
 
 test("yesterday's dose is corrected from the week of days", async ({ page }) => {
   const data = { ...IRON.data, start: '2026-03-09', created_at: '2026-03-08T12:00:00.000Z' };
   await openTodayAtNine(page, [{ ...IRON, data }]);
-  await page.getByRole('button', { name: /^Medications/ }).click();
+  await pressButton(page, /^Medications/);
 
   await page.getByRole('button', { name: 'Monday 9 March: 0 of 1 taken' }).click();
-  await page.getByRole('button', { name: /Missed · 8:00/ }).click();
+  await pressButton(page, /Missed · 8:00/);
   await page.getByRole('button', { name: 'Mark as taken' }).click();
 
-  await expect(page.getByRole('button', { name: /^Monday 9 March: 1 of 1 taken/ })).toBeVisible();
+  await expect(getButton(page, /^Monday 9 March: 1 of 1 taken/)).toBeVisible();
 });
 
 test("a medication added after its time shows tomorrow's dose as the next", async ({ page }) => {
@@ -75,8 +75,8 @@ test("a medication added after its time shows tomorrow's dose as the next", asyn
 test('undoing the deletion of a medication keeps its doses', async ({ page }) => {
   const email = await openTodayAtNine(page, [IRON]);
   await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
-  await page.getByRole('button', { name: /^Medications/ }).click();
-  await page.getByRole('button', { name: /Daily at 8:00/ }).click();
+  await pressButton(page, /^Medications/);
+  await pressButton(page, /Daily at 8:00/);
   await page.getByRole('button', { name: 'Delete medication' }).click();
   await expect.poll(() => pullRecords(email, 'medication')).toEqual([]);
 
@@ -87,7 +87,7 @@ test('undoing the deletion of a medication keeps its doses', async ({ page }) =>
 
 test('a write that the phone refuses shows an error and keeps the form', async ({ page }) => {
   await openTodayAtNine(page, []);
-  await page.getByRole('button', { name: /^Medications/ }).click();
+  await pressButton(page, /^Medications/);
   await page.getByRole('button', { name: 'Add a medication' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Iron');
   await page.evaluate(() => {
@@ -108,5 +108,5 @@ test("last night's dose stays due after midnight, and is not one of today's", as
   await page.clock.fastForward('15:30:00');
 
   await expect(page.getByRole('button', { name: 'Mark Iron as taken' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Medications 0 of 1/ })).toBeVisible();
+  await expect(getButton(page, /^Medications 0 of 1/)).toBeVisible();
 });

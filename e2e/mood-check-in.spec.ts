@@ -1,5 +1,12 @@
-import { expect, pullRecords, signIn, signInAsNewMember, test } from './support';
-import { pressButton } from './support/account';
+import {
+  expect,
+  getButton,
+  pressButton,
+  pullRecords,
+  signIn,
+  signInAsNewMember,
+  test,
+} from './support';
 import { createCheckIn, openMood, startOnFixedDate, writeNote } from './support/mood';
 
 test('a check-in keeps its feelings, a new tag and a prompted note', async ({ page }) => {
@@ -47,7 +54,7 @@ test('a draft survives the app being killed, until it is saved', async ({ page }
 
   await expect(page.getByText('Half a thought')).toBeVisible();
   await pressButton(page, 'Save check-in');
-  await expect(page.getByRole('button', { name: /^Mood Low/ })).toBeVisible();
+  await expect(getButton(page, /^Mood Low/)).toBeVisible();
   await expect(page.getByText('Continue your unsaved note')).toHaveCount(0);
 });
 
@@ -57,7 +64,7 @@ test('signing out warns of a draft', async ({ page }) => {
   await writeNote(page, 'Half a thought');
   await page.reload();
 
-  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await pressButton(page, 'You');
   await page.getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByText(/Your unsaved note will be lost/)).toBeVisible();
@@ -136,7 +143,7 @@ test('a very low score offers the help line and breathing, even offline', async 
   await pressButton(page, 'Awful');
   await pressButton(page, 'Save check-in');
 
-  await expect(page.getByRole('button', { name: /^Call Support line/ })).toBeVisible();
+  await expect(getButton(page, /^Call Support line/)).toBeVisible();
   await pressButton(page, /^Breathe for a minute/);
   await expect(page.getByRole('heading', { name: 'Breathe', exact: true })).toBeVisible();
 });
@@ -150,7 +157,7 @@ test('a renamed tag shows on past entries, which are not rewritten', async ({ pa
   await page.getByLabel('Tag name').fill('Office');
   await pressButton(page, 'Save tag');
 
-  await expect(page.getByRole('button', { name: /^Okay.*Office/ })).toBeVisible();
+  await expect(getButton(page, /^Okay.*Office/)).toBeVisible();
   await expect.poll(() => pullRecords(email, 'mood_tag')).toMatchObject([{ name: 'Office' }]);
   expect(await pullRecords(email, 'mood_entry')).toMatchObject([{ tags: ['Work'] }]);
 });

@@ -1,7 +1,6 @@
-import { expect, pullRecords, test } from './support';
-import { pressButton } from './support/account';
+import { expect, getButton, pressButton, pullRecords, test } from './support';
 import {
-  chooseImportFile,
+  chooseDaylioFile,
   createCheckIn,
   DAYLIO_CSV,
   openMood,
@@ -18,7 +17,7 @@ test('a pattern shows both means and day counts, also on Trends', async ({ page 
 
   await pressButton(page, 'Trends');
 
-  await expect(page.getByRole('button', { name: /^Brighter on days outdoors/ })).toContainText(
+  await expect(getButton(page, /^Brighter on days outdoors/)).toContainText(
     /With · 24 days4\.2Without · 36 days2\.3/,
   );
 });
@@ -120,7 +119,7 @@ test('the timeline draws few rows at once, and scrolls to the first entry', asyn
     await expect(page.getByText('The first')).toBeInViewport({ timeout: 300 });
   }).toPass();
 
-  expect(await page.getByRole('button', { name: /^Okay \d/ }).count()).toBeLessThan(40);
+  expect(await getButton(page, /^Okay \d/).count()).toBeLessThan(40);
 });
 
 test('search ignores case and accents, and filters by score and tag', async ({ page }) => {
@@ -137,9 +136,7 @@ test('search ignores case and accents, and filters by score and tag', async ({ p
   await page.getByRole('checkbox', { name: 'Good', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Work' }).click();
 
-  await expect(page.getByRole('button', { name: /^(Good|Low) \d/ })).toHaveText([
-    /Café with the team/,
-  ]);
+  await expect(getButton(page, /^(Good|Low) \d/)).toHaveText([/Café with the team/]);
 });
 
 test('a Daylio file is previewed and imported, and a second import adds nothing', async ({
@@ -149,7 +146,7 @@ test('a Daylio file is previewed and imported, and a second import adds nothing'
   await openMood(page);
   await pressButton(page, /^Import from Daylio/);
 
-  await chooseImportFile(page, DAYLIO_CSV);
+  await chooseDaylioFile(page, DAYLIO_CSV);
   await expect(page.getByText('Line 4')).toBeVisible();
   await page.getByRole('radiogroup', { name: 'Face for dreamy' }).getByLabel('Low').click();
   await pressButton(page, 'Import 3 check-ins');
@@ -159,7 +156,7 @@ test('a Daylio file is previewed and imported, and a second import adds nothing'
     .poll(() => pullRecords(email, 'mood_entry'))
     .toContainEqual(expect.objectContaining({ score: 2, feelings: ['dreamy'], tags: ['Reading'] }));
   await pressButton(page, /^Import from Daylio/);
-  await chooseImportFile(page, DAYLIO_CSV);
+  await chooseDaylioFile(page, DAYLIO_CSV);
   await expect(page.getByText('Nothing new in this file')).toBeVisible();
 });
 
@@ -168,7 +165,7 @@ test('another kind of file gets a clear message', async ({ page }) => {
   await openMood(page);
   await pressButton(page, /^Import from Daylio/);
 
-  await chooseImportFile(page, 'name,amount\nrent,900');
+  await chooseDaylioFile(page, 'name,amount\nrent,900');
 
   await expect(page.getByText(/This isn’t a Daylio CSV export/)).toBeVisible();
 });

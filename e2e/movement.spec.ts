@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { expect, pullRecords, test } from './support';
+import { expect, getButton, pressButton, pullRecords, test } from './support';
 import {
-  chooseFile,
+  chooseGpxFile,
   createGpxFile,
-  getButton,
   importRun,
   openImport,
   signInToMovement,
@@ -15,16 +14,16 @@ function getVisibleText(page: Page, text: string | RegExp) {
 }
 
 async function exportRun(page: Page): Promise<string> {
-  await getButton(page, 'Export as GPX').click();
+  await pressButton(page, 'Export as GPX');
   const download = page.waitForEvent('download');
-  await getButton(page, 'Share file').click();
+  await pressButton(page, 'Share file');
   return readFile(await (await download).path(), 'utf8');
 }
 
 test('counting steps fills in the last seven days', async ({ page }) => {
   const email = await signInToMovement(page);
 
-  await getButton(page, 'Count my steps').click();
+  await pressButton(page, 'Count my steps');
 
   await expect(getVisibleText(page, 'of 8,000 steps')).toBeVisible();
   await expect.poll(() => pullRecords(email, 'step_day')).toHaveLength(7);
@@ -33,29 +32,29 @@ test('counting steps fills in the last seven days', async ({ page }) => {
 test('denied steps lead to the settings', async ({ page }) => {
   await signInToMovement(page, { stepScenario: 'denied' });
 
-  await getButton(page, 'Count my steps').click();
+  await pressButton(page, 'Count my steps');
 
   await expect(getButton(page, 'Open settings')).toBeVisible();
 });
 
 test('the step goal can be changed', async ({ page }) => {
   await signInToMovement(page);
-  await getButton(page, /^Goal 8,000/).click();
+  await pressButton(page, /^Goal 8,000/);
 
   await page.getByLabel('Steps a day').fill('6500');
-  await getButton(page, 'Save goal').click();
+  await pressButton(page, 'Save goal');
 
   await expect(getVisibleText(page, 'Goal 6,500')).toBeVisible();
 });
 
 test('a typed workout is listed and synced', async ({ page }) => {
   const email = await signInToMovement(page);
-  await getButton(page, 'Add workout').click();
+  await pressButton(page, 'Add workout');
 
   await page.getByRole('radio', { name: 'Strength' }).click();
   await page.getByLabel('Duration').fill('40');
   await page.getByLabel('Energy').fill('260');
-  await getButton(page, 'Save workout').click();
+  await pressButton(page, 'Save workout');
 
   await expect(getButton(page, /Strength.*Today.*40.min.*260.kcal/)).toBeVisible();
   await expect
@@ -66,7 +65,7 @@ test('a typed workout is listed and synced', async ({ page }) => {
 test('a faster run is marked as a record', async ({ page }) => {
   await signInToMovement(page);
   await importRun(page);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await importRun(page, { startTime: Date.UTC(2025, 5, 1), secondsPerKilometer: 280 });
 
@@ -77,7 +76,7 @@ test('a run that has just ended prompts a check-in', async ({ page }) => {
   await signInToMovement(page);
   await importRun(page, { startTime: Date.now() - 20 * 60_000 });
 
-  await getButton(page, 'Good').click();
+  await pressButton(page, 'Good');
 
   await expect(page.getByRole('dialog').getByRole('radio', { name: 'Good' })).toBeChecked();
 });
@@ -86,9 +85,9 @@ test('a renamed run keeps its route', async ({ page }) => {
   const email = await signInToMovement(page);
   await importRun(page);
 
-  await getButton(page, /^Edit details/).click();
+  await pressButton(page, /^Edit details/);
   await page.getByLabel('Name', { exact: true }).fill('River loop');
-  await getButton(page, 'Save workout').click();
+  await pressButton(page, 'Save workout');
 
   await expect
     .poll(() => pullRecords(email, 'workout'))
@@ -99,9 +98,9 @@ test('trimming the end shortens the run', async ({ page }) => {
   await signInToMovement(page);
   await importRun(page);
 
-  await getButton(page, /^Trim/).click();
+  await pressButton(page, /^Trim/);
   await getButton(page, 'Decrease end time').click({ clickCount: 3, delay: 50 });
-  await getButton(page, 'Save trim').click();
+  await pressButton(page, 'Save trim');
 
   await expect(getButton(page, 'Save trim')).toBeHidden();
   await expect(getVisibleText(page, '1.90')).toBeVisible();
@@ -110,10 +109,10 @@ test('trimming the end shortens the run', async ({ page }) => {
 test('undoing a deletion restores the run with its route', async ({ page }) => {
   await signInToMovement(page);
   await importRun(page);
-  await getButton(page, 'Delete run').click();
+  await pressButton(page, 'Delete run');
 
-  await getButton(page, 'Undo').click();
-  await getButton(page, /^Morning run/).click();
+  await pressButton(page, 'Undo');
+  await pressButton(page, /^Morning run/);
 
   await expect(page.getByRole('img', { name: 'Map of the route' })).toBeVisible();
 });
@@ -133,10 +132,10 @@ test('importing an export again is recognised as a duplicate', async ({ page }) 
   await signInToMovement(page);
   await importRun(page);
   const text = await exportRun(page);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await openImport(page);
-  await chooseFile(page, text);
+  await chooseGpxFile(page, text);
 
   await expect(page.getByText('You already have this one')).toBeVisible();
 });
@@ -144,10 +143,10 @@ test('importing an export again is recognised as a duplicate', async ({ page }) 
 test('a file without times takes a typed duration', async ({ page }) => {
   await signInToMovement(page);
   await openImport(page);
-  await chooseFile(page, createGpxFile({ startTime: null }));
+  await chooseGpxFile(page, createGpxFile({ startTime: null }));
 
   await page.getByLabel('Duration').fill('12');
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
 
   await expect(getVisibleText(page, '6:00')).toBeVisible();
 });
@@ -156,7 +155,7 @@ test('a file of another format gets a clear message', async ({ page }) => {
   await signInToMovement(page);
   await openImport(page);
 
-  await chooseFile(page, 'date,steps\n2027-01-10,6240');
+  await chooseGpxFile(page, 'date,steps\n2027-01-10,6240');
 
   await expect(page.getByText(/This isn’t a GPX file/)).toBeVisible();
 });

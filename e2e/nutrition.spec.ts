@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { expect, pullRecords, signIn, signInAsNewMember, test, type TestRecord } from './support';
+import {
+  expect,
+  getButton,
+  pressButton,
+  pullRecords,
+  signIn,
+  signInAsNewMember,
+  test,
+  type TestRecord,
+} from './support';
 
 const THURSDAY_NOON = new Date(2026, 2, 12, 12);
 // Wednesday 08:15:30 in Berlin.
@@ -8,7 +17,7 @@ const YESTERDAY = { at: '2026-03-11T07:15:30.250Z', utc_offset_minutes: 60 };
 const PORRIDGE = { meal: 'breakfast', text: 'Porridge', kcal: 340, ...YESTERDAY } as const;
 
 function getWaterTile(page: Page) {
-  return page.getByRole('button', { name: /^Water/ });
+  return getButton(page, /^Water/);
 }
 
 function addGlass(page: Page) {
@@ -16,7 +25,7 @@ function addGlass(page: Page) {
 }
 
 function selectYesterday(page: Page) {
-  return page.getByRole('button', { name: /^Wednesday 11 March/ }).click();
+  return pressButton(page, /^Wednesday 11 March/);
 }
 
 async function openNutrition(page: Page, records: TestRecord[] = []) {
@@ -55,7 +64,7 @@ test('water added offline on two phones adds up on both', async ({ page, openPho
 
 test('a new goal leaves yesterday with its own', async ({ page }) => {
   await openNutrition(page, [{ entity: 'water_entry', data: { ml: 2000, ...YESTERDAY } }]);
-  await page.getByRole('button', { name: /^Change the goal/ }).click();
+  await pressButton(page, /^Change the goal/);
 
   await page.getByRole('button', { name: 'Increase goal' }).click();
   await page.getByRole('button', { name: 'Save goal' }).click();
@@ -72,7 +81,7 @@ test('removing a glass takes 250 ml off a larger drink', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Remove 250 ml of water' }).click();
 
-  await expect(page.getByRole('button', { name: /^500 ml/ })).toBeVisible();
+  await expect(getButton(page, /^500 ml/)).toBeVisible();
 });
 
 test('a meal added on a past day is saved on that day', async ({ page }) => {
@@ -103,7 +112,7 @@ test('editing the calories leaves the time of a meal as it was', async ({ page }
   const email = await openNutrition(page, [{ entity: 'meal_entry', data: PORRIDGE }]);
   await selectYesterday(page);
 
-  await page.getByRole('button', { name: /^Porridge/ }).click();
+  await pressButton(page, /^Porridge/);
   await page.getByRole('textbox', { name: /Calories/ }).fill('400');
   await page.getByRole('button', { name: 'Save meal' }).click();
 
@@ -113,7 +122,7 @@ test('editing the calories leaves the time of a meal as it was', async ({ page }
 test('a deleted meal comes back with Undo', async ({ page }) => {
   await openNutrition(page, [{ entity: 'meal_entry', data: PORRIDGE }]);
   await selectYesterday(page);
-  const mealRow = page.getByRole('button', { name: /^Porridge/ });
+  const mealRow = getButton(page, /^Porridge/);
   await mealRow.click();
   await page.getByRole('button', { name: 'Delete meal' }).click();
   await expect(mealRow).toHaveCount(0);

@@ -3,26 +3,32 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { createMoodEntry } from '../app/test/mood-entry';
-import { callDevRoute, expect, pullRecords, signIn, signInAsNewMember, test } from './support';
-import { pressButton } from './support/account';
-import { deleteAccount, openPrivacy } from './support/privacy';
+import {
+  callDevRoute,
+  expect,
+  getButton,
+  openYouRow,
+  pressButton,
+  pullRecords,
+  readStorage,
+  signIn,
+  signInAsNewMember,
+  test,
+} from './support';
+import { deleteAccount } from './support/privacy';
 import { refuseSyncs } from './support/sync-failures';
 import { saveGoodMood } from './support/today';
 
 function signInWithJournal(page: Page): Promise<string> {
   return signInAsNewMember(page, {
-    profile: { name: 'Member' },
     records: [{ entity: 'mood_entry', data: createMoodEntry({ journal: 'MARKER' }) }],
   });
 }
 
-/** The preview's stand-ins keep the store and the keychain in localStorage. */
-const dumpPhone = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
 test('Privacy says that the server can decrypt records and never sells them', async ({ page }) => {
   await signInWithJournal(page);
 
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
 
   await expect(page.getByText('Our server can decrypt your records')).toBeVisible();
   await expect(page.getByText('They are never sold or used for advertising.')).toBeVisible();
@@ -31,17 +37,17 @@ test('Privacy says that the server can decrypt records and never sells them', as
 test('Privacy counts the signed-in devices', async ({ page }) => {
   await signInWithJournal(page);
 
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
 
-  await expect(page.getByRole('button', { name: /^Devices/ })).toContainText('2 signed in');
+  await expect(getButton(page, /^Devices/)).toContainText('2 signed in');
 });
 
 test('staff are offered only what applies to them', async ({ page }) => {
   await signIn(page, 'operator@example.com');
 
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
 
-  await expect(page.getByRole('button', { name: /^Export data/ })).toBeVisible();
+  await expect(getButton(page, /^Export data/)).toBeVisible();
   await expect(page.getByText(/employer|Access history|Erase records|Delete account/i)).toHaveCount(
     0,
   );
@@ -50,8 +56,8 @@ test('staff are offered only what applies to them', async ({ page }) => {
 test('the access history loads older pages while scrolling', async ({ page }) => {
   const email = await signInWithJournal(page);
   await callDevRoute('/access-records', { email, record_count: 60 });
-  await openPrivacy(page);
-  await page.getByRole('button', { name: /^Access history/ }).click();
+  await openYouRow(page, 'Privacy');
+  await pressButton(page, /^Access history/);
   await page
     .getByText(/^Test Operator · Today/)
     .first()
@@ -67,9 +73,9 @@ test('the access history loads older pages while scrolling', async ({ page }) =>
 
 test('the export is a ZIP of JSON files', { tag: '@acceptance-11' }, async ({ page }) => {
   const email = await signInWithJournal(page);
-  await page.getByRole('button', { name: 'You', exact: true }).click();
-  await page.getByRole('button', { name: /^Settings/ }).click();
-  await page.getByRole('button', { name: /^Export data/ }).click();
+  await pressButton(page, 'You');
+  await pressButton(page, /^Settings/);
+  await pressButton(page, /^Export data/);
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
@@ -87,31 +93,31 @@ test('the export is a ZIP of JSON files', { tag: '@acceptance-11' }, async ({ pa
 
 test('erasing a module clears it on the server and on the phone', async ({ page }) => {
   const email = await signInWithJournal(page);
-  await openPrivacy(page);
-  await page.getByRole('button', { name: /^Erase records/ }).click();
-  expect(await dumpPhone(page)).toContain('MARKER');
+  await openYouRow(page, 'Privacy');
+  await pressButton(page, /^Erase records/);
+  expect(await readStorage(page)).toContain('MARKER');
 
-  await page.getByRole('button', { name: /^Mood/ }).click();
+  await pressButton(page, /^Mood/);
   await page.getByRole('button', { name: 'Erase for good' }).click();
 
   await expect(page.getByText('Mood records erased').first()).toBeVisible();
   expect(await pullRecords(email, 'mood_entry')).toEqual([]);
-  expect(await dumpPhone(page)).not.toContain('MARKER');
+  expect(await readStorage(page)).not.toContain('MARKER');
 });
 
 test('deleting the account wipes the phone and gives the removal date', async ({ page }) => {
   await signInWithJournal(page);
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
 
   await deleteAccount(page);
 
   await expect(page.getByText(/will be removed on \d{1,2} \w+ \d{4}/)).toBeVisible();
-  expect(await dumpPhone(page)).not.toContain('MARKER');
+  expect(await readStorage(page)).not.toContain('MARKER');
 });
 
 test('signing in before the removal can undo the deletion', async ({ page, openPhone }) => {
   const email = await signInWithJournal(page);
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
   await deleteAccount(page);
   await expect(page.getByRole('heading', { name: 'Take care' })).toBeVisible();
   const secondPhone = await openPhone();
@@ -120,14 +126,14 @@ test('signing in before the removal can undo the deletion', async ({ page, openP
   await secondPhone.getByRole('button', { name: 'Keep my account' }).click();
 
   await expect(secondPhone.getByRole('button', { name: 'Add an entry' })).toBeVisible();
-  expect(await dumpPhone(secondPhone)).toContain('MARKER');
+  expect(await readStorage(secondPhone)).toContain('MARKER');
 });
 
 test('deleting the account warns of an entry whose sync fails', async ({ page }) => {
   await signInAsNewMember(page);
   await refuseSyncs(page);
   await saveGoodMood(page);
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
 
   await pressButton(page, /^Delete account/);
   await pressButton(page, 'Delete my account');

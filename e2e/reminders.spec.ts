@@ -1,5 +1,5 @@
-import { expect, pullRecords, test } from './support';
-import { IRON, openReminders, openTodayAtNine } from './support/medications';
+import { expect, openYouRow, pressButton, pullRecords, test } from './support';
+import { IRON, openTodayAtNine } from './support/medications';
 import { denyNotifications, listNotifications } from './support/notifications';
 
 test("Taken on a notification marks that day's dose from a cold start", async ({ page }) => {
@@ -19,9 +19,9 @@ test("Taken on a notification marks that day's dose from a cold start", async ({
 test('quiet hours silence a dose, and say so', async ({ page }) => {
   await openTodayAtNine(page, [IRON]);
   await expect.poll(() => listNotifications(page)).not.toEqual([]);
-  await openReminders(page);
+  await openYouRow(page, 'Reminders');
 
-  await page.getByRole('button', { name: /^Quiet hours/ }).click();
+  await pressButton(page, /^Quiet hours/);
   await page.getByLabel('Until').fill('08:30');
   await expect(page.getByText('This silences Iron at 8:00.')).toBeVisible();
   await page.getByRole('button', { name: 'Save quiet hours' }).click();
@@ -31,10 +31,10 @@ test('quiet hours silence a dose, and say so', async ({ page }) => {
 
 test('quiet hours say when they would silence the daily check-in', async ({ page }) => {
   await openTodayAtNine(page, []);
-  await openReminders(page);
+  await openYouRow(page, 'Reminders');
   await page.getByRole('switch', { name: /^Daily check-in/ }).click();
 
-  await page.getByRole('button', { name: /^Quiet hours/ }).click();
+  await pressButton(page, /^Quiet hours/);
   await page.getByLabel('From').fill('19:00');
 
   await expect(page.getByText('This silences Daily check-in at 20:00.')).toBeVisible();
@@ -42,8 +42,8 @@ test('quiet hours say when they would silence the daily check-in', async ({ page
 
 test('closing changed quiet hours asks first', async ({ page }) => {
   await openTodayAtNine(page, []);
-  await openReminders(page);
-  await page.getByRole('button', { name: /^Quiet hours/ }).click();
+  await openYouRow(page, 'Reminders');
+  await pressButton(page, /^Quiet hours/);
   await page.getByLabel('From').fill('21:00');
 
   await page.getByRole('button', { name: 'Close' }).click();
@@ -57,6 +57,6 @@ test('with notifications denied, Today still lists the due dose', async ({ page 
   await openTodayAtNine(page, [IRON]);
 
   await expect(page.getByRole('button', { name: 'Mark Iron as taken' })).toBeVisible();
-  await openReminders(page);
+  await openYouRow(page, 'Reminders');
   await expect(page.getByRole('heading', { name: 'Notifications are off' })).toBeVisible();
 });

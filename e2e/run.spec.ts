@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, pullRecords, test } from './support';
+import { expect, getButton, pressButton, pullRecords, test } from './support';
 import {
   advanceSeconds,
   holdStopButton,
@@ -11,23 +11,22 @@ import {
 
 // The stand-in runs at 3 m/s, and the clock also runs in real time, so the last digit is left open.
 const getFigure = (page: Page, name: RegExp) => page.getByRole('group', { name });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('a run that is paused and reloaded mid-run is recovered and saved once', async ({ page }) => {
   const email = await signInAsRunner(page, {});
   await openRunScreen(page);
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await startRun(page, 335);
-  await getButton(page, 'Pause').click();
+  await pressButton(page, 'Pause');
   await advanceSeconds(page, 600);
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
   await advanceSeconds(page, 335);
   await expect(getFigure(page, /^Distance: 2\.0\d kilometres/)).toBeVisible();
 
   await page.reload();
   await advanceSeconds(page, 600);
   await expect(page.getByText('Your run was interrupted')).toBeVisible();
-  await getButton(page, 'Resume').click();
+  await pressButton(page, 'Resume');
   await advanceSeconds(page, 335);
   await expect(getFigure(page, /^Time: 1[67]:/)).toBeVisible();
   await holdStopButton(page);
@@ -45,7 +44,7 @@ test('an interrupted run is saved from Today', async ({ page }) => {
   await startRun(page, 335);
   await page.reload();
 
-  await getButton(page, 'Save run').click();
+  await pressButton(page, 'Save run');
 
   await expect.poll(() => pullRecords(email, 'workout')).toHaveLength(1);
 });
@@ -56,12 +55,12 @@ test(
   async ({ page }) => {
     await signInAsRunner(page, { answer: 'blocked' });
     await openRunScreen(page);
-    await getButton(page, 'Continue').click();
+    await pressButton(page, 'Continue');
 
     await expect(page.getByText(/can't draw your route or measure distance/)).toBeVisible();
     await Promise.all([
       page.waitForEvent('console', (message) => message.text().includes('system settings')),
-      getButton(page, 'Open settings').click(),
+      pressButton(page, 'Open settings'),
     ]);
   },
 );
@@ -81,15 +80,15 @@ test('a run goes on behind Today, even with Movement turned off', async ({ page 
   await signInAsRunner(page, { access: 'granted' }, 'imperial');
   await openRunScreen(page);
   await startRun(page, 0);
-  await getButton(page, 'Minimise run').click();
-  await getButton(page, 'You').click();
+  await pressButton(page, 'Minimise run');
+  await pressButton(page, 'You');
   await page.getByRole('button', { name: 'What you track' }).click();
   await page.getByRole('switch', { name: /^Movement/ }).click();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Today').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Today');
   await advanceSeconds(page, 540);
 
-  await page.getByRole('button', { name: /Run in progress/ }).click();
+  await pressButton(page, /Run in progress/);
 
   await expect(getFigure(page, /^Distance: 1\.0\d miles/)).toBeVisible();
 });
@@ -112,8 +111,8 @@ test('a short press on stop finishes the run through a question', async ({ page 
   await openRunScreen(page);
   await startRun(page, 100);
 
-  await getButton(page, 'Hold to stop').click();
-  await getButton(page, 'Save run').click();
+  await pressButton(page, 'Hold to stop');
+  await pressButton(page, 'Save run');
 
   await expect.poll(() => pullRecords(email, 'workout')).toHaveLength(1);
 });
@@ -125,8 +124,8 @@ test('a run without distance shows no pace and can be discarded', async ({ page 
   await expect(getFigure(page, /^Average pace: none/)).toBeVisible();
 
   await holdStopButton(page);
-  await getButton(page, 'Discard run').click();
-  await getButton(page, 'Discard').click();
+  await pressButton(page, 'Discard run');
+  await pressButton(page, 'Discard');
 
   await expect(page.getByText('Log your first entry')).toBeVisible();
   await expect(page.getByText('Run in progress')).toBeHidden();
@@ -138,7 +137,7 @@ test('a run without distance can be saved as a duration', async ({ page }) => {
   await startRun(page, 580);
 
   await holdStopButton(page);
-  await getButton(page, 'Save the time only').click();
+  await pressButton(page, 'Save the time only');
 
   await expect(page.getByText('Run saved without a route')).toBeVisible();
   await expect
@@ -160,9 +159,9 @@ test('a cancelled countdown records nothing', async ({ page }) => {
   await signInAsRunner(page);
   await openRunScreen(page);
   await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
-  await getButton(page, 'Start run').click();
+  await pressButton(page, 'Start run');
 
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
   await expect(getButton(page, 'Start run')).toBeVisible();
 });
@@ -174,7 +173,7 @@ test('a second tap on Stop does not end a run without distance', async ({ page }
 
   await getButton(page, 'Hold to stop').dblclick({ delay: 100 });
 
-  await getButton(page, 'Minimise run').click();
+  await pressButton(page, 'Minimise run');
   await expect(page.getByText('Run in progress')).toBeVisible();
 });
 
@@ -183,7 +182,7 @@ test('the clock runs without GPS although auto-pause is on', async ({ page }) =>
   await openRunScreen(page);
   await page.getByRole('switch', { name: /^Auto-pause/ }).click();
 
-  await getButton(page, 'Start without GPS').click();
+  await pressButton(page, 'Start without GPS');
   await advanceSeconds(page, 125);
 
   await expect(getFigure(page, /^Time: 2:/)).toBeVisible();
@@ -193,7 +192,7 @@ test('denied location offers a typed workout instead', async ({ page }) => {
   await signInAsRunner(page, { access: 'blocked' });
   await openRunScreen(page);
 
-  await page.getByRole('button', { name: /^Or add a workout yourself/ }).click();
+  await pressButton(page, /^Or add a workout yourself/);
 
   await expect(page.getByRole('dialog', { name: 'Add a workout' })).toBeVisible();
 });
@@ -206,7 +205,7 @@ test('a dragged map can be recentred', async ({ page }) => {
   await page.mouse.move(80, 160, { steps: 3 });
   await page.mouse.up();
 
-  await getButton(page, 'Recentre map').click();
+  await pressButton(page, 'Recentre map');
 
   await expect(getButton(page, 'Recentre map')).toBeHidden();
 });
@@ -215,10 +214,10 @@ test('signing out warns of a run in progress', async ({ page }) => {
   await signInAsRunner(page);
   await openRunScreen(page);
   await startRun(page, 0);
-  await getButton(page, 'Minimise run').click();
+  await pressButton(page, 'Minimise run');
 
-  await getButton(page, 'You').click();
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'You');
+  await pressButton(page, 'Sign out');
 
   await expect(page.getByText(/Your run in progress will be lost/)).toBeVisible();
 });

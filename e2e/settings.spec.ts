@@ -1,14 +1,14 @@
-import { expect, pullRecords, signInAsNewMember, test } from './support';
+import { expect, pressButton, pullRecords, signInAsNewMember, test } from './support';
 
 let email: string;
 
 test.beforeEach(async ({ page }) => {
   email = await signInAsNewMember(page);
-  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await pressButton(page, 'You');
 });
 
 test('the chosen theme applies after a restart', async ({ page }) => {
-  await page.getByRole('button', { name: /^Settings/ }).click();
+  await pressButton(page, /^Settings/);
   await page.getByRole('radio', { name: 'Dark' }).click();
 
   await page.reload();
@@ -20,7 +20,7 @@ test('the chosen theme applies after a restart', async ({ page }) => {
 });
 
 test('an edited name reaches the server', async ({ page }) => {
-  await page.getByRole('button', { name: /^Edit profile/ }).click();
+  await pressButton(page, /^Edit profile/);
 
   await page.getByLabel('Name').fill('New name');
   await page.getByRole('button', { name: 'Save profile' }).click();
@@ -30,7 +30,7 @@ test('an edited name reaches the server', async ({ page }) => {
 });
 
 test('closing a changed form asks first and can keep the text', async ({ page }) => {
-  await page.getByRole('button', { name: /^Edit profile/ }).click();
+  await pressButton(page, /^Edit profile/);
   await page.getByLabel('Name').fill('New name');
 
   await page.getByRole('button', { name: 'Close' }).click();

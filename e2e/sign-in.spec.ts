@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import {
   expect,
+  getButton,
   openMailedLink,
+  pressButton,
   pullRecords,
   requestSignInMail,
   signIn,
@@ -31,7 +33,7 @@ test('the mailed code signs in when the mail is read elsewhere', async ({ page, 
   await requestLink(page, email);
 
   await page.getByLabel('Code from the e-mail').fill((await waitForMail(email)).code);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await pressButton(page, 'Sign in');
 
   await expect(page.getByRole('heading', { name: 'A little about you' })).toBeVisible();
 });
@@ -41,7 +43,7 @@ test('correcting a wrong code clears its error', async ({ page, email }) => {
   await requestLink(page, email);
   await page.getByLabel('Code from the e-mail').tap();
   await page.keyboard.type('000 000');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await pressButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toBeVisible();
 
   await page.getByLabel('Code from the e-mail').fill('00000');
@@ -128,6 +130,6 @@ test('staff get no member tabs', async ({ page }) => {
   await signIn(page, 'professional@example.com');
 
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'You', exact: true })).toBeVisible();
+  await expect(getButton(page, 'You')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Today' })).toHaveCount(0);
 });

@@ -1,12 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getApiClient, signIn, signInAsNewMember, test } from './support';
+import {
+  expect,
+  getApiClient,
+  getButton,
+  openYouRow,
+  pressButton,
+  signIn,
+  signInAsNewMember,
+  test,
+} from './support';
 import {
   createProtectedAccount,
   fillRecoveryCode,
   openNewSignInLink,
-  openYouRow,
-  pressButton,
   protectAccount,
   saveRecoveryCode,
   signInAsProtectedMember,
@@ -14,7 +21,6 @@ import {
 } from './support/account';
 import { getComposer, openConversation, signInWithThread } from './support/consultations';
 
-const getTodayTab = (page: Page) => page.getByRole('button', { name: 'Today', exact: true });
 const getSignInButton = (page: Page) =>
   page.getByRole('button', { name: 'Send me a sign-in link' });
 
@@ -61,7 +67,7 @@ test.describe('signing out the last phone of a protected account', () => {
     await fillRecoveryCode(page, newCode);
     await pressButton(page, 'Sign in with the code');
 
-    await expect(getTodayTab(page)).toBeVisible();
+    await expect(getButton(page, 'Today')).toBeVisible();
   });
 
   test('offline, needs the code that this phone saved', async ({ page }) => {

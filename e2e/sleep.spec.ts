@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { createSleepEntry } from '../app/test/sleep-entry';
-import { expect, pullRecords, signInAsNewMember, test, type TestRecord } from './support';
+import {
+  expect,
+  getButton,
+  pressButton,
+  pullRecords,
+  signInAsNewMember,
+  test,
+  type TestRecord,
+} from './support';
 
 test.use({ timezoneId: 'Europe/Berlin' });
 
@@ -25,7 +33,7 @@ function createCheckIn(date: string, score: number): TestRecord {
 async function openSleep(page: Page, records: TestRecord[] = []) {
   await page.clock.install({ time: new Date('2026-03-29T12:00:00+02:00') });
   const email = await signInAsNewMember(page, { modules: ['mood', 'sleep'], records });
-  await page.getByRole('button', { name: /^Sleep/ }).click();
+  await pressButton(page, /^Sleep/);
   return email;
 }
 
@@ -70,7 +78,7 @@ test('a new entry is prefilled from the last night, and can be backdated', async
   await page.getByLabel('Woke up on').fill('2026-03-28');
   await page.getByRole('button', { name: 'Save sleep' }).click();
 
-  await expect(page.getByRole('button', { name: /Good 0:30–7:00 Yesterday/ })).toBeVisible();
+  await expect(getButton(page, /Good 0:30–7:00 Yesterday/)).toBeVisible();
 });
 
 test('an overlapping night is refused, and closing the form then asks first', async ({ page }) => {
@@ -89,16 +97,16 @@ test('a night is edited from the history', async ({ page }) => {
   await openSleep(page, NIGHTS);
   await page.getByRole('button', { name: 'See all' }).click();
 
-  await page.getByRole('button', { name: /^7 h 30 min/ }).click();
+  await pressButton(page, /^7 h 30 min/);
   await page.getByLabel('Wake time').fill('07:45');
   await page.getByRole('button', { name: 'Save sleep' }).click();
 
-  await expect(page.getByRole('button', { name: /^8 h 15 min · Okay 23:30–7:45/ })).toBeVisible();
+  await expect(getButton(page, /^8 h 15 min · Okay 23:30–7:45/)).toBeVisible();
 });
 
 test('deleting a night can be undone', async ({ page }) => {
   await openSleep(page, NIGHTS);
-  const row = page.getByRole('button', { name: /^7 h 30 min/ });
+  const row = getButton(page, /^7 h 30 min/);
 
   await row.click();
   await page.getByRole('button', { name: 'Delete sleep' }).click();

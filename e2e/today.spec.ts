@@ -1,13 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { expect, pullRecords, signIn, signInAsNewMember, test } from './support';
-import { pressButton } from './support/account';
+import {
+  expect,
+  getButton,
+  pressButton,
+  pullRecords,
+  signIn,
+  signInAsNewMember,
+  test,
+} from './support';
 import { finishOnboarding } from './support/onboarding';
 import { corruptPushedMoods } from './support/sync-failures';
 import { saveGoodMood } from './support/today';
 
 function getGoodMoodTile(page: Page) {
-  return page.getByRole('button', { name: /^Mood Good/ });
+  return getButton(page, /^Mood Good/);
 }
 
 test(
@@ -61,7 +68,7 @@ test('signing out warns of an unsynced entry', async ({ page }) => {
   await page.context().setOffline(true);
   await saveGoodMood(page);
 
-  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await pressButton(page, 'You');
   await page.getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByText(/1 change has not synced yet/)).toBeVisible();

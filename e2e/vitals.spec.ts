@@ -1,23 +1,23 @@
 import type { Page } from '@playwright/test';
 
 import { createVitalReading } from '../app/test/vital-reading';
-import { expect, pullRecords, signInAsNewMember, test } from './support';
+import { expect, getButton, pressButton, pullRecords, signInAsNewMember, test } from './support';
 import { setPulseCamera } from './support/pulse-camera';
 
 async function openVitals(page: Page, options: Parameters<typeof signInAsNewMember>[1] = {}) {
   const email = await signInAsNewMember(page, { modules: ['vitals'], ...options });
-  await page.getByRole('button', { name: /^Vitals/ }).click();
+  await pressButton(page, /^Vitals/);
   return email;
 }
 
 async function openForm(page: Page, type: string) {
-  await page.getByRole('button', { name: 'Add a reading', exact: true }).click();
+  await pressButton(page, 'Add a reading');
   await page.getByRole('radio', { name: type }).click();
 }
 
 async function startScan(page: Page, scenario: string, speed?: number) {
   await setPulseCamera(page, scenario, speed);
-  await page.getByRole('button', { name: /^Measure with camera/ }).click();
+  await pressButton(page, /^Measure with camera/);
   await page.getByRole('button', { name: 'Start' }).click();
 }
 
@@ -60,7 +60,7 @@ test('a corrected blood pressure loses its error and reaches Today', async ({ pa
   await saveReading(page);
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(page.getByRole('button', { name: /^Vitals 118\/76 mmHg/ })).toBeVisible();
+  await expect(getButton(page, /^Vitals 118\/76 mmHg/)).toBeVisible();
 });
 
 test('a backdated glucose reading in mg/dL syncs in mmol/L', async ({ page }) => {
@@ -73,7 +73,7 @@ test('a backdated glucose reading in mg/dL syncs in mmol/L', async ({ page }) =>
   await page.getByLabel('When').fill('2026-01-05T07:30');
   await saveReading(page);
 
-  await expect(page.getByRole('button', { name: /^99 mg\/dL 7:30 · Fasting/ })).toBeVisible();
+  await expect(getButton(page, /^99 mg\/dL 7:30 · Fasting/)).toBeVisible();
   await expect
     .poll(() => pullRecords(email, 'vital_reading'))
     .toEqual([
@@ -92,7 +92,7 @@ test('editing the context of a weight shown in lb keeps its stored value', async
     records: [{ entity: 'vital_reading', data }],
   });
 
-  await page.getByRole('button', { name: /^159\.8 lb/ }).click();
+  await pressButton(page, /^159\.8 lb/);
   await page.getByRole('radio', { name: 'After waking' }).click();
   await saveReading(page);
 
@@ -105,7 +105,7 @@ test('deleting a reading can be undone', async ({ page }) => {
   await openVitals(page, {
     records: [{ entity: 'vital_reading', data: createVitalReading('weight', 72.5) }],
   });
-  const row = page.getByRole('button', { name: /^72\.5 kg/ });
+  const row = getButton(page, /^72\.5 kg/);
 
   await row.click();
   await page.getByRole('button', { name: 'Delete reading' }).click();
@@ -124,10 +124,10 @@ test("a type's history reaches a reading behind many newer ones of another type"
   ];
   await openVitals(page, { records: readings.map((data) => ({ entity: 'vital_reading', data })) });
 
-  await page.getByRole('button', { name: /^Heart rate/ }).click();
+  await pressButton(page, /^Heart rate/);
   await page.getByRole('button', { name: 'See all' }).click();
 
-  await expect(page.getByRole('button', { name: /^\d/ })).toHaveText([/^61 bpm/]);
+  await expect(getButton(page, /^\d/)).toHaveText([/^61 bpm/]);
 });
 
 test('a camera scan is saved and shown as an estimate', async ({ page }) => {
@@ -135,11 +135,11 @@ test('a camera scan is saved and shown as an estimate', async ({ page }) => {
   await setPulseCamera(page, 'good');
   await openForm(page, 'Pulse');
 
-  await page.getByRole('button', { name: 'Measure with camera', exact: true }).click();
+  await pressButton(page, 'Measure with camera');
   await page.getByRole('button', { name: 'Start' }).click();
   await page.getByRole('button', { name: 'Save estimate' }).click();
 
-  await expect(page.getByRole('button', { name: /^68 bpm · estimate/ })).toBeVisible();
+  await expect(getButton(page, /^68 bpm · estimate/)).toBeVisible();
   await expect
     .poll(() => pullRecords(email, 'vital_reading'))
     .toMatchObject([{ type: 'hr', value1: 68, source: 'camera' }]);

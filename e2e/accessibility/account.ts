@@ -1,6 +1,6 @@
-import { signIn, signInAsNewMember } from '../support';
-import { enterForeground, requestApproval, signInAsSponsoredMember } from '../support/account';
-import { setAppState, turnOnAppLock } from '../support/privacy';
+import { enterForeground, setAppState, signIn, signInAsNewMember } from '../support';
+import { requestApproval, signInAsSponsoredMember } from '../support/account';
+import { turnOnAppLock } from '../support/privacy';
 import { checkScreen, type Step } from './scenario';
 
 export const ACCOUNT_SCENARIOS: Record<string, Step[]> = {

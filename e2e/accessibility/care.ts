@@ -1,11 +1,5 @@
-import { signIn, signInWithSampleData } from '../support';
-import {
-  arrangeBooking,
-  fillContact,
-  getDayAt,
-  pickSlot,
-  signInAsMember,
-} from '../support/bookings';
+import { signIn, signInAsNewMember, signInWithSampleData } from '../support';
+import { arrangeBooking, fillContact, getDayAt, pickSlot } from '../support/bookings';
 import {
   arrangeConsoleBooking,
   chooseReport,
@@ -17,7 +11,7 @@ import { checkScreen, type Step } from './scenario';
 
 export const CARE_SCENARIOS: Record<string, Step[]> = {
   'a new booking': [
-    (page) => signInAsMember(page),
+    (page) => signInAsNewMember(page),
     checkScreen('Care', 'Care'),
     checkScreen('Professionals', 'Find a professional'),
     checkScreen('Professional', /^Counsellor/),
@@ -35,7 +29,7 @@ export const CARE_SCENARIOS: Record<string, Step[]> = {
   ],
   'a confirmed booking': [
     (_page, { email }) => arrangeBooking(email),
-    (page, { email }) => signInAsMember(page, email),
+    (page, { email }) => signInAsNewMember(page, { email }),
     'Care',
     checkScreen('Bookings', 'All bookings'),
     checkScreen('Booking', /^Full blood count/),

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { APP_DIRECTORY } from '../../scripts/workspace';
-import { expect, test } from '../support';
+import { expect, getButton, test } from '../support';
 import { findAccessibilityViolations } from '../support/accessibility';
 import { waitForStableScreen } from '../support/stable-screen';
 import { ACCOUNT_SCENARIOS } from './account';
@@ -36,7 +36,7 @@ for (const [name, steps] of Object.entries(SCENARIOS)) {
     for (const step of steps) {
       const action = isCheck(step) ? step.action : step;
       if (typeof action === 'function') await action(page, { email, openPhone });
-      else await page.getByRole('button', { name: action, exact: true }).first().click();
+      else await getButton(page, action).first().click();
       if (isCheck(step)) await expectAccessibleScreen(page, step.route);
     }
   });

@@ -1,19 +1,19 @@
 import {
   captureScreen,
   createEmailAddress,
+  enterForeground,
   expect,
   getApiClient,
+  openYouRow,
+  pressButton,
   signInAsNewMember,
   test,
 } from '../support';
 import {
   createProtectedAccount,
   EMPLOYER_CODE,
-  enterForeground,
   fillRecoveryCode,
   openNewSignInLink,
-  openYouRow,
-  pressButton,
   readDisplayedCode,
   requestApproval,
   saveJournal,
@@ -23,7 +23,7 @@ import {
 } from '../support/account';
 
 test('joining an employer', async ({ page }) => {
-  await signInAsNewMember(page, { profile: { name: 'Member' } });
+  await signInAsNewMember(page);
   await openYouRow(page, 'Employer');
   await captureScreen(page, 'employer-none');
 
@@ -51,7 +51,7 @@ test('joining an employer', async ({ page }) => {
 });
 
 test('turning protection on', async ({ page }) => {
-  await signInAsNewMember(page, { profile: { name: 'Member' } });
+  await signInAsNewMember(page);
   await openYouRow(page, 'Sign-in protection');
   await captureScreen(page, 'protection-off');
 
@@ -77,7 +77,7 @@ test('turning protection on', async ({ page }) => {
 });
 
 test('changing address', async ({ page }) => {
-  await signInAsNewMember(page, { profile: { name: 'Member' } });
+  await signInAsNewMember(page);
   await openYouRow(page, 'E-mail address');
   await page.getByLabel('New address').fill(createEmailAddress());
   await page.getByRole('radio', { name: 'Personal' }).click();
@@ -124,7 +124,7 @@ test('an expired approval request', async ({ page }) => {
 });
 
 test('too many employer codes', async ({ page }) => {
-  const client = await getApiClient(await signInAsNewMember(page, { profile: { name: 'Member' } }));
+  const client = await getApiClient(await signInAsNewMember(page));
   for (let attempt = 0; attempt < 10; attempt += 1) {
     await expect(client.POST('/profile/join', { body: { code: 'UNKNOWN' } })).rejects.toThrow();
   }

@@ -1,9 +1,16 @@
-import { captureScreen, expect, test } from '../support';
-import { enterForeground, pressButton } from '../support/account';
+import {
+  captureScreen,
+  enterForeground,
+  expect,
+  expectHeading,
+  openYouRow,
+  pressButton,
+  signInAsNewMember,
+  test,
+} from '../support';
 import {
   arrangeBooking,
   disableBooking,
-  expectHeading,
   fillContact,
   fillSlot,
   finishCheckout,
@@ -11,17 +18,15 @@ import {
   openNewBooking,
   openReview,
   pickSlot,
-  signInAsMember,
 } from '../support/bookings';
 import { createOperatorClient } from '../support/console';
 import { APP_API_HOST } from '../support/environment';
-import { openPrivacy } from '../support/privacy';
 
 const FULL_HEIGHT = { fullHeight: true };
 const getHoursAhead = (hourCount: number) => new Date(Date.now() + hourCount * 3_600_000);
 
 test('flow', async ({ page }) => {
-  await signInAsMember(page);
+  await signInAsNewMember(page);
   await pressButton(page, 'Care');
   await captureScreen(page, 'care-empty');
   await pressButton(page, 'Book a test');
@@ -86,7 +91,7 @@ test('lists', async ({ page, email }) => {
     slot_start: getDayAt(-9, '09:00'),
     test_codes: ['heart'],
   });
-  await signInAsMember(page, email);
+  await signInAsNewMember(page, { email });
   await captureScreen(page, 'today-bookings');
   await pressButton(page, 'Care');
   await captureScreen(page, 'care-bookings');
@@ -99,7 +104,7 @@ test('lists', async ({ page, email }) => {
   await expect(page.getByRole('img', { name: /^Page 1/ })).toBeVisible();
   await captureScreen(page, 'booking-report');
   await page.reload();
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
   await pressButton(page, /^Delete account/);
   await captureScreen(page, 'privacy-delete-bookings', FULL_HEIGHT);
 });
@@ -132,7 +137,7 @@ test('late and offline', async ({ page, email, context }) => {
 
 test('moved by the lab', async ({ page, email }) => {
   const { id } = await arrangeBooking(email);
-  await signInAsMember(page, email);
+  await signInAsNewMember(page, { email });
   const operator = await createOperatorClient();
   await operator.POST('/lab-console/bookings/{booking_id}/move', {
     params: { path: { booking_id: id } },
@@ -153,7 +158,7 @@ test('moved by the lab', async ({ page, email }) => {
 });
 
 test('unavailable', async ({ page }) => {
-  await disableBooking(page, await signInAsMember(page));
+  await disableBooking(page, await signInAsNewMember(page));
   await pressButton(page, 'Care');
   await captureScreen(page, 'care-unavailable');
 });
@@ -162,7 +167,7 @@ test.describe('in another time zone', () => {
   test.use({ timezoneId: 'America/Chicago' });
 
   test('slot taken', async ({ page }) => {
-    const email = await signInAsMember(page);
+    const email = await signInAsNewMember(page);
     await openReview(page);
     await fillSlot(page, email, getDayAt(3, '07:30'));
     await pressButton(page, /^Book and pay/);

@@ -1,8 +1,14 @@
-import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  pressButton,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
 
 test('breathe', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: /^Breathe/ }).click();
+  await pressButton(page, /^Breathe/);
   await captureScreen(page, 'breathe', { fullHeight: true });
 
   await page.getByRole('button', { name: 'See all' }).click();
@@ -17,14 +23,14 @@ test('breathe', async ({ page }) => {
 
 test('focus', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: /^Focus/ }).click();
+  await pressButton(page, /^Focus/);
   await captureScreen(page, 'focus', { fullHeight: true });
 });
 
 test('first sessions', async ({ page }) => {
   await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
   await signInAsNewMember(page, { modules: ['mood', 'calm'] });
-  await page.getByRole('button', { name: /^Focus/ }).click();
+  await pressButton(page, /^Focus/);
   await captureScreen(page, 'focus-empty');
 
   await page.getByRole('button', { name: 'Start focusing' }).click();
@@ -37,7 +43,7 @@ test('first sessions', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Breathe/ }).click();
+  await pressButton(page, /^Breathe/);
   await captureScreen(page, 'breathe-empty');
   await page.getByRole('button', { name: 'Start breathing' }).click();
   await captureScreen(page, 'breathe-guide');

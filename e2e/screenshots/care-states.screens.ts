@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
-import { captureScreen, expect, getApiClient, test } from '../support';
-import { enterForeground, pressButton } from '../support/account';
-import { openNewBooking, openReview, openSlotPicker, signInAsMember } from '../support/bookings';
+import {
+  captureScreen,
+  enterForeground,
+  expect,
+  getApiClient,
+  pressButton,
+  signInAsNewMember,
+  test,
+} from '../support';
+import { openNewBooking, openReview, openSlotPicker } from '../support/bookings';
 import {
   getComposer,
   getMessageLog,
@@ -16,7 +23,7 @@ async function captureText(page: Page, text: string | RegExp, name: string): Pro
 }
 
 test('a loading catalogue', async ({ page }) => {
-  await signInAsMember(page);
+  await signInAsNewMember(page);
   await page.route('**/lab/tests', () => undefined);
   await pressButton(page, 'Care');
   await pressButton(page, 'Book a test');
@@ -24,7 +31,7 @@ test('a loading catalogue', async ({ page }) => {
 });
 
 test('a fully booked lab', async ({ page }) => {
-  const client = await getApiClient(await signInAsMember(page));
+  const client = await getApiClient(await signInAsNewMember(page));
   const { data: calendar } = await client.GET('/lab/slots');
   for (const slot of calendar!.days.flatMap(({ slots }) => slots)) slot.is_available = false;
   await page.route('**/lab/slots', (route) => route.fulfill({ json: calendar }));
@@ -33,7 +40,7 @@ test('a fully booked lab', async ({ page }) => {
 });
 
 test('a withdrawn test', async ({ page }) => {
-  await signInAsMember(page);
+  await signInAsNewMember(page);
   await openReview(page);
   await page.route('**/lab/tests', (route) => route.fulfill({ json: [] }));
   await enterForeground(page);
@@ -63,7 +70,7 @@ test('an unreadable document, an empty list and a late cancellation', async ({ p
 });
 
 test('an empty directory', async ({ page }) => {
-  await signInAsMember(page);
+  await signInAsNewMember(page);
   await page.route('**/professionals', (route) => route.fulfill({ json: [] }));
   await pressButton(page, 'Care');
   await pressButton(page, 'Find a professional');

@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { shiftDate } from '@/lib/time/calendar';
 
-import { captureScreen, expect, test } from '../support';
-import { pressButton } from '../support/account';
+import { captureScreen, expect, pressButton, test } from '../support';
 import {
   advanceStage,
   arrangeConsoleBooking,

@@ -4,16 +4,15 @@ import {
   captureScreen,
   createEmailAddress,
   expect,
+  pressButton,
   signIn,
   signInAsNewMember,
   signInWithSampleData,
   test,
 } from '../support';
-import { pressButton } from '../support/account';
 import {
   arrangeThread,
   createProfessional,
-  getCareTab,
   getComposer,
   getConversationRow,
   getMessageLog,
@@ -33,16 +32,16 @@ const MESSAGES: ArrangedMessage[] = [
 
 test('first conversation', async ({ page }) => {
   await signInAsNewMember(page);
-  await getCareTab(page).click();
+  await pressButton(page, 'Care');
   await expect(page.getByText(/^\d+ available$/)).toBeVisible();
   await captureScreen(page, 'consultations-care-empty');
   await pressButton(page, 'Find a professional');
   await expect(page.getByText('Dietitian')).toBeVisible();
   await captureScreen(page, 'consultations-professionals');
-  await page.getByRole('button', { name: /^Physiotherapist/ }).click();
+  await pressButton(page, /^Physiotherapist/);
   await captureScreen(page, 'consultations-professional-unavailable');
   await pressButton(page, 'Close');
-  await page.getByRole('button', { name: /^Counsellor/ }).click();
+  await pressButton(page, /^Counsellor/);
   await captureScreen(page, 'consultations-professional');
   await pressButton(page, 'Start a conversation');
   await expect(getComposer(page)).toBeVisible();
@@ -51,7 +50,7 @@ test('first conversation', async ({ page }) => {
 
 test('conversations and a summary', async ({ page }) => {
   await signInWithSampleData(page);
-  await getCareTab(page).click();
+  await pressButton(page, 'Care');
   await expect(getConversationRow(page, 'Sleep coach')).toBeVisible();
   await captureScreen(page, 'consultations-care', { fullHeight: true });
   await page
@@ -123,7 +122,7 @@ test('inbox', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('Waiting for you')).toBeVisible();
   await captureScreen(page, 'consultations-inbox');
-  await page.getByRole('button', { name: /around five/ }).click();
+  await pressButton(page, /around five/);
   await expect(getComposer(page)).toBeVisible();
   await captureScreen(page, 'consultations-inbox-chat');
   await pressButton(page, 'Close conversation');

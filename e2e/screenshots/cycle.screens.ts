@@ -1,9 +1,15 @@
-import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  pressButton,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
 import { createPeriodDay } from '../support/cycle';
 
 test('cycle', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: /^Cycle/ }).click();
+  await pressButton(page, /^Cycle/);
   await captureScreen(page, 'cycle', { fullHeight: true });
 
   await page.getByRole('button', { name: 'Log today' }).click();
@@ -18,7 +24,7 @@ test('a late period', async ({ page }) => {
   await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
   const records = ['2026-02-07', '2026-02-08', '2026-02-09'].map(createPeriodDay);
   await signInAsNewMember(page, { modules: ['cycle'], records });
-  await page.getByRole('button', { name: /^Cycle/ }).click();
+  await pressButton(page, /^Cycle/);
   await page.getByRole('button', { name: 'Previous month' }).click();
   await captureScreen(page, 'cycle-late', { fullHeight: true });
 });
@@ -26,10 +32,10 @@ test('a late period', async ({ page }) => {
 test('first use and pregnancy', async ({ page }) => {
   await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
   await signInAsNewMember(page, { modules: ['cycle'] });
-  await page.getByRole('button', { name: /^Cycle/ }).click();
+  await pressButton(page, /^Cycle/);
   await captureScreen(page, 'cycle-empty');
 
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, /^Pregnancy mode/);
   await page.getByLabel('Due date').fill('2026-07-30');
   await captureScreen(page, 'pregnancy-start');
 
@@ -37,11 +43,11 @@ test('first use and pregnancy', async ({ page }) => {
   await page.getByText('19 weeks', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'pregnancy');
 
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, /^Pregnancy mode/);
   await page.getByRole('button', { name: 'Turn off pregnancy mode' }).click();
   await captureScreen(page, 'pregnancy-end');
 
-  await page.getByRole('button', { name: 'Turn off', exact: true }).click();
-  await page.getByRole('button', { name: /^Pregnancy mode/ }).click();
+  await pressButton(page, 'Turn off');
+  await pressButton(page, /^Pregnancy mode/);
   await captureScreen(page, 'pregnancy-ended');
 });

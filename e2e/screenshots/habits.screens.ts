@@ -1,8 +1,14 @@
-import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  pressButton,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
 
 test('first habit', async ({ page }) => {
   await signInAsNewMember(page, { modules: ['nutrition', 'habits'] });
-  await page.getByRole('button', { name: /^Habits/ }).click();
+  await pressButton(page, /^Habits/);
   await captureScreen(page, 'habits-empty');
 
   await page.getByRole('button', { name: 'New habit' }).click();
@@ -20,10 +26,10 @@ test('a year of habits', async ({ page }) => {
   await signInWithSampleData(page);
   await captureScreen(page, 'habits-today', { fullHeight: true });
 
-  await page.getByRole('button', { name: /^Habits \d/ }).click();
+  await pressButton(page, /^Habits \d/);
   await captureScreen(page, 'habits', { fullHeight: true });
 
-  await page.getByRole('button', { name: /^Lunchtime walk,/ }).click();
+  await pressButton(page, /^Lunchtime walk,/);
   await captureScreen(page, 'habit', { fullHeight: true });
 
   await page.getByRole('button', { name: 'Edit habit' }).click();
@@ -31,6 +37,6 @@ test('a year of habits', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Practise Spanish/ }).click();
+  await pressButton(page, /^Practise Spanish/);
   await captureScreen(page, 'habit-archived');
 });

@@ -1,9 +1,15 @@
-import { captureScreen, signInAsNewMember, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  pressButton,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
 import { IRON, openTodayAtNine } from '../support/medications';
 
 test('medications', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: /^Medications/ }).click();
+  await pressButton(page, /^Medications/);
   await captureScreen(page, 'medications', { fullHeight: true });
 
   await page.getByRole('button', { name: 'History' }).click();
@@ -18,7 +24,7 @@ test('medications', async ({ page }) => {
 
 test('first medication', async ({ page }) => {
   await signInAsNewMember(page, { modules: ['medications'] });
-  await page.getByRole('button', { name: /^Medications/ }).click();
+  await pressButton(page, /^Medications/);
   await captureScreen(page, 'medications-empty');
 
   await page.getByRole('button', { name: 'Add a medication' }).click();
@@ -36,13 +42,13 @@ test('a day with every dose status and a long name', async ({ page }) => {
   await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
   await captureScreen(page, 'medications-due-on-today');
 
-  await page.getByRole('button', { name: /^Medications/ }).click();
-  await page.getByRole('button', { name: /Missed · 6:30/ }).click();
+  await pressButton(page, /^Medications/);
+  await pressButton(page, /Missed · 6:30/);
   await captureScreen(page, 'medications-dose-missed');
 
   await page.getByRole('button', { name: 'Mark as skipped' }).click();
   await captureScreen(page, 'medications-every-status', { fullHeight: true });
 
-  await page.getByRole('button', { name: /^Monday 9 March/ }).click();
+  await pressButton(page, /^Monday 9 March/);
   await captureScreen(page, 'medications-day-without-doses');
 });

@@ -1,7 +1,6 @@
-import { captureScreen, expect, signInWithSampleData, test } from '../support';
-import { pressButton } from '../support/account';
+import { captureScreen, expect, pressButton, signInWithSampleData, test } from '../support';
 import {
-  chooseImportFile,
+  chooseDaylioFile,
   createCheckIn,
   DAYLIO_CSV,
   openMood,
@@ -110,10 +109,10 @@ test('import', async ({ page }) => {
   await pressButton(page, /^Import from Daylio/);
   await captureScreen(page, 'mood-import');
 
-  await chooseImportFile(page, 'name,amount\nrent,900');
+  await chooseDaylioFile(page, 'name,amount\nrent,900');
   await expect(page.getByText("This file can't be imported")).toBeVisible();
   await captureScreen(page, 'mood-import-failed');
-  await chooseImportFile(page, DAYLIO_CSV);
+  await chooseDaylioFile(page, DAYLIO_CSV);
   await page.getByRole('radio', { name: 'Good' }).click();
   await captureScreen(page, 'mood-import-preview');
   await pressButton(page, 'Import 3 check-ins');
@@ -142,7 +141,7 @@ test('reading a slow file', async ({ page }) => {
   await page.evaluate(() => {
     Blob.prototype.text = () => new Promise(() => {});
   });
-  await chooseImportFile(page, DAYLIO_CSV);
+  await chooseDaylioFile(page, DAYLIO_CSV);
   await expect(page.getByText('Reading your file…')).toBeVisible();
   await captureScreen(page, 'mood-import-reading');
 });

@@ -1,8 +1,14 @@
-import { captureScreen, expect, signInWithSampleData, test } from '../support';
 import {
-  chooseFile,
-  createGpxFile,
+  captureScreen,
+  expect,
   getButton,
+  pressButton,
+  signInWithSampleData,
+  test,
+} from '../support';
+import {
+  chooseGpxFile,
+  createGpxFile,
   importRun,
   openImport,
   openMovement,
@@ -12,17 +18,17 @@ import {
 test('a year of movement', async ({ page }) => {
   await signInWithSampleData(page);
   await openMovement(page);
-  await getButton(page, 'Count my steps').click();
+  await pressButton(page, 'Count my steps');
   await captureScreen(page, 'movement', { fullHeight: true });
 
-  await getButton(page, 'See all').click();
+  await pressButton(page, 'See all');
   await captureScreen(page, 'movement-history');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Movement options').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Movement options');
   await captureScreen(page, 'movement-options');
 
-  await getButton(page, /^Daily step goal/).click();
+  await pressButton(page, /^Daily step goal/);
   await captureScreen(page, 'movement-goal');
 });
 
@@ -34,15 +40,15 @@ test('a run summary', async ({ page }) => {
     .click();
   await captureScreen(page, 'movement-summary', { fullHeight: true });
 
-  await getButton(page, 'Export as GPX').click();
+  await pressButton(page, 'Export as GPX');
   await captureScreen(page, 'movement-export');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, /^Edit details/).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Edit details/);
   await captureScreen(page, 'movement-edit-run');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, /^Trim/).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Trim/);
   const endThumb = page.getByRole('slider', { name: 'End' });
   const box = (await endThumb.boundingBox())!;
   await endThumb.hover();
@@ -57,18 +63,18 @@ test('first use', async ({ page }) => {
   await signInToMovement(page);
   await captureScreen(page, 'movement-empty');
 
-  await getButton(page, 'Add workout').click();
+  await pressButton(page, 'Add workout');
   await captureScreen(page, 'movement-workout');
 
   await page.getByLabel('Energy').fill('99999');
-  await getButton(page, 'Save workout').click();
+  await pressButton(page, 'Save workout');
   await captureScreen(page, 'movement-workout-errors');
 });
 
 for (const stepScenario of ['partial', 'denied', 'unavailable']) {
   test(`${stepScenario} steps`, async ({ page }) => {
     await signInToMovement(page, { stepScenario });
-    await getButton(page, 'Count my steps').click();
+    await pressButton(page, 'Count my steps');
     await captureScreen(page, `movement-steps-${stepScenario}`);
   });
 }
@@ -78,14 +84,14 @@ test('importing', async ({ page }) => {
   await openImport(page);
   await captureScreen(page, 'movement-import');
 
-  await chooseFile(page, 'Not a route');
+  await chooseGpxFile(page, 'Not a route');
   await captureScreen(page, 'movement-import-failed');
 
-  await chooseFile(page, createGpxFile({ startTime: null }));
+  await chooseGpxFile(page, createGpxFile({ startTime: null }));
   await captureScreen(page, 'movement-import-timing');
 
   await page.getByLabel('Duration').fill('12');
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await expect(getButton(page, 'Save run')).toBeVisible();
   await captureScreen(page, 'movement-import-review');
 });
@@ -96,12 +102,12 @@ test('a short run that has just ended', async ({ page }) => {
   await importRun(page, run);
   await captureScreen(page, 'movement-summary-new');
 
-  await getButton(page, 'Export as GPX').click();
+  await pressButton(page, 'Export as GPX');
   await captureScreen(page, 'movement-export-hidden');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
   await openImport(page);
-  await chooseFile(page, createGpxFile(run));
+  await chooseGpxFile(page, createGpxFile(run));
   await captureScreen(page, 'movement-import-duplicate');
 });

@@ -1,11 +1,18 @@
-import { captureScreen, expect, signInAsNewMember, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  pressButton,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
 
 test('first meal and drink', async ({ page }) => {
   await signInAsNewMember(page, { modules: ['nutrition'] });
-  await page.getByRole('button', { name: /^Water/ }).click();
+  await pressButton(page, /^Water/);
   await captureScreen(page, 'nutrition-empty');
 
-  await page.getByRole('button', { name: /^Change the goal/ }).click();
+  await pressButton(page, /^Change the goal/);
   await captureScreen(page, 'water-goal');
 
   await page.getByRole('button', { name: 'Close' }).click();
@@ -19,8 +26,8 @@ test('first meal and drink', async ({ page }) => {
 
 test('months of meals and drinks', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: /^Water/ }).click();
-  await page.getByRole('button', { name: 'Add 250 ml', exact: true }).click();
+  await pressButton(page, /^Water/);
+  await pressButton(page, 'Add 250 ml');
   await captureScreen(page, 'nutrition', { fullHeight: true });
 
   await page
@@ -34,15 +41,15 @@ test('months of meals and drinks', async ({ page }) => {
   await captureScreen(page, 'meal-form');
 
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: /show month/ }).click();
+  await pressButton(page, /show month/);
   await page.getByRole('button', { name: 'Previous month' }).click();
   await captureScreen(page, 'nutrition-month');
 });
 
 test('imperial units', async ({ page }) => {
   await signInAsNewMember(page, { modules: ['nutrition'], profile: { units: 'imperial' } });
-  await page.getByRole('button', { name: /^Water/ }).click();
-  await page.getByRole('button', { name: 'Add 250 ml', exact: true }).click();
+  await pressButton(page, /^Water/);
+  await pressButton(page, 'Add 250 ml');
   await expect(page.getByText('8 fl oz of 68 fl oz')).toBeVisible();
   await captureScreen(page, 'nutrition-imperial');
 });

@@ -1,31 +1,24 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import {
   callDevRoute,
   captureScreen,
   expect,
+  openYouRow,
+  pressButton,
+  setAppState,
   signIn,
   signInWithSampleData,
   test,
 } from '../support';
-import {
-  answerPrompt,
-  deleteAccount,
-  openPrivacy,
-  removePasscode,
-  setAppState,
-  turnOnAppLock,
-} from '../support/privacy';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+import { answerPrompt, deleteAccount, removePasscode, turnOnAppLock } from '../support/privacy';
 
 test.describe('a member', () => {
   let email: string;
 
   test.beforeEach(async ({ page }) => {
     email = await signInWithSampleData(page);
-    await openPrivacy(page);
+    await openYouRow(page, 'Privacy');
   });
 
   test('who can see what', async ({ page }) => {
@@ -36,20 +29,20 @@ test.describe('a member', () => {
       ['Professionals', 'privacy-professionals'],
       ['Dayleaf', 'privacy-dayleaf'],
     ] as const) {
-      await pressButton(page, title);
+      await pressButton(page, new RegExp(`^${title}`));
       await captureScreen(page, name, { fullHeight: true });
       await pressButton(page, 'Back');
     }
   });
 
   test('access history', async ({ page }) => {
-    await pressButton(page, 'Access history');
+    await pressButton(page, /^Access history/);
     await expect(page.getByRole('heading', { name: /^No staff/ })).toBeVisible();
     await captureScreen(page, 'privacy-access-empty');
 
     await pressButton(page, 'Back');
     await page.context().setOffline(true);
-    await pressButton(page, 'Access history');
+    await pressButton(page, /^Access history/);
     await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
     await captureScreen(page, 'privacy-access-offline');
 
@@ -80,7 +73,7 @@ test.describe('a member', () => {
   });
 
   test('export', async ({ page }) => {
-    await pressButton(page, 'Export data');
+    await pressButton(page, /^Export data/);
     await page.context().setOffline(true);
     await pressButton(page, 'Export my data');
     await captureScreen(page, 'privacy-export-offline');
@@ -97,17 +90,17 @@ test.describe('a member', () => {
   });
 
   test('erase', async ({ page }) => {
-    await pressButton(page, 'Erase records');
+    await pressButton(page, /^Erase records/);
     await captureScreen(page, 'privacy-erase');
 
-    await pressButton(page, 'Mood');
+    await pressButton(page, /^Mood/);
     await page.context().setOffline(true);
     await pressButton(page, 'Erase for good');
     await captureScreen(page, 'privacy-erase-offline');
   });
 
   test('delete', async ({ page, openPhone }) => {
-    await pressButton(page, 'Delete account');
+    await pressButton(page, /^Delete account/);
     await captureScreen(page, 'privacy-delete', { fullHeight: true });
 
     await pressButton(page, 'Back');
@@ -123,6 +116,6 @@ test.describe('a member', () => {
 
 test('staff', async ({ page }) => {
   await signIn(page, 'professional@example.com');
-  await openPrivacy(page);
+  await openYouRow(page, 'Privacy');
   await captureScreen(page, 'privacy-staff');
 });

@@ -1,4 +1,4 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, pressButton, test } from '../support';
 import {
   advanceSeconds,
   openRunScreen,
@@ -56,7 +56,7 @@ test('a run', async ({ page }) => {
   await page.getByRole('button', { name: 'Minimise run' }).click();
   await captureScreen(page, 'run-today');
 
-  await page.getByRole('button', { name: /Run in progress/ }).click();
+  await pressButton(page, /Run in progress/);
   await page.getByRole('button', { name: 'Pause' }).click();
   await captureScreen(page, 'run-paused');
 
@@ -71,6 +71,6 @@ test('a run', async ({ page }) => {
   await expect(page.getByText('Your run was interrupted')).toBeVisible();
   await captureScreen(page, 'run-today-interrupted');
 
-  await page.getByRole('button', { name: /Your run was interrupted/ }).click();
+  await pressButton(page, /Your run was interrupted/);
   await captureScreen(page, 'run-interrupted');
 });

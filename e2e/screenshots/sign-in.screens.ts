@@ -2,6 +2,7 @@ import {
   captureScreen,
   expect,
   openMailedLink,
+  pressButton,
   requestSignInMail,
   signIn,
   signInAsNewMember,
@@ -23,7 +24,7 @@ test('sign-in', async ({ page, email }) => {
   await page.context().setOffline(false);
   await sendButton.click();
   await page.getByLabel('Code from the e-mail').fill('000000');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await pressButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-wrong-code');
 

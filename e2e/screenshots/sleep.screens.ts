@@ -1,8 +1,15 @@
-import { captureScreen, expect, signInAsNewMember, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  pressButton,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
 
 test('sleep on first use', async ({ page }) => {
-  await signInAsNewMember(page, { modules: ['sleep'], profile: { name: 'Member' } });
-  await page.getByRole('button', { name: /^Sleep/ }).click();
+  await signInAsNewMember(page, { modules: ['sleep'] });
+  await pressButton(page, /^Sleep/);
   await captureScreen(page, 'sleep-empty');
 
   await page.getByRole('button', { name: 'Log sleep' }).click();
@@ -20,7 +27,7 @@ test('sleep on first use', async ({ page }) => {
 
 test('a year of sleep', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: /^Sleep/ }).click();
+  await pressButton(page, /^Sleep/);
   await captureScreen(page, 'sleep', { fullHeight: true });
 
   await page.getByRole('radio', { name: '30 days' }).click();

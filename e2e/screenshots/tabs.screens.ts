@@ -1,12 +1,13 @@
 import {
   captureScreen,
   expect,
+  getButton,
+  pressButton,
   signIn,
   signInAsNewMember,
   signInWithSampleData,
   test,
 } from '../support';
-import { pressButton } from '../support/account';
 import { finishOnboarding } from '../support/onboarding';
 import { corruptPushedMoods, refuseSyncs } from '../support/sync-failures';
 import { saveGoodMood } from '../support/today';
@@ -27,7 +28,7 @@ test('a year of use', async ({ page }) => {
   await expect(page.getByText('How are you feeling?')).toBeVisible();
   await captureScreen(page, 'today');
 
-  await page.getByRole('button', { name: /^Sync status/ }).click();
+  await pressButton(page, /^Sync status/);
   await captureScreen(page, 'sync');
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -54,7 +55,7 @@ test('a failed sync', async ({ page }) => {
   await signInAsNewMember(page, { modules: ['mood', 'sleep'] });
   await refuseSyncs(page);
   await saveGoodMood(page);
-  await expect(page.getByRole('button', { name: /Can't sync right now/ })).toBeVisible();
+  await expect(getButton(page, /Can't sync right now/)).toBeVisible();
   await captureScreen(page, 'today-sync-failed');
 
   await pressButton(page, /^Sync status/);
@@ -63,7 +64,7 @@ test('a failed sync', async ({ page }) => {
 
 test('You and Settings', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await pressButton(page, 'You');
   await captureScreen(page, 'you');
 
   for (const [title, name] of [
@@ -76,7 +77,7 @@ test('You and Settings', async ({ page }) => {
     await page.getByRole('button', { name: 'Back' }).click();
   }
 
-  await page.getByRole('button', { name: /^Edit profile/ }).click();
+  await pressButton(page, /^Edit profile/);
   await captureScreen(page, 'you-profile');
 
   await page.getByRole('button', { name: 'Close' }).click();

@@ -1,9 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, signInAsNewMember, signInWithSampleData, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  pressButton,
+  signInAsNewMember,
+  signInWithSampleData,
+  test,
+} from '../support';
 import { setPulseCamera } from '../support/pulse-camera';
 
-const NEW_MEMBER = { modules: ['vitals'], profile: { name: 'Member' } };
+const NEW_MEMBER = { modules: ['vitals'] };
 
 /** Moves a paused scan on by `seconds`, in one 100 ms tick of the stand-in, and pauses it again. */
 async function advanceScan(page: Page, seconds: number) {
@@ -24,10 +31,10 @@ async function advanceScan(page: Page, seconds: number) {
 
 test('vitals on first use', async ({ page }) => {
   await signInAsNewMember(page, NEW_MEMBER);
-  await page.getByRole('button', { name: /^Vitals/ }).click();
+  await pressButton(page, /^Vitals/);
   await captureScreen(page, 'vitals-empty');
 
-  await page.getByRole('button', { name: /^Glucose/ }).click();
+  await pressButton(page, /^Glucose/);
   await captureScreen(page, 'vitals-type-empty');
 
   await page.getByRole('button', { name: 'Add a reading' }).click();
@@ -51,7 +58,7 @@ test('vitals on first use', async ({ page }) => {
 
 test('a year of vitals', async ({ page }) => {
   await signInWithSampleData(page);
-  await page.getByRole('button', { name: /^Vitals/ }).click();
+  await pressButton(page, /^Vitals/);
   await captureScreen(page, 'vitals', { fullHeight: true });
 
   for (const [title, period, name] of [
@@ -111,7 +118,7 @@ test('camera scan problems', async ({ page, allowError }) => {
     ['denied', 'Camera access is off'],
   ] as const) {
     await setPulseCamera(page, scenario);
-    await page.getByRole('button', { name: /^(Start|Try again)$/ }).click();
+    await pressButton(page, /^(Start|Try again)$/);
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await captureScreen(page, `pulse-${scenario.replace('_', '-')}`);
   }

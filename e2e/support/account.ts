@@ -1,27 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { createEmailAddress, getApiClient, requestSignInMail } from './api';
+import { enterForeground } from './device';
+import { pressButton } from './screen';
 import { openMailedLink, signInAsNewMember } from './sign-in';
 
 export const EMPLOYER_CODE = 'EVERGREEN';
 export const WRONG_RECOVERY_CODE = 'AAAAA-AAAAA-AAAAA-AAAAA';
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function openYouRow(page: Page, title: string): Promise<void> {
-  await pressButton(page, 'You');
-  await pressButton(page, new RegExp(`^${title}`));
-}
-
-/** Makes the app fetch as it does on returning from the background. */
-export async function enterForeground(page: Page): Promise<void> {
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-}
-
 /** Signs `page` in to a new account that has joined an employer and not yet chosen a protection. */
 export async function signInAsSponsoredMember(page: Page): Promise<string> {
-  const email = await signInAsNewMember(page, { profile: { name: 'Member' } });
+  const email = await signInAsNewMember(page);
   await (await getApiClient(email)).POST('/profile/join', { body: { code: EMPLOYER_CODE } });
   await enterForeground(page);
   await expect(page.getByText('Finish protecting your account.')).toBeVisible();

@@ -55,7 +55,7 @@ export function createEmailAddress(): string {
 }
 
 /** Returns the messages sent to `email`, newest first. */
-export async function readOutbox(email: string): Promise<OutboxMessage[]> {
+async function readOutbox(email: string): Promise<OutboxMessage[]> {
   const response = await callDevRoute(`/outbox?to=${encodeURIComponent(email)}`);
   return (await response.json()) as OutboxMessage[];
 }

@@ -1,9 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { addDays, format } from 'date-fns';
 import type { Booking } from '@/lib/labs/types';
-import { pressButton } from './account';
 import { callDevRoute, getApiClient } from './api';
 import { listNotifications } from './notifications';
+import { pressButton } from './screen';
 import { signInAsNewMember } from './sign-in';
 
 export type PaymentMethod = 'Card ending 4242' | 'Card ending 0002' | 'Bank transfer';
@@ -22,21 +22,13 @@ export async function listUpcomingBookings(email: string): Promise<Booking[]> {
   return (await (await getApiClient(email)).GET('/bookings')).data!.bookings;
 }
 
-export function signInAsMember(page: Page, email?: string): Promise<string> {
-  return signInAsNewMember(page, { email, profile: { name: 'Member' } });
-}
-
 /** Signs in to an account with one booking, and opens it from Care. */
 export async function openNewBooking(page: Page, email: string, arrangement: object = {}) {
   const booking = await arrangeBooking(email, arrangement);
-  await signInAsMember(page, email);
+  await signInAsNewMember(page, { email });
   await pressButton(page, 'Care');
   await pressButton(page, /^Full blood count/);
   return booking;
-}
-
-export function expectHeading(page: Page, name: string): Promise<void> {
-  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
 export async function pickSlot(page: Page, start: Date): Promise<void> {

@@ -3,9 +3,10 @@ import { expect, type Page } from '@playwright/test';
 import type { Booking } from '@/lib/labs/types';
 import { countDaysBetween, getWeekStart, shiftDate } from '@/lib/time/calendar';
 import { formatDate } from '@/lib/time/format';
-import { pressButton } from './account';
 import { callDevRoute, createEmailAddress, getApiClient } from './api';
 import { arrangeBooking } from './bookings';
+import { pickFile } from './device';
+import { pressButton } from './screen';
 import { signIn } from './sign-in';
 
 const LAB_DATE_FORMAT = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/New_York' });
@@ -96,11 +97,8 @@ export async function advanceStage(page: Page, stageLabel: string): Promise<void
 /** Picks `content`, by default the sample report, under a PDF's name and type. */
 export async function chooseReport(page: Page, content?: Buffer): Promise<void> {
   const buffer = content ?? Buffer.from(await (await callDevRoute('/report.pdf')).arrayBuffer());
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, /^Choose (PDF|another)/),
-  ]);
-  await chooser.setFiles({ name: 'report.pdf', mimeType: 'application/pdf', buffer });
+  const file = { name: 'report.pdf', mimeType: 'application/pdf', buffer };
+  await pickFile(page, /^Choose (PDF|another)/, file);
 }
 
 /** Starts on the upload screen. */

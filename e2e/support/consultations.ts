@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Schemas } from '@/services/api/types';
 import { callDevRoute, createEmailAddress } from './api';
+import { pressButton } from './screen';
 import { signInAsNewMember, type NewMemberOptions } from './sign-in';
 
 export interface ArrangedMessage {
@@ -38,7 +39,7 @@ export async function arrangeThread(
   return ((await response.json()) as { id: string }).id;
 }
 
-/** Signs `page` in as a new member named "Member", on the Care tab, with one thread. */
+/** Signs `page` in as a new member, on the Care tab, with one thread. */
 export async function signInWithThread(
   page: Page,
   {
@@ -48,15 +49,11 @@ export async function signInWithThread(
   }: ThreadOptions & { member?: NewMemberOptions; listing?: Partial<Schemas['Professional']> } = {},
 ) {
   const professional = await createProfessional(listing);
-  const email = await signInAsNewMember(page, { profile: { name: 'Member' }, ...member });
+  const email = await signInAsNewMember(page, member);
   const consultationId = await arrangeThread(email, professional, thread);
   await page.reload();
-  await getCareTab(page).click();
+  await pressButton(page, 'Care');
   return { email, professional, consultationId };
-}
-
-export function getCareTab(page: Page): Locator {
-  return page.getByRole('button', { name: 'Care', exact: true });
 }
 
 export function getConversationRow(page: Page, name: string): Locator {
@@ -78,5 +75,5 @@ export function getComposer(page: Page): Locator {
 
 export async function sendMessage(page: Page, text: string): Promise<void> {
   await getComposer(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 }

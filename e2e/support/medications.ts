@@ -22,8 +22,3 @@ export async function openTodayAtNine(page: Page, records: TestRecord[]): Promis
   await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });
   return signInAsNewMember(page, { modules: ['mood', 'habits', 'medications'], records });
 }
-
-export async function openReminders(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'You', exact: true }).click();
-  await page.getByRole('button', { name: /^Reminders/ }).click();
-}

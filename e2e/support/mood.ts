@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { shiftDate } from '@/lib/time/calendar';
 import type { EntityData } from '@/services/records/entities';
 
-import { pressButton } from './account';
 import type { TestRecord } from './api';
+import { pickFile } from './device';
+import { pressButton } from './screen';
 import { signInAsNewMember } from './sign-in';
 
 /** A Wednesday. */
@@ -54,10 +55,7 @@ export async function writeNote(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Journal' }).fill(text);
 }
 
-export async function chooseImportFile(page: Page, text: string): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+export async function chooseDaylioFile(page: Page, text: string): Promise<void> {
+  const file = { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
+  await pickFile(page, 'Choose a file', file);
 }

@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TestRecord } from './api';
+import { pickFile } from './device';
+import { pressButton } from './screen';
 import { signInAsNewMember } from './sign-in';
 
 const DEGREES_PER_KILOMETER = 1 / 111.195_08;
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function openMovement(page: Page): Promise<void> {
   await page.getByRole('group', { name: "Today's tiles" }).getByText('Movement').click();
@@ -17,7 +15,7 @@ export async function signInToMovement(
   page: Page,
   { records, stepScenario = '' }: { records?: TestRecord[]; stepScenario?: string } = {},
 ): Promise<string> {
-  const options = { modules: ['mood', 'movement'], profile: { name: 'Member' }, records };
+  const options = { modules: ['mood', 'movement'], records };
   const email = await signInAsNewMember(page, options);
   await page.evaluate((value) => localStorage.setItem('dev.steps', value), stepScenario);
   await openMovement(page);
@@ -48,20 +46,18 @@ export function createGpxFile(options: GpxOptions = {}): string {
 }
 
 export async function openImport(page: Page): Promise<void> {
-  await getButton(page, 'Movement options').click();
+  await pressButton(page, 'Movement options');
   await page.getByRole('dialog').getByText('Import a GPX file').click();
 }
 
-export async function chooseFile(page: Page, text: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose (a|another) file$/).click();
+export async function chooseGpxFile(page: Page, text: string): Promise<void> {
   const file = { name: 'run.gpx', mimeType: 'application/gpx+xml', buffer: Buffer.from(text) };
-  await (await chooser).setFiles(file);
+  await pickFile(page, /^Choose (a|another) file$/, file);
 }
 
 /** Imports a run from the Movement screen, and leaves its summary open. */
 export async function importRun(page: Page, options?: GpxOptions): Promise<void> {
   await openImport(page);
-  await chooseFile(page, createGpxFile(options));
-  await getButton(page, 'Save run').click();
+  await chooseGpxFile(page, createGpxFile(options));
+  await pressButton(page, 'Save run');
 }

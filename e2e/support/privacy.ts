@@ -1,9 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export async function openPrivacy(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'You', exact: true }).click();
-  await page.getByRole('button', { name: /^Privacy/ }).click();
-}
+import { pressButton } from './screen';
 
 /** Answers the preview's stand-in for the biometric prompt. */
 export async function answerPrompt(page: Page, answer: 'Authenticate' | 'Cancel'): Promise<void> {
@@ -16,24 +12,13 @@ export async function turnOnAppLock(page: Page): Promise<void> {
   await answerPrompt(page, 'Authenticate');
 }
 
-/** The preview reads a hidden tab as the app's background state. */
-export async function setAppState(page: Page, state: 'active' | 'background'): Promise<void> {
-  await page.evaluate(
-    (value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    state === 'active' ? 'visible' : 'hidden',
-  );
-}
-
 export async function removePasscode(page: Page): Promise<void> {
   await page.evaluate(() => localStorage.setItem('authenticator/no-passcode', 'true'));
 }
 
 /** Starts on the Privacy screen. */
 export async function deleteAccount(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Delete account/ }).click();
+  await pressButton(page, /^Delete account/);
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
 }

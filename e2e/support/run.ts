@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { getButton } from './screen';
 import { signInAsNewMember } from './sign-in';
 
 /** The settings of app/dev/device/location.ts. */
@@ -22,8 +23,10 @@ export async function signInAsRunner(
   units: 'metric' | 'imperial' = 'metric',
 ): Promise<string> {
   await page.clock.install();
-  const profile = { name: 'Member', units };
-  const email = await signInAsNewMember(page, { modules: ['mood', 'movement'], profile });
+  const email = await signInAsNewMember(page, {
+    modules: ['mood', 'movement'],
+    profile: { units },
+  });
   await setLocationScenario(page, scenario);
   return email;
 }
@@ -41,7 +44,7 @@ export function advanceSeconds(page: Page, seconds: number): Promise<void> {
 export async function startRun(page: Page, seconds: number): Promise<void> {
   await page.getByRole('button', { name: 'Start run' }).click();
   await advanceSeconds(page, 3 + seconds);
-  await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Pause')).toBeVisible();
 }
 
 export async function holdStopButton(page: Page): Promise<void> {
