@@ -12,6 +12,7 @@ import {
 import {
   createProtectedAccount,
   EMPLOYER_CODE,
+  expireSession,
   fillRecoveryCode,
   openNewSignInLink,
   readDisplayedCode,
@@ -110,6 +111,18 @@ test('a protected account on a new phone', async ({ page }) => {
   await pressButton(page, 'Start again');
   await pressButton(page, "I can't get into my mailbox");
   await captureScreen(page, 'sign-in-lost-mailbox');
+});
+
+test('another account after an expired session', async ({ page, email }) => {
+  await signInAsNewMember(page);
+  await page.context().setOffline(true);
+  await saveJournal(page, 'Unsynced');
+  await expireSession(page);
+  await captureScreen(page, 'sign-in-session-expired');
+
+  await openNewSignInLink(page, email);
+  await expect(page.getByText('This is a different account')).toBeVisible();
+  await captureScreen(page, 'sign-in-account-switch');
 });
 
 test('an expired approval request', async ({ page }) => {

@@ -4,6 +4,7 @@ import { VisitReminders } from '@/screens/care/labs/components/VisitReminders';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { RestoringScreen } from '@/screens/onboarding/Restoring.screen';
 import { GoodbyeGate, PendingDeletionGate } from '@/screens/privacy/components/DeletionGates';
+import { AccountSwitchScreen } from '@/screens/sign-in/AccountSwitch.screen';
 import { useSignInLink } from '@/screens/sign-in/hooks/useSignInLink';
 import { SignInScreen } from '@/screens/sign-in/SignIn.screen';
 import { StoreUnavailableScreen } from '@/screens/sign-in/StoreUnavailable.screen';
@@ -30,6 +31,8 @@ export function SessionGate() {
           <SignInScreen link={link} reason={session.reason} previousEmail={session.email} />
         </GoodbyeGate>
       );
+    case 'switching':
+      return <AccountSwitchScreen {...session} />;
     case 'signed-in':
       return <AccountGate key={session.account.id} />;
   }

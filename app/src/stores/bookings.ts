@@ -9,7 +9,7 @@ import {
 import { isPast, mergeUpcoming } from '@/lib/labs/booking-state';
 import type { Booking } from '@/lib/labs/types';
 import { type ApiClient, getData } from '@/services/api/client';
-import { BOOKING_DRAFT } from '@/services/labs/booking-draft';
+import { BOOKING_DRAFT, hasChosenTests } from '@/services/labs/booking-draft';
 
 import { useIsAppActive } from './app-state';
 import { LAB_QUERY_KEY } from './lab';
@@ -123,5 +123,5 @@ export function useBookingMutation<Variables = void>(
 }
 
 export function useHasBookingDraft(): boolean {
-  return (useAccountValue(BOOKING_DRAFT)?.testIds.length ?? 0) > 0;
+  return hasChosenTests(useAccountValue(BOOKING_DRAFT));
 }

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Notice } from '../feedback/Notice';
 import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
-import type { UnsavedWork } from './useUnsavedWork';
+import type { UnsavedWorkStatus } from './useUnsavedWork';
 
-export function UnsavedWorkNotice({ warnings, isSyncing }: UnsavedWork) {
+export function UnsavedWorkNotice({ warnings, isSyncing }: UnsavedWorkStatus) {
   return (
     <>
       {isSyncing && <Notice icon={RefreshCw} message="Syncing your latest changes first…" />}

@@ -7,32 +7,23 @@ import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { useEffect } from 'react';
 
 import { formatCount } from '@/lib/numbers/format';
+import type { UnsavedWork } from '@/services/session/unsaved-work';
 import { useHasBookingDraft } from '@/stores/bookings';
 import { useHasUnsentText } from '@/stores/chat';
 import { useUnsavedDraftKey } from '@/stores/check-in-drafts';
 import { useHasActiveRun } from '@/stores/run';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
 
-export interface UnsavedWork {
+export interface UnsavedWorkStatus {
   warnings: { icon: LucideIcon; message: string }[];
   /** True while queued rows are being pushed. `warnings` then leaves them out. */
   isSyncing: boolean;
 }
 
-/** Starts a sync, and lists what exists only on this device and so is destroyed by a wipe. */
-export function useUnsavedWork(): UnsavedWork {
-  const syncService = useSyncService();
-  useEffect(() => void syncService.syncNow(), [syncService]);
-  const { phase, queuedCount, rejectedCount } = useSyncStatus();
-  const isSyncing = phase === 'syncing' && queuedCount > 0;
-  const unsyncedCount = rejectedCount + (isSyncing ? 0 : queuedCount);
-
-  const hasActiveRun = useHasActiveRun();
-  const hasJournalDraft = useUnsavedDraftKey() !== undefined;
-  const hasUnsentText = useHasUnsentText();
-  const hasBookingDraft = useHasBookingDraft();
-
-  const warnings = [
+export function listWarnings(unsavedWork: UnsavedWork): UnsavedWorkStatus['warnings'] {
+  const { unsyncedCount, hasActiveRun, hasJournalDraft, hasUnsentText, hasBookingDraft } =
+    unsavedWork;
+  return [
     unsyncedCount > 0 && {
       icon: CloudOff,
       message: `${formatCount(unsyncedCount, 'change has', 'changes have')} not synced yet and will be lost.`,
@@ -42,5 +33,21 @@ export function useUnsavedWork(): UnsavedWork {
     hasUnsentText && { icon: MessageCircle, message: 'Your unsent messages will be lost.' },
     hasBookingDraft && { icon: TestTubes, message: 'Your unfinished lab booking will be lost.' },
   ].filter((warning) => warning !== false);
+}
+
+/** Starts a sync, and follows the signed-in account's unsaved work. */
+export function useUnsavedWork(): UnsavedWorkStatus {
+  const syncService = useSyncService();
+  useEffect(() => void syncService.syncNow(), [syncService]);
+  const { phase, queuedCount, rejectedCount } = useSyncStatus();
+  const isSyncing = phase === 'syncing' && queuedCount > 0;
+
+  const warnings = listWarnings({
+    unsyncedCount: rejectedCount + (isSyncing ? 0 : queuedCount),
+    hasActiveRun: useHasActiveRun(),
+    hasJournalDraft: useUnsavedDraftKey() !== undefined,
+    hasUnsentText: useHasUnsentText(),
+    hasBookingDraft: useHasBookingDraft(),
+  });
   return { warnings, isSyncing };
 }

@@ -21,6 +21,10 @@ export interface OutgoingMessage extends UnsentText {
   failure: ApiErrorCode | null;
 }
 
+export function hasStoredUnsentText(values: ValueStore<'account'>): boolean {
+  return (values.get(UNSENT_TEXTS) ?? []).length > 0;
+}
+
 /** The texts that the server has not acknowledged, oldest first. They outlive a restart. */
 export class Outbox {
   readonly messages = createStore<readonly OutgoingMessage[]>(() => []);

@@ -27,3 +27,7 @@ const draftSchema = z.object({
 export type BookingDraft = z.infer<typeof draftSchema>;
 
 export const BOOKING_DRAFT = defineAccountValue('labs/draft', draftSchema);
+
+export function hasChosenTests(draft: BookingDraft | null): boolean {
+  return draft !== null && draft.testIds.length > 0;
+}

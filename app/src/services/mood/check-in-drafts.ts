@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type CheckInValues, checkInValuesSchema } from '@/lib/mood/check-in-form';
+import type { RecordStore } from '../records/record-store';
 import { StorageWriteError } from '../storage/errors';
 import { defineAccountValue, type ValueStore } from '../storage/value-store';
 
@@ -11,6 +12,16 @@ export const CHECK_IN_DRAFTS = defineAccountValue(
   'mood/check_in_drafts',
   z.record(z.string(), checkInValuesSchema),
 );
+
+/** Returns the key of the first draft whose entry is new or still exists, if there is one. */
+export function findUnsavedDraftKey(
+  records: RecordStore,
+  drafts: Record<string, CheckInValues> | null,
+): string | undefined {
+  return Object.keys(drafts ?? {}).find(
+    (key) => key === NEW_ENTRY_DRAFT_KEY || records.get('mood_entry', key),
+  );
+}
 
 /** Null `values` removes the draft. Returns false when the device refuses the write. */
 export function writeDraft(

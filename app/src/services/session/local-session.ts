@@ -18,12 +18,19 @@ import {
   type Credentials,
 } from './credentials';
 import { queueRevocation } from './revocation-queue';
+import { readUnsavedWork, type UnsavedWork } from './unsaved-work';
 
 const accountShape = z.object({ id: z.string(), email: z.string() });
 const CACHED_ACCOUNT = defineAccountValue(
   'session/account',
   z.custom<Account>((value) => accountShape.safeParse(value).success),
 );
+
+/** A sign-in to `newEmail` that would destroy the `unsavedWork` of an expired session. */
+export interface AccountSwitch {
+  newEmail: string;
+  unsavedWork: UnsavedWork;
+}
 
 export type Session =
   | { status: 'loading' }
@@ -36,6 +43,8 @@ export type Session =
       /** Set after this device requested the account's deletion: when the server removes it. */
       removalAt?: string;
     }
+  /** Nothing stored changes until `confirmSwitch`. */
+  | ({ status: 'switching' } & AccountSwitch)
   | { status: 'signed-in'; account: Account };
 
 export interface SessionState {
@@ -58,6 +67,7 @@ export class LocalSession {
   readonly state;
   credentials: Credentials | null = null;
   deviceId = '';
+  private heldSignIn: { account: Account; token: string } | null = null;
 
   constructor(private readonly options: LocalSessionOptions) {
     this.state = createStore<SessionState>(() => ({
@@ -83,8 +93,43 @@ export class LocalSession {
     }
   }
 
-  /** Keeps the stored records only if they belong to `account`. */
+  /** Signs in, or holds the sign-in while another account has unsaved work on this device. */
   async begin(account: Account, token: string): Promise<void> {
+    const unsavedWork = this.readOtherAccountWork(account);
+    if (!unsavedWork) return this.openAccount(account, token);
+    this.heldSignIn = { account, token };
+    this.publish({ status: 'switching', newEmail: account.email, unsavedWork });
+  }
+
+  async confirmSwitch(): Promise<void> {
+    if (!this.heldSignIn) return;
+    await this.openAccount(this.heldSignIn.account, this.heldSignIn.token);
+    this.heldSignIn = null;
+  }
+
+  /** Returns to the stored session, and queues the held one for revocation. */
+  async cancelSwitch(): Promise<void> {
+    if (!this.heldSignIn) return;
+    await queueRevocation(this.options.device.secureStore, this.heldSignIn.token);
+    this.heldSignIn = null;
+    await this.restore();
+  }
+
+  private readOtherAccountWork(account: Account): UnsavedWork | null {
+    const { credentials, deviceId } = this;
+    if (!credentials || credentials.accountId === account.id) return null;
+    const { device, syncApi: api, getDeviceTime } = this.options;
+    const storage = openAccountStorage(device.storage, credentials.storeKey);
+    const services = createAccountServices({ storage, api, device, deviceId, getDeviceTime });
+    try {
+      return readUnsavedWork(services);
+    } finally {
+      services.close();
+    }
+  }
+
+  /** Keeps the stored records only if they belong to `account`. */
+  private async openAccount(account: Account, token: string): Promise<void> {
     const { secureStore, storage, random } = this.options.device;
     const keptKey = this.credentials?.accountId === account.id ? this.credentials.storeKey : null;
     if (keptKey === null) {

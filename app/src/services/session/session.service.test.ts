@@ -9,6 +9,9 @@ import {
   createScriptedApi,
 } from '../../../test/scripted-api';
 import { storeSession } from '../../../test/stored-session';
+import { getChatDraftKey } from '../chat/drafts';
+import { BOOKING_DRAFT } from '../labs/booking-draft';
+import { createRunLog } from '../run/run-log';
 import { defineAccountValue } from '../storage/value-store';
 import { accessAccountValues } from './account-storage';
 import { createSessionService } from './session.service';
@@ -17,6 +20,8 @@ const ACCOUNT = createAccount();
 const OTHER_ACCOUNT = createAccount({ id: 'other-id', email: 'other@example.com' });
 const SIGNED_OUT = { status: 'signed-out', reason: null, email: null };
 const DRAFT = defineAccountValue('draft', z.string());
+const DRAFT_WITH_TEST = { testIds: ['test-id'], contact: null, slot: null, attempt: null };
+const RUN_START = { workoutId: 'workout-id', startTime: 0, utcOffsetMinutes: 0 };
 
 let device;
 let server;
@@ -222,16 +227,79 @@ describe('a refused token', () => {
       email: 'member@example.com',
     });
   });
+});
 
-  it('wipes an expired account when another signs in', async () => {
-    await storeUnsyncedJournal();
+describe("another account's sign-in after the session expired", () => {
+  async function switchAccounts(storeExpiringSession = storeUnsyncedJournal) {
+    await storeExpiringSession();
     refuseStoredToken('session_expired');
     const app = await launchApp();
-
     await signInAs(app, OTHER_ACCOUNT);
+    return app;
+  }
 
+  it('completes at once when nothing is unsaved', async () => {
+    const app = await switchAccounts(() => storeSession(device));
+
+    expect(app.getSession()).toEqual({ status: 'signed-in', account: OTHER_ACCOUNT });
+  });
+
+  it('waits for a confirmation, and counts the unsynced rows', async () => {
+    expect((await switchAccounts()).getSession()).toMatchObject({
+      status: 'switching',
+      newEmail: 'other@example.com',
+      unsavedWork: { unsyncedCount: 1 },
+    });
+  });
+
+  it.each([
+    ['hasActiveRun', (values) => createRunLog(values, RUN_START)],
+    ['hasUnsentText', (values) => values.set(getChatDraftKey('thread-id'), 'text')],
+    ['hasBookingDraft', (values) => values.set(BOOKING_DRAFT, DRAFT_WITH_TEST)],
+  ])('waits for a confirmation when %s', async (field, writeValue) => {
+    const app = await switchAccounts(() =>
+      storeSession(device, ACCOUNT, ({ values }) => writeValue(values)),
+    );
+
+    expect(app.getSession().unsavedWork).toMatchObject({ [field]: true });
+  });
+
+  it('wipes the expired account once confirmed', async () => {
+    const app = await switchAccounts();
+
+    await app.confirmAccountSwitch();
+    await flushRequests();
+
+    expect(app.getSession().account).toEqual(OTHER_ACCOUNT);
     expect(app.getServices().records.listAll('mood_entry')).toEqual([]);
     expect(listPushedChanges('new-token')).toEqual([]);
+  });
+
+  it('keeps the queue when cancelled', async () => {
+    const app = await switchAccounts();
+
+    await app.cancelAccountSwitch();
+    await signInAs(app, ACCOUNT);
+
+    expect(listPushedChanges('new-token')).toMatchObject([{ data: { journal: 'MARKER' } }]);
+  });
+
+  it('revokes only the new session when cancelled', async () => {
+    server.setHandler('POST /auth/sign-out', () => undefined);
+    const app = await switchAccounts();
+
+    await app.cancelAccountSwitch();
+    await flushRequests();
+
+    expect(server.listRequests('POST /auth/sign-out')).toMatchObject([{ token: 'new-token' }]);
+  });
+
+  it('keeps the queue when the app closes without an answer', async () => {
+    (await switchAccounts()).stop();
+
+    await signInAs(await launchApp(), ACCOUNT);
+
+    expect(listPushedChanges('new-token')).toMatchObject([{ data: { journal: 'MARKER' } }]);
   });
 });
 

@@ -38,6 +38,10 @@ export interface SessionService {
   pollApproval(approvalToken: string): Promise<PendingApproval>;
   /** Completes the address change of a member who lost the mailbox, and signs in. */
   confirmRecovery(confirmation: Omit<Schemas['RecoveryConfirmation'], 'device'>): Promise<void>;
+  /** Completes a sign-in in the status `switching`, which destroys the previous account's store. */
+  confirmAccountSwitch(): Promise<void>;
+  /** Abandons that sign-in, and keeps the store. */
+  cancelAccountSwitch(): Promise<void>;
   /** Publishes an account that a route returned. */
   updateAccount(account: Account): void;
   refreshAccount(): Promise<void>;
@@ -119,8 +123,9 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
       if (getStatus() === 'signed-in') return;
       if (getStatus() === 'unavailable') throw new Error('The stored session cannot be read');
       const { account, session_token } = await requestSignIn();
+      await local.cancelSwitch();
       await local.begin(account, session_token);
-      if (recoveryCode) {
+      if (recoveryCode && getStatus() === 'signed-in') {
         saveKnownRecoveryCode(local.state.getState().accountServices.values, recoveryCode);
       }
       await clearPendingApproval(device.secureStore);
@@ -209,6 +214,14 @@ export function createSessionService(options: SessionServiceOptions): SessionSer
         const body = { ...confirmation, device: getDeviceIdentity() };
         return getData(api.POST('/auth/recovery/confirm', { body }));
       }, confirmation.recovery_code),
+    async confirmAccountSwitch() {
+      await runTransition(() => local.confirmSwitch());
+      void revokeQueuedTokens();
+    },
+    async cancelAccountSwitch() {
+      await runTransition(() => local.cancelSwitch());
+      void revokeQueuedTokens();
+    },
     updateAccount: (account) => local.updateAccount(account),
     refreshAccount,
     async signOut() {

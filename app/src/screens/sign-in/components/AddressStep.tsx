@@ -28,7 +28,7 @@ type AddressValues = z.infer<typeof addressSchema>;
 
 const REASON_MESSAGES = {
   expired:
-    'Sign in again to keep syncing. Your entries are still on this phone, until a different account signs in.',
+    'Sign in again to keep syncing. Your entries are still on this phone. If you changed your address, use the new one.',
   revoked: 'This phone was signed out, and your records were removed from it.',
 };
 

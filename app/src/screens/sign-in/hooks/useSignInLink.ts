@@ -31,10 +31,10 @@ export function useSignInLink(): SignInLinkState {
   }, [links, mutate]);
 
   // A link's error would otherwise reappear after a sign-in by another way and a sign-out.
-  const isSignedIn = useSession().status === 'signed-in';
+  const { status } = useSession();
   useEffect(() => {
-    if (isSignedIn) reset();
-  }, [isSignedIn, reset]);
+    if (status === 'signed-in' || status === 'switching') reset();
+  }, [status, reset]);
 
   return {
     token: variables,
