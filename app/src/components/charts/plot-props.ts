@@ -8,6 +8,8 @@ export const BARE_PLOT_PROPS = {
   yAxisExtraHeight: 10,
   endSpacing: 0,
   disableScroll: true,
+  // A line chart runs its reveal timers on the JS thread for 4 seconds, even without `isAnimated`.
+  animationDuration: 1,
 };
 
 /** Moves the plot up by `yAxisExtraHeight`, the room for a point on the top rule. */
