@@ -45,6 +45,7 @@ export function SheetLayout({
 }: SheetLayoutProps) {
   const navigation = useNavigation();
   const sheetRef = useRef<BottomSheet>(null);
+  const hasOpenedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -64,7 +65,8 @@ export function SheetLayout({
         aria-hidden
         tabIndex={-1}
         className="absolute inset-0 bg-backdrop"
-        onPress={closeSheet}
+        // The second tap of a double tap on the opening button lands here.
+        onPress={() => hasOpenedRef.current && closeSheet()}
       />
       <IsOnSurfaceContext value>
         <FooterContext
@@ -90,6 +92,7 @@ export function SheetLayout({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={footer ? SheetFooter : undefined}
+            onChange={() => (hasOpenedRef.current = true)}
             onClose={closeSheet}
           >
             <BottomSheetScrollView
