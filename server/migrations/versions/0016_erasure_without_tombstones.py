@@ -27,15 +27,11 @@ ENTITY_TABLE_NAMES = [
 
 
 def delete_erasure_tombstones(module: str, table_name: str) -> None:
-    # An erasure stamped a tombstone 1 ms after its row, which could be 5 minutes ahead. Later ones
-    # are single deletions that a device may not have pulled, except for refused step backfills.
-    is_from_erasure = (
-        "true" if table_name == "step_days" else "updated_at <= erased_at + interval '300.001 s'"
-    )
+    # A device drops its rows up to erased_at. It needs the tombstone to drop a later row.
     op.execute(f"""
         DELETE FROM {table_name} USING module_erasures
         WHERE module_erasures.user_id = {table_name}.user_id AND module = '{module}'
-            AND is_deleted AND {is_from_erasure}
+            AND is_deleted AND updated_at <= erased_at
     """)
 
 

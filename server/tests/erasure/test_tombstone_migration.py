@@ -27,27 +27,32 @@ async def fetch_rows(database_url, query):
     return rows
 
 
-async def test_only_the_tombstones_of_the_erasure_are_deleted_and_leave_no_gap():
+async def migrate_tombstones(cycle_tombstones):
+    """Return the id and sequence of each remaining row. Sequence 1 belongs to another module."""
     rows_by_table = {
         "accounts": RELEASE["tables"]["accounts"],
-        "sync_counters": [{"user_id": USER_ID, "last_sequence": 4}],
+        "sync_counters": [{"user_id": USER_ID, "last_sequence": 2}],
         "module_erasures": [{"user_id": USER_ID, "module": "cycle", "erased_at": ERASED_AT}],
         "water_goals": [create_tombstone("2026-01-01", 1, "2026-01-02T10:00:00Z")],
-        "cycle_days": [
-            create_tombstone("2026-02-03", 2, ERASED_AT),
-            create_tombstone("2026-02-04", 3, "2026-03-01T10:05:00.001Z"),
-            create_tombstone("2026-04-01", 4, "2026-04-02T10:00:00Z"),
-        ],
+        "cycle_days": cycle_tombstones,
     }
     async with create_temporary_database("dayleaf_test", "0014") as url:
         await insert_rows(url, rows_by_table)
-
         await asyncio.to_thread(command.upgrade, create_alembic_config(url), "0016")
-
-        rows = await fetch_rows(
+        return await fetch_rows(
             url,
             "SELECT id, sequence FROM water_goals UNION SELECT id, sequence FROM cycle_days"
             " ORDER BY sequence",
         )
 
-    assert rows == [("2026-01-01", 3), ("2026-04-01", 4)]
+
+async def test_a_tombstone_that_the_cutoff_covers_is_deleted_and_leaves_no_gap():
+    rows = await migrate_tombstones([create_tombstone("2026-02-03", 2, ERASED_AT)])
+
+    assert rows == [("2026-01-01", 2)]
+
+
+async def test_a_tombstone_after_the_cutoff_is_kept_for_the_devices_that_hold_its_row():
+    rows = await migrate_tombstones([create_tombstone("2026-02-03", 2, "2026-03-01T10:00:01Z")])
+
+    assert rows == [("2026-01-01", 1), ("2026-02-03", 2)]
