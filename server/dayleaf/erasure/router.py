@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from dayleaf.accounts.schemas import Account
 from dayleaf.accounts.service import describe_account, lock_account
-from dayleaf.auth.caller import CallerTransaction, CurrentMember
+from dayleaf.auth.caller import CallerTransaction, CurrentCaller, CurrentMember
 from dayleaf.dependencies import MasterCipher
 from dayleaf.erasure.accounts import request_deletion
 from dayleaf.erasure.modules import erase_module
@@ -14,13 +14,14 @@ router = APIRouter(prefix="/account", tags=["privacy"])
 @router.post("/erase")
 async def erase_module_records(
     body: ModuleErasureRequest,
-    member: CurrentMember,
+    caller: CurrentCaller,
     session: CallerTransaction,
     master_cipher: MasterCipher,
 ) -> ModuleErasureResult:
     """Erase one module's records. Every device receives the erasure at its next sync."""
+    # Staff may call it, because a former member's device repeats its erasures after a restore.
     erased_count = await erase_module(
-        session, master_cipher, member.user_id, body.module, body.erased_at
+        session, master_cipher, caller.user_id, body.module, body.erased_at
     )
     return ModuleErasureResult(erased_count=erased_count)
 

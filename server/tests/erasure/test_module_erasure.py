@@ -1,7 +1,9 @@
 import pytest
 from sqlalchemy import select
 
+from dayleaf.accounts.models import Role
 from dayleaf.entities import ENTITIES, ENTITIES_BY_MODULE, ENTITIES_BY_NAME
+from dayleaf.sync.reader import MAX_PAGE_ROWS
 from tests.sync.helpers import (
     EARLIER,
     LATER,
@@ -82,6 +84,30 @@ async def test_a_cursor_from_before_the_erasure_misses_no_remaining_row(member, 
     assert list(await pull_data(second_device, cursor)) == [get_key(unpulled)]
 
 
+async def test_an_erasure_between_two_pages_of_a_pull_skips_no_row(member, second_device):
+    await push_changes(member, create_cycle_change())
+    await push_changes(member, *(create_mood_change() for _ in range(MAX_PAGE_ROWS)))
+    await push_changes(member, create_mood_change())
+    await push_changes(member, create_cycle_change("2026-02-04"))
+    first_page = await post_sync(second_device)
+
+    await erase_module(member, "cycle")
+
+    later_data = await pull_data(second_device, first_page["cursor"])
+    pulled_keys = {*map(get_key, first_page["changes"]), *later_data}
+    assert pulled_keys >= set(await pull_data(member))
+
+
+async def test_a_push_after_an_erasure_still_pulls_a_renumbered_row(member, second_device):
+    unpulled = create_mood_change()
+    await push_changes(member, unpulled, create_cycle_change())
+    await erase_module(member, "cycle")
+
+    reply = await post_sync(second_device, [create_mood_change()])
+
+    assert [get_key(change) for change in reply["changes"]] == [get_key(unpulled)]
+
+
 async def test_an_idle_sync_lists_the_erasure(member, second_device):
     cursor = (await post_sync(second_device, [create_cycle_change()]))["cursor"]
 
@@ -142,6 +168,15 @@ async def test_a_repeated_erasure_does_not_move_the_cutoff_back(member):
     await erase_module(member, erased_at=EARLIER)
 
     assert (await post_sync(member))["erasures"][0]["erased_at"] == ERASURE_TIME
+
+
+async def test_a_member_who_became_staff_can_repeat_an_erasure(create_caller):
+    professional = await create_caller(role=Role.PROFESSIONAL)
+    await push_changes(professional, create_mood_change())
+
+    await erase_module(professional, erased_at=STAMP)
+
+    assert await pull_data(professional) == {}
 
 
 async def test_a_repeated_erasure_in_the_future_is_refused(member):
