@@ -112,6 +112,14 @@ describe('erasing a module', () => {
     expect(JSON.stringify(app.server.listRequests('POST /sync'))).not.toContain('MARKER');
   });
 
+  it("pushes no tombstone, because an imported row's id is derived from its time", async () => {
+    saveJournal();
+
+    await eraseMood();
+
+    expect(app.server.listRequests('POST /sync').flatMap(({ body }) => body.changes)).toEqual([]);
+  });
+
   it('removes a rejected row', async () => {
     const rejection = { status: 'rejected', code: 'invalid_data', message: null };
     app.server.setHandler('POST /sync', ({ body }) =>

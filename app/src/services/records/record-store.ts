@@ -55,7 +55,7 @@ export interface RecordStore {
   ): void;
   remove(entity: EntityName, id: string): void;
   removeMany(entity: EntityName, ids: readonly string[]): void;
-  /** Deletes the rows whose content the server may not hold: queued, rejected and corrupt ones. */
+  /** Removes the queued, rejected and corrupt rows without tombstones. Call it after an erasure. */
   removeUnsynced(entity: EntityName): void;
   listRejected(): readonly RejectedRecord[];
   retryRejected(entity: EntityName, id: string): void;
@@ -147,7 +147,7 @@ export function createRecordStore(tables: readonly RowTable[], clock: SyncClock)
 
   function removeUnsynced(entity: EntityName) {
     const { table } = getEntity(entity);
-    removeMany(entity, [...table.getPendingVersions().keys()]);
+    table.removeRows([...table.getPendingVersions().keys()]);
     table.removeQuarantinedRows();
   }
 
