@@ -21,6 +21,7 @@ export function createSyncFixture() {
   return {
     ...restart(),
     device,
+    server,
     restart,
     /** Scripts the next replies in order. Later ones apply every change. */
     queueReplies: (...nextScripts: ReplyScript[]) => void scripts.push(...nextScripts),

@@ -1,5 +1,5 @@
 import { createMoodEntry } from '../../../test/mood-entry';
-import { createPulledMood, createSyncFixture } from '../../../test/sync-fixture';
+import { createPulledMood, createSyncFixture, dropConnection } from '../../../test/sync-fixture';
 import type { Erasure } from '../api/types';
 
 const EARLIER = '2026-03-10T09:00:00.000Z';
@@ -34,6 +34,8 @@ async function syncAfterRestore() {
   await syncWithReply(replyAfterRestore);
 }
 
+const saveCheck = () =>
+  fixture.records.save('habit_check', 'h:2026-03-10', { habit_id: 'h', date: '2026-03-10' });
 const listMoodIds = () => fixture.records.listAll('mood_entry').map(({ id }) => id);
 
 describe('a pulled erasure', () => {
@@ -61,6 +63,35 @@ describe('a pulled erasure', () => {
     await syncAfterRestore();
 
     expect(fixture.listErasureRequests()).toEqual([{ module: 'mood', erased_at: ERASED_AT }]);
+  });
+
+  it('is repeated again after its request failed', async () => {
+    await syncWithReply(() => ({ erasures: [MOOD_ERASURE] }));
+    fixture.server.setHandler('POST /account/erase', dropConnection);
+    await syncWithReply(() => ({ database_epoch: 1 }));
+
+    await syncWithReply(() => ({ database_epoch: 1 }));
+
+    expect(fixture.listErasureRequests()).toHaveLength(2);
+  });
+
+  it('pushes the later rows again, because the server deletes a child with its parent', async () => {
+    saveCheck();
+    await fixture.sync.syncNow();
+
+    await syncWithReply(() => ({ erasures: [HABITS_ERASURE] }));
+
+    expect(fixture.listRequests()[2]?.changes).toEqual(fixture.listRequests()[0]?.changes);
+  });
+
+  it('removes a later row that was rejected for its erased parent', async () => {
+    saveCheck();
+    await syncWithReply(() => ({ results: [PARENT_MISSING] }));
+
+    fixture.queueReplies(() => ({ erasures: [HABITS_ERASURE] }));
+    await syncWithReply(() => ({ results: [PARENT_MISSING] }));
+
+    expect(fixture.records.listAll('habit_check')).toEqual([]);
   });
 
   it('precedes the next edit, even on a clock that was set back', async () => {
@@ -98,7 +129,7 @@ describe('a pushed row', () => {
     ['is removed when its parent was erased', [HABITS_ERASURE], 0],
     ['stays rejected when its parent is missing for another reason', [], 1],
   ])('%s', async (_name, erasures, expectedCount) => {
-    fixture.records.save('habit_check', 'h:2026-03-10', { habit_id: 'h', date: '2026-03-10' });
+    saveCheck();
 
     await syncWithReply(() => ({ erasures, results: [PARENT_MISSING] }));
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ApiClient } from '../api/client';
 import type { ErasableModuleId, Erasure } from '../api/types';
-import type { RowTable } from '../records/row-table';
+import type { RowTable, RowWrite } from '../records/row-table';
 import { defineAccountValue, type ValueStore } from '../storage/value-store';
 
 /** The latest erasure of each module that this device has applied. */
@@ -33,6 +33,17 @@ function removeErasedRows(table: RowTable, erasedAt: number): void {
   table.removeQuarantinedRows();
 }
 
+/** The server may not hold a row stamped after the cutoff, such as the child of an erased parent. */
+function requeueRemainingRows(table: RowTable): void {
+  table.requeueSyncedRows();
+  const writes = new Map<string, RowWrite>();
+  for (const [id, { rejectionCode, ...version }] of table.getPendingVersions()) {
+    if (rejectionCode !== 'parent_missing') continue;
+    writes.set(id, { version: { ...version, state: 'queued' } });
+  }
+  table.writeRows(writes);
+}
+
 /** Removes the synced rows, queued edits and tombstones that a new erasure covers. */
 export function applyErasures(
   tables: readonly RowTable[],
@@ -43,9 +54,10 @@ export function applyErasures(
     const applied = listAppliedErasures(values);
     const previous = applied.find(({ module }) => module === erasure.module);
     if (previous && previous.erased_at >= erasure.erased_at) continue;
-    tables
-      .filter(({ entity }) => erasure.entities.includes(entity))
-      .forEach((table) => removeErasedRows(table, Date.parse(erasure.erased_at)));
+    for (const table of tables.filter(({ entity }) => erasure.entities.includes(entity))) {
+      removeErasedRows(table, Date.parse(erasure.erased_at));
+      requeueRemainingRows(table);
+    }
     // Stored last, so that a crash repeats the removal.
     values.set(APPLIED_ERASURES, [...applied.filter((other) => other !== previous), erasure]);
   }
