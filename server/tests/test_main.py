@@ -5,15 +5,15 @@ from tests.test_settings import ENVIRONMENT
 
 
 @pytest.fixture
-def create_app_with(monkeypatch, capture_logs):
+def create_configured_app(monkeypatch, capture_logs):
     capture_logs()
 
-    def create(**overrides):
+    def create_with_overrides(**overrides):
         for name, value in (ENVIRONMENT | overrides).items():
             monkeypatch.setenv(name, value)
         return create_production_app()
 
-    return create
+    return create_with_overrides
 
 
 class ExamplePaymentGateway:
@@ -22,14 +22,14 @@ class ExamplePaymentGateway:
     async def parse_payment_event(self, body, headers): ...
 
 
-def test_production_has_no_gateway_by_default(create_app_with):
-    state = create_app_with().state
+def test_production_has_no_gateway_by_default(create_configured_app):
+    state = create_configured_app().state
 
     assert (state.payment_gateway, state.push_dispatcher.gateway) == (None, None)
 
 
-def test_production_loads_the_gateways_that_its_settings_name(create_app_with):
-    state = create_app_with(
+def test_production_loads_the_gateways_that_its_settings_name(create_configured_app):
+    state = create_configured_app(
         PAYMENT_GATEWAY="tests.test_main:ExamplePaymentGateway",
         PUSH_GATEWAY="tests.fixtures.push:RecordingPushGateway",
     ).state
@@ -40,6 +40,6 @@ def test_production_loads_the_gateways_that_its_settings_name(create_app_with):
 
 @pytest.mark.parametrize("name", ["PAYMENT_GATEWAY", "PUSH_GATEWAY"])
 @pytest.mark.parametrize("value", ["missing_package:Gateway", "builtins:object"])
-def test_a_name_that_is_no_gateway_stops_the_start(create_app_with, name, value):
+def test_a_name_that_is_no_gateway_fails_startup(create_configured_app, name, value):
     with pytest.raises(SystemExit, match=name):
-        create_app_with(**{name: value})
+        create_configured_app(**{name: value})

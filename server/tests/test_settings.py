@@ -17,31 +17,31 @@ ENVIRONMENT = {
 
 
 @pytest.fixture
-def load_with(monkeypatch):
-    def load(**overrides):
+def load_test_settings(monkeypatch):
+    def load_with_overrides(**overrides):
         for name, value in (ENVIRONMENT | overrides).items():
             monkeypatch.setenv(name, value)
         return load_settings(ProductionSettings)
 
-    return load
+    return load_with_overrides
 
 
-def test_the_public_url_loses_its_trailing_slash(load_with):
-    assert load_with().public_url == "https://dayleaf.example.com"
+def test_the_public_url_loses_its_trailing_slash(load_test_settings):
+    assert load_test_settings().public_url == "https://dayleaf.example.com"
 
 
-def test_certificate_fingerprints_are_comma_separated(load_with):
+def test_certificate_fingerprints_are_comma_separated(load_test_settings):
     first, second = ":".join(["AB"] * 32), ":".join(["CD"] * 32)
 
-    settings = load_with(ANDROID_CERTIFICATE_FINGERPRINTS=f"{first}, {second}")
+    settings = load_test_settings(ANDROID_CERTIFICATE_FINGERPRINTS=f"{first}, {second}")
 
     assert settings.android_certificate_fingerprints == [first, second]
 
 
 @pytest.mark.parametrize("name", ENVIRONMENT)
-def test_a_missing_variable_is_named(load_with, name):
+def test_a_missing_variable_is_named(load_test_settings, name):
     with pytest.raises(SystemExit, match=f"^{name}: Field required$"):
-        load_with(**{name: ""})
+        load_test_settings(**{name: ""})
 
 
 @pytest.mark.parametrize(
@@ -60,13 +60,13 @@ def test_a_missing_variable_is_named(load_with, name):
         ("SMTP_USERNAME", "user-without-a-credential"),
     ],
 )
-def test_an_invalid_value_is_named_but_not_printed(load_with, name, value):
+def test_an_invalid_value_is_named_but_not_printed(load_test_settings, name, value):
     with pytest.raises(SystemExit, match=name) as exit_info:
-        load_with(**{name: value})
+        load_test_settings(**{name: value})
 
     assert value not in str(exit_info.value)
 
 
-def test_cleartext_smtp_to_another_host_is_refused(load_with):
+def test_cleartext_smtp_to_another_host_is_refused(load_test_settings):
     with pytest.raises(SystemExit, match="loopback"):
-        load_with(SMTP_SECURITY="none")
+        load_test_settings(SMTP_SECURITY="none")

@@ -37,7 +37,7 @@ async def test_the_link_is_https_with_a_32_byte_token_in_the_fragment(request_ma
     assert mail.code in mail.html
 
 
-async def test_an_address_with_spaces_and_capitals_is_the_clean_address(client, request_mail):
+async def test_an_address_with_spaces_and_capitals_is_normalized(client, request_mail):
     mail = await request_mail(" Name@Example.com ")
 
     response = await verify(client, email=" NAME@example.com", code=mail.code)
@@ -46,7 +46,7 @@ async def test_an_address_with_spaces_and_capitals_is_the_clean_address(client, 
     assert response.json()["account"]["email"] == EMAIL
 
 
-async def test_a_scanners_head_and_get_do_not_spend_the_link(client, request_mail):
+async def test_a_scanners_head_and_get_do_not_consume_the_link(client, request_mail):
     mail = await request_mail()
     scans = [await client.head(mail.link), await client.get(mail.link)]
 
@@ -58,7 +58,7 @@ async def test_a_scanners_head_and_get_do_not_spend_the_link(client, request_mai
     assert get_error(second) == (400, "link_invalid")
 
 
-async def test_concurrent_posts_spend_a_link_once(client, request_mail):
+async def test_concurrent_posts_consume_a_link_once(client, request_mail):
     mail = await request_mail()
 
     responses = await asyncio.gather(*(verify(client, token=mail.token) for _ in range(4)))
@@ -83,7 +83,7 @@ async def test_an_expired_code_is_refused(client, request_mail, advance_clock):
     assert get_error(await verify(client, email=EMAIL, code=mail.code)) == (400, "code_invalid")
 
 
-async def test_using_the_code_spends_the_link(client, request_mail):
+async def test_using_the_code_consumes_the_link(client, request_mail):
     mail = await request_mail()
     await verify(client, email=EMAIL, code=mail.code)
 
@@ -127,10 +127,14 @@ async def test_twenty_wrong_codes_block_new_codes_but_not_the_link(client, reque
 
 
 async def test_known_and_unknown_addresses_are_answered_alike(client, member, outbox):
-    known = await client.post("/auth/link", json={"email": member.email})
-    unknown = await client.post("/auth/link", json={"email": EMAIL})
+    known_address_response = await client.post("/auth/link", json={"email": member.email})
+    unknown_address_response = await client.post("/auth/link", json={"email": EMAIL})
 
-    assert (known.status_code, known.headers, known.content) == (204, unknown.headers, b"")
+    assert (
+        known_address_response.status_code,
+        known_address_response.headers,
+        known_address_response.content,
+    ) == (204, unknown_address_response.headers, b"")
     texts = {
         mail.text.replace(mail.link, "").replace(mail.code, "") for mail in outbox.list_mails()
     }

@@ -36,7 +36,7 @@ def test_a_master_key_must_be_32_bytes_in_base64(master_key):
         create_dev_settings(master_key=master_key)
 
 
-async def test_a_wrong_master_key_stops_the_start(member, new_key_app):
+async def test_a_wrong_master_key_fails_startup(member, new_key_app):
     await push_changes(member, create_mood_change())
 
     with pytest.raises(WrongMasterKeyError):

@@ -76,12 +76,12 @@ async def test_no_gap_in_the_sequences_shows_when_an_erased_row_was_written(app,
 
 async def test_a_cursor_from_before_the_erasure_misses_no_remaining_row(member, second_device):
     cursor = (await post_sync(second_device, [create_cycle_change()]))["cursor"]
-    unpulled = create_mood_change()
-    await push_changes(member, unpulled, create_cycle_change("2026-02-04"))
+    unpulled_change = create_mood_change()
+    await push_changes(member, unpulled_change, create_cycle_change("2026-02-04"))
 
     await erase_module(member, "cycle")
 
-    assert list(await pull_data(second_device, cursor)) == [get_key(unpulled)]
+    assert list(await pull_data(second_device, cursor)) == [get_key(unpulled_change)]
 
 
 async def test_an_erasure_between_two_pages_of_a_pull_skips_no_row(member, second_device):
@@ -99,13 +99,13 @@ async def test_an_erasure_between_two_pages_of_a_pull_skips_no_row(member, secon
 
 
 async def test_a_push_after_an_erasure_still_pulls_a_renumbered_row(member, second_device):
-    unpulled = create_mood_change()
-    await push_changes(member, unpulled, create_cycle_change())
+    unpulled_change = create_mood_change()
+    await push_changes(member, unpulled_change, create_cycle_change())
     await erase_module(member, "cycle")
 
     reply = await post_sync(second_device, [create_mood_change()])
 
-    assert [get_key(change) for change in reply["changes"]] == [get_key(unpulled)]
+    assert [get_key(change) for change in reply["changes"]] == [get_key(unpulled_change)]
 
 
 async def test_an_idle_sync_lists_the_erasure(member, second_device):
@@ -154,12 +154,12 @@ async def test_the_cutoff_covers_a_row_stamped_ahead(member):
 
 
 async def test_a_repeated_erasure_deletes_only_the_rows_up_to_its_time(member):
-    kept = create_mood_change(updated_at=STAMP)
-    await push_changes(member, create_mood_change(updated_at=EARLIER), kept)
+    later_change = create_mood_change(updated_at=STAMP)
+    await push_changes(member, create_mood_change(updated_at=EARLIER), later_change)
 
     await erase_module(member, erased_at=EARLIER)
 
-    assert list(await pull_data(member)) == [get_key(kept)]
+    assert list(await pull_data(member)) == [get_key(later_change)]
 
 
 async def test_a_repeated_erasure_does_not_move_the_cutoff_back(member):

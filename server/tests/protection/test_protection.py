@@ -76,13 +76,13 @@ async def test_the_link_survives_a_missing_and_a_wrong_recovery_code(client, mem
     recovery_code = await save_recovery_code(member)
     token = (await request_mail(member.email)).token
 
-    missing = await verify(client, token=token)
-    wrong = await verify(client, token=token, recovery_code="WRONG")
-    correct = await verify(client, token=token, recovery_code=recovery_code)
+    missing_code_response = await verify(client, token=token)
+    wrong_code_response = await verify(client, token=token, recovery_code="WRONG")
+    correct_code_response = await verify(client, token=token, recovery_code=recovery_code)
 
-    assert get_error(missing) == APPROVAL_REQUIRED
-    assert get_error(wrong) == RECOVERY_CODE_INVALID
-    assert correct.status_code == 200
+    assert get_error(missing_code_response) == APPROVAL_REQUIRED
+    assert get_error(wrong_code_response) == RECOVERY_CODE_INVALID
+    assert correct_code_response.status_code == 200
 
 
 @pytest.mark.parametrize("recovery_code", ["-", "WRONG"])
@@ -103,10 +103,10 @@ async def test_an_unconfirmed_code_does_not_turn_protection_on(member):
 async def test_an_unconfirmed_code_does_not_replace_the_saved_one(member):
     saved_code = await save_recovery_code(member)
 
-    issued = (await member.client.post("/account/recovery-code")).json()
+    code_reply = (await member.client.post("/account/recovery-code")).json()
 
     assert (await check_code(member, saved_code)).status_code == 204
-    assert get_error(await check_code(member, issued["recovery_code"])) == RECOVERY_CODE_INVALID
+    assert get_error(await check_code(member, code_reply["recovery_code"])) == RECOVERY_CODE_INVALID
 
 
 async def test_a_confirmed_code_replaces_the_previous_one(member):
@@ -152,16 +152,18 @@ async def test_wrong_checks_are_rate_limited(member):
     assert get_error(await check_code(member, recovery_code)) == (429, "rate_limited")
 
 
-async def test_wrong_codes_block_the_guesser_but_not_the_member(app, client, member, request_mail):
+async def test_wrong_codes_block_the_guessing_client_but_not_the_member(
+    app, client, member, request_mail
+):
     recovery_code = await save_recovery_code(member)
     token = (await request_mail(member.email)).token
-    guesser = create_client(app, client_ip="192.0.2.1")
+    guessing_client = create_client(app, client_ip="192.0.2.1")
     for _ in range(10):
-        await verify(guesser, token=token, recovery_code="WRONG")
+        await verify(guessing_client, token=token, recovery_code="WRONG")
 
-    blocked = await verify(guesser, token=token, recovery_code=recovery_code)
+    blocked_response = await verify(guessing_client, token=token, recovery_code=recovery_code)
 
-    assert get_error(blocked) == (429, "rate_limited")
+    assert get_error(blocked_response) == (429, "rate_limited")
     assert (await verify(client, token=token, recovery_code=recovery_code)).status_code == 200
 
 

@@ -41,13 +41,13 @@ def test_the_example_row_has_every_field(entity):
 
 
 def test_a_parent_is_registered_before_its_children():
-    misplaced_names = [
+    out_of_order_names = [
         entity.name
         for index, entity in enumerate(ENTITIES)
         if entity.parent and entity.parent.entity not in ENTITIES[:index]
     ]
 
-    assert misplaced_names == []
+    assert out_of_order_names == []
 
 
 async def test_rows_are_pulled_as_pushed_in_any_order(member, second_device):

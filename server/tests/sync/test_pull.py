@@ -142,9 +142,9 @@ async def test_a_superseded_change_returns_the_winner_behind_the_cursor(member):
 async def test_winners_beyond_the_byte_limit_follow_in_the_next_page(member):
     winners = [create_mood_change(journal=LARGE_JOURNAL) for _ in range(15)]
     cursor = (await post_sync(member, winners))["cursor"]
-    losers = [create_mood_change(winner["id"], EARLIER) for winner in winners]
+    superseded_changes = [create_mood_change(winner["id"], EARLIER) for winner in winners]
 
-    reply = await post_sync(member, losers, cursor)
+    reply = await post_sync(member, superseded_changes, cursor)
 
     assert (len(reply["changes"]), reply["has_more"]) == (11, True)
     assert list(await pull_data(member, reply["cursor"])) == list(map(get_key, winners[11:]))

@@ -28,11 +28,11 @@ describe('pushing', () => {
   it('keeps the identity of a list when its rows are acknowledged', async () => {
     const { records, sync } = createSyncFixture();
     records.save('mood_entry', 'a', ENTRY);
-    const list = records.listAll('mood_entry');
+    const moodEntries = records.listAll('mood_entry');
 
     await sync.syncNow();
 
-    expect(records.listAll('mood_entry')).toBe(list);
+    expect(records.listAll('mood_entry')).toBe(moodEntries);
   });
 
   it('repeats the same change after a lost reply and a restart', async () => {
@@ -80,8 +80,8 @@ describe('pushing', () => {
   it('rejects only the row that is too large for the server', async () => {
     const { records, sync, queueReplies } = createSyncFixture();
     records.saveMany('mood_entry', createEntries(2));
-    const refuseSize = () => createErrorResponse(413, 'request_too_large');
-    queueReplies(refuseSize, refuseSize);
+    const replyTooLarge = () => createErrorResponse(413, 'request_too_large');
+    queueReplies(replyTooLarge, replyTooLarge);
 
     await sync.syncNow();
 
@@ -213,8 +213,11 @@ describe('a device clock that is one day ahead', () => {
   it('fails instead of looping when every stamp is refused', async () => {
     const { records, sync, queueReplies } = createSyncFixture();
     records.save('mood_entry', 'a', ENTRY);
-    const refuse = () => ({ server_time: SERVER_TIME, results: [createRejection('clock_ahead')] });
-    queueReplies(...Array(10).fill(refuse));
+    const replyClockAhead = () => ({
+      server_time: SERVER_TIME,
+      results: [createRejection('clock_ahead')],
+    });
+    queueReplies(...Array(10).fill(replyClockAhead));
 
     await sync.syncNow();
 
