@@ -27,7 +27,7 @@ from dev.labs.arrangements import Arrangement, arrange_booking
 from dev.settings import create_dev_settings
 from tests.fixtures.app import create_client
 from tests.fixtures.labs import SLOT, set_catalogue, set_hours
-from tests.fixtures.sign_in import get_account, get_error, verify
+from tests.fixtures.sign_in import get_account, get_error, post_verify
 
 COUNT_ACCOUNTS = select(func.count()).select_from(Account)
 
@@ -122,7 +122,7 @@ async def test_a_plain_owner_sees_rows_only_in_maintenance(owner_urls, outbox):
     app = create_app(create_dev_settings(database_url=owner_urls[0]), outbox)
     client, database = create_client(app), app.state.database
     await client.post("/auth/link", json={"email": "name@example.com"})
-    await verify(client, token=outbox.list_mails()[0].token)
+    await post_verify(client, token=outbox.list_mails()[0].token)
 
     async with database.engine.connect() as connection, database.begin_maintenance() as session:
         counts = await connection.scalar(COUNT_ACCOUNTS), await session.scalar(COUNT_ACCOUNTS)

@@ -3,7 +3,7 @@ import pytest
 from dev.logins import JOIN_CODE, create_test_logins
 from dev.serve import create_dev_app
 from tests.fixtures.app import create_client
-from tests.fixtures.sign_in import verify
+from tests.fixtures.sign_in import post_verify
 
 PREVIEW_URL = "http://127.0.0.1:8081"
 
@@ -20,7 +20,7 @@ async def dev_client(settings, database):
 async def test_each_role_has_a_test_login(dev_client, role):
     location = (await dev_client.get(f"/dev/sign-in/{role}")).headers["Location"]
 
-    response = await verify(dev_client, token=location.removeprefix(f"{PREVIEW_URL}/#token="))
+    response = await post_verify(dev_client, token=location.removeprefix(f"{PREVIEW_URL}/#token="))
 
     assert response.json()["account"]["role"] == role
 

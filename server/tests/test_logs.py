@@ -4,7 +4,7 @@ import logging
 from sqlalchemy import text
 
 from dayleaf.dependencies import AnonymousTransaction
-from tests.fixtures.sign_in import get_error, verify
+from tests.fixtures.sign_in import get_error, post_verify
 
 MARKER = "private-marker"
 
@@ -29,11 +29,12 @@ async def test_a_sign_in_logs_no_token_or_address(client, request_mail, capture_
     read_logs = capture_logs()
 
     mail = await request_mail()
-    session_token = (await verify(client, token=mail.token)).json()["session_token"]
+    session_token = (await post_verify(client, token=mail.token)).json()["session_token"]
 
     logs = read_logs()
+    private_values = (mail.to, mail.token, session_token, "127.0.0.1")
     assert "/auth/verify" in logs
-    assert [v for v in (mail.to, mail.token, session_token, "127.0.0.1") if v in logs] == []
+    assert [value for value in private_values if value in logs] == []
 
 
 async def test_an_unknown_path_is_not_logged(client, capture_logs):

@@ -37,7 +37,7 @@ LONG_LOOPS: tuple[Sequence[Point], ...] = (
 )
 
 
-def _interpolate(start: Point, end: Point, fraction: float) -> Point:
+def _interpolate_point(start: Point, end: Point, fraction: float) -> Point:
     return start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction
 
 
@@ -46,7 +46,7 @@ def project_loop(corners: Sequence[Point]) -> list[Point]:
     points = [corners[0]]
     for previous, corner, next_corner in zip(corners, corners[1:], corners[2:], strict=False):
         points += [
-            _interpolate(corner, neighbour, CORNER_CUT_BLOCKS / dist(corner, neighbour))
+            _interpolate_point(corner, neighbour, CORNER_CUT_BLOCKS / dist(corner, neighbour))
             for neighbour in (previous, next_corner)
         ]
     return [
@@ -62,7 +62,9 @@ def _subdivide_line(line: Sequence[Point]) -> list[Point]:
     points = [line[0]]
     for start, end in pairwise(line):
         step_count = int(dist(start, end) // MAX_STEP_METERS) + 1
-        points += [_interpolate(start, end, (step + 1) / step_count) for step in range(step_count)]
+        points += [
+            _interpolate_point(start, end, (step + 1) / step_count) for step in range(step_count)
+        ]
     return points
 
 

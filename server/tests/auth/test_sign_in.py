@@ -4,7 +4,7 @@ import json
 import pytest
 from sqlalchemy import text
 
-from tests.fixtures.sign_in import create_device, get_error, get_wrong_code, verify
+from tests.fixtures.sign_in import create_device, get_error, get_wrong_code, post_verify
 
 EMAIL = "name@example.com"
 
@@ -40,7 +40,7 @@ async def test_the_link_is_https_with_a_32_byte_token_in_the_fragment(request_ma
 async def test_an_address_with_spaces_and_capitals_is_normalized(client, request_mail):
     mail = await request_mail(" Name@Example.com ")
 
-    response = await verify(client, email=" NAME@example.com", code=mail.code)
+    response = await post_verify(client, email=" NAME@example.com", code=mail.code)
 
     assert mail.to == EMAIL
     assert response.json()["account"]["email"] == EMAIL
@@ -50,8 +50,8 @@ async def test_a_scanners_head_and_get_do_not_consume_the_link(client, request_m
     mail = await request_mail()
     scans = [await client.head(mail.link), await client.get(mail.link)]
 
-    first = await verify(client, token=mail.token)
-    second = await verify(client, token=mail.token)
+    first = await post_verify(client, token=mail.token)
+    second = await post_verify(client, token=mail.token)
 
     assert [scan.status_code for scan in scans] == [200, 200]
     assert first.status_code == 200
@@ -61,7 +61,7 @@ async def test_a_scanners_head_and_get_do_not_consume_the_link(client, request_m
 async def test_concurrent_posts_consume_a_link_once(client, request_mail):
     mail = await request_mail()
 
-    responses = await asyncio.gather(*(verify(client, token=mail.token) for _ in range(4)))
+    responses = await asyncio.gather(*(post_verify(client, token=mail.token) for _ in range(4)))
 
     assert sorted(response.status_code for response in responses) == [200, 400, 400, 400]
 
@@ -73,41 +73,46 @@ async def test_a_link_lasts_15_minutes(
     mail = await request_mail()
     advance_clock(minutes=minutes)
 
-    assert (await verify(client, token=mail.token)).status_code == expected_status
+    assert (await post_verify(client, token=mail.token)).status_code == expected_status
 
 
 async def test_an_expired_code_is_refused(client, request_mail, advance_clock):
     mail = await request_mail()
     advance_clock(minutes=15)
 
-    assert get_error(await verify(client, email=EMAIL, code=mail.code)) == (400, "code_invalid")
+    assert get_error(await post_verify(client, email=EMAIL, code=mail.code)) == (
+        400,
+        "code_invalid",
+    )
 
 
 async def test_using_the_code_consumes_the_link(client, request_mail):
     mail = await request_mail()
-    await verify(client, email=EMAIL, code=mail.code)
+    await post_verify(client, email=EMAIL, code=mail.code)
 
-    assert get_error(await verify(client, token=mail.token)) == (400, "link_invalid")
+    assert get_error(await post_verify(client, token=mail.token)) == (400, "link_invalid")
 
 
 async def test_the_code_of_the_previous_mail_still_works(client, request_mail):
     first_mail = await request_mail()
     await request_mail()
 
-    assert (await verify(client, email=EMAIL, code=first_mail.code)).status_code == 200
+    assert (await post_verify(client, email=EMAIL, code=first_mail.code)).status_code == 200
 
 
 async def test_a_code_does_not_work_for_another_address(client, member, request_mail):
     mail = await request_mail()
 
-    response = await verify(client, email=member.email, code=mail.code)
+    response = await post_verify(client, email=member.email, code=mail.code)
 
     assert get_error(response) == (400, "code_invalid")
 
 
 async def post_wrong_codes(client, mail, count):
     wrong_code = get_wrong_code(mail.code)
-    await asyncio.gather(*(verify(client, email=mail.to, code=wrong_code) for _ in range(count)))
+    await asyncio.gather(
+        *(post_verify(client, email=mail.to, code=wrong_code) for _ in range(count))
+    )
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 400)])
@@ -115,15 +120,18 @@ async def test_a_code_allows_five_attempts(client, request_mail, failure_count, 
     mail = await request_mail()
     await post_wrong_codes(client, mail, failure_count)
 
-    assert (await verify(client, email=EMAIL, code=mail.code)).status_code == expected_status
+    assert (await post_verify(client, email=EMAIL, code=mail.code)).status_code == expected_status
 
 
 async def test_twenty_wrong_codes_block_new_codes_but_not_the_link(client, request_mail):
     await post_wrong_codes(client, await request_mail(), 20)
     mail = await request_mail()
 
-    assert get_error(await verify(client, email=EMAIL, code=mail.code)) == (429, "rate_limited")
-    assert (await verify(client, token=mail.token)).status_code == 200
+    assert get_error(await post_verify(client, email=EMAIL, code=mail.code)) == (
+        429,
+        "rate_limited",
+    )
+    assert (await post_verify(client, token=mail.token)).status_code == 200
 
 
 async def test_known_and_unknown_addresses_are_answered_alike(client, member, outbox):
@@ -173,7 +181,7 @@ async def test_a_malformed_address_is_refused(client, outbox, email):
     ],
 )
 async def test_a_malformed_verification_is_refused(client, fields):
-    assert get_error(await verify(client, **fields)) == (422, "invalid_request")
+    assert get_error(await post_verify(client, **fields)) == (422, "invalid_request")
 
 
 async def test_a_token_with_a_lone_surrogate_is_refused(client):

@@ -26,11 +26,11 @@ def remove_account(database, member, advance_clock):
     return remove
 
 
-async def test_the_preview_quotes_each_upcoming_booking(member, arrange):
-    await arrange(member, slot_start="2027-03-23T06:00:00Z")
-    await arrange(member)
-    await arrange(member, "at_lab")
-    await arrange(member, "refunded")
+async def test_the_preview_quotes_each_upcoming_booking(member, create_booking):
+    await create_booking(member, slot_start="2027-03-23T06:00:00Z")
+    await create_booking(member)
+    await create_booking(member, "at_lab")
+    await create_booking(member, "refunded")
 
     preview = (await member.client.get("/account/deletion-preview")).json()
 
@@ -38,8 +38,8 @@ async def test_the_preview_quotes_each_upcoming_booking(member, arrange):
     assert preview["in_progress_count"] == 1
 
 
-async def test_a_deletion_request_cancels_upcoming_bookings(member, arrange, create_caller):
-    booking_id = await arrange(member)
+async def test_a_deletion_request_cancels_upcoming_bookings(member, create_booking, create_caller):
+    booking_id = await create_booking(member)
 
     await member.client.post("/account/delete")
 
@@ -57,10 +57,10 @@ async def test_an_account_that_awaits_removal_cannot_book(member, create_caller)
 
 
 async def test_removal_keeps_the_reference_amount_and_date_of_a_settled_payment(
-    member, arrange, remove_account
+    member, create_booking, remove_account
 ):
-    await arrange(member, "payment_failed")
-    booking = await get_booking(member, await arrange(member, "refunded"))
+    await create_booking(member, "payment_failed")
+    booking = await get_booking(member, await create_booking(member, "refunded"))
     await member.client.post("/account/delete")
 
     [payment] = await remove_account()
@@ -70,9 +70,9 @@ async def test_removal_keeps_the_reference_amount_and_date_of_a_settled_payment(
 
 
 async def test_a_refund_owed_to_a_removed_account_can_still_be_recorded(
-    member, operator, arrange, remove_account
+    member, operator, create_booking, remove_account
 ):
-    await arrange(member)
+    await create_booking(member)
     await member.client.post("/account/delete")
     await remove_account()
 
@@ -90,9 +90,9 @@ async def test_a_refund_owed_to_a_removed_account_can_still_be_recorded(
 
 
 async def test_removal_refunds_a_booking_that_the_lab_moved_after_the_request(
-    member, operator, arrange, remove_account
+    member, operator, create_booking, remove_account
 ):
-    booking_id = await arrange(member, slot_start="2027-03-22T07:00:00Z")
+    booking_id = await create_booking(member, slot_start="2027-03-22T07:00:00Z")
     await member.client.post("/account/delete")
     await post_console_action(operator, booking_id, "move", slot_start="2027-04-15T07:00:00Z")
 
@@ -105,9 +105,9 @@ async def test_removal_refunds_a_booking_that_the_lab_moved_after_the_request(
     ("state", "expected_refund"), [("confirmed", (6400, "pending")), ("at_lab", (0, "none"))]
 )
 async def test_removal_refunds_a_past_slot_only_if_no_sample_was_collected(
-    member, arrange, remove_account, state, expected_refund
+    member, create_booking, remove_account, state, expected_refund
 ):
-    await arrange(member, state, slot_start="2027-03-22T07:00:00Z")
+    await create_booking(member, state, slot_start="2027-03-22T07:00:00Z")
     await member.client.post("/account/delete")
 
     [payment] = await remove_account()
@@ -116,9 +116,9 @@ async def test_removal_refunds_a_past_slot_only_if_no_sample_was_collected(
 
 
 async def test_only_an_operator_reads_retained_payments(
-    database, member, arrange, create_caller, remove_account
+    database, member, create_booking, create_caller, remove_account
 ):
-    await arrange(member)
+    await create_booking(member)
     await member.client.post("/account/delete")
     await remove_account()
 
@@ -126,8 +126,8 @@ async def test_only_an_operator_reads_retained_payments(
         assert (await session.scalars(select(RetainedPayment))).all() == []
 
 
-async def test_the_export_has_a_booking_with_its_receipt_and_report(member, arrange):
-    booking_id = await arrange(member, "report_ready", has_report=True)
+async def test_the_export_has_a_booking_with_its_receipt_and_report(member, create_booking):
+    booking_id = await create_booking(member, "report_ready", has_report=True)
 
     files = await download_export(member)
 
@@ -139,8 +139,8 @@ async def test_the_export_has_a_booking_with_its_receipt_and_report(member, arra
     assert files[record["report_path"]] == report.content
 
 
-async def test_the_export_omits_a_report_that_is_not_released(member, arrange):
-    await arrange(member, "at_lab", has_report=True)
+async def test_the_export_omits_a_report_that_is_not_released(member, create_booking):
+    await create_booking(member, "at_lab", has_report=True)
 
     files = await download_export(member)
 

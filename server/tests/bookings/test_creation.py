@@ -128,19 +128,21 @@ async def test_an_expired_hold_frees_its_slot(database, member, create_caller, a
     assert (await post_booking(member)).status_code == 200
 
 
-async def test_a_booking_is_upcoming_until_it_is_cancelled_or_has_its_report(member, arrange):
-    confirmed_id = await arrange(member, "confirmed", OTHER_SLOT)
-    unreported_id = await arrange(member, "report_ready")
-    reported_id = await arrange(member, "report_ready", has_report=True)
-    cancelled_id = await arrange(member, "refunded", OTHER_SLOT)
+async def test_a_booking_is_upcoming_until_it_is_cancelled_or_has_its_report(
+    member, create_booking
+):
+    confirmed_id = await create_booking(member, "confirmed", OTHER_SLOT)
+    unreported_id = await create_booking(member, "report_ready")
+    reported_id = await create_booking(member, "report_ready", has_report=True)
+    cancelled_id = await create_booking(member, "refunded", OTHER_SLOT)
 
     assert await list_booking_ids(member) == ([unreported_id, confirmed_id], None)
     assert await list_booking_ids(member, scope="past") == ([cancelled_id, reported_id], None)
 
 
 @pytest.mark.parametrize(("state", "scope"), [("confirmed", "upcoming"), ("refunded", "past")])
-async def test_pages_hold_each_booking_of_one_slot_once(member, arrange, state, scope):
-    booking_ids = [await arrange(member, state) for _ in range(3)]
+async def test_pages_hold_each_booking_of_one_slot_once(member, create_booking, state, scope):
+    booking_ids = [await create_booking(member, state) for _ in range(3)]
 
     first_ids, cursor = await list_booking_ids(member, scope=scope, limit=2)
     last_ids, last_cursor = await list_booking_ids(member, scope=scope, limit=2, cursor=cursor)

@@ -62,9 +62,9 @@ async def test_50_requests_for_the_last_capacity_of_a_slot_give_one_booking(
     assert count_outcomes(responses) == {"success": 1, "slot_unavailable": 49}
 
 
-async def test_bookings_and_reschedules_share_a_slots_capacity(database, member, arrange):
+async def test_bookings_and_reschedules_share_a_slots_capacity(database, member, create_booking):
     await set_hours(database, capacity=1)
-    booking_ids = [await arrange(member) for _ in range(3)]
+    booking_ids = [await create_booking(member) for _ in range(3)]
 
     responses = await asyncio.gather(
         post_booking(member, slot_start=OTHER_SLOT),
@@ -84,8 +84,8 @@ async def test_simultaneous_retries_create_one_booking(member):
     assert len({response.json()["id"] for response in responses}) == 1
 
 
-async def test_simultaneous_checkouts_create_one_payment(member, arrange):
-    booking_id = await arrange(member, "pending_payment")
+async def test_simultaneous_checkouts_create_one_payment(member, create_booking):
+    booking_id = await create_booking(member, "pending_payment")
 
     responses = await asyncio.gather(*(post_checkout(member, booking_id) for _ in range(4)))
 
@@ -138,9 +138,9 @@ async def test_of_two_simultaneous_payments_one_is_refunded(member, checkout, se
 
 @in_both_orders
 async def test_of_a_cancellation_and_a_collection_exactly_one_succeeds(
-    member, operator, arrange, step
+    member, operator, create_booking, step
 ):
-    booking_id = await arrange(member)
+    booking_id = await create_booking(member)
 
     responses = await run_race(
         step,
@@ -158,10 +158,10 @@ async def test_of_a_cancellation_and_a_collection_exactly_one_succeeds(
 
 @in_both_orders
 async def test_a_cancellation_that_races_a_reschedule_never_uses_the_wrong_slots_refund(
-    database, member, arrange, step
+    database, member, create_booking, step
 ):
     late_slot = "2027-03-23T06:00:00Z"
-    booking_id = await arrange(member, slot_start=late_slot)
+    booking_id = await create_booking(member, slot_start=late_slot)
 
     await run_race(
         step,
@@ -179,9 +179,9 @@ async def test_a_cancellation_that_races_a_reschedule_never_uses_the_wrong_slots
 
 @in_both_orders
 async def test_a_reschedule_that_races_a_collection_leaves_no_reminder(
-    database, member, operator, arrange, step
+    database, member, operator, create_booking, step
 ):
-    booking_id = await arrange(member)
+    booking_id = await create_booking(member)
 
     await run_race(
         step,
@@ -193,8 +193,8 @@ async def test_a_reschedule_that_races_a_collection_leaves_no_reminder(
     assert await count_reminders(database) == 0
 
 
-async def test_simultaneous_reschedules_stop_at_the_limit(member, arrange):
-    booking_id = await arrange(member, reschedule_count=2)
+async def test_simultaneous_reschedules_stop_at_the_limit(member, create_booking):
+    booking_id = await create_booking(member, reschedule_count=2)
 
     responses = await asyncio.gather(
         *(post_reschedule(member, booking_id, f"2027-03-25T0{hour}:00:00Z") for hour in (6, 7, 8))
@@ -203,8 +203,8 @@ async def test_simultaneous_reschedules_stop_at_the_limit(member, arrange):
     assert count_outcomes(responses) == {"success": 1, "reschedule_limit_reached": 2}
 
 
-async def test_a_simultaneous_double_tap_advances_one_stage(member, operator, arrange):
-    booking_id = await arrange(member, "sample_collected")
+async def test_a_simultaneous_double_tap_advances_one_stage(member, operator, create_booking):
+    booking_id = await create_booking(member, "sample_collected")
 
     responses = await asyncio.gather(
         *(

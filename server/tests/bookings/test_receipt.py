@@ -14,8 +14,8 @@ async def read_receipt(caller, booking_id):
     return " ".join(PdfReader(BytesIO(response.content)).pages[0].extract_text().split())
 
 
-async def test_the_receipt_has_the_reference_the_tests_and_the_total(member, arrange):
-    booking = await get_booking(member, await arrange(member))
+async def test_the_receipt_has_the_reference_the_tests_and_the_total(member, create_booking):
+    booking = await get_booking(member, await create_booking(member))
 
     text = await read_receipt(member, booking["id"])
 
@@ -23,8 +23,8 @@ async def test_the_receipt_has_the_reference_the_tests_and_the_total(member, arr
     assert "Full blood count $25.00 Vitamin D $39.00 Total paid $64.00" in text
 
 
-async def test_the_receipt_shows_a_refund(member, arrange):
-    assert "Refunded $64.00" in await read_receipt(member, await arrange(member, "refunded"))
+async def test_the_receipt_shows_a_refund(member, create_booking):
+    assert "Refunded $64.00" in await read_receipt(member, await create_booking(member, "refunded"))
 
 
 @pytest.mark.parametrize(
@@ -40,22 +40,22 @@ async def test_the_receipt_shows_a_refund(member, arrange):
     ],
 )
 async def test_a_name_in_any_script_is_drawn_or_transliterated(
-    member, arrange, name, expected_text
+    member, create_booking, name, expected_text
 ):
-    booking_id = await arrange(member, contact=CONTACT | {"name": name})
+    booking_id = await create_booking(member, contact=CONTACT | {"name": name})
 
     assert f"Name {expected_text}" in await read_receipt(member, booking_id)
 
 
-async def test_a_name_whose_transliteration_is_very_long_still_renders(member, arrange):
+async def test_a_name_whose_transliteration_is_very_long_still_renders(member, create_booking):
     name = "\N{SMILING FACE WITH OPEN MOUTH AND TIGHTLY-CLOSED EYES}\U0001f92f\ufdfa\U0001f9d1" * 20
-    booking_id = await arrange(member, contact=CONTACT | {"name": name})
+    booking_id = await create_booking(member, contact=CONTACT | {"name": name})
 
     assert "Total paid" in await read_receipt(member, booking_id)
 
 
-async def test_an_unpaid_booking_has_no_receipt(member, arrange):
-    booking_id = await arrange(member, "payment_failed")
+async def test_an_unpaid_booking_has_no_receipt(member, create_booking):
+    booking_id = await create_booking(member, "payment_failed")
 
     response = await member.client.get(f"/bookings/{booking_id}/receipt")
 

@@ -48,7 +48,7 @@ async def test_concurrent_starts_share_one_thread(member, second_device, profess
     assert list_ids(await list_threads(member)) == list(set(consultation_ids))
 
 
-async def test_a_closed_thread_makes_room_for_a_new_one(member, professional, consultation_id):
+async def test_a_closed_thread_allows_a_new_one(member, professional, consultation_id):
     await post_close(professional, consultation_id)
 
     new_id = await start_thread(member, professional)

@@ -21,10 +21,10 @@ async def dev_client(settings):
     [("success", "succeeded"), ("failure", "failed"), ("delay", "succeeded")],
 )
 async def test_each_choice_of_the_checkout_page_settles_and_returns_to_the_app(
-    lab, dev_client, member, arrange, monkeypatch, choice, expected_status
+    lab, dev_client, member, create_booking, monkeypatch, choice, expected_status
 ):
     monkeypatch.setattr(checkout_page, "DELAY_SECONDS", 0)
-    booking_id = await arrange(member, "pending_payment")
+    booking_id = await create_booking(member, "pending_payment")
     url = (await post_checkout(member, booking_id)).json()["checkout_url"]
     assert "Pay $64.00" in (await dev_client.get(url)).text
 

@@ -27,10 +27,10 @@ async def run_jobs_in_two_apps(app, settings, outbox, push_gateway):
 
 
 async def test_a_reminder_and_an_expired_hold_are_each_pushed_once(
-    member, arrange, advance_clock, push_gateway, run_jobs_in_two_apps
+    member, create_booking, advance_clock, push_gateway, run_jobs_in_two_apps
 ):
-    await arrange(member)
-    await arrange(member, "pending_payment")
+    await create_booking(member)
+    await create_booking(member, "pending_payment")
     advance_clock(hours=34)
 
     await run_jobs_in_two_apps()
@@ -40,9 +40,9 @@ async def test_a_reminder_and_an_expired_hold_are_each_pushed_once(
 
 
 async def test_a_removed_account_is_owed_its_refund_once(
-    member, operator, arrange, advance_clock, run_jobs_in_two_apps
+    member, operator, create_booking, advance_clock, run_jobs_in_two_apps
 ):
-    await arrange(member)
+    await create_booking(member)
     await member.client.post("/account/delete")
     advance_clock(days=14)
 

@@ -24,7 +24,7 @@ def find_server_errors(app, populated_member, operator, create_caller):
     async def find(route):
         method, path = route.split()
         # A new session, because some routes revoke theirs.
-        caller = await create_caller(callers[ROUTE_CASES[route].rightful_callers[0]].email)
+        caller = await create_caller(callers[ROUTE_CASES[route].authorized_callers[0]].email)
 
         async def send_all(requests):
             return [

@@ -28,21 +28,23 @@ async def list_accesses(member):
     return [(record["action"], record["resource"], record["resource_id"]) for record in records]
 
 
-async def test_a_date_is_a_day_in_the_labs_time_zone(member, operator, arrange, create_caller):
-    await arrange(member, slot_start="2027-03-23T22:59:00Z")
-    first_id = await arrange(member, slot_start="2027-03-23T23:00:00Z")
-    last_id = await arrange(await create_caller(), slot_start="2027-03-24T22:59:00Z")
-    await arrange(member, slot_start="2027-03-24T23:00:00Z")
+async def test_a_date_is_a_day_in_the_labs_time_zone(
+    member, operator, create_booking, create_caller
+):
+    await create_booking(member, slot_start="2027-03-23T22:59:00Z")
+    first_id = await create_booking(member, slot_start="2027-03-23T23:00:00Z")
+    last_id = await create_booking(await create_caller(), slot_start="2027-03-24T22:59:00Z")
+    await create_booking(member, slot_start="2027-03-24T23:00:00Z")
 
     assert await list_ids(operator, date="2027-03-24") == [first_id, last_id]
 
 
-async def test_the_list_filters_by_status_and_report(member, operator, arrange):
-    await arrange(member)
-    await arrange(member, "report_ready", has_report=True)
+async def test_the_list_filters_by_status_and_report(member, operator, create_booking):
+    await create_booking(member)
+    await create_booking(member, "report_ready", has_report=True)
     expected_ids = [
-        await arrange(member, "at_lab"),
-        await arrange(member, "report_ready", OTHER_SLOT),
+        await create_booking(member, "at_lab"),
+        await create_booking(member, "report_ready", OTHER_SLOT),
     ]
 
     listed_ids = await list_ids(operator, status=["at_lab", "report_ready"], has_report=False)
@@ -50,9 +52,9 @@ async def test_the_list_filters_by_status_and_report(member, operator, arrange):
     assert listed_ids == expected_ids
 
 
-async def test_the_summary_counts_each_day_and_the_refunds_due(member, operator, arrange):
+async def test_the_summary_counts_each_day_and_the_refunds_due(member, operator, create_booking):
     for state in ("confirmed", "confirmed", "refund_failed"):
-        await arrange(member, state)
+        await create_booking(member, state)
 
     summary = (await operator.client.get("/lab-console/summary")).json()
 
@@ -67,9 +69,9 @@ async def test_the_summary_counts_each_day_and_the_refunds_due(member, operator,
 
 
 async def test_each_stage_keeps_the_time_at_which_it_was_reached(
-    member, operator, arrange, advance_clock
+    member, operator, create_booking, advance_clock
 ):
-    booking_id = await arrange(member)
+    booking_id = await create_booking(member)
 
     for stage in ("sample_collected", "in_transit", "at_lab", "report_ready"):
         advance_clock(hours=1)
@@ -95,17 +97,17 @@ async def test_each_stage_keeps_the_time_at_which_it_was_reached(
     ],
 )
 async def test_a_booking_advances_only_to_its_next_stage(
-    member, operator, arrange, state, stage, expected_code
+    member, operator, create_booking, state, stage, expected_code
 ):
     response = await post_console_action(
-        operator, await arrange(member, state), "advance", status=stage
+        operator, await create_booking(member, state), "advance", status=stage
     )
 
     assert get_error(response) == (409, expected_code)
 
 
-async def test_moving_a_missed_collection_uses_no_reschedule(member, operator, arrange):
-    booking_id = await arrange(member, slot_start="2027-03-22T06:00:00Z", reschedule_count=3)
+async def test_moving_a_missed_collection_uses_no_reschedule(member, operator, create_booking):
+    booking_id = await create_booking(member, slot_start="2027-03-22T06:00:00Z", reschedule_count=3)
 
     await post_console_action(operator, booking_id, "move", slot_start=OTHER_SLOT)
 
@@ -114,17 +116,17 @@ async def test_moving_a_missed_collection_uses_no_reschedule(member, operator, a
     assert [update["kind"] for update in await list_updates(member)] == ["booking_changed"]
 
 
-async def test_a_collected_booking_cannot_be_moved(member, operator, arrange):
-    booking_id = await arrange(member, "sample_collected")
+async def test_a_collected_booking_cannot_be_moved(member, operator, create_booking):
+    booking_id = await create_booking(member, "sample_collected")
 
     response = await post_console_action(operator, booking_id, "move", slot_start=OTHER_SLOT)
 
     assert get_error(response) == (409, "sample_collected")
 
 
-async def test_pending_and_failed_refunds_are_due(member, operator, arrange):
+async def test_pending_and_failed_refunds_are_due(member, operator, create_booking):
     for state in ("refund_failed", "refund_pending", "refunded", "confirmed"):
-        await arrange(member, state)
+        await create_booking(member, state)
 
     refunds = (await operator.client.get("/lab-console/refunds")).json()
 
@@ -134,8 +136,8 @@ async def test_pending_and_failed_refunds_are_due(member, operator, arrange):
     ]
 
 
-async def test_a_failed_refund_can_be_retried(member, operator, arrange):
-    booking = await get_booking(member, await arrange(member, "refund_pending"))
+async def test_a_failed_refund_can_be_retried(member, operator, create_booking):
+    booking = await get_booking(member, await create_booking(member, "refund_pending"))
 
     for status in ("failed", "pending", "refunded", "refunded"):
         assert (await post_refund_status(operator, booking, status)).json()["status"] == status
@@ -143,8 +145,8 @@ async def test_a_failed_refund_can_be_retried(member, operator, arrange):
     assert list_refunds(await get_booking(member, booking["id"])) == [(6400, "refunded")]
 
 
-async def test_a_paid_refund_cannot_be_reopened(member, operator, arrange):
-    booking = await get_booking(member, await arrange(member, "refunded"))
+async def test_a_paid_refund_cannot_be_reopened(member, operator, create_booking):
+    booking = await get_booking(member, await create_booking(member, "refunded"))
 
     assert get_error(await post_refund_status(operator, booking, "pending")) == (
         409,
@@ -153,16 +155,16 @@ async def test_a_paid_refund_cannot_be_reopened(member, operator, arrange):
 
 
 @pytest.mark.parametrize("path", ["bookings", "bookings/{booking_id}", "refunds"])
-async def test_each_read_is_in_the_members_access_history(member, operator, arrange, path):
-    booking_id = await arrange(member, "refund_pending")
+async def test_each_read_is_in_the_members_access_history(member, operator, create_booking, path):
+    booking_id = await create_booking(member, "refund_pending")
 
     await operator.client.get(f"/lab-console/{path.format(booking_id=booking_id)}")
 
     assert await list_accesses(member) == [("opened", "booking", booking_id)]
 
 
-async def test_a_change_is_in_the_members_access_history(member, operator, arrange):
-    booking_id = await arrange(member)
+async def test_a_change_is_in_the_members_access_history(member, operator, create_booking):
+    booking_id = await create_booking(member)
 
     await post_console_action(operator, booking_id, "advance", status="sample_collected")
 
@@ -170,9 +172,9 @@ async def test_a_change_is_in_the_members_access_history(member, operator, arran
 
 
 async def test_the_operator_sees_neither_the_account_nor_the_cancellation_note(
-    member, operator, arrange
+    member, operator, create_booking
 ):
-    await post_cancel(member, await arrange(member), note="Feeling unwell")
+    await post_cancel(member, await create_booking(member), note="Feeling unwell")
 
     text = (await operator.client.get("/lab-console/bookings")).text
 

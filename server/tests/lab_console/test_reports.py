@@ -49,9 +49,9 @@ async def get_console_report(operator, booking_id):
 
 @pytest.mark.parametrize("step", [1, -1], ids=["upload_first", "stage_first"])
 async def test_the_member_is_told_when_both_the_stage_and_the_upload_are_done(
-    member, operator, arrange, read_pushes, step
+    member, operator, create_booking, read_pushes, step
 ):
-    booking_id = await arrange(member, "at_lab")
+    booking_id = await create_booking(member, "at_lab")
     first_action, second_action = [
         upload_report(operator, booking_id),
         post_console_action(operator, booking_id, "advance", status="report_ready"),
@@ -65,8 +65,8 @@ async def test_the_member_is_told_when_both_the_stage_and_the_upload_are_done(
     assert [payload.text for _, payload in await read_pushes()] == ["Your report is ready."]
 
 
-async def test_a_second_upload_replaces_the_report(member, operator, arrange):
-    booking_id = await arrange(member, "report_ready", has_report=True)
+async def test_a_second_upload_replaces_the_report(member, operator, create_booking):
+    booking_id = await create_booking(member, "report_ready", has_report=True)
 
     await upload_report(operator, booking_id)
 
@@ -85,8 +85,10 @@ async def test_a_second_upload_replaces_the_report(member, operator, arrange):
     ],
     ids=["empty", "html", "header_only", "truncated", "no_pages", "password"],
 )
-async def test_an_unreadable_file_leaves_the_report_in_place(member, operator, arrange, content):
-    booking_id = await arrange(member, "report_ready")
+async def test_an_unreadable_file_keeps_the_previous_report(
+    member, operator, create_booking, content
+):
+    booking_id = await create_booking(member, "report_ready")
     await upload_report(operator, booking_id)
 
     response = await upload_report(operator, booking_id, content)
@@ -95,16 +97,18 @@ async def test_an_unreadable_file_leaves_the_report_in_place(member, operator, a
     assert (await get_report(member, booking_id)).content == PDF
 
 
-async def test_a_pdf_that_only_restricts_editing_is_accepted(member, operator, arrange):
+async def test_a_pdf_that_only_restricts_editing_is_accepted(member, operator, create_booking):
     response = await upload_report(
-        operator, await arrange(member, "at_lab"), create_pdf(password="")
+        operator, await create_booking(member, "at_lab"), create_pdf(password="")
     )
 
     assert response.status_code == 200
 
 
-async def test_a_report_of_20_mib_is_stored_and_one_more_byte_is_refused(member, operator, arrange):
-    booking_id = await arrange(member, "report_ready")
+async def test_a_report_of_20_mib_is_stored_and_one_more_byte_is_refused(
+    member, operator, create_booking
+):
+    booking_id = await create_booking(member, "report_ready")
     content = create_pdf(padding_bytes=MAX_BYTES - 2000).ljust(MAX_BYTES, b"\n")
 
     await upload_report(operator, booking_id, content)
@@ -116,58 +120,64 @@ async def test_a_report_of_20_mib_is_stored_and_one_more_byte_is_refused(member,
 
 @pytest.mark.parametrize(("name", "expected_status"), [(" ČLEN  会员", 200), ("Member", 422)])
 async def test_the_confirmed_name_must_match_apart_from_case_and_spacing(
-    member, operator, arrange, name, expected_status
+    member, operator, create_booking, name, expected_status
 ):
-    booking_id = await arrange(member, "at_lab", contact=CONTACT | {"name": "Člen 会员"})
+    booking_id = await create_booking(member, "at_lab", contact=CONTACT | {"name": "Člen 会员"})
 
     assert (await upload_report(operator, booking_id, name=name)).status_code == expected_status
 
 
-async def test_a_typed_apostrophe_matches_a_typographic_one(member, operator, arrange):
+async def test_a_typed_apostrophe_matches_a_typographic_one(member, operator, create_booking):
     name = "Member O\N{RIGHT SINGLE QUOTATION MARK}Name"
-    booking_id = await arrange(member, "at_lab", contact=CONTACT | {"name": name})
+    booking_id = await create_booking(member, "at_lab", contact=CONTACT | {"name": name})
 
     assert (await upload_report(operator, booking_id, name="Member O'Name")).status_code == 200
 
 
-async def test_no_report_precedes_the_collection(member, operator, arrange):
-    response = await upload_report(operator, await arrange(member))
+async def test_no_report_precedes_the_collection(member, operator, create_booking):
+    response = await upload_report(operator, await create_booking(member))
 
     assert get_error(response) == (409, "sample_not_collected")
 
 
-async def test_a_report_is_stored_encrypted(database, member, operator, arrange):
+async def test_a_report_is_stored_encrypted(database, member, operator, create_booking):
     content = PDF + b"%" + MARKER.encode()
 
-    response = await upload_report(operator, await arrange(member, "at_lab"), content)
+    response = await upload_report(operator, await create_booking(member, "at_lab"), content)
 
     assert response.status_code == 200
     assert MARKER.encode().hex() not in await dump_database(database)
 
 
-async def test_an_upload_is_in_the_members_access_history(member, operator, arrange):
-    await upload_report(operator, await arrange(member, "at_lab"))
+async def test_an_upload_is_in_the_members_access_history(member, operator, create_booking):
+    await upload_report(operator, await create_booking(member, "at_lab"))
 
     [record] = (await member.client.get("/access-records")).json()["records"]
 
     assert (record["action"], record["resource"]) == ("changed", "report")
 
 
-async def test_the_operator_opens_an_uploaded_report_before_its_release(member, operator, arrange):
-    booking_id = await arrange(member, "at_lab")
+async def test_the_operator_opens_an_uploaded_report_before_its_release(
+    member, operator, create_booking
+):
+    booking_id = await create_booking(member, "at_lab")
     await upload_report(operator, booking_id)
 
     assert (await get_console_report(operator, booking_id)).content == PDF
 
 
-async def test_the_operator_cannot_open_a_report_before_its_upload(member, operator, arrange):
-    response = await get_console_report(operator, await arrange(member, "report_ready"))
+async def test_the_operator_cannot_open_a_report_before_its_upload(
+    member, operator, create_booking
+):
+    response = await get_console_report(operator, await create_booking(member, "report_ready"))
 
     assert get_error(response) == (409, "report_not_ready")
 
 
-async def test_opening_a_report_is_in_the_members_access_history(member, operator, arrange):
-    await get_console_report(operator, await arrange(member, "report_ready", has_report=True))
+async def test_opening_a_report_is_in_the_members_access_history(member, operator, create_booking):
+    await get_console_report(
+        operator, await create_booking(member, "report_ready", has_report=True)
+    )
 
     [record] = (await member.client.get("/access-records")).json()["records"]
 
@@ -175,9 +185,9 @@ async def test_opening_a_report_is_in_the_members_access_history(member, operato
 
 
 async def test_an_operator_reads_only_the_keys_of_members_with_a_booking(
-    database, member, operator, arrange, create_caller
+    database, member, operator, create_booking, create_caller
 ):
-    await arrange(member)
+    await create_booking(member)
     await (await create_caller()).client.get("/export")
 
     async with database.begin_request(operator.user_id) as session:

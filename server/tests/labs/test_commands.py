@@ -83,8 +83,10 @@ async def test_invalid_hours_are_refused(run_with_file, changes, expected_messag
     assert expected_message in result.output
 
 
-async def test_a_new_closure_names_the_bookings_on_that_day(lab, run_with_file, member, arrange):
-    booking_id = await arrange(member)
+async def test_a_new_closure_names_the_bookings_on_that_day(
+    lab, run_with_file, member, create_booking
+):
+    booking_id = await create_booking(member)
 
     result = await run_with_file("set-lab-hours", create_hours(closures=["2027-03-24"]))
 

@@ -7,7 +7,7 @@ from pydantic import SecretStr
 
 from dayleaf.mail.smtp import SmtpMailer
 from dayleaf.settings import SmtpSettings
-from tests.fixtures.sign_in import get_error, verify
+from tests.fixtures.sign_in import get_error, post_verify
 from tests.mail.certificate import create_server_context
 
 MAIL_UNAVAILABLE = (503, "mail_unavailable")
@@ -59,7 +59,7 @@ def smtp_settings(app, smtp_server):
 def certificate_path(smtp_options, smtp_settings, tmp_path):
     """Make both sides require STARTTLS and a login, and return the server's certificate."""
 
-    def authenticate(server, session, envelope, mechanism, credentials):
+    def check_credentials(server, session, envelope, mechanism, credentials):
         return AuthResult(success=credentials == (b"user", b"pass"), handled=False)
 
     path = tmp_path / "server.pem"
@@ -67,7 +67,7 @@ def certificate_path(smtp_options, smtp_settings, tmp_path):
         tls_context=create_server_context(path),
         require_starttls=True,
         auth_required=True,
-        authenticator=authenticate,
+        authenticator=check_credentials,
     )
     smtp_settings.smtp_security = "starttls"
     smtp_settings.smtp_username = "user"
@@ -97,7 +97,7 @@ async def test_the_mail_has_a_sender_a_recipient_and_both_formats(client, smtp_h
 async def test_the_delivered_link_signs_in(client, smtp_handler):
     await post_link(client)
 
-    assert (await verify(client, token=read_token(smtp_handler))).status_code == 200
+    assert (await post_verify(client, token=read_token(smtp_handler))).status_code == 200
 
 
 async def test_a_refused_message_is_reported(client, smtp_handler):
@@ -119,7 +119,7 @@ async def test_a_delivered_link_still_signs_in_after_a_failed_resend(
     smtp_server.close()
     await post_link(client)
 
-    response = await verify(client, token=read_token(smtp_handler))
+    response = await post_verify(client, token=read_token(smtp_handler))
 
     assert response.status_code == 200
 

@@ -153,14 +153,16 @@ async def test_no_checkout_starts_after_the_hold(member, checkout, advance_clock
         ("hold_expired", "booking_cancelled"),
     ],
 )
-async def test_no_checkout_starts_in_a_state_that_needs_none(member, arrange, state, expected_code):
-    response = await post_checkout(member, await arrange(member, state))
+async def test_no_checkout_starts_in_a_state_that_needs_none(
+    member, create_booking, state, expected_code
+):
+    response = await post_checkout(member, await create_booking(member, state))
 
     assert get_error(response) == (409, expected_code)
 
 
-async def test_the_eleventh_attempt_is_refused(member, arrange, send_event, advance_clock):
-    booking_id = await arrange(member, "pending_payment")
+async def test_the_eleventh_attempt_is_refused(member, create_booking, send_event, advance_clock):
+    booking_id = await create_booking(member, "pending_payment")
     for _ in range(10):
         await send_event((await post_checkout(member, booking_id)).json()["reference"], "failed")
         advance_clock(seconds=1)
@@ -176,12 +178,14 @@ async def test_a_delayed_success_tells_the_member(member, checkout, send_event):
     assert [update["kind"] for update in await list_updates(member)] == ["booking_changed"]
 
 
-async def test_a_gateway_failure_keeps_the_hold(member, arrange, payment_gateway, monkeypatch):
-    async def fail(_request):
+async def test_a_gateway_failure_keeps_the_hold(
+    member, create_booking, payment_gateway, monkeypatch
+):
+    async def raise_error(_request):
         raise ConnectionError
 
-    monkeypatch.setattr(payment_gateway, "create_payment", fail)
-    booking_id = await arrange(member, "pending_payment")
+    monkeypatch.setattr(payment_gateway, "create_payment", raise_error)
+    booking_id = await create_booking(member, "pending_payment")
 
     response = await post_checkout(member, booking_id)
 

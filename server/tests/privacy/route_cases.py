@@ -52,18 +52,18 @@ def allow_owning_member(status):
 
 def create_console_case(body=None, **fields):
     statuses = expect_statuses(403, signed_out=401, another_member=403, staff=403)
-    return RouteCase(statuses | {"operator": 200}, body, rightful_callers=("operator",), **fields)
+    return RouteCase(statuses | {"operator": 200}, body, authorized_callers=("operator",), **fields)
 
 
 def create_thread_case(body=None):
     statuses = allow_owning_member(200) | {"professional": 404, "owners_professional": 200}
-    return RouteCase(statuses, body, rightful_callers=("owner", "owners_professional"))
+    return RouteCase(statuses, body, authorized_callers=("owner", "owners_professional"))
 
 
 def create_inbox_case(body=None, *, another_professional=200):
     statuses = expect_statuses(403, signed_out=401, another_member=403, staff=403)
     statuses |= {"professional": another_professional, "owners_professional": 200}
-    return RouteCase(statuses, body, rightful_callers=("owners_professional",))
+    return RouteCase(statuses, body, authorized_callers=("owners_professional",))
 
 
 @dataclass(frozen=True)
@@ -78,7 +78,7 @@ class RouteCase:
     body: dict | None = None
     secret_field: str | None = None
     # The only callers who may see or change the owner's data on this route.
-    rightful_callers: tuple[str, ...] = ("owner",)
+    authorized_callers: tuple[str, ...] = ("owner",)
     # Path parameters that take the scenario's value of another name.
     path_keys: dict[str, str] = field(default_factory=dict)
     content: bytes | None = None

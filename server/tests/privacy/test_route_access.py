@@ -87,15 +87,15 @@ def test_every_route_has_a_case():
 
 
 @pytest.mark.parametrize("route", ROUTES)
-async def test_only_the_rightful_caller_reads_or_changes_the_owners_data(
+async def test_only_the_authorized_caller_reads_or_changes_the_owners_data(
     route, database, populated_member, scenario, other_clients
 ):
     other_clients = other_clients | {
         "owner": populated_member.client,
         "owners_professional": populated_member.professional.client,
     }
-    rightful_clients = {
-        name: other_clients.pop(name) for name in ROUTE_CASES[route].rightful_callers
+    authorized_clients = {
+        name: other_clients.pop(name) for name in ROUTE_CASES[route].authorized_callers
     }
     rows_before = await load_member_rows(database, populated_member.user_id)
 
@@ -104,12 +104,12 @@ async def test_only_the_rightful_caller_reads_or_changes_the_owners_data(
         for name, client in other_clients.items()
     }
     rows_after = await load_member_rows(database, populated_member.user_id)
-    rightful_responses = {
+    authorized_responses = {
         name: await call_route(client, route, scenario, is_owner=True)
-        for name, client in rightful_clients.items()
+        for name, client in authorized_clients.items()
     }
 
-    responses = other_responses | rightful_responses
+    responses = other_responses | authorized_responses
     statuses = {name: response.status_code for name, response in responses.items()}
     leaks = {name: find_owner_values(reply, scenario) for name, reply in other_responses.items()}
     assert statuses == ROUTE_CASES[route].statuses

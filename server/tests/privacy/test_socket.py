@@ -10,7 +10,7 @@ from tests.privacy.tables import dump_database
 
 
 @pytest.fixture(params=["member", "professional"])
-async def outsider(request, create_caller, create_professional):
+async def non_participant(request, create_caller, create_professional):
     """A party of another thread, whose id is `consultation_id`."""
     parties = {"member": await create_caller(), "professional": await create_professional()}
     caller = parties[request.param]
@@ -19,20 +19,20 @@ async def outsider(request, create_caller, create_professional):
 
 
 async def test_another_caller_receives_nothing_of_the_thread(
-    outsider, open_socket, member, professional
+    non_participant, open_socket, member, professional
 ):
-    chat = await open_socket(outsider)
+    chat = await open_socket(non_participant)
 
     await post_message(member, await start_thread(member, professional), MARKER)
-    await post_message(outsider, outsider.consultation_id)
+    await post_message(non_participant, non_participant.consultation_id)
 
-    assert (await chat.receive_frame())["consultationId"] == outsider.consultation_id
+    assert (await chat.receive_frame())["consultationId"] == non_participant.consultation_id
 
 
 async def test_another_caller_cannot_send_to_the_thread(
-    outsider, consultation_id, open_socket, member
+    non_participant, consultation_id, open_socket, member
 ):
-    chat = await open_socket(outsider)
+    chat = await open_socket(non_participant)
 
     await chat.send_message(consultation_id)
 

@@ -9,8 +9,8 @@ from tests.fixtures.sign_in import (
     create_device,
     get_account,
     get_error,
+    post_verify,
     save_recovery_code,
-    verify,
 )
 
 APPROVAL_REQUIRED = (403, "approval_required")
@@ -30,7 +30,7 @@ async def test_joining_protects_the_account_before_the_member_chooses(sponsored_
 async def test_the_mailed_code_alone_is_not_enough_either(client, sponsored_member, request_mail):
     mail = await request_mail(sponsored_member.email)
 
-    assert get_error(await verify(client, email=mail.to, code=mail.code)) == APPROVAL_REQUIRED
+    assert get_error(await post_verify(client, email=mail.to, code=mail.code)) == APPROVAL_REQUIRED
 
 
 async def test_leaving_the_employer_keeps_the_protection(sponsored_member, sign_in):
@@ -76,9 +76,9 @@ async def test_the_link_survives_a_missing_and_a_wrong_recovery_code(client, mem
     recovery_code = await save_recovery_code(member)
     token = (await request_mail(member.email)).token
 
-    missing_code_response = await verify(client, token=token)
-    wrong_code_response = await verify(client, token=token, recovery_code="WRONG")
-    correct_code_response = await verify(client, token=token, recovery_code=recovery_code)
+    missing_code_response = await post_verify(client, token=token)
+    wrong_code_response = await post_verify(client, token=token, recovery_code="WRONG")
+    correct_code_response = await post_verify(client, token=token, recovery_code=recovery_code)
 
     assert get_error(missing_code_response) == APPROVAL_REQUIRED
     assert get_error(wrong_code_response) == RECOVERY_CODE_INVALID
@@ -159,17 +159,17 @@ async def test_wrong_codes_block_the_guessing_client_but_not_the_member(
     token = (await request_mail(member.email)).token
     guessing_client = create_client(app, client_ip="192.0.2.1")
     for _ in range(10):
-        await verify(guessing_client, token=token, recovery_code="WRONG")
+        await post_verify(guessing_client, token=token, recovery_code="WRONG")
 
-    blocked_response = await verify(guessing_client, token=token, recovery_code=recovery_code)
+    blocked_response = await post_verify(guessing_client, token=token, recovery_code=recovery_code)
 
     assert get_error(blocked_response) == (429, "rate_limited")
-    assert (await verify(client, token=token, recovery_code=recovery_code)).status_code == 200
+    assert (await post_verify(client, token=token, recovery_code=recovery_code)).status_code == 200
 
 
 async def sign_in_again(caller, request_mail, client):
     token = (await request_mail(caller.email)).token
-    return await verify(client, token=token, device=create_device(device_id=caller.device_id))
+    return await post_verify(client, token=token, device=create_device(device_id=caller.device_id))
 
 
 async def test_a_device_with_an_expired_session_needs_only_the_link(

@@ -2,7 +2,7 @@ import pytest
 
 from dayleaf.rate_limits.service import get_client_network
 from tests.fixtures.app import create_client
-from tests.fixtures.sign_in import get_error, verify
+from tests.fixtures.sign_in import get_error, post_verify
 
 RATE_LIMITED = (429, "rate_limited")
 
@@ -38,9 +38,9 @@ async def test_mails_are_limited_per_ip_address(app, client, settings):
 
 async def test_wrong_tokens_are_limited_per_ip_address(client, settings):
     settings.failures_per_ip_per_hour = 1
-    await verify(client, token="wrong")
+    await post_verify(client, token="wrong")
 
-    assert get_error(await verify(client, token="wrong")) == RATE_LIMITED
+    assert get_error(await post_verify(client, token="wrong")) == RATE_LIMITED
 
 
 async def test_a_successful_sign_in_is_no_failure(settings, sign_in):

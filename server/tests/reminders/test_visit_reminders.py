@@ -63,9 +63,9 @@ async def test_it_fires_once_at_18_00_the_members_time_on_the_day_before(
 
 
 async def test_a_booking_moved_from_tuesday_to_thursday_has_one_reminder_on_wednesday(
-    member, arrange, run_job_at
+    member, create_booking, run_job_at
 ):
-    booking_id = await arrange(member, slot_start="2027-03-23T09:00:00+01:00")
+    booking_id = await create_booking(member, slot_start="2027-03-23T09:00:00+01:00")
 
     await post_reschedule(member, booking_id, "2027-03-25T10:00:00+01:00")
 
@@ -73,31 +73,33 @@ async def test_a_booking_moved_from_tuesday_to_thursday_has_one_reminder_on_wedn
     assert await run_job_at("2027-03-24T18:00:00+01:00") == [OTHER_TEXT]
 
 
-async def test_a_cancellation_ends_it(member, arrange, run_job_at):
-    await post_cancel(member, await arrange(member))
+async def test_a_cancellation_ends_it(member, create_booking, run_job_at):
+    await post_cancel(member, await create_booking(member))
 
     assert await run_job_at(FIRE_TIME) == []
 
 
 async def test_the_server_leaves_it_to_a_phone_that_scheduled_it(
-    member, second_device, arrange, run_job_at
+    member, second_device, create_booking, run_job_at
 ):
-    await report_visits(member, await arrange(member))
+    await report_visits(member, await create_booking(member))
     await report_visits(second_device)
 
     assert await run_job_at(FIRE_TIME) == []
 
 
-async def test_the_server_sends_it_when_the_phone_no_longer_has_it(member, arrange, run_job_at):
-    await report_visits(member, await arrange(member))
+async def test_the_server_sends_it_when_the_phone_no_longer_has_it(
+    member, create_booking, run_job_at
+):
+    await report_visits(member, await create_booking(member))
 
     await report_visits(member)
 
     assert await run_job_at(FIRE_TIME) == [TEXT]
 
 
-async def test_the_server_sends_it_when_the_phone_signed_out(member, arrange, run_job_at):
-    await report_visits(member, await arrange(member))
+async def test_the_server_sends_it_when_the_phone_signed_out(member, create_booking, run_job_at):
+    await report_visits(member, await create_booking(member))
 
     await member.client.post("/auth/sign-out")
 
@@ -105,9 +107,9 @@ async def test_the_server_sends_it_when_the_phone_signed_out(member, arrange, ru
 
 
 async def test_a_phone_that_just_delivered_it_causes_no_second_one(
-    member, arrange, run_job_at, time_machine
+    member, create_booking, run_job_at, time_machine
 ):
-    await report_visits(member, await arrange(member))
+    await report_visits(member, await create_booking(member))
     time_machine.move_to(FIRE_TIME, tick=False)
 
     await report_visits(member)
@@ -116,9 +118,9 @@ async def test_a_phone_that_just_delivered_it_causes_no_second_one(
 
 
 async def test_a_report_of_the_slot_before_the_labs_move_does_not_count(
-    member, operator, arrange, run_job_at
+    member, operator, create_booking, run_job_at
 ):
-    booking_id = await arrange(member)
+    booking_id = await create_booking(member)
     await report_visits(member, booking_id)
     await post_console_action(operator, booking_id, "move", slot_start=OTHER_SLOT)
 
@@ -127,15 +129,15 @@ async def test_a_report_of_the_slot_before_the_labs_move_does_not_count(
     assert await run_job_at("2027-03-24T18:00:00+01:00") == [OTHER_TEXT]
 
 
-async def test_the_members_switch_turns_it_off(member, arrange, run_job_at):
+async def test_the_members_switch_turns_it_off(member, create_booking, run_job_at):
     await report_visits(member, is_enabled=False)
-    await arrange(member)
+    await create_booking(member)
 
     assert await run_job_at(FIRE_TIME) == []
 
 
-async def test_it_follows_the_member_to_another_time_zone(member, arrange, run_job_at):
-    await arrange(member)
+async def test_it_follows_the_member_to_another_time_zone(member, create_booking, run_job_at):
+    await create_booking(member)
 
     await report_visits(member, time_zone="Europe/London")
 
@@ -144,22 +146,24 @@ async def test_it_follows_the_member_to_another_time_zone(member, arrange, run_j
 
 
 async def test_a_booking_made_after_18_00_on_the_day_before_has_none(
-    member, arrange, run_job_at, time_machine
+    member, create_booking, run_job_at, time_machine
 ):
     time_machine.move_to("2027-03-23T18:01:00+01:00", tick=False)
-    await arrange(member)
+    await create_booking(member)
 
     assert await run_job_at("2027-03-23T18:02:00+01:00") == []
 
 
-async def test_it_is_dropped_once_the_slot_has_started(member, arrange, run_job_at):
-    await arrange(member)
+async def test_it_is_dropped_once_the_slot_has_started(member, create_booking, run_job_at):
+    await create_booking(member)
 
     assert await run_job_at(SLOT) == []
 
 
-async def test_its_notice_stays_in_the_app_until_the_booking_changes(member, arrange, run_job_at):
-    booking_id = await arrange(member)
+async def test_its_notice_stays_in_the_app_until_the_booking_changes(
+    member, create_booking, run_job_at
+):
+    booking_id = await create_booking(member)
     await run_job_at(FIRE_TIME)
     assert [update["kind"] for update in await list_updates(member)] == ["visit_reminder"]
 
