@@ -38,6 +38,19 @@ test('a run that is paused and reloaded mid-run is recovered and saved once', as
     .toMatchObject([{ type: 'run', minutes: 17, distance_m: expect.closeTo(3050, -2) }]);
 });
 
+test('Back right after Stop keeps the workout and its route', async ({ page }) => {
+  const email = await signInAsRunner(page);
+  await openRunScreen(page);
+  await startRun(page, 335);
+
+  await holdStopButton(page);
+  await pressButton(page, 'Back');
+
+  await expect
+    .poll(() => pullRecords(email, 'workout'))
+    .toMatchObject([{ type: 'run', route: expect.arrayContaining([expect.anything()]) }]);
+});
+
 test('an interrupted run is saved from Today', async ({ page }) => {
   const email = await signInAsRunner(page);
   await openRunScreen(page);

@@ -1,6 +1,7 @@
 /** @jest-environment ./test/time-zone-environment.js */
 import { shiftDate } from '../time/calendar';
 import { getCycleStatus } from './cycle-status';
+import { findPeriods, listFlowDates } from './periods';
 import { predictCycle } from './predict-cycle';
 import { getGestationalAge } from './pregnancy';
 
@@ -24,6 +25,19 @@ describe.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in 
       fertileStart: '2027-02-07',
       fertileEnd: '2027-02-13',
     });
+  });
+
+  test('a day with only a symptom starts no period', () => {
+    const days = [
+      { data: { date: '2027-01-01', flow: 'medium', symptoms: [] } },
+      { data: { date: '2027-01-15', flow: null, symptoms: ['headache'] } },
+      { data: { date: '2027-01-29', flow: 'medium', symptoms: [] } },
+    ];
+
+    expect(findPeriods(listFlowDates(days)).map(({ start }) => start)).toEqual([
+      '2027-01-01',
+      '2027-01-29',
+    ]);
   });
 
   test('uses 28 days until two cycles are complete', () => {

@@ -89,7 +89,7 @@ describe.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in 
     expect(createPlan({ settings, medications: listMedication(['08:00']) })).toEqual([]);
   });
 
-  test('with 12 doses a day, every dose repeats daily and the visit keeps its room', () => {
+  test('with 12 doses a day, every dose repeats daily and the visit is still planned', () => {
     const plan = createPlan({
       medications: listMedication(TWELVE_TIMES),
       visits: listVisit('2027-01-21T09:00', '9:00–9:30'),
@@ -134,6 +134,14 @@ describe.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in 
     const plan = createPlan({ medications: listMedication(['08:00']), habits: listHabit('09:00') });
 
     expect(JSON.stringify(plan)).not.toMatch(/Sertraline|Stretch/);
+  });
+
+  test('by default a visit reminder states its slot and no test name', () => {
+    const plan = createPlan({ visits: listVisit('2027-01-14T10:00', '10:00–10:30') });
+
+    expect(plan).toMatchObject([
+      { title: 'Sample collection tomorrow', body: 'Your slot is 10:00–10:30.' },
+    ]);
   });
 
   test('names appear after the member opts in', () => {

@@ -1,6 +1,9 @@
+/** @jest-environment ./test/time-zone-environment.js */
 import { getLocalDate, getLocalTime, toLocalInstant, toWallClockDate } from './local-time';
 
 const losAngelesEvening = { at: '2027-03-11T07:30:00.000Z', utc_offset_minutes: -480 };
+
+beforeEach(() => setTimeZone('Europe/Berlin'));
 
 test('an entry keeps the date on which it was logged', () => {
   expect(getLocalDate(losAngelesEvening.at, -480)).toBe('2027-03-10');
