@@ -16,8 +16,7 @@ const LAYERS = [
   ['lib'],
 ];
 
-const SCREENS_DIRECTORY = path.join(SOURCE_DIRECTORY, 'screens');
-const features = fs.existsSync(SCREENS_DIRECTORY) ? fs.readdirSync(SCREENS_DIRECTORY) : [];
+const features = fs.readdirSync(path.join(SOURCE_DIRECTORY, 'screens'));
 
 const layerZones = LAYERS.flatMap((layer, index) =>
   LAYERS.slice(0, index)

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns';
 import { readFileSync } from 'node:fs';
 import {
   callDevRoute,
@@ -238,7 +239,7 @@ test.describe('changes', () => {
   });
 
   test('account deletion first shows the bookings that it cancels', async ({ page, email }) => {
-    await arrangeBooking(email, { slot_start: new Date(Date.now() + 5 * 3_600_000) });
+    await arrangeBooking(email, { slot_start: addHours(new Date(), 5) });
     await signInAsNewMember(page, { email });
     await openYouRow(page, 'Privacy');
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createMoodEntry } from '../app/test/mood-entry';
 import { createSleepEntry } from '../app/test/sleep-entry';
 import {
   expect,
@@ -23,10 +24,7 @@ const NIGHTS: TestRecord[] = [
 
 function createCheckIn(date: string, score: number): TestRecord {
   const instant = { at: `${date}T12:00:00.000Z`, utc_offset_minutes: 60 };
-  return {
-    entity: 'mood_entry',
-    data: { score, tags: [], feelings: [], journal: null, ...instant },
-  };
+  return { entity: 'mood_entry', data: createMoodEntry({ score, ...instant }) };
 }
 
 /** Opens Sleep at noon on 29 March 2026, the day on which DST starts in Berlin. */

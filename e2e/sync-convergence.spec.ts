@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 import { createMoodEntry } from '../app/test/mood-entry';
 import { expect, test } from './support';
 import { signInDevice, SimulatedDevice } from './support/simulated-device';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const DEVICE_COUNT = 3;
 const ROW_COUNT = 3;
 
@@ -15,7 +14,13 @@ const editArbitrary = fc.record({
   at: fc.constantFrom('2026-02-10T09:00:00.000Z', '2026-03-10T09:00:00.000Z', null),
 });
 // The server accepts a stamp 4 minutes ahead, and refuses one a day ahead.
-const skewArbitrary = fc.constantFrom(0, 4 * MINUTE_MS, -4 * MINUTE_MS, DAY_MS, -DAY_MS);
+const skewArbitrary = fc.constantFrom(
+  0,
+  4 * millisecondsInMinute,
+  -4 * millisecondsInMinute,
+  millisecondsInDay,
+  -millisecondsInDay,
+);
 const stepArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.record({ type: fc.constant('edit'), edit: editArbitrary }) },
   {
@@ -176,7 +181,7 @@ test('a phone that was offline for months cannot undo an erasure', async ({ emai
     records.save('mood_entry', id, createMoodEntry());
   }
   await syncAll([offline, online]);
-  offline.clockSkewMs = -90 * DAY_MS;
+  offline.clockSkewMs = -90 * millisecondsInDay;
   records.save('mood_entry', editedId, createMoodEntry({ score: 5 }));
   records.save('mood_entry', randomUUID(), createMoodEntry());
   records.remove('mood_entry', deletedId);
@@ -196,7 +201,7 @@ test('a deletion wins over an earlier offline edit that syncs later', async ({ e
   await syncAll([first, second]);
 
   first.services.records.save('mood_entry', id, createMoodEntry({ score: 5 }));
-  second.clockSkewMs = MINUTE_MS;
+  second.clockSkewMs = millisecondsInMinute;
   second.services.records.remove('mood_entry', id);
   await syncAll([second, first]);
 
@@ -208,7 +213,7 @@ test('a later edit wins over a row from a phone whose clock is a day ahead', asy
   const ahead = new SimulatedDevice(await signInDevice(email));
   const accurate = new SimulatedDevice(await signInDevice(email));
   const id = randomUUID();
-  ahead.clockSkewMs = DAY_MS;
+  ahead.clockSkewMs = millisecondsInDay;
   ahead.services.records.save('mood_entry', id, createMoodEntry({ score: 1 }));
   await syncAll([ahead, accurate]);
   expect(accurate.services.records.get('mood_entry', id)?.data.score).toBe(1);

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 export const ROOT_DIRECTORY = join(__dirname, '..');
 export const APP_DIRECTORY = join(ROOT_DIRECTORY, 'app');
 export const SERVER_DIRECTORY = join(ROOT_DIRECTORY, 'server');
-export const PYTHON_PATH = join(SERVER_DIRECTORY, '.venv/bin/python');
+const PYTHON_PATH = join(SERVER_DIRECTORY, '.venv/bin/python');
 
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.lock';

@@ -23,7 +23,7 @@ export function createMessage(sequence: number, overrides: Partial<Message> = {}
   };
 }
 
-export function createPage(
+export function createMessagePage(
   sequences: number[],
   overrides: Partial<Schemas['MessagePage']> = {},
 ): Schemas['MessagePage'] {

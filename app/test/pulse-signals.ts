@@ -121,7 +121,7 @@ function createWave(frequencyHz: number): Modulation {
 }
 
 /** Each run of `runLength` samples has the colour of its first, as when only keyframes decode. */
-export function repeatFrames(samples: PulseSample[], runLength: number): PulseSample[] {
+function repeatFrames(samples: PulseSample[], runLength: number): PulseSample[] {
   return samples.map((sample, index) => ({
     ...(samples[index - (index % runLength)] ?? sample),
     timeMs: sample.timeMs,

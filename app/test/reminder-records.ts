@@ -1,4 +1,5 @@
-import { createHabit } from '@/lib/habits/habit';
+import { EVERY_WEEKDAY } from '@/lib/habits/schedule';
+import { createDailyHabit } from './habit-factory';
 
 export function createMedication(times: string[], end: string | null = null) {
   return {
@@ -12,6 +13,6 @@ export function createMedication(times: string[], end: string | null = null) {
   };
 }
 
-export function createTimedHabit(time: string, weekdays = [1, 2, 3, 4, 5, 6, 7]) {
-  return createHabit({ name: 'Stretch', weekdays, remind_at: time }, '2027-01-01');
+export function createTimedHabit(time: string, weekdays = EVERY_WEEKDAY) {
+  return createDailyHabit('2027-01-01', { name: 'Stretch', weekdays, remind_at: time });
 }

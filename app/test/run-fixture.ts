@@ -58,7 +58,7 @@ export async function createRunFixture() {
       });
     },
     /** Moves north at a steady speed, with a fix at the start and after each second. */
-    async move(meters: number, seconds: number) {
+    async moveNorth(meters: number, seconds: number) {
       await deliverFix();
       for (let second = 0; second < seconds; second += 1) {
         waitSeconds(1);

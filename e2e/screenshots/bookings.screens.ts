@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns';
 import {
   captureScreen,
   enterForeground,
@@ -23,7 +24,7 @@ import { createOperatorClient } from '../support/console';
 import { APP_API_HOST } from '../support/environment';
 
 const FULL_HEIGHT = { fullHeight: true };
-const getHoursAhead = (hourCount: number) => new Date(Date.now() + hourCount * 3_600_000);
+const getHoursAhead = (hourCount: number) => addHours(new Date(), hourCount);
 
 test('flow', async ({ page }) => {
   await signInAsNewMember(page);

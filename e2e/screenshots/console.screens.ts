@@ -13,7 +13,7 @@ import {
   selectConsoleDate,
   signInAsOperator,
   submitReport,
-  takePastDate,
+  allocatePastDate,
 } from '../support/console';
 
 const LONG_NAME = 'Member With A Very Long Double-Barrelled Family Name';
@@ -37,7 +37,7 @@ test('empty, loading and failed lists', async ({ page, allowError }) => {
   allowError(/status of 500/);
   await page.route('**/lab-console/refunds', (route) => route.fulfill({ json: [] }));
   await signInAsOperator(page);
-  await selectConsoleDate(page, takePastDate());
+  await selectConsoleDate(page, allocatePastDate());
   await captureWithText(page, 'No bookings on this day', 'console-empty');
   await selectOption(page, /^Refunds/);
   await captureWithText(page, 'No refunds due', 'console-refunds-empty');

@@ -11,7 +11,7 @@ import { signIn } from './sign-in';
 
 const LAB_DATE_FORMAT = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/New_York' });
 
-// All tests share one lab, so each takes a past day that holds few other bookings.
+// All tests share one lab, so each is allocated a past day that holds few other bookings.
 let pastDayCount = 14;
 
 export type ArrangedBooking = Booking & { date: string };
@@ -27,7 +27,7 @@ interface BookingOptions {
 
 export const getLabToday = () => LAB_DATE_FORMAT.format(new Date());
 
-export const takePastDate = () => shiftDate(getLabToday(), -++pastDayCount);
+export const allocatePastDate = () => shiftDate(getLabToday(), -++pastDayCount);
 
 /** Creates a booking in `state`, one of those in server/dev/labs/arrangements.py. */
 export async function arrangeConsoleBooking(
@@ -35,7 +35,7 @@ export async function arrangeConsoleBooking(
   {
     email = createEmailAddress(),
     name = `Member ${randomBytes(3).toString('hex')}`,
-    date = takePastDate(),
+    date = allocatePastDate(),
     utcTime = '13:00',
     ...arrangement
   }: BookingOptions = {},

@@ -1,6 +1,6 @@
 import type { Location, LocationAccess } from '@/device/location';
 import type { Fix } from '@/lib/run/fix';
-import { interpolate } from '@/lib/run/geometry';
+import { interpolateNumber } from '@/lib/run/geometry';
 import { BLOCK_METERS, getGridCoordinate } from './street-grid';
 
 /** A LocationAccess. It starts as `undetermined`. */
@@ -47,8 +47,8 @@ function createFix(t: number): Fix {
   let remainingMeters = readNumber(METERS_KEY, 0) % LOOP_METERS;
   for (const { from, to, meters } of LOOP_LEGS) {
     if (remainingMeters <= meters) {
-      const column = interpolate(from[0], to[0], remainingMeters / meters);
-      const row = interpolate(from[1], to[1], remainingMeters / meters);
+      const column = interpolateNumber(from[0], to[0], remainingMeters / meters);
+      const row = interpolateNumber(from[1], to[1], remainingMeters / meters);
       return { ...getGridCoordinate(column, row), t, accuracy, alt: 34 + 4 * row };
     }
     remainingMeters -= meters;

@@ -35,9 +35,10 @@ function mockRecordVideo({ maxDuration }: { maxDuration: number }) {
   mockNative.files.add(VIDEO_URI);
   return new Promise((resolve, reject) => {
     const { recordingError } = mockNative;
-    const stop = () => (recordingError ? reject(recordingError) : resolve({ uri: VIDEO_URI }));
-    mockNative.stopRecording = stop;
-    if (!mockNative.isRecordingStalled) setTimeout(stop, maxDuration * 1000);
+    const finishRecording = () =>
+      recordingError ? reject(recordingError) : resolve({ uri: VIDEO_URI });
+    mockNative.stopRecording = finishRecording;
+    if (!mockNative.isRecordingStalled) setTimeout(finishRecording, maxDuration * 1000);
   });
 }
 

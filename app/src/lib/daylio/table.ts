@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { DaylioFileError, type RejectedRow, rejectRow } from './errors';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-/** The header is sought in this many lines, which leaves room for titles and empty rows. */
+/** The header is sought in this many lines, which allows for titles and empty rows. */
 const HEADER_SEARCH_LINE_COUNT = 20;
 /** Limits the repeated parsing that follows each unclosed quote. */
 const MAX_BROKEN_ROW_COUNT = 100;

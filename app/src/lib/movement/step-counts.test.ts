@@ -28,6 +28,6 @@ it('compares each day with the median of the member', () => {
   expect(aboveUsual.map(([date]) => date)).toEqual(['2027-01-01', '2027-01-06', '2027-01-07']);
 });
 
-it('knows no usual count before a week of days', () => {
+it('has no usual count before a week of days', () => {
   expect(compareWithUsualSteps([createCount(1, 100), createCount(2, 9000)]).size).toBe(0);
 });

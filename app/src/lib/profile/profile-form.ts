@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const MAXIMUM_NAME_LENGTH = 80;
-export const MINIMUM_BIRTH_YEAR = 1900;
+const MAXIMUM_NAME_LENGTH = 80;
+const MINIMUM_BIRTH_YEAR = 1900;
 
 /** Validates the typed name and birth year. The year is optional. */
 export function createProfileFormSchema(currentYear: number) {

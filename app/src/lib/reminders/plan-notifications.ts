@@ -62,7 +62,7 @@ function planDaily(
 const hasVisit = ({ targets }: PlannedNotification) => targets.some(({ kind }) => kind === 'visit');
 
 /**
- * Plans at most MAXIMUM_NOTIFICATION_COUNT notifications, one per minute. Visits always have room.
+ * Plans at most MAXIMUM_NOTIFICATION_COUNT notifications, one per minute. Visits are never dropped.
  * Daily doses become repeating triggers only when a week of dated ones would not fit.
  */
 export function planNotifications(sources: ReminderSources): PlannedNotification[] {

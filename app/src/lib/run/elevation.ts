@@ -1,4 +1,4 @@
-import { getDistance, interpolate } from './geometry';
+import { getDistance, interpolateNumber } from './geometry';
 import { splitSegments, type Route, type RoutePoint } from './route';
 
 const SMOOTHING_METERS = 80;
@@ -15,7 +15,7 @@ function smoothAltitudes(points: PointWithAltitude[]): number[] {
   let altitude = points[0]?.alt ?? 0;
   return points.map((point, index) => {
     const stepMeters = getDistance(points[index - 1] ?? point, point);
-    altitude = interpolate(altitude, point.alt, 1 - Math.exp(-stepMeters / SMOOTHING_METERS));
+    altitude = interpolateNumber(altitude, point.alt, 1 - Math.exp(-stepMeters / SMOOTHING_METERS));
     return altitude;
   });
 }

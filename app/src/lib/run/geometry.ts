@@ -50,7 +50,7 @@ export function addOffset(origin: Coordinate, { x, y }: Offset): Coordinate {
   };
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateNumber(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
@@ -60,7 +60,7 @@ export function interpolateCoordinate(
   fraction: number,
 ): Coordinate {
   return {
-    lat: interpolate(from.lat, to.lat, fraction),
+    lat: interpolateNumber(from.lat, to.lat, fraction),
     lng: wrapLongitude(from.lng + wrapLongitude(to.lng - from.lng) * fraction),
   };
 }

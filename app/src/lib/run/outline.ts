@@ -114,10 +114,10 @@ export function getThumbnailOutline(route: Route): ThumbnailPoint[] {
   const yRange = getRange(points.map(({ y }) => y));
   const metersPerUnit = Math.max(xRange.size, yRange.size) / THUMBNAIL_SIZE;
   if (metersPerUnit <= 0) return [];
-  const scale = (meters: number) =>
+  const scaleMeters = (meters: number) =>
     Math.max(0, Math.round(THUMBNAIL_SIZE / 2 + meters / metersPerUnit));
   return selectThumbnailLine(points, metersPerUnit).map(({ x, y }) => [
-    scale(x - xRange.center),
-    scale(yRange.center - y),
+    scaleMeters(x - xRange.center),
+    scaleMeters(yRange.center - y),
   ]);
 }

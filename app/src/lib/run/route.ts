@@ -1,5 +1,5 @@
 import { getSecondsBetween } from './fix';
-import { getDistance, interpolate, interpolateCoordinate, type Coordinate } from './geometry';
+import { getDistance, interpolateNumber, interpolateCoordinate, type Coordinate } from './geometry';
 
 /** A route of this length fits in one sync request. */
 export const MAX_ROUTE_POINT_COUNT = 100_000;
@@ -89,7 +89,7 @@ export function joinSegments(segments: readonly Route[]): RoutePoint[] {
 
 function interpolateRoutePoint(from: RoutePoint, to: RoutePoint, t: number): RoutePoint {
   const fraction = (t - from.t) / (to.t - from.t);
-  const alt = interpolate(from.alt ?? NaN, to.alt ?? NaN, fraction);
+  const alt = interpolateNumber(from.alt ?? NaN, to.alt ?? NaN, fraction);
   return { ...interpolateCoordinate(from, to, fraction), t, alt };
 }
 

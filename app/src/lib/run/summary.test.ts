@@ -3,7 +3,7 @@ import { createNoise } from '../../../test/run-simulator';
 import { summarizeRoute } from './summary';
 
 /** Summarises a northward route; each waypoint is [metres, seconds, altitude]. */
-function summarize(segments, units = 'metric') {
+function summarizeSegments(segments, units = 'metric') {
   const waypoints = segments.map((segment) => segment.map((waypoint) => [0, ...waypoint]));
   return summarizeRoute(createRoute(...waypoints), units);
 }
@@ -29,7 +29,7 @@ it('summarises an empty route as zero', () => {
 
 describe('splits', () => {
   it('has one per kilometre and a partial remainder', () => {
-    const { splits } = summarize([
+    const { splits } = summarizeSegments([
       [
         [0, 0],
         [1500, 450],
@@ -45,7 +45,7 @@ describe('splits', () => {
   });
 
   it('has one per mile in imperial units', () => {
-    const { splits } = summarize(
+    const { splits } = summarizeSegments(
       [
         [
           [0, 0],
@@ -63,7 +63,7 @@ describe('splits', () => {
 
   it.each([999, 1001])('treats %d m as one whole split', (meters) => {
     expect(
-      summarize([
+      summarizeSegments([
         [
           [0, 0],
           [meters, 300],
@@ -73,7 +73,7 @@ describe('splits', () => {
   });
 
   it('leaves out a pause', () => {
-    const { splits } = summarize([
+    const { splits } = summarizeSegments([
       [
         [0, 0],
         [500, 150],
@@ -90,7 +90,7 @@ describe('splits', () => {
 
 describe('pace series', () => {
   it('follows the pace along the route', () => {
-    const { paceSeries } = summarize([
+    const { paceSeries } = summarizeSegments([
       [
         [0, 0],
         [210, 63],
@@ -103,7 +103,7 @@ describe('pace series', () => {
 
   it('has 60 samples for a marathon', () => {
     expect(
-      summarize([
+      summarizeSegments([
         [
           [0, 0],
           [42_195, 14_400],
@@ -120,17 +120,17 @@ describe('elevation gain', () => {
   it('sums the climbs of two 50 m hills', () => {
     const profile = createProfile((meters) => 25 - 25 * Math.cos((meters / 2500) * 2 * Math.PI));
 
-    expect(summarize([profile]).elevationGainMeters).toBeCloseTo(100, -1);
+    expect(summarizeSegments([profile]).elevationGainMeters).toBeCloseTo(100, -1);
   });
 
   it('ignores altitude noise on flat ground', () => {
     const profile = createProfile(createNoise({ noiseMeters: 2, intervalSeconds: 6 }));
 
-    expect(summarize([profile]).elevationGainMeters).toBe(0);
+    expect(summarizeSegments([profile]).elevationGainMeters).toBe(0);
   });
 
   it('ignores a climb during a pause', () => {
-    const summary = summarize([
+    const summary = summarizeSegments([
       [
         [0, 0, 10],
         [500, 150, 10],
@@ -145,7 +145,7 @@ describe('elevation gain', () => {
   });
 
   it('skips points without altitude', () => {
-    const summary = summarize([
+    const summary = summarizeSegments([
       [
         [0, 0, 500],
         [500, 150],

@@ -1,4 +1,4 @@
-import { interpolate } from './geometry';
+import { interpolateNumber } from './geometry';
 
 /** A distance from the start of a route and a time at which it was reached. */
 export type DistanceTime = readonly [meters: number, seconds: number];
@@ -14,6 +14,6 @@ export function createTimeSampler(samples: readonly DistanceTime[]): (meters: nu
     while (to && to[0] < meters) to = samples[++index];
     const from = samples[index - 1];
     if (!from || !to) return (from ?? to)?.[1] ?? 0;
-    return interpolate(from[1], to[1], (meters - from[0]) / (to[0] - from[0]));
+    return interpolateNumber(from[1], to[1], (meters - from[0]) / (to[0] - from[0]));
   };
 }

@@ -12,7 +12,7 @@ import {
 const NOW = new Date(2027, 0, 12, 18, 0);
 const NIGHT = { wakeDate: '2027-01-12', bedTime: '23:00', wakeTime: '07:00', quality: 4 };
 
-function validate(
+function validateForm(
   changes: Partial<SleepFormValues>,
   { savedEntry = null as SleepEntry | null, otherEntries = [] as SleepEntry[] } = {},
 ) {
@@ -27,11 +27,11 @@ function validate(
 
 describe('validation', () => {
   test('a bedtime later than the wake time is on the day before', () => {
-    expect(validate({}).entry?.bed_at).toBe(toLocalInstant(new Date(2027, 0, 11, 23)).at);
+    expect(validateForm({}).entry?.bed_at).toBe(toLocalInstant(new Date(2027, 0, 11, 23)).at);
   });
 
   test('a bedtime after midnight is on the wake date', () => {
-    expect(validate({ bedTime: '00:30' }).entry?.bed_at).toBe(
+    expect(validateForm({ bedTime: '00:30' }).entry?.bed_at).toBe(
       toLocalInstant(new Date(2027, 0, 12, 0, 30)).at,
     );
   });
@@ -42,13 +42,13 @@ describe('validation', () => {
     [{ bedTime: '07:00' }, 'Your wake time has to be after your bedtime.'],
     [{ bedTime: '14:00', wakeTime: '18:01' }, "That wake time hasn't happened yet."],
   ])('%j gives the error %s', (changes, expectedMessage) => {
-    expect(validate(changes).message).toBe(expectedMessage);
+    expect(validateForm(changes).message).toBe(expectedMessage);
   });
 
   test('refuses an overlap with another entry', () => {
     const otherEntries = [toSleepEntry(NIGHT, null)];
 
-    const { message } = validate({ bedTime: '06:59', wakeTime: '09:00' }, { otherEntries });
+    const { message } = validateForm({ bedTime: '06:59', wakeTime: '09:00' }, { otherEntries });
 
     expect(message).toBe("You've already logged sleep then. Change the day or the times.");
   });
@@ -56,7 +56,7 @@ describe('validation', () => {
   test('accepts an entry that starts as another ends', () => {
     const otherEntries = [toSleepEntry(NIGHT, null)];
 
-    const { message } = validate({ bedTime: '07:00', wakeTime: '09:00' }, { otherEntries });
+    const { message } = validateForm({ bedTime: '07:00', wakeTime: '09:00' }, { otherEntries });
 
     expect(message).toBeUndefined();
   });
@@ -64,7 +64,7 @@ describe('validation', () => {
   test('the quality of an entry that already overlaps another can be changed', () => {
     const savedEntry = toSleepEntry(NIGHT, null);
 
-    const { entry } = validate({ quality: 2 }, { savedEntry, otherEntries: [savedEntry] });
+    const { entry } = validateForm({ quality: 2 }, { savedEntry, otherEntries: [savedEntry] });
 
     expect(entry?.quality).toBe(2);
   });

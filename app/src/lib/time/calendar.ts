@@ -1,8 +1,8 @@
 import { format } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 // Calendar dates are yyyy-MM-dd strings and months are yyyy-MM strings. Date.parse reads both as
 // UTC, so the arithmetic here is independent of the device time zone and of DST.
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `date` in the device time zone. */
 export function toCalendarDate(date: Date): string {
@@ -10,12 +10,12 @@ export function toCalendarDate(date: Date): string {
 }
 
 export function shiftDate(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns a negative count when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: string, toDate: string): number {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }
 
 /** Lists the dates from `fromDate` to `toDate`, both included. */
@@ -26,7 +26,7 @@ export function listDates(fromDate: string, toDate: string): string[] {
 
 /** Returns the days since 1970-01-01, for loops that are too long to build a string per day. */
 export function toEpochDay(date: string): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  return Date.parse(date) / millisecondsInDay;
 }
 
 /** Returns 1 for Monday to 7 for Sunday. */

@@ -1,4 +1,5 @@
 import { format, parseISO } from 'date-fns';
+import { secondsInHour } from 'date-fns/constants';
 
 import { countDaysBetween } from './calendar';
 
@@ -37,7 +38,7 @@ export function formatMinutes(totalMinutes: number): string {
 /** Formats a duration as a timer shows it: "4:05" or "1:02:03". */
 export function formatTimerDuration(totalSeconds: number): string {
   const roundedSeconds = Math.round(totalSeconds);
-  const hours = Math.floor(roundedSeconds / 3600);
+  const hours = Math.floor(roundedSeconds / secondsInHour);
   const minutes = String(Math.floor(roundedSeconds / 60) % 60);
   const seconds = String(roundedSeconds % 60).padStart(2, '0');
   return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;

@@ -1,4 +1,4 @@
-const MILLISECONDS_PER_MINUTE = 60_000;
+import { millisecondsInMinute } from 'date-fns/constants';
 
 /** An instant together with the UTC offset of the clock on which it was logged. */
 export interface LocalInstant {
@@ -7,7 +7,7 @@ export interface LocalInstant {
 }
 
 function toLocalIsoString(at: string, utcOffsetMinutes: number): string {
-  return new Date(Date.parse(at) + utcOffsetMinutes * MILLISECONDS_PER_MINUTE).toISOString();
+  return new Date(Date.parse(at) + utcOffsetMinutes * millisecondsInMinute).toISOString();
 }
 
 /** Returns the yyyy-MM-dd date of `at` at `utcOffsetMinutes`, in any device time zone. */

@@ -31,14 +31,14 @@ const STYLE_BY_RESOURCE = {
 export function AccessHistoryScreen() {
   const query = useAccessRecords();
   const { data: records, error } = query;
-  const reload = () => void query.refetch();
+  const refetchHistory = () => void query.refetch();
   const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
 
   if (!records?.length) {
     return (
       <StackLayout title={TITLE}>
         {query.isPending && <ListSkeleton rowCount={5} />}
-        {query.isError && <ErrorCard error={error} onRetry={reload} />}
+        {query.isError && <ErrorCard error={error} onRetry={refetchHistory} />}
         {query.isSuccess && (
           <StateCard
             icon={ShieldCheck}
@@ -73,7 +73,7 @@ export function AccessHistoryScreen() {
               <Notice
                 icon={CloudOff}
                 message="This list may be out of date. Tap to try again."
-                onPress={reload}
+                onPress={refetchHistory}
               />
             )}
           </View>

@@ -77,7 +77,7 @@ export function getErrorMessage(error: unknown): string {
     const delay = formatMinutes(Math.ceil(error.retryAfterSeconds / 60));
     return `Too many attempts. Try again in ${delay}.`;
   }
-  // A newer server can send a code that this build does not know.
+  // A newer server can send a code that this build has no message for.
   return (error instanceof ApiError && MESSAGE_BY_CODE[error.code]) || GENERIC_MESSAGE;
 }
 

@@ -1,7 +1,7 @@
 import {
   CONSULTATION_ID,
   createMessage,
-  createPage,
+  createMessagePage,
   launchChat,
   startConnectedChat,
 } from '../../../test/chat-fixture';
@@ -32,7 +32,7 @@ test('a text is sending until the server acknowledges it', async () => {
 test('a page that holds the client id acknowledges the text', async () => {
   const { listOutgoing, openThread, storedMessage } = await sendHello();
 
-  await openThread(createPage([], { messages: [storedMessage] }));
+  await openThread(createMessagePage([], { messages: [storedMessage] }));
 
   expect(listOutgoing()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import {
   createMessage,
-  createPage,
+  createMessagePage,
   createSummary,
   MESSAGES_ROUTE,
   startConnectedChat,
@@ -25,7 +25,7 @@ function createDeferredReply() {
 }
 
 test('a message that is delivered twice is listed once', async () => {
-  const { receiveMessage, listSequences } = await startThread(createPage([1]));
+  const { receiveMessage, listSequences } = await startThread(createMessagePage([1]));
 
   await receiveMessage(createMessage(2));
   await receiveMessage(createMessage(2));
@@ -34,7 +34,7 @@ test('a message that is delivered twice is listed once', async () => {
 });
 
 test("another thread's message is ignored", async () => {
-  const { receiveMessage, listSequences } = await startThread(createPage([1]));
+  const { receiveMessage, listSequences } = await startThread(createMessagePage([1]));
 
   await receiveMessage(createMessage(2, { consultation_id: 'thread-2' }));
 
@@ -42,22 +42,24 @@ test("another thread's message is ignored", async () => {
 });
 
 test('messages that arrive out of order are listed in order, and never with a gap', async () => {
-  const { receiveMessage, scriptPages, listSequences } = await startThread(createPage([1]));
+  const { receiveMessage, scriptPages, listSequences } = await startThread(createMessagePage([1]));
   const { reply, resolveReply } = createDeferredReply();
   scriptPages(reply);
 
   await receiveMessage(createMessage(3));
   expect(listSequences()).toEqual([1]);
   await receiveMessage(createMessage(2));
-  resolveReply(createPage([2, 3]));
+  resolveReply(createMessagePage([2, 3]));
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listSequences()).toEqual([1, 2, 3]);
 });
 
 test('a ready frame catches up page by page, after the last sequence', async () => {
-  const { server, receiveFrame, scriptPages, listSequences } = await startThread(createPage([1]));
-  scriptPages(createPage([2, 3], { has_more: true }), createPage([4]));
+  const { server, receiveFrame, scriptPages, listSequences } = await startThread(
+    createMessagePage([1]),
+  );
+  scriptPages(createMessagePage([2, 3], { has_more: true }), createMessagePage([4]));
 
   await receiveFrame({ type: 'ready' });
 
@@ -72,18 +74,18 @@ test('a ready frame catches up page by page, after the last sequence', async () 
 test('a message that arrives while the first page loads is not lost', async () => {
   const { reply, resolveReply } = createDeferredReply();
   const { receiveMessage, scriptPages, listSequences } = await startThread(reply);
-  scriptPages(createPage([2]));
+  scriptPages(createMessagePage([2]));
 
   await receiveMessage(createMessage(2));
-  resolveReply(createPage([1]));
+  resolveReply(createMessagePage([1]));
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listSequences()).toEqual([1, 2]);
 });
 
 test('a failed catch-up is retried', async () => {
-  const { receiveFrame, scriptPages, listSequences } = await startThread(createPage([1]));
-  scriptPages(createErrorResponse(503, 'database_unavailable'), createPage([2]));
+  const { receiveFrame, scriptPages, listSequences } = await startThread(createMessagePage([1]));
+  scriptPages(createErrorResponse(503, 'database_unavailable'), createMessagePage([2]));
 
   await receiveFrame({ type: 'ready' });
   await jest.advanceTimersByTimeAsync(2000);
@@ -92,7 +94,7 @@ test('a failed catch-up is retried', async () => {
 });
 
 test('a thread whose screen was left makes no more requests', async () => {
-  const { server, receiveFrame, closeThread } = await startThread(createPage([1]));
+  const { server, receiveFrame, closeThread } = await startThread(createMessagePage([1]));
   closeThread();
 
   await receiveFrame({ type: 'ready' });
@@ -101,8 +103,10 @@ test('a thread whose screen was left makes no more requests', async () => {
 });
 
 test('an older page is requested before the first sequence', async () => {
-  const { server, thread, scriptPages, listSequences } = await startThread(createPage([3, 4]));
-  scriptPages(createPage([1, 2]));
+  const { server, thread, scriptPages, listSequences } = await startThread(
+    createMessagePage([3, 4]),
+  );
+  scriptPages(createMessagePage([1, 2]));
 
   await thread.loadOlderPage();
 
@@ -112,9 +116,9 @@ test('an older page is requested before the first sequence', async () => {
 
 test('a catch-up erases a summary that was withdrawn while disconnected', async () => {
   const { receiveFrame, scriptPages, listMessages } = await startThread(
-    createPage([], { messages: [SUMMARY_MESSAGE] }),
+    createMessagePage([], { messages: [SUMMARY_MESSAGE] }),
   );
-  scriptPages(createPage([], { withdrawn_ids: ['message-1'] }));
+  scriptPages(createMessagePage([], { withdrawn_ids: ['message-1'] }));
 
   await receiveFrame({ type: 'ready' });
 
@@ -122,9 +126,11 @@ test('a catch-up erases a summary that was withdrawn while disconnected', async 
 });
 
 test('an outdated page does not restore a withdrawn summary', async () => {
-  const { thread, receiveMessage, scriptPages, listMessages } = await startThread(createPage([2]));
+  const { thread, receiveMessage, scriptPages, listMessages } = await startThread(
+    createMessagePage([2]),
+  );
   await receiveMessage(WITHDRAWN_MESSAGE);
-  scriptPages(createPage([], { messages: [SUMMARY_MESSAGE] }));
+  scriptPages(createMessagePage([], { messages: [SUMMARY_MESSAGE] }));
 
   await thread.loadOlderPage();
 

@@ -76,10 +76,11 @@ export class RecordQueries {
 
   private getMonthSummary(month: string): { month: string; summary: unknown } {
     const { definition, monthSummaries } = this.table;
-    const summarize = () => definition.summarizeMonth?.(this.listMonth(month, UNDATED, MAX_DATE));
+    const computeSummary = () =>
+      definition.summarizeMonth?.(this.listMonth(month, UNDATED, MAX_DATE));
     return getOrCompute(this.getMonthResults(month), 'summary', () => ({
       month,
-      summary: monthSummaries.getOrCompute(month, summarize),
+      summary: monthSummaries.getOrCompute(month, computeSummary),
     }));
   }
 

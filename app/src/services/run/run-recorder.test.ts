@@ -33,7 +33,7 @@ describe('starting', () => {
 
   it('keeps the run in progress when started again', async () => {
     await app.startRun();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     await app.recorder.start();
 
@@ -61,13 +61,13 @@ describe('starting', () => {
 describe('pausing', () => {
   it('counts neither the distance nor the time of pauses', async () => {
     await app.startRun();
-    await phone.move(500, 150);
+    await phone.moveNorth(500, 150);
     app.recorder.pause();
-    await phone.move(200, 140);
+    await phone.moveNorth(200, 140);
     await app.recorder.resume();
     app.recorder.pause();
     await app.recorder.resume();
-    await phone.move(500, 150);
+    await phone.moveNorth(500, 150);
 
     expect(getDistance()).toBe('1.00 km');
     expect(getActiveSeconds()).toBe(300);
@@ -96,10 +96,10 @@ describe('pausing', () => {
 
   it('interrupts a run that has recorded for over 24 hours', async () => {
     await app.startRun();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
     phone.waitSeconds(24 * 3600);
 
-    await phone.move(0, 1);
+    await phone.moveNorth(0, 1);
 
     expect(app.getRun().status).toBe('interrupted');
     expect(phone.device.location.isUpdating).toBe(false);
@@ -109,7 +109,7 @@ describe('pausing', () => {
 describe('stopping', () => {
   it('has stored the workout and its route when save returns', async () => {
     await app.startRun();
-    await phone.move(1000, 300);
+    await phone.moveNorth(1000, 300);
 
     const workout = app.getRecords().getFullData('workout', app.recorder.save());
 
@@ -119,7 +119,7 @@ describe('stopping', () => {
 
   it.each(['save', 'discard'])('%s leaves no run, raw fix or location update', async (action) => {
     await app.startRun();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     app.recorder[action]();
 
@@ -131,7 +131,7 @@ describe('stopping', () => {
   it('has no pace at zero distance', async () => {
     await app.startRun();
 
-    await phone.move(0, 60);
+    await phone.moveNorth(0, 60);
 
     expect(app.getRun()).toMatchObject({ hasDistance: false, stats: { averagePace: null } });
   });
@@ -147,7 +147,7 @@ describe('stopping', () => {
 
   it('keeps the run when the workout cannot be written', async () => {
     await app.startRun();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
     phone.device.storage.failWritesAfter(0);
 
     expect(() => app.recorder.save()).toThrow(StorageWriteError);
@@ -160,21 +160,21 @@ describe('storing fixes', () => {
   it('writes as much for a batch after an hour as in the first minute', async () => {
     const countWrittenCharacters = async () => {
       const write = jest.spyOn(phone.getAccountEntries(), 'set');
-      await phone.move(180, 59);
+      await phone.moveNorth(180, 59);
       const characterCount = write.mock.calls.map(([, value]) => value).join('').length;
       write.mockRestore();
       return characterCount;
     };
     await app.startRun();
     const firstCount = await countWrittenCharacters();
-    await phone.move(10_800, 3599);
+    await phone.moveNorth(10_800, 3599);
 
     expect((await countWrittenCharacters()) / firstCount).toBeCloseTo(1, 1);
   });
 
   it('stores a valid fix that arrives with an invalid one', async () => {
     await app.startRun();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
     await phone.device.location.deliverFixes([{ ...createFix(0, 0, 104), lat: NaN }]);
     await phone.killProcess();
 
@@ -187,7 +187,7 @@ describe('storing fixes', () => {
     await app.startRun();
     phone.device.storage.failWritesAfter(0);
 
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     expect(app.getRun().hasWriteFailure).toBe(true);
     expect(getDistance()).toBe('0.30 km');
@@ -206,7 +206,7 @@ describe('spoken splits', () => {
     saveSettings(true);
     await app.startRun();
 
-    await phone.move(2200, 660);
+    await phone.moveNorth(2200, 660);
 
     expect(phone.device.speech.spokenTexts).toEqual([
       expect.stringMatching(/^1 kilometre in 5 minutes/),
@@ -219,7 +219,7 @@ describe('spoken splits', () => {
     app.getRecords().save('profile', 'profile', { units: 'imperial' });
     await app.startRun();
 
-    await phone.move(1700, 510);
+    await phone.moveNorth(1700, 510);
 
     expect(phone.device.speech.spokenTexts).toEqual(['1 mile in 8 minutes 3 seconds.']);
   });
@@ -227,10 +227,10 @@ describe('spoken splits', () => {
   it('does not speak a split from before it was turned on', async () => {
     saveSettings(false);
     await app.startRun();
-    await phone.move(1100, 330);
+    await phone.moveNorth(1100, 330);
 
     saveSettings(true);
-    await phone.move(100, 30);
+    await phone.moveNorth(100, 30);
 
     expect(phone.device.speech.spokenTexts).toEqual([]);
   });

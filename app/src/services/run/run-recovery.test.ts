@@ -40,7 +40,7 @@ beforeEach(async () => {
   phone = await createRunFixture();
   app = await phone.launchApp();
   await app.startRun();
-  await phone.move(300, 100);
+  await phone.moveNorth(300, 100);
 });
 
 afterEach(async () => {
@@ -50,7 +50,7 @@ afterEach(async () => {
 
 describe('after the process is killed', () => {
   it('offers the 3.2 km that were run, and saves one workout', async () => {
-    await phone.move(2900, 960);
+    await phone.moveNorth(2900, 960);
 
     await relaunchApp();
 
@@ -64,11 +64,11 @@ describe('after the process is killed', () => {
 
   it('resumes without the time and distance of the gap', async () => {
     await phone.killProcess();
-    await phone.move(900, 300);
+    await phone.moveNorth(900, 300);
     app = await phone.launchApp();
 
     await app.recorder.resume();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     expect(getDistance()).toBe('0.60 km');
     expect(getActiveSeconds()).toBe(200);
@@ -125,7 +125,7 @@ describe('after the process is killed', () => {
 describe('without a React tree', () => {
   it('stores each batch', async () => {
     await phone.closeApp();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     await relaunchApp();
 
@@ -134,7 +134,7 @@ describe('without a React tree', () => {
 
   it('is still recording when the app opens again', async () => {
     await phone.closeApp();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     app = await phone.launchApp();
 
@@ -145,7 +145,7 @@ describe('without a React tree', () => {
     await restartInBackground();
     phone.waitSeconds(60);
 
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     app = await phone.launchApp();
     expect(getDistance()).toBe('0.60 km');
@@ -156,7 +156,7 @@ describe('without a React tree', () => {
     await restartInBackground();
     phone.waitSeconds(3600);
 
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
 
     expect(phone.device.location.isUpdating).toBe(false);
     app = await phone.launchApp();
@@ -166,9 +166,9 @@ describe('without a React tree', () => {
   it('stores the fixes that arrived while the keychain was unreadable', async () => {
     await phone.closeApp();
     phone.device.secureStore.setLocked(true);
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
     phone.device.secureStore.setLocked(false);
-    await phone.move(30, 10);
+    await phone.moveNorth(30, 10);
 
     await relaunchApp();
 
@@ -178,9 +178,9 @@ describe('without a React tree', () => {
 
 it('stores the fixes that arrived while writes failed', async () => {
   phone.device.storage.failWritesAfter(0);
-  await phone.move(300, 100);
+  await phone.moveNorth(300, 100);
   phone.device.storage.failWritesAfter(Infinity);
-  await phone.move(30, 10);
+  await phone.moveNorth(30, 10);
 
   await relaunchApp();
 
@@ -190,7 +190,7 @@ it('stores the fixes that arrived while writes failed', async () => {
 describe('when the session ends', () => {
   it('keeps storing after an expiry, for the next sign-in', async () => {
     await expireSession();
-    await phone.move(300, 100);
+    await phone.moveNorth(300, 100);
     await relaunchApp();
 
     await signInAs(createAccount());

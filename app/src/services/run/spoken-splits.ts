@@ -4,7 +4,7 @@ import { getRoute } from '@/lib/run/track';
 import type { RecordStore } from '../records/record-store';
 import type { ActiveRun } from './active-run';
 
-/** Speaks the split that `run` has completed since `previousMeters`, if the member wants that. */
+/** Speaks the split that `run` has completed since `previousMeters`, if that setting is on. */
 export function announceNewSplit(
   speech: Speech,
   records: RecordStore,

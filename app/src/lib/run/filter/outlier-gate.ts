@@ -1,5 +1,5 @@
 import { getSecondsBetween, isCorrection, type UsableFix } from '../fix';
-import { getDistance, getOffset, interpolate } from '../geometry';
+import { getDistance, getOffset, interpolateNumber } from '../geometry';
 
 /** Metres per second; above any sprint. */
 const MAX_SPEED = 12.5;
@@ -54,12 +54,12 @@ function isReachable(from: UsableFix, to: UsableFix, speed: number): boolean {
 function updateMotion(motion: Motion | null, from: UsableFix, to: UsableFix): Motion {
   const seconds = getSecondsBetween(from, to);
   const { x, y } = getOffset(from, to);
-  const smooth = (previous: number | undefined, meters: number) =>
-    interpolate(previous ?? meters / seconds, meters / seconds, SPEED_SMOOTHING_WEIGHT);
+  const smoothSpeed = (previous: number | undefined, meters: number) =>
+    interpolateNumber(previous ?? meters / seconds, meters / seconds, SPEED_SMOOTHING_WEIGHT);
   return {
-    speed: smooth(motion?.speed, Math.hypot(x, y)),
-    eastSpeed: smooth(motion?.eastSpeed, x),
-    northSpeed: smooth(motion?.northSpeed, y),
+    speed: smoothSpeed(motion?.speed, Math.hypot(x, y)),
+    eastSpeed: smoothSpeed(motion?.eastSpeed, x),
+    northSpeed: smoothSpeed(motion?.northSpeed, y),
   };
 }
 

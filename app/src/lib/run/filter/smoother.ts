@@ -1,7 +1,7 @@
 import { getSecondsBetween, type UsableFix } from '../fix';
 import {
   getOffset,
-  interpolate,
+  interpolateNumber,
   interpolateCoordinate,
   type Coordinate,
   type Offset,
@@ -53,7 +53,11 @@ function updateJitter(smoother: Smoother): void {
     smoother.jitterMeters * MAX_SAMPLE_FACTOR + MAX_SAMPLE_MARGIN_METERS,
   );
   smoother.sampleCount = Math.min(JITTER_SAMPLE_COUNT, smoother.sampleCount + 1);
-  smoother.jitterMeters = interpolate(smoother.jitterMeters, sample, 1 / smoother.sampleCount);
+  smoother.jitterMeters = interpolateNumber(
+    smoother.jitterMeters,
+    sample,
+    1 / smoother.sampleCount,
+  );
 }
 
 function getFixesSince(

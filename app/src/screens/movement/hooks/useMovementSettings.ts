@@ -4,9 +4,9 @@ import { useRecord } from '@/stores/records';
 
 export type MovementSettings = EntityData<'movement_settings'>;
 
-export const MOVEMENT_SETTINGS_ID = 'movement_settings';
+const MOVEMENT_SETTINGS_ID = 'movement_settings';
 
-export const DEFAULT_MOVEMENT_SETTINGS: MovementSettings = {
+const DEFAULT_MOVEMENT_SETTINGS: MovementSettings = {
   step_goal: 8000,
   auto_pause: false,
   spoken_splits: false,
