@@ -202,6 +202,7 @@ describe('when the session ends', () => {
     await expireSession();
 
     await signInAs(createAccount({ id: 'other-id', email: 'other@example.com' }));
+    await app.session.confirmAccountSwitch();
 
     expect(app.getRun()).toBeNull();
     expect(phone.device.location.isUpdating).toBe(false);
