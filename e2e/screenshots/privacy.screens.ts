@@ -106,7 +106,7 @@ test.describe('a member', () => {
     await pressButton(page, 'Back');
     await deleteAccount(page);
     await expect(page.getByText('Take care')).toBeVisible();
-    await captureScreen(page, 'privacy-goodbye');
+    await captureScreen(page, 'privacy-deletion-confirmed');
 
     const secondPhone = await openPhone();
     await signIn(secondPhone, email);

@@ -3,7 +3,10 @@ import { useThemePreference } from '@/components/theme/useThemePreference';
 import { VisitReminders } from '@/screens/care/labs/components/VisitReminders';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { RestoringScreen } from '@/screens/onboarding/Restoring.screen';
-import { GoodbyeGate, PendingDeletionGate } from '@/screens/privacy/components/DeletionGates';
+import {
+  DeletionConfirmationGate,
+  PendingDeletionGate,
+} from '@/screens/privacy/components/DeletionGates';
 import { AccountSwitchScreen } from '@/screens/sign-in/AccountSwitch.screen';
 import { useSignInLink } from '@/screens/sign-in/hooks/useSignInLink';
 import { SignInScreen } from '@/screens/sign-in/SignIn.screen';
@@ -27,9 +30,9 @@ export function SessionGate() {
       return <StoreUnavailableScreen />;
     case 'signed-out':
       return (
-        <GoodbyeGate removalAt={session.removalAt}>
+        <DeletionConfirmationGate removalAt={session.removalAt}>
           <SignInScreen link={link} reason={session.reason} previousEmail={session.email} />
-        </GoodbyeGate>
+        </DeletionConfirmationGate>
       );
     case 'switching':
       return <AccountSwitchScreen {...session} />;

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from dayleaf.accounts.models import Account
-from tests.employers.test_membership import join
+from tests.employers.test_membership import post_join
 from tests.fixtures.sign_in import JOIN_CODE, get_account, get_error
 
 
@@ -14,7 +14,7 @@ def get_join_code(result):
 async def test_create_employer_prints_a_working_code(run_command, member):
     result = await run_command("create-employer", "Birch & Co")
 
-    assert (await join(member, get_join_code(result))).json()["employer_name"] == "Birch & Co"
+    assert (await post_join(member, get_join_code(result))).json()["employer_name"] == "Birch & Co"
 
 
 async def test_list_employers_prints_no_member_data(run_command, employer, sponsored_member):
@@ -26,8 +26,8 @@ async def test_list_employers_prints_no_member_data(run_command, employer, spons
 async def test_rotation_replaces_the_code(run_command, employer, member):
     result = await run_command("rotate-join-code", employer.id)
 
-    assert get_error(await join(member, JOIN_CODE)) == (422, "employer_code_invalid")
-    assert (await join(member, get_join_code(result))).status_code == 200
+    assert get_error(await post_join(member, JOIN_CODE)) == (422, "employer_code_invalid")
+    assert (await post_join(member, get_join_code(result))).status_code == 200
 
 
 async def test_rotation_keeps_members_enrolled(run_command, employer, sponsored_member):
@@ -49,7 +49,7 @@ async def test_deactivation_clears_the_sponsorship_and_nothing_else(
 async def test_the_code_of_a_deactivated_employer_is_refused(run_command, employer, member):
     await run_command("deactivate-employer", employer.id)
 
-    assert get_error(await join(member, JOIN_CODE)) == (422, "employer_code_invalid")
+    assert get_error(await post_join(member, JOIN_CODE)) == (422, "employer_code_invalid")
 
 
 @pytest.mark.parametrize(

@@ -29,7 +29,7 @@ export function SignInScreen({ link, reason, previousEmail }: SignInScreenProps)
   const [step, setStep] = useState<Step>({ name: 'address' });
   const { approval, setApproval, discardApproval } = usePendingApproval();
 
-  function restart() {
+  function restartSignIn() {
     link.dismiss();
     setStep({ name: 'address' });
   }
@@ -40,9 +40,9 @@ export function SignInScreen({ link, reason, previousEmail }: SignInScreenProps)
         proof={proof}
         onApprovalRequested={(request) => {
           setApproval(request);
-          restart();
+          restartSignIn();
         }}
-        onRestart={restart}
+        onRestart={restartSignIn}
       />
     );
   }
@@ -51,20 +51,20 @@ export function SignInScreen({ link, reason, previousEmail }: SignInScreenProps)
   if (link.token && hasErrorCode(link.error, 'approval_required')) {
     return renderSecondFactorStep({ token: link.token });
   }
-  if (link.isVerifying || link.error) return <LinkStep link={link} onRestart={restart} />;
+  if (link.isVerifying || link.error) return <LinkStep link={link} onRestart={restartSignIn} />;
   if (approval) return <ApprovalStep request={approval} onRestart={discardApproval} />;
 
   switch (step.name) {
     case 'second-factor':
       return renderSecondFactorStep(step.proof);
     case 'lost-mailbox':
-      return <LostMailboxStep oldEmail={step.oldEmail} onBack={restart} />;
+      return <LostMailboxStep oldEmail={step.oldEmail} onBack={restartSignIn} />;
     case 'code':
       return (
         <CodeStep
           email={values.email}
           onSecondFactorRequired={(proof) => setStep({ name: 'second-factor', proof })}
-          onBack={restart}
+          onBack={restartSignIn}
         />
       );
     case 'address':

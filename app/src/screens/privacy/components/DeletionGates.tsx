@@ -13,7 +13,13 @@ import { useAccount, useSessionService } from '@/stores/session';
 const formatRemovalDate = (removalAt: string) => format(new Date(removalAt), 'd MMMM yyyy');
 
 /** Confirms a deletion request once, in place of `children`. */
-export function GoodbyeGate({ removalAt, children }: { removalAt?: string; children: ReactNode }) {
+export function DeletionConfirmationGate({
+  removalAt,
+  children,
+}: {
+  removalAt?: string;
+  children: ReactNode;
+}) {
   const [isDismissed, setIsDismissed] = useState(false);
   if (!removalAt || isDismissed) return children;
   return (
