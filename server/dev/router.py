@@ -8,6 +8,7 @@ from dayleaf.accounts.models import Role
 from dayleaf.auth.mailbox_proof import issue_sign_in_mail
 from dayleaf.dependencies import AnonymousTransaction, AppSettings
 from dayleaf.rendering import TEMPLATES
+from dev.consultations.professionals import LISTING_BY_EMAIL
 from dev.logins import EMAIL_BY_ROLE, JOIN_CODE
 from dev.outbox import Outbox, SentMail, parse_mail
 
@@ -25,6 +26,7 @@ def create_dev_router(outbox: Outbox, preview_url: str) -> APIRouter:
         html = DEV_TEMPLATES.get_template("dev_page.html").render(
             mails=outbox.list_mails()[:PAGE_MAIL_COUNT],
             email_by_role=EMAIL_BY_ROLE,
+            professional_name=LISTING_BY_EMAIL[EMAIL_BY_ROLE[Role.PROFESSIONAL]].name,
             join_code=JOIN_CODE,
             preview_url=preview_url,
         )

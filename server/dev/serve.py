@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import contextlib
+import logging
 import sys
 from urllib.parse import urlsplit
 
@@ -64,6 +65,12 @@ def create_dev_app(settings: Settings, preview_url: str) -> FastAPI:
     return app
 
 
+def configure_dev_logging() -> None:
+    """Omit the line per request and per job run, which would scroll sign-in links out of view."""
+    configure_logging()
+    logging.getLogger("dayleaf").setLevel(logging.WARNING)
+
+
 async def serve_api(arguments: argparse.Namespace) -> None:
     preview_url = arguments.preview_url.rstrip("/")
     settings = create_dev_settings(
@@ -81,7 +88,7 @@ async def serve_api(arguments: argparse.Namespace) -> None:
     except (WrongMasterKeyError, *DATABASE_ERRORS) as error:
         sys.exit(describe_connection_error(settings.database_url, error))
     config = uvicorn.Config(app, host=arguments.host, port=arguments.port)
-    configure_logging()
+    configure_dev_logging()
     await uvicorn.Server(config).serve()
 
 

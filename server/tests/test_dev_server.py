@@ -1,7 +1,10 @@
+import json
+
 import pytest
 
+from dayleaf.logs import get_logger
 from dev.logins import JOIN_CODE, create_test_logins
-from dev.serve import create_dev_app
+from dev.serve import configure_dev_logging, create_dev_app
 from tests.fixtures.app import create_client
 from tests.fixtures.sign_in import post_verify
 
@@ -25,6 +28,10 @@ async def test_each_role_has_a_test_login(dev_client, role):
     assert response.json()["account"]["role"] == role
 
 
+async def test_the_page_names_the_listing_of_the_professional_login(dev_client):
+    assert "Sleep coach" in (await dev_client.get("/dev")).text
+
+
 async def test_the_dev_employer_can_be_joined(dev_client, member):
     response = await member.client.post("/profile/join", json={"code": JOIN_CODE})
 
@@ -39,6 +46,16 @@ async def test_a_link_is_printed_and_shown_on_the_page(dev_client, capsys):
     preview_link = f"{PREVIEW_URL}/#{mail['link'].partition('#')[2]}"
     assert preview_link in capsys.readouterr().out
     assert preview_link in (await dev_client.get("/dev")).text
+
+
+def test_dev_logging_prints_problems_only(capture_logs):
+    read_logs = capture_logs()
+    configure_dev_logging()
+
+    get_logger("dayleaf.jobs").info("job_finished")
+    get_logger("dayleaf.jobs").warning("job_problem")
+
+    assert [json.loads(line)["event"] for line in read_logs().splitlines()] == ["job_problem"]
 
 
 async def test_only_the_dev_app_allows_the_preview_origin(dev_client, client):

@@ -26,6 +26,7 @@
     <p>Mail is kept here instead of being sent. <a href="/dev">Refresh</a> or <a href="{{ preview_url }}">open the preview</a>.</p>
 
     <h2>Test logins</h2>
+    <p>A browser profile acts as one phone, and ignores links while signed in. For another account, sign out under You, or use a private window. Members find the professional as “{{ professional_name }}”.</p>
     <section class="card">
       {% for role, email in email_by_role.items() %}
       {% set role_name = role.replace("_", " ") %}
@@ -35,7 +36,7 @@
       </div>
       {% endfor %}
       <div class="row">
-        <div><strong>Employer code</strong><p>For the sign-in screen or Settings</p></div>
+        <div><strong>Employer code</strong><p>For the sign-in screen, or You › Employer</p></div>
         <strong class="code">{{ join_code }}</strong>
       </div>
     </section>
