@@ -135,13 +135,22 @@ def _normalize_name(name: str) -> list[str]:
     ).split()
 
 
+def _is_same_name(confirmed_name: str, member_name: str) -> bool:
+    """Also accept `confirmed_name` as "Surname, Given name", the form that lab systems print."""
+    surname, _, given_name = confirmed_name.partition(",")
+    return _normalize_name(member_name) in (
+        _normalize_name(confirmed_name),
+        _normalize_name(f"{given_name} {surname}"),
+    )
+
+
 async def upload_report(
     console: Console, booking: Booking, confirmed_name: str, content: bytes
 ) -> None:
     state_machine.raise_refusal(state_machine.get_upload_refusal(booking))
     cipher = await load_member_cipher(console.session, console.master_cipher, booking.user_id)
     member_name = read_details(booking, cipher).contact.name
-    if _normalize_name(confirmed_name) != _normalize_name(member_name):
+    if not _is_same_name(confirmed_name, member_name):
         raise ApiError(ErrorCode.NAME_MISMATCH, "X-Confirmed-Name is not the booking's name.")
     await store_report(console.session, cipher, booking, content)
     booking.report_uploaded_at = get_current_time()

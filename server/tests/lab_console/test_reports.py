@@ -127,6 +127,15 @@ async def test_the_confirmed_name_must_match_apart_from_case_and_spacing(
     assert (await upload_report(operator, booking_id, name=name)).status_code == expected_status
 
 
+@pytest.mark.parametrize(("name", "expected_status"), [("LAST, First", 200), ("Last First", 422)])
+async def test_the_surname_comes_first_only_before_a_comma(
+    member, operator, create_booking, name, expected_status
+):
+    booking_id = await create_booking(member, "at_lab", contact=CONTACT | {"name": "First Last"})
+
+    assert (await upload_report(operator, booking_id, name=name)).status_code == expected_status
+
+
 async def test_a_typed_apostrophe_matches_a_typographic_one(member, operator, create_booking):
     name = "Member O\N{RIGHT SINGLE QUOTATION MARK}Name"
     booking_id = await create_booking(member, "at_lab", contact=CONTACT | {"name": name})
