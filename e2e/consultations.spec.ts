@@ -197,6 +197,17 @@ test("a revoked professional's thread is closed with a notice", async ({ page })
   await expect(page.getByText(`${professional.name} is no longer on Dayleaf.`)).toBeVisible();
 });
 
+test('a long link does not push the unread count out of its row', async ({ page, email }) => {
+  const professional = await createProfessional();
+  const content = `See ${'x'.repeat(120)}`;
+  await arrangeThread(email, professional, { messages: [{ sender: 'member', content }] });
+
+  await signIn(page, professional.email);
+
+  const row = page.getByRole('button', { name: /1 unread, .*See x/ });
+  expect(await row.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});
+
 test('the inbox lists the longest wait first, and closed threads apart', async ({ page }) => {
   const professional = await createProfessional();
   for (const [content, minutes_ago] of [

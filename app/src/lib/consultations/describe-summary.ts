@@ -12,26 +12,34 @@ export interface SummaryLine {
 
 type VitalFigures = NonNullable<SharedSummary['vitals']>['weight'];
 
+/** Returns ", 2 to 5" to follow a count, or nothing when the two ends read the same. */
+function formatRangeSuffix(lowest: string | number, highest: string | number): string {
+  return lowest === highest ? '' : `, ${lowest} to ${highest}`;
+}
+
 function describeMood({ mood }: SharedSummary): SummaryLine[] {
   if (!mood) return [];
-  const range = `${mood.lowest_score} to ${mood.highest_score}`;
+  const range = formatRangeSuffix(mood.lowest_score, mood.highest_score);
   return [
     {
       label: 'Average score',
       value: `${mood.average_score.toFixed(1)} of 5`,
-      detail: `${formatCount(mood.entry_count, 'check-in')}, ${range}`,
+      detail: `${formatCount(mood.entry_count, 'check-in')}${range}`,
     },
   ];
 }
 
 function describeSleep({ sleep }: SharedSummary): SummaryLine[] {
   if (!sleep) return [];
-  const range = `${formatMinutes(sleep.shortest_minutes)} to ${formatMinutes(sleep.longest_minutes)}`;
+  const range = formatRangeSuffix(
+    formatMinutes(sleep.shortest_minutes),
+    formatMinutes(sleep.longest_minutes),
+  );
   return [
     {
       label: 'Average night',
       value: formatMinutes(sleep.average_minutes),
-      detail: `${formatCount(sleep.night_count, 'night')}, ${range}`,
+      detail: `${formatCount(sleep.night_count, 'night')}${range}`,
     },
     { label: 'Average quality', value: `${sleep.average_quality.toFixed(1)} of 5` },
   ];
@@ -39,12 +47,15 @@ function describeSleep({ sleep }: SharedSummary): SummaryLine[] {
 
 function describeVital(label: string, figures: VitalFigures, unit: DisplayUnit): SummaryLine[] {
   if (!figures) return [];
-  const range = `${formatValue(figures.lowest, unit)} to ${formatValue(figures.highest, unit)}`;
+  const range = formatRangeSuffix(
+    formatValue(figures.lowest, unit),
+    formatValue(figures.highest, unit),
+  );
   return [
     {
       label,
       value: `${formatValue(figures.average, unit)} ${unit.label}`,
-      detail: `Average of ${formatCount(figures.reading_count, 'reading')}, ${range}`,
+      detail: `Average of ${formatCount(figures.reading_count, 'reading')}${range}`,
     },
   ];
 }

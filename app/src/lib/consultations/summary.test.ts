@@ -86,3 +86,14 @@ test('a summary is worded in the units of the member who shared it', () => {
     { topic: 'vitals', lines: [{ value: '154.3 lb' }, { value: '118/76 mmHg' }] },
   ]);
 });
+
+test.each([
+  [2, '2 check-ins, 2 to 4'],
+  [4, '2 check-ins'],
+])('scores from %i to 4 are described as "%s"', (lowest_score, expectedDetail) => {
+  const mood = { entry_count: 2, average_score: 3, lowest_score, highest_score: 4 };
+
+  const [section] = describeSummary(createSummary({ mood }));
+
+  expect(section.lines[0].detail).toBe(expectedDetail);
+});

@@ -72,7 +72,7 @@ export function ConversationRow({ consultation }: { consultation: Consultation }
           <Text
             variant="caption"
             numberOfLines={2}
-            className={cn('flex-1', isUnread && 'font-medium text-foreground')}
+            className={cn('min-w-0 flex-1', isUnread && 'font-medium text-foreground')}
           >
             {warning ? (
               <Text variant="caption" className="font-semibold text-danger">
