@@ -2,6 +2,7 @@ import { addHours } from 'date-fns';
 import { readFileSync } from 'node:fs';
 import {
   callDevRoute,
+  doubleTapButton,
   enterForeground,
   expect,
   expectHeading,
@@ -22,6 +23,7 @@ import {
   listVisitReminders,
   openNewBooking,
   openReview,
+  openSlotPicker,
   pickSlot,
 } from './support/bookings';
 import { createOperatorClient } from './support/console';
@@ -49,6 +51,17 @@ test.describe('booking', () => {
       await expect(page.getByText(booking!.payment!.reference)).toBeVisible();
     },
   );
+
+  test('a double tap on Review does not book', async ({ page }) => {
+    const email = await signInAsNewMember(page);
+    await openSlotPicker(page);
+    await pickSlot(page, getDayAt(3, '07:30'));
+
+    await doubleTapButton(page, 'Review booking', 'Review');
+
+    await getButton(page, 'Book and pay $25.00').click({ trial: true });
+    expect(await listUpcomingBookings(email)).toEqual([]);
+  });
 
   test('going back to Care and restarting the app loses nothing', async ({ page }) => {
     await signInAsNewMember(page);
@@ -167,6 +180,17 @@ test.describe('changes', () => {
       await expect.poll(() => listVisitReminders(page)).toEqual([]);
     },
   );
+
+  test('a cancellation shows its outcome without scrolling', async ({ page, email }) => {
+    await openNewBooking(page, email);
+    await getButton(page, 'View receipt').scrollIntoViewIfNeeded();
+    await pressButton(page, /^Cancel booking/);
+    await page.getByRole('radio', { name: 'Travel' }).click();
+
+    await pressButton(page, 'Cancel this booking');
+
+    await expect(page.getByRole('heading', { name: 'Booking cancelled' })).toBeInViewport();
+  });
 
   test(
     'rescheduling keeps the id and moves the reminder',

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  doubleTapButton,
   expect,
   getButton,
   openMailedLink,
@@ -96,6 +97,15 @@ test('onboarding cannot finish until the medical notice is accepted', async ({ p
   await page.getByRole('button', { name: 'Start using Dayleaf' }).click();
 
   await expect(page.getByRole('alert')).toHaveText('Tick the box to continue.');
+});
+
+test('a double tap does not skip a step of onboarding', async ({ page, email }) => {
+  await signIn(page, email);
+  await page.getByLabel('Name').fill('Member');
+
+  await doubleTapButton(page, 'Continue', 'What would you like to track?');
+
+  await expect(page.getByText('2 of 3')).toBeVisible();
 });
 
 test.describe('the modules step of onboarding', () => {

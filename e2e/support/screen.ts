@@ -17,3 +17,21 @@ export async function openYouRow(page: Page, title: string): Promise<void> {
   await pressButton(page, 'You');
   await pressButton(page, new RegExp(`^${title}`));
 }
+
+/** Taps again once `nextHeading` shows. The page's timers are paused, so no time passes between. */
+export async function doubleTapButton(
+  page: Page,
+  name: string,
+  nextHeading: string,
+): Promise<void> {
+  const button = getButton(page, name);
+  await button.click({ trial: true });
+  const { x, y, width, height } = (await button.boundingBox())!;
+  const tapButtonPosition = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await tapButtonPosition();
+  await expectHeading(page, nextHeading);
+  await tapButtonPosition();
+  await page.clock.resume();
+}

@@ -10,6 +10,7 @@ import UserCheck from 'lucide-react-native/icons/user-round-check';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { IntroCard } from '@/components/IntroCard';
 import { ListGroup } from '@/components/ListGroup';
@@ -32,7 +33,9 @@ export function AccountProtectionScreen() {
       title="Sign-in protection"
       footer={
         protection === 'choice_required' && (
-          <Button isCompact variant="plain" label="Decide later" onPress={navigation.goBack} />
+          <DoubleTapGuard>
+            <Button isCompact variant="plain" label="Decide later" onPress={navigation.goBack} />
+          </DoubleTapGuard>
         )
       }
     >

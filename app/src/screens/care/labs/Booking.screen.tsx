@@ -54,6 +54,8 @@ export function BookingScreen() {
   const isBeforeVisit = !hasEnded && ['pending_payment', 'confirmed'].includes(booking.status);
   return (
     <StackLayout
+      // A cancellation scrolls back to the top, where its outcome and refund are.
+      key={hasEnded ? 'ended' : 'active'}
       title="Booking"
       footer={hasMainAction(phase) && <BookingFooter booking={booking} checkout={checkout} />}
     >

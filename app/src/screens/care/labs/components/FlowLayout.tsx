@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { StepHeader } from '@/components/StepHeader';
 import { PageLayout, type PageLayoutProps } from '@/layouts/Page.layout';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -9,11 +10,12 @@ interface FlowLayoutProps extends Omit<PageLayoutProps, 'header'> {
 }
 
 /** A step of the booking flow, under its progress bar. */
-export function FlowLayout({ step, ...pageProps }: FlowLayoutProps) {
+export function FlowLayout({ step, footer, ...pageProps }: FlowLayoutProps) {
   const navigation = useAppNavigation();
   return (
     <PageLayout
       {...pageProps}
+      footer={footer && <DoubleTapGuard className="gap-1">{footer}</DoubleTapGuard>}
       header={
         <StepHeader
           stepIndex={STEPS.indexOf(step)}
