@@ -33,6 +33,7 @@ console.log(`
   API             ${apiUrl}
   Metro (phone)   http://${host}:${METRO_PORT}${isLan ? '' : '   (add `-- --lan` to serve a phone on your network)'}
 
+  The preview stays blank for a minute or two while its first bundle is built.
   Ctrl-C stops them all.
 `);
 

@@ -9,6 +9,7 @@
     {% include "page.css" %}
     main { max-width: 640px; margin: auto; }
     h2 { margin: 32px 0 12px; font-size: 20px; }
+    h2 + p { margin-bottom: 12px; }
     a, summary { color: var(--accent); cursor: pointer; }
     iframe { width: 100%; height: 640px; margin-top: 12px; border: 0; border-radius: 16px; }
     summary { margin-top: 12px; }
