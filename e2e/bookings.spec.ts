@@ -57,7 +57,7 @@ test.describe('booking', () => {
     await openSlotPicker(page);
     await pickSlot(page, getDayAt(3, '07:30'));
 
-    await doubleTapButton(page, 'Review booking', 'Review');
+    await doubleTapButton(page, 'Review booking', getButton(page, /^Book and pay/));
 
     await getButton(page, 'Book and pay $25.00').click({ trial: true });
     expect(await listUpcomingBookings(email)).toEqual([]);

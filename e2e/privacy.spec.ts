@@ -5,6 +5,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { createMoodEntry } from '../app/test/mood-entry';
 import {
   callDevRoute,
+  doubleTapButton,
   expect,
   getButton,
   openYouRow,
@@ -139,4 +140,16 @@ test('deleting the account warns of an entry whose sync fails', async ({ page })
   await pressButton(page, 'Delete my account');
 
   await expect(page.getByText(/1 change has not synced yet and will be lost/)).toBeVisible();
+});
+
+test('a double tap does not cancel the export', async ({ page }) => {
+  await signInAsNewMember(page);
+  await openYouRow(page, 'Privacy');
+  await pressButton(page, /^Export data/);
+  await page.route('**/export*', () => undefined);
+
+  await doubleTapButton(page, 'Export my data', getButton(page, 'Cancel'));
+
+  await getButton(page, 'Cancel').click({ trial: true });
+  await expect(getButton(page, 'Export my data')).toBeHidden();
 });

@@ -103,7 +103,7 @@ test('a double tap does not skip a step of onboarding', async ({ page, email }) 
   await signIn(page, email);
   await page.getByLabel('Name').fill('Member');
 
-  await doubleTapButton(page, 'Continue', 'What would you like to track?');
+  await doubleTapButton(page, 'Continue', page.getByText('What would you like to track?'));
 
   await expect(page.getByText('2 of 3')).toBeVisible();
 });

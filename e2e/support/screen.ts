@@ -18,11 +18,11 @@ export async function openYouRow(page: Page, title: string): Promise<void> {
   await pressButton(page, new RegExp(`^${title}`));
 }
 
-/** Taps again once `nextHeading` shows. The page's timers are paused, so no time passes between. */
+/** Taps again once `nextElement` shows, 100 ms later by the page's clock, whatever the load. */
 export async function doubleTapButton(
   page: Page,
   name: string,
-  nextHeading: string,
+  nextElement: Locator,
 ): Promise<void> {
   const button = getButton(page, name);
   await button.click({ trial: true });
@@ -31,7 +31,8 @@ export async function doubleTapButton(
 
   await page.clock.pauseAt(Date.now() + 10_000);
   await tapButtonPosition();
-  await expectHeading(page, nextHeading);
+  await page.clock.runFor(100);
+  await expect(nextElement).toBeVisible();
   await tapButtonPosition();
   await page.clock.resume();
 }

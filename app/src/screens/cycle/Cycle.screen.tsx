@@ -19,8 +19,10 @@ import { useCycle } from './hooks/useCycle';
 export function CycleScreen() {
   const navigation = useAppNavigation();
   const { current, cycles, pregnancy } = useCycle();
+  const title = pregnancy ? 'Pregnancy' : 'Cycle';
   return (
-    <StackLayout title={pregnancy ? 'Pregnancy' : 'Cycle'}>
+    // A change of mode scrolls back to the top, where its card is.
+    <StackLayout key={title} title={title}>
       {pregnancy && <PregnancyCard dueDate={pregnancy.data.due_date} />}
       {current && <PredictionCard cycle={current} />}
       {!pregnancy && !current && (

@@ -5,6 +5,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 
 import { Button } from '@/components/Button';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Notice } from '@/components/feedback/Notice';
 import { RequestError } from '@/components/feedback/RequestError';
 import { IntroCard } from '@/components/IntroCard';
@@ -23,7 +24,11 @@ export function ExportScreen() {
   const isComplete = status === 'success';
   const footerByStatus = {
     idle: <Button icon={Download} label="Export my data" onPress={startExport} />,
-    pending: <Button variant="secondary" label="Cancel" onPress={cancelExport} />,
+    pending: (
+      <DoubleTapGuard>
+        <Button variant="secondary" label="Cancel" onPress={cancelExport} />
+      </DoubleTapGuard>
+    ),
     error: <Button label="Try again" onPress={startExport} />,
     success: <Button icon={Share} label="Share again" onPress={shareAgain} />,
   };
