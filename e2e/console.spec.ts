@@ -59,13 +59,14 @@ test(
 test("the operator's access shows in the member's access history", async ({ page, openPhone }) => {
   const memberPage = await openPhone();
   const email = await signInAsNewMember(memberPage);
-  await openAsOperator(page, await arrangeConsoleBooking('confirmed', { email }));
+  // The operators of parallel tests may list this booking too, under the default name.
+  await openAsOperator(page, await arrangeConsoleBooking('confirmed', { email }), 'Named Operator');
   await advanceStage(page, 'sample collected');
 
   await openYouRow(memberPage, 'Privacy');
   await pressButton(memberPage, /^Access history/);
 
-  const rows = memberPage.getByText(/^Test Operator · /).locator('..');
+  const rows = memberPage.getByText(/^Named Operator · /).locator('..');
   await expect(rows).toHaveText([
     /^The lab changed a booking/,
     /^The lab opened a booking/,

@@ -54,14 +54,14 @@ export async function arrangeConsoleBooking(
   return { ...booking, date };
 }
 
-async function createOperator(): Promise<string> {
+async function createOperator(name?: string): Promise<string> {
   const email = createEmailAddress();
-  await callDevRoute('/operators', { email });
+  await callDevRoute('/operators', { email, name });
   return email;
 }
 
-export async function signInAsOperator(page: Page): Promise<void> {
-  await signIn(page, await createOperator());
+export async function signInAsOperator(page: Page, name?: string): Promise<void> {
+  await signIn(page, await createOperator(name));
 }
 
 /** Returns the API client of a further operator. */
@@ -81,8 +81,12 @@ export function getBookingCard(page: Page, booking: ArrangedBooking) {
 }
 
 /** Signs `page` in as a new operator, and opens `booking` from its day's list. */
-export async function openAsOperator(page: Page, booking: ArrangedBooking): Promise<void> {
-  await signInAsOperator(page);
+export async function openAsOperator(
+  page: Page,
+  booking: ArrangedBooking,
+  operatorName?: string,
+): Promise<void> {
+  await signInAsOperator(page, operatorName);
   await selectConsoleDate(page, booking.date);
   await getBookingCard(page, booking).click();
   await expect(page.getByRole('heading', { name: booking.contact.name })).toBeVisible();

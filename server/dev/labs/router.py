@@ -25,15 +25,16 @@ class ArrangementRequest(Arrangement):
 
 class OperatorRequest(BaseModel):
     email: Email
+    name: str = STAFF_NAME_BY_ROLE[Role.LAB_OPERATOR]
 
 
 @router.post("/operators", status_code=204)
 async def create_operator(
     body: OperatorRequest, session: AnonymousTransaction, master_cipher: MasterCipher
 ) -> None:
-    role = Role.LAB_OPERATOR
-    name = STAFF_NAME_BY_ROLE[role]
-    await create_staff(session, master_cipher, email=body.email, name=name, role=role)
+    await create_staff(
+        session, master_cipher, email=body.email, name=body.name, role=Role.LAB_OPERATOR
+    )
 
 
 @router.post("/bookings")
