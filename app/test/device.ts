@@ -9,17 +9,15 @@ import { createTestPulseCamera } from './pulse-camera';
 import { createTestSteps } from './steps';
 
 function createTestLinks() {
-  const incomingUrls = createEmitter<string>();
   return {
     getInitialUrl: jest.fn(async (): Promise<string | null> => null),
-    subscribe: incomingUrls.subscribe,
+    subscribe: createEmitter<string>().subscribe,
     openUrl: jest.fn(async (_url: string) => undefined),
     openSettings: jest.fn(async () => undefined),
-    receiveUrl: incomingUrls.emit,
   };
 }
 
-/** In-memory DeviceServices, with controls such as `network.setConnected` and `links.receiveUrl`. */
+/** In-memory DeviceServices, with controls such as `network.setConnected` and `appState.setState`. */
 export function createTestDevice<Overrides extends Partial<DeviceServices> = object>(
   overrides?: Overrides,
 ) {

@@ -1,10 +1,9 @@
 import type { DownloadRequest, FileDescription, PickedFile, UploadRequest } from '@/device/files';
 
-/** Set `nextPickedFile` before a pick. `sharedFiles` lists what reached the share sheet. */
+/** Set `nextPickedFile` before a pick. */
 export function createMemoryFiles() {
   const files = {
     nextPickedFile: null as { name: string; text: string } | null,
-    sharedFiles: [] as { name: string; text?: string }[],
     temporaryFileNames: [] as string[],
     uploadRequests: [] as UploadRequest[],
     /** Null drops the connection. */
@@ -30,9 +29,8 @@ export function createMemoryFiles() {
         },
       };
     },
-    async shareText({ name }: FileDescription, text: string) {
+    async shareText({ name }: FileDescription, _text: string) {
       files.temporaryFileNames.push(name);
-      files.sharedFiles.push({ name, text });
     },
     async download({ name }: DownloadRequest) {
       files.temporaryFileNames.push(name);
@@ -41,7 +39,7 @@ export function createMemoryFiles() {
         remove() {
           files.temporaryFileNames = files.temporaryFileNames.filter((other) => other !== name);
         },
-        share: async () => void files.sharedFiles.push({ name }),
+        share: async () => undefined,
       };
     },
     removeTemporaryFiles() {

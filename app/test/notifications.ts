@@ -9,11 +9,10 @@ export function createTestNotifications() {
   const responses = createEmitter<NotificationResponse>();
   const notifications = {
     permission: 'undetermined' as NotificationPermission,
-    permissionAfterRequest: 'granted' as NotificationPermission,
     scheduled: new Map<string, NotificationRequest>(),
     getPermission: async () => notifications.permission,
-    requestPermission: async () =>
-      (notifications.permission = notifications.permissionAfterRequest),
+    requestPermission: async (): Promise<NotificationPermission> =>
+      (notifications.permission = 'granted'),
     listScheduledIds: async () => [...notifications.scheduled.keys()],
     schedule: async (request: NotificationRequest) =>
       void notifications.scheduled.set(request.id, request),

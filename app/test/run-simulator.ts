@@ -1,4 +1,5 @@
 import type { Offset } from '../src/lib/run/geometry';
+import { createRandom } from './random';
 
 export const START_TIME = Date.UTC(2027, 0, 10, 8);
 const ORIGIN = { lat: 52, lng: 13 };
@@ -67,21 +68,17 @@ export function createStraightRun({
   );
 }
 
-/** Mulberry32, with uniform and normal variates. */
-function createRandom(seed: number) {
-  let state = Math.imul(seed, 0x9e3779b1);
-  const getUniform = (min = 0, max = 1) => {
-    state = (state + 0x6d2b79f5) | 0;
-    let bits = Math.imul(state ^ (state >>> 15), state | 1);
-    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
-    return min + (((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32) * (max - min);
-  };
+/** Returns seeded uniform and normal variates. */
+function createVariates(seed: number) {
+  // The multiplication spreads consecutive seeds over the generator's states.
+  const random = createRandom(Math.imul(seed, 0x9e3779b1));
+  const getUniform = (min = 0, max = 1) => min + random() * (max - min);
   const getNormal = () =>
     Math.sqrt(-2 * Math.log(1 - getUniform())) * Math.cos(getUniform(0, 2 * Math.PI));
   return { getUniform, getNormal };
 }
 
-type Random = ReturnType<typeof createRandom>;
+type Random = ReturnType<typeof createVariates>;
 
 interface Leg {
   meters: number;
@@ -146,7 +143,7 @@ export function createNoise(overrides: Partial<RunScenario>): () => number {
     ...DEFAULT_SCENARIO,
     ...overrides,
   };
-  const { getNormal } = createRandom(seed);
+  const { getNormal } = createVariates(seed);
   const correlation = Math.exp(-intervalSeconds / correlationSeconds);
   const smoothingWeight = noiseModel === 'smooth' ? 0.25 : 1;
   let error = noiseMeters * getNormal();
@@ -161,7 +158,7 @@ export function createNoise(overrides: Partial<RunScenario>): () => number {
 /** Returns the fixes of a seeded run whose true length is `distanceMeters`. */
 export function simulateRun(overrides: Partial<RunScenario> = {}): SimulatedFix[] {
   const scenario = { ...DEFAULT_SCENARIO, ...overrides };
-  const random = createRandom(scenario.seed);
+  const random = createVariates(scenario.seed);
   const path = simulatePath(scenario, random);
   const getErrorX = createNoise({ ...scenario, seed: scenario.seed + 1e6 });
   const getErrorY = createNoise({ ...scenario, seed: scenario.seed + 2e6 });
