@@ -59,7 +59,7 @@ export const CARE_SCENARIOS: Record<string, Step[]> = {
       await signIn(page, professional.email);
     }),
   ],
-  console: [checkScreen('Console', signInAsOperator)],
+  console: [checkScreen('Console', (page) => signInAsOperator(page))],
   'a missed collection': [
     checkScreen('ConsoleBooking', async (page) =>
       openAsOperator(page, await arrangeConsoleBooking('confirmed')),
