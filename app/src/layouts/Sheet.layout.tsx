@@ -10,6 +10,7 @@ import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiscardGuard } from '@/components/feedback/DiscardGuard';
+import { useHideToastOnMount } from '@/components/feedback/useToasts';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { IsOnSurfaceContext } from '@/components/theme/surface';
@@ -54,6 +55,8 @@ export function SheetLayout({
 
   // An input of the screen underneath keeps its focus, and its keyboard would cover the sheet.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // An earlier toast would cover the sheet's fields.
+  useHideToastOnMount();
 
   function closeSheet() {
     if (navigation.isFocused()) navigation.goBack();

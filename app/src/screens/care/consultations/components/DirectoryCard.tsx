@@ -28,7 +28,7 @@ export function DirectoryCard({ children }: { children: ReactNode }) {
               {professionals.slice(0, MAX_AVATAR_COUNT).map(({ id, name, specialty }, index) => (
                 <View
                   key={id}
-                  className={cn('rounded-full bg-surface p-0.75', index > 0 && '-ml-2.5')}
+                  className={cn('rounded-full bg-surface p-0.75', index > 0 && '-ml-1.5')}
                 >
                   <Avatar name={name} color={getSpecialtyColor(specialty)} size={AVATAR_SIZE} />
                 </View>
