@@ -40,6 +40,7 @@
       --default-foreground: #131715;
       --muted: #5c6660;
       --separator: #dfe4df;
+      --switch-track: #b9c1bb;
       --border: #dfe4df;
       --backdrop: #0000008c;
       --accent: #0a7550;
@@ -66,6 +67,7 @@
       --default-foreground: #f6f9f7;
       --muted: #9ca7a1;
       --separator: #2a302d;
+      --switch-track: #3c4440;
       --border: #2a302d;
       --backdrop: #000000a6;
       --accent: #43d69b;
@@ -96,6 +98,7 @@
   --color-calm: var(--calm);
   --color-cycle: var(--cycle);
   --color-switch-thumb: #ffffff;
+  --color-switch-track: var(--switch-track);
   --color-score-1: #e5646e;
   --color-score-2: #f09a52;
   --color-score-3: #f2c94c;

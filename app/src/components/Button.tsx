@@ -1,10 +1,12 @@
 import { cn, Button as HeroButton } from 'heroui-native';
 import type { LucideIcon } from 'lucide-react-native';
+import { use } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { type ColorName, useColor } from './theme/colors';
+import { IsOnSurfaceContext } from './theme/surface';
 
 const VARIANTS = {
   primary: { base: 'primary', color: 'accent-foreground' },
@@ -41,6 +43,7 @@ export function Button({
 }: ButtonProps) {
   const { base, color } = VARIANTS[variant];
   const labelColor = useColor(color);
+  const isOnSurface = use(IsOnSurfaceContext);
   return (
     <HeroButton
       variant={base}
@@ -53,6 +56,7 @@ export function Button({
         // HeroUI's classes are outside the cascade layers, so only an important utility overrides one.
         'h-auto! py-2 active:opacity-80',
         isCompact ? 'min-h-12' : 'min-h-13',
+        variant === 'secondary' && !isOnSurface && 'bg-separator!',
         isBusy && 'opacity-100!',
         className,
       )}

@@ -20,6 +20,10 @@ export function Card({ children, className, glow, onPress, accessibilityLabel }:
   const content = (
     <IsOnSurfaceContext value>
       {glow && <Glow {...glow} />}
+      {/* In the light theme the tint matches the background, so a rim keeps the card's outline. */}
+      {glow && (
+        <View className="pointer-events-none absolute inset-0 rounded-3xl border-2 border-surface dark:border-0" />
+      )}
       {children}
     </IsOnSurfaceContext>
   );

@@ -26,6 +26,8 @@ export function PageLayout({ children, header, footer, isScrollable = true }: Pa
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          // A screen without controls can then be scrolled from a hardware keyboard.
+          tabIndex={0}
           bottomOffset={(footer ? footerHeight : 0) + 2 * SCREEN_PADDING}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

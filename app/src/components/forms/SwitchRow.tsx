@@ -13,6 +13,8 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 /** The whole row is the control, so the switch itself is only drawn. */
 export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
   const thumbColor = useColor('switch-thumb');
+  const offColor = useColor('switch-track');
+  const onColor = useColor('accent');
   return (
     <Pressable
       role="switch"
@@ -23,7 +25,13 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
     >
       <ListRowContent {...rowProps} />
       <View aria-hidden className="pointer-events-none">
-        <Switch role="presentation" tabIndex={-1} isSelected={isOn} isDisabled={isDisabled}>
+        <Switch
+          role="presentation"
+          tabIndex={-1}
+          isSelected={isOn}
+          isDisabled={isDisabled}
+          animation={{ backgroundColor: { value: [offColor, onColor] } }}
+        >
           <Switch.Thumb animation={{ backgroundColor: { value: [thumbColor, thumbColor] } }} />
         </Switch>
       </View>

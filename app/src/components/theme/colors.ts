@@ -23,6 +23,7 @@ export type ColorName =
   | 'cycle'
   | `score-${1 | 2 | 3 | 4 | 5}`
   | 'switch-thumb'
+  | 'switch-track'
   | 'score-foreground';
 
 /** Resolves a token for a prop that takes no class name, such as an SVG fill. */
