@@ -9,7 +9,6 @@ import { createEmailAddress } from './api';
 import { APP_API_HOST } from './environment';
 
 const HARMLESS_ERRORS = [
-  /BackHandler is not supported on web/,
   /status of 404 .*\/favicon\.ico$/,
   // Chromium logs every refused or offline request, even one that the app handles.
   new RegExp(`^Failed to load resource: (net::|.* status of 4\\d\\d).* http://${APP_API_HOST}/`),

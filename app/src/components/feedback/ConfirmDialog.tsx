@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { DeferWhileLocked } from '../lock/DeferWhileLocked';
 import { Text } from '../Text';
 import { DialogLayer } from './DialogLayer';
@@ -42,10 +43,10 @@ export function ConfirmDialog({
             </Text>
             <Text className="text-muted">{message}</Text>
             {children}
-            <View className="mt-3 gap-2">
+            <DoubleTapGuard className="mt-3 gap-2">
               {action && <Button variant="danger" {...action} />}
               <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-            </View>
+            </DoubleTapGuard>
           </Card>
         </ScrollView>
       </DialogLayer>
