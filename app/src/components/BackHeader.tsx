@@ -15,7 +15,13 @@ export function BackHeader({ title, action, onBack }: BackHeaderProps) {
   return (
     <View className="flex-row items-center gap-3 px-4 pt-2 pb-3">
       <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
-      <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-center">
+      <Text
+        variant="heading"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        className="min-w-0 flex-1 text-center"
+      >
         {title}
       </Text>
       <View className="min-w-11 items-end">{action}</View>
