@@ -41,6 +41,8 @@
       --muted: #5c6660;
       --separator: #dfe4df;
       --switch-track: #b9c1bb;
+      --accent-inverse: #43d69b;
+      --danger-inverse: #ff7b72;
       --border: #dfe4df;
       --backdrop: #0000008c;
       --accent: #0a7550;
@@ -68,6 +70,8 @@
       --muted: #9ca7a1;
       --separator: #2a302d;
       --switch-track: #3c4440;
+      --accent-inverse: #0a7550;
+      --danger-inverse: #c22b2b;
       --border: #2a302d;
       --backdrop: #000000a6;
       --accent: #43d69b;
@@ -97,6 +101,8 @@
   --color-medications: var(--medications);
   --color-calm: var(--calm);
   --color-cycle: var(--cycle);
+  --color-accent-inverse: var(--accent-inverse);
+  --color-danger-inverse: var(--danger-inverse);
   --color-switch-thumb: #ffffff;
   --color-switch-track: var(--switch-track);
   --color-score-1: #e5646e;

@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { base: 'primary', color: 'accent-foreground' },
   secondary: { base: 'tertiary', color: 'foreground' },
   plain: { base: 'ghost', color: 'accent' },
+  'inverse-plain': { base: 'ghost', color: 'accent-inverse' },
   danger: { base: 'danger', color: 'danger-foreground' },
   'danger-plain': { base: 'ghost', color: 'danger' },
 } as const satisfies Record<string, { base: string; color: ColorName }>;
