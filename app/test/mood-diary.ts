@@ -47,7 +47,7 @@ export type DiaryOptions = Partial<typeof DEFAULT_OPTIONS>;
 export function simulateDiary(seed: number, overrides: DiaryOptions = {}): PatternDay[] {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
   const random = createRandom(seed);
-  const sampleNormal = (deviation: number) => normal.sample(0, deviation, random);
+  const sampleNormal = (deviation: number) => normal.inv(random(), 0, deviation);
   const rateRange = options.maxFactorRate - options.minFactorRate;
   const factors = Array.from({ length: options.factorCount }, (_, index) => {
     const rate = index === 0 ? 1 / 3 : options.minFactorRate + random() * rateRange;

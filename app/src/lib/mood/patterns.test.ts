@@ -13,6 +13,10 @@ const createRunDay = (isRunDay) => (isRunDay ? { mood: 4, factors: ['run'] } : {
 const listFactors = (days) => findMoodPatterns(days).map((pattern) => pattern.factor);
 
 describe('statistical targets', () => {
+  test('a seed always gives the same diary', () => {
+    expect(simulateDiary(1)).toEqual(simulateDiary(1));
+  });
+
   test.each([30, 90, 365])('at most 5% of %d-day diaries show a false pattern', (dayCount) => {
     const rate = measureDiaryRate(300, { dayCount }, (days) => listFactors(days).length > 0);
 
