@@ -1,16 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from './Card';
 import { Figure } from './Figure';
+import { useScaledWidth } from './hooks/useScaledWidth';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { IsOnSurfaceContext } from './theme/surface';
 
 // At the default text size, two tiles share a row from 360 points of screen width.
-const MINIMUM_WIDTH = 156;
+const MIN_TILE_WIDTH = 156;
 
 interface ModuleTileProps {
   title: string;
@@ -37,12 +38,9 @@ export function ModuleTile({
   visual,
   action,
 }: ModuleTileProps) {
-  const { fontScale } = useWindowDimensions();
+  const minWidth = useScaledWidth(MIN_TILE_WIDTH);
   return (
-    <View
-      className="grow basis-[40%]"
-      style={{ minWidth: MINIMUM_WIDTH * Math.min(fontScale, 1.8) }}
-    >
+    <View className="grow basis-[40%]" style={{ minWidth }}>
       <Card onPress={onPress} className="min-h-29 grow justify-between gap-2.5 p-3.5">
         <View className="flex-row items-center gap-2.5">
           <IconBadge icon={icon} color={color} />

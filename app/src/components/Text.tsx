@@ -1,6 +1,8 @@
 import { cn } from 'heroui-native';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from './theme/font-scale';
+
 const VARIANT_CLASSES = {
   display: 'font-bold text-4xl tracking-tight',
   title: 'font-bold text-3xl tracking-tight',
@@ -30,7 +32,7 @@ export function Text({ variant = 'body', className, ...props }: TextProps) {
   return (
     <NativeText
       className={cn('text-foreground', VARIANT_CLASSES[variant], className)}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
     />
   );

@@ -1,7 +1,8 @@
 import { cn } from 'heroui-native';
 import Check from 'lucide-react-native/icons/check';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useScaledWidth } from '@/components/hooks/useScaledWidth';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
@@ -42,14 +43,14 @@ interface ModuleChoiceProps {
 }
 
 function ModuleChoice({ module, isOn, onPress }: ModuleChoiceProps) {
-  const { fontScale } = useWindowDimensions();
+  const minWidth = useScaledWidth(MIN_TILE_WIDTH);
   return (
     <Touchable
       role="switch"
       aria-checked={isOn}
       accessibilityHint={module.description}
       className="min-h-34 grow basis-[30%] items-center gap-2.5 rounded-3xl bg-surface px-1 pt-8 pb-3"
-      style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
+      style={{ minWidth }}
       onPress={onPress}
     >
       <IconBadge icon={module.icon} color={module.color} size={48} isSolid={isOn} />

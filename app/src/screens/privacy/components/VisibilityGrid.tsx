@@ -4,8 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useScaledWidth } from '@/components/hooks/useScaledWidth';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
@@ -30,7 +31,7 @@ export function VisibilityGrid({
   visibility: Visibility;
   color: ColorName;
 }) {
-  const { fontScale } = useWindowDimensions();
+  const minWidth = useScaledWidth(MIN_TILE_WIDTH);
   return (
     <View role="list" className="flex-row flex-wrap gap-2">
       {DATA_KINDS.map(({ id, title, icon }) => {
@@ -41,7 +42,7 @@ export function VisibilityGrid({
             accessible
             role="listitem"
             className="grow basis-2/5 gap-2 rounded-2xl bg-inset p-3"
-            style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
+            style={{ minWidth }}
           >
             <View className="flex-row items-center justify-between">
               <IconBadge icon={icon} color={extent ? color : 'muted'} isSolid={Boolean(extent)} />

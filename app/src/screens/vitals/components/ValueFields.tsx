@@ -1,16 +1,16 @@
-import { cn } from 'heroui-native';
 import type { Control } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useScaledWidth } from '@/components/hooks/useScaledWidth';
 import type { VitalReading, VitalType } from '@/lib/vitals/reading';
 import type { ReadingFormValues } from '@/lib/vitals/reading-form';
 import type { DisplayUnit } from '@/lib/vitals/units';
 
 import { TYPE_LABELS } from '../vital-labels';
 
-// Beyond this, three digits and the unit no longer fit in half of a narrow screen.
-const MAXIMUM_ROW_FONT_SCALE = 1.1;
+// Holds three digits and "mmHg".
+const MIN_PRESSURE_FIELD_WIDTH = 128;
 
 interface ValueFieldsProps {
   control: Control<ReadingFormValues, unknown, VitalReading>;
@@ -20,7 +20,7 @@ interface ValueFieldsProps {
 }
 
 export function ValueFields({ control, type, unit, hint }: ValueFieldsProps) {
-  const isRow = useWindowDimensions().fontScale <= MAXIMUM_ROW_FONT_SCALE;
+  const minWidth = useScaledWidth(MIN_PRESSURE_FIELD_WIDTH);
   const fieldProps = {
     control,
     unit: unit.label,
@@ -35,15 +35,18 @@ export function ValueFields({ control, type, unit, hint }: ValueFieldsProps) {
     );
   }
   return (
-    <View className={cn('gap-2', isRow && 'flex-row')}>
-      <FormTextField {...fieldProps} name="bp" label="Systolic" className={cn(isRow && 'flex-1')} />
-      <FormTextField
-        {...fieldProps}
-        name="diastolic"
-        dependentFields={['bp']}
-        label="Diastolic"
-        className={cn(isRow && 'flex-1')}
-      />
+    <View className="flex-row flex-wrap gap-2">
+      <View className="grow basis-[40%]" style={{ minWidth }}>
+        <FormTextField {...fieldProps} name="bp" label="Systolic" />
+      </View>
+      <View className="grow basis-[40%]" style={{ minWidth }}>
+        <FormTextField
+          {...fieldProps}
+          name="diastolic"
+          dependentFields={['bp']}
+          label="Diastolic"
+        />
+      </View>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native';
 import Check from 'lucide-react-native/icons/check';
-import { useWindowDimensions } from 'react-native';
 
+import { useScaledWidth } from '@/components/hooks/useScaledWidth';
 import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
@@ -11,7 +11,7 @@ import type { SummaryTopic } from '@/lib/consultations/summary';
 import { TOPICS } from './topics';
 
 // At the default text size, two tiles share a row from 320 points of screen width.
-const MINIMUM_WIDTH = 136;
+const MIN_TILE_WIDTH = 136;
 
 interface TopicTileProps {
   topic: SummaryTopic;
@@ -20,7 +20,7 @@ interface TopicTileProps {
 }
 
 export function TopicTile({ topic, isSelected, onPress }: TopicTileProps) {
-  const { fontScale } = useWindowDimensions();
+  const minWidth = useScaledWidth(MIN_TILE_WIDTH);
   const { title, icon, color } = TOPICS[topic];
   return (
     <Touchable
@@ -31,7 +31,7 @@ export function TopicTile({ topic, isSelected, onPress }: TopicTileProps) {
         'grow basis-[40%] flex-row items-center gap-1.5 rounded-3xl border-[1.5px] bg-surface px-2.5 py-3.5',
         isSelected ? 'border-accent' : 'border-transparent',
       )}
-      style={{ minWidth: MINIMUM_WIDTH * Math.min(fontScale, 2) }}
+      style={{ minWidth }}
     >
       <IconBadge icon={icon} color={color} isSolid={isSelected} />
       <Text variant="label" className="grow">
