@@ -6,7 +6,7 @@ import { MAX_DATE } from '@/services/records/record-queries';
 
 import { useRecordMonths, useRecordSelector } from './records';
 
-const PAGE_RECORD_COUNT = 60;
+const DEFAULT_PAGE_SIZE = 60;
 
 interface PagedRecords<E extends EntityName> {
   /** Oldest first. */
@@ -17,14 +17,15 @@ interface PagedRecords<E extends EntityName> {
 const includeAll = () => true;
 
 /**
- * Reads whole months, newest first, until they hold a page of the records that `isIncluded`
+ * Reads whole months, newest first, until they hold `pageSize` of the records that `isIncluded`
  * accepts; `loadMore` adds a page.
  */
 export function usePagedRecords<E extends EntityName>(
   entity: E,
   isIncluded: (record: LocalRecord<E>) => boolean = includeAll,
+  pageSize = DEFAULT_PAGE_SIZE,
 ): PagedRecords<E> {
-  const [minimumCount, setMinimumCount] = useState(PAGE_RECORD_COUNT);
+  const [minimumCount, setMinimumCount] = useState(pageSize);
   const months = useRecordMonths(entity);
   const loadedRecords = useRecordSelector((store) => {
     let firstDate = MAX_DATE;
@@ -38,5 +39,5 @@ export function usePagedRecords<E extends EntityName>(
     return store.listRange(entity, firstDate, MAX_DATE);
   });
   const records = useMemo(() => loadedRecords.filter(isIncluded), [loadedRecords, isIncluded]);
-  return { records, loadMore: () => setMinimumCount(records.length + PAGE_RECORD_COUNT) };
+  return { records, loadMore: () => setMinimumCount(records.length + pageSize) };
 }

@@ -6,23 +6,25 @@ import {
   listCompleteDays,
 } from '@/lib/movement/step-counts';
 import { getWorkoutDate } from '@/lib/movement/workout';
-import { getMonthRange, listDates, toCalendarDate } from '@/lib/time/calendar';
+import { getMonth, getMonthRange, listDates, toCalendarDate } from '@/lib/time/calendar';
 import type { MoodFactor } from '@/modules';
 import type { RecordStore } from '@/services/records/record-store';
 
 import { WORKOUT_ICONS } from './workout-icons';
 
-function findFirstWorkoutDate(store: RecordStore): string | null {
+/** Returns the date of the first workout, or `fromDate` if that workout is in an earlier month. */
+function findFirstTrackedDate(store: RecordStore, fromDate: string): string | null {
   const [firstMonth] = store.listMonths('workout');
   if (!firstMonth) return null;
-  const { fromDate, toDate } = getMonthRange(firstMonth);
-  const [first] = store.listRange('workout', fromDate, toDate);
+  if (firstMonth < getMonth(fromDate)) return fromDate;
+  const monthRange = getMonthRange(firstMonth);
+  const [first] = store.listRange('workout', monthRange.fromDate, monthRange.toDate);
   return first ? getWorkoutDate(first.data) : null;
 }
 
 /** A day before the first workout is untracked, rather than a day without one. */
 function getWorkoutPresence(store: RecordStore, fromDate: string, toDate: string) {
-  const firstDate = findFirstWorkoutDate(store);
+  const firstDate = findFirstTrackedDate(store, fromDate);
   const workoutDates = new Set(
     store.listRange('workout', fromDate, toDate).map(({ data }) => getWorkoutDate(data)),
   );

@@ -11,7 +11,7 @@ const ROW_COUNT = 4;
 /** The latest readings, of `type` if given. Renders nothing without one. */
 export function RecentReadings({ type }: { type?: VitalType }) {
   const navigation = useAppNavigation();
-  const recentRecords = usePagedReadings(type).records.slice(-ROW_COUNT).reverse();
+  const recentRecords = usePagedReadings(type, ROW_COUNT).records.slice(-ROW_COUNT).reverse();
   if (recentRecords.length === 0) return null;
   return (
     <>

@@ -27,7 +27,7 @@ export function useReadingsInPeriod(period: ChartPeriod, type?: VitalType): Vita
 }
 
 /** Pages through the whole history, or through that of `type`. */
-export function usePagedReadings(type?: VitalType) {
+export function usePagedReadings(type?: VitalType, pageSize?: number) {
   const hasType = useCallback(({ data }: ReadingRecord) => !type || data.type === type, [type]);
-  return usePagedRecords('vital_reading', hasType);
+  return usePagedRecords('vital_reading', hasType, pageSize);
 }
