@@ -1,10 +1,7 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { getMonthRange } from '@/lib/time/calendar';
+import { useSyncExternalStore } from 'react';
 import type { EntityName, LocalRecord } from '@/services/records/entities';
 import type { RecordStore } from '@/services/records/record-store';
 import { useAccountServices } from './services';
-
-const PRELOAD_INTERVAL_MS = 16;
 
 export function useRecordStore(): RecordStore {
   return useAccountServices().records;
@@ -32,22 +29,6 @@ export function useRecordsInRange<E extends EntityName>(
 /** Oldest first. Reads the entity's whole history. */
 export function useAllRecords<E extends EntityName>(entity: E): readonly LocalRecord<E>[] {
   return useRecordSelector((store) => store.listAll(entity));
-}
-
-/** Reads one month of `entity` per frame, so that a later `listAll` finds its rows in memory. */
-export function usePreloadRecords(entity: EntityName): void {
-  const store = useRecordStore();
-  useEffect(() => {
-    let remainingMonths: string[] | undefined;
-    const timer = setInterval(() => {
-      remainingMonths ??= [...store.listMonths(entity)];
-      const month = remainingMonths.pop();
-      if (month === undefined) return clearInterval(timer);
-      const { fromDate, toDate } = getMonthRange(month);
-      store.listRange(entity, fromDate, toDate);
-    }, PRELOAD_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [store, entity]);
 }
 
 /** The yyyy-MM months that hold a record, oldest first. */

@@ -1,0 +1,66 @@
+import { startTransition, useEffect, useState } from 'react';
+
+import { type MoodSearch, searchMoodEntries } from '@/lib/mood/search';
+import { getMonthRange } from '@/lib/time/calendar';
+import type { RecordStore } from '@/services/records/record-store';
+import { useRecordMonths, useRecordStore } from '@/stores/records';
+
+import { type MoodEntry, toMoodEntries } from '../mood-entries';
+
+const BATCH_MONTH_COUNT = 3;
+const BATCH_INTERVAL_MS = 16;
+/** More rows than the tallest screen shows. */
+const SCREEN_ENTRY_COUNT = 20;
+
+interface SearchProgress {
+  /** Oldest first. */
+  entries: MoodEntry[];
+  remainingMonths: readonly string[];
+}
+
+function searchNextBatch(
+  store: RecordStore,
+  search: MoodSearch,
+  { entries, remainingMonths }: SearchProgress,
+): SearchProgress {
+  const records = remainingMonths.slice(-BATCH_MONTH_COUNT).flatMap((month) => {
+    const { fromDate, toDate } = getMonthRange(month);
+    return store.listRange('mood_entry', fromDate, toDate);
+  });
+  return {
+    entries: [...searchMoodEntries(toMoodEntries(records), search), ...entries],
+    remainingMonths: remainingMonths.slice(0, -BATCH_MONTH_COUNT),
+  };
+}
+
+/** A partial result replaces `shown` only when it adds a visible row, since a render is costly. */
+function selectShownProgress(shown: SearchProgress, next: SearchProgress): SearchProgress {
+  const addsVisibleRow =
+    shown.entries.length < SCREEN_ENTRY_COUNT && next.entries.length > shown.entries.length;
+  return addsVisibleRow || next.remainingMonths.length === 0 ? next : shown;
+}
+
+/**
+ * Searches the newest months during the first render, and earlier ones in one batch per frame.
+ * After a write or a new `search`, the previous entries stay until the scan has been repeated.
+ */
+export function useMoodSearch(search: MoodSearch): { entries: MoodEntry[]; isComplete: boolean } {
+  const store = useRecordStore();
+  const months = useRecordMonths('mood_entry');
+  const [shownProgress, setShownProgress] = useState(() =>
+    searchNextBatch(store, search, { entries: [], remainingMonths: months }),
+  );
+
+  useEffect(() => {
+    let progress: SearchProgress = { entries: [], remainingMonths: months };
+    const timer = setInterval(() => {
+      const next = searchNextBatch(store, search, progress);
+      progress = next;
+      if (next.remainingMonths.length === 0) clearInterval(timer);
+      startTransition(() => setShownProgress((shown) => selectShownProgress(shown, next)));
+    }, BATCH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [store, months, search]);
+
+  return { entries: shownProgress.entries, isComplete: shownProgress.remainingMonths.length === 0 };
+}
