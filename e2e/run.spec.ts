@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, getButton, pressButton, pullRecords, test } from './support';
+import { doubleTapButton, expect, getButton, pressButton, pullRecords, test } from './support';
 import {
   advanceSeconds,
   holdStopButton,
@@ -162,7 +162,7 @@ test('a second tap on Start run does not cancel the countdown', async ({ page })
   await signInAsRunner(page);
   await openRunScreen(page);
 
-  await getButton(page, 'Start run').dblclick({ delay: 100 });
+  await doubleTapButton(page, 'Start run', page.getByText('Get ready'));
   await advanceSeconds(page, 5);
 
   await expect(getButton(page, 'Pause')).toBeVisible();
@@ -184,7 +184,7 @@ test('a second tap on Stop does not end a run without distance', async ({ page }
   await openRunScreen(page);
   await startRun(page, 600);
 
-  await getButton(page, 'Hold to stop').dblclick({ delay: 100 });
+  await doubleTapButton(page, 'Hold to stop', page.getByText('No distance was recorded'));
 
   await pressButton(page, 'Minimise run');
   await expect(page.getByText('Run in progress')).toBeVisible();

@@ -1,25 +1,44 @@
-import { expect, signInAsNewMember, test } from './support';
+import {
+  doubleTapButton,
+  expect,
+  getButton,
+  openYouRow,
+  pressButton,
+  signInAsNewMember,
+  test,
+} from './support';
 import { waitForStableScreen } from './support/stable-screen';
 
 test.beforeEach(({ page }) => signInAsNewMember(page, { modules: ['nutrition'] }));
 
 test('a double tap leaves its sheet open', async ({ page }) => {
-  await page.getByRole('button', { name: 'You', exact: true }).click();
+  await pressButton(page, 'You');
 
-  await page.getByRole('button', { name: /^Edit profile/ }).dblclick({ delay: 30 });
+  await doubleTapButton(page, /^Edit profile/, page.getByRole('dialog'));
   await waitForStableScreen(page);
 
   await expect(page.getByRole('dialog')).toBeVisible();
 });
 
-test('a tap on the backdrop closes a sheet', async ({ page }) => {
-  await page.getByRole('button', { name: 'Add an entry' }).click();
-  await waitForStableScreen(page);
+for (const pointer of ['touch', 'mouse'] as const) {
+  test(`a double tap by ${pointer} on Save presses nothing beneath the sheet`, async ({ page }) => {
+    await openYouRow(page, 'Edit profile');
+    await waitForStableScreen(page);
 
-  await expect(async () => {
-    await page.mouse.click(20, 20);
-    await expect(page.getByRole('dialog')).toBeHidden({ timeout: 1000 });
-  }).toPass();
+    await doubleTapButton(page, 'Save profile', getButton(page, 'Add an entry'), pointer);
+    await waitForStableScreen(page);
+
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+}
+
+test('a tap on the backdrop closes a sheet', async ({ page }) => {
+  await pressButton(page, 'Add an entry');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.touchscreen.tap(20, 20);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('opening a sheet hides an Undo toast', async ({ page }) => {

@@ -27,6 +27,7 @@ import { speech } from './device/speech';
 import { steps } from './device/steps';
 import { storage } from './device/storage';
 import { switcherCover } from './device/switcher-cover';
+import './double-click';
 import './font-scale';
 import './preview.css';
 import './text-input-state';

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { FONT_ASSETS } from '@/components/theme/fonts';
 import { SystemBars } from '@/components/theme/SystemBars';
@@ -37,14 +38,16 @@ export function App({ device, config }: AppProps) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesProvider device={device} config={config}>
-            <HeroUINativeProvider config={HERO_UI_CONFIG}>
-              <ErrorBoundary onError={handleRenderError}>
-                <ModulesContext value={MODULES}>
-                  <AppContent />
-                </ModulesContext>
-              </ErrorBoundary>
-              <SystemBars />
-            </HeroUINativeProvider>
+            <DoubleTapGuard>
+              <HeroUINativeProvider config={HERO_UI_CONFIG}>
+                <ErrorBoundary onError={handleRenderError}>
+                  <ModulesContext value={MODULES}>
+                    <AppContent />
+                  </ModulesContext>
+                </ErrorBoundary>
+                <SystemBars />
+              </HeroUINativeProvider>
+            </DoubleTapGuard>
           </ServicesProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -21,18 +21,26 @@ export async function openYouRow(page: Page, title: string): Promise<void> {
 /** Taps again once `nextElement` shows, 100 ms later by the page's clock, whatever the load. */
 export async function doubleTapButton(
   page: Page,
-  name: string,
+  name: string | RegExp,
   nextElement: Locator,
+  pointer: 'touch' | 'mouse' = 'touch',
 ): Promise<void> {
   const button = getButton(page, name);
   await button.click({ trial: true });
-  const { x, y, width, height } = (await button.boundingBox())!;
-  const tapButtonPosition = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  const box = (await button.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
 
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await tapButtonPosition();
+  async function tapButtonPosition(clickCount: number) {
+    if (pointer === 'touch') return page.touchscreen.tap(x, y);
+    await page.mouse.move(x, y);
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+  }
+
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await tapButtonPosition(1);
   await page.clock.runFor(100);
   await expect(nextElement).toBeVisible();
-  await tapButtonPosition();
+  await tapButtonPosition(2);
   await page.clock.resume();
 }

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
+
 const SCREEN_PADDING = 16;
 const CARD_GAP = 12;
 
@@ -21,6 +23,7 @@ export interface PageLayoutProps {
 export function PageLayout({ children, header, footer, isScrollable = true }: PageLayoutProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useDoubleTapGuard();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       {header}

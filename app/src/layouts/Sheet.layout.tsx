@@ -9,6 +9,7 @@ import { createContext, type ReactNode, use, useLayoutEffect, useRef, useState }
 import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { DiscardGuard } from '@/components/feedback/DiscardGuard';
 import { useHideToastOnMount } from '@/components/feedback/useToasts';
 import { IconButton } from '@/components/IconButton';
@@ -46,7 +47,6 @@ export function SheetLayout({
 }: SheetLayoutProps) {
   const navigation = useNavigation();
   const sheetRef = useRef<BottomSheet>(null);
-  const hasOpenedRef = useRef(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -57,6 +57,7 @@ export function SheetLayout({
   useLayoutEffect(() => Keyboard.dismiss(), []);
   // An earlier toast would cover the sheet's fields.
   useHideToastOnMount();
+  useDoubleTapGuard();
 
   function closeSheet() {
     if (navigation.isFocused()) navigation.goBack();
@@ -68,8 +69,7 @@ export function SheetLayout({
         aria-hidden
         tabIndex={-1}
         className="absolute inset-0 bg-backdrop"
-        // The second tap of a double tap on the opening button lands here.
-        onPress={() => hasOpenedRef.current && closeSheet()}
+        onPress={closeSheet}
       />
       <IsOnSurfaceContext value>
         <FooterContext
@@ -95,7 +95,6 @@ export function SheetLayout({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={footer ? SheetFooter : undefined}
-            onChange={() => (hasOpenedRef.current = true)}
             onClose={closeSheet}
           >
             <BottomSheetScrollView

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { DeferWhileLocked } from '../lock/DeferWhileLocked';
 import { Text } from '../Text';
 import { DialogLayer } from './DialogLayer';
@@ -43,10 +42,10 @@ export function ConfirmDialog({
             </Text>
             <Text className="text-muted">{message}</Text>
             {children}
-            <DoubleTapGuard className="mt-3 gap-2">
+            <View className="mt-3 gap-2">
               {action && <Button variant="danger" {...action} />}
               <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-            </DoubleTapGuard>
+            </View>
           </Card>
         </ScrollView>
       </DialogLayer>

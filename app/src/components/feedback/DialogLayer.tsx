@@ -3,6 +3,8 @@ import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useDoubleTapGuard } from '../DoubleTapGuard';
+
 const FADE_IN = FadeIn.duration(180);
 
 interface DialogLayerProps {
@@ -15,6 +17,7 @@ interface DialogLayerProps {
 /** Fills the window above every screen and sheet. */
 export function DialogLayer({ label, onRequestClose, children }: DialogLayerProps) {
   useEffect(() => Keyboard.dismiss(), []);
+  useDoubleTapGuard();
 
   // An iOS Modal is a view controller. Its dismissal would overlap that of the sheet under it.
   if (Platform.OS === 'ios') {

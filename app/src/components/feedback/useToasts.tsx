@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { useAppLock } from '@/stores/app-lock';
 
+import { useArmDoubleTapGuard } from '../DoubleTapGuard';
 import { Toast, type ToastAction } from './Toast';
 
 const DURATION_MS = 2500;
@@ -18,6 +19,7 @@ interface Toasts {
 export function useToasts(): Toasts {
   const { toast } = useToast();
   const appLock = useAppLock();
+  const armDoubleTapGuard = useArmDoubleTapGuard();
 
   function showToast(message: string, isError: boolean, action?: ToastAction) {
     AccessibilityInfo.announceForAccessibility(message);
@@ -33,6 +35,7 @@ export function useToasts(): Toasts {
             action && {
               label: action.label,
               onPress: () => {
+                armDoubleTapGuard();
                 hide(id);
                 action.onPress();
               },

@@ -10,7 +10,6 @@ import UserCheck from 'lucide-react-native/icons/user-round-check';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { RequestDialog } from '@/components/feedback/RequestDialog';
 import { IntroCard } from '@/components/IntroCard';
 import { ListGroup } from '@/components/ListGroup';
@@ -33,9 +32,7 @@ export function AccountProtectionScreen() {
       title="Sign-in protection"
       footer={
         protection === 'choice_required' && (
-          <DoubleTapGuard>
-            <Button isCompact variant="plain" label="Decide later" onPress={navigation.goBack} />
-          </DoubleTapGuard>
+          <Button isCompact variant="plain" label="Decide later" onPress={navigation.goBack} />
         )
       }
     >

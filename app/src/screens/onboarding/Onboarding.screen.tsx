@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import { FieldError } from '@/components/forms/FieldError';
 import { useHardwareBack } from '@/components/hooks/useHardwareBack';
@@ -76,7 +75,7 @@ export function OnboardingScreen() {
         />
       }
       footer={
-        <DoubleTapGuard className="gap-1">
+        <>
           {isLastStep && (
             <View className="px-1 pb-2">
               <CheckboxRow
@@ -91,7 +90,7 @@ export function OnboardingScreen() {
           )}
           <FieldError message={lacksModule ? 'Choose at least one.' : null} />
           <Button label={isLastStep ? 'Start using Dayleaf' : 'Continue'} onPress={submitStep} />
-        </DoubleTapGuard>
+        </>
       }
     >
       <View className="gap-1 px-1 py-2">

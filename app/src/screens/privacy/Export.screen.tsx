@@ -5,7 +5,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 
 import { Button } from '@/components/Button';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Notice } from '@/components/feedback/Notice';
 import { RequestError } from '@/components/feedback/RequestError';
 import { IntroCard } from '@/components/IntroCard';
@@ -21,14 +21,11 @@ export function ExportScreen() {
   const navigation = useAppNavigation();
   const { rejectedCount } = useSyncStatus();
   const { status, error, progress, fileName, startExport, cancelExport, shareAgain } = useExport();
+  useDoubleTapGuard(status);
   const isComplete = status === 'success';
   const footerByStatus = {
     idle: <Button icon={Download} label="Export my data" onPress={startExport} />,
-    pending: (
-      <DoubleTapGuard>
-        <Button variant="secondary" label="Cancel" onPress={cancelExport} />
-      </DoubleTapGuard>
-    ),
+    pending: <Button variant="secondary" label="Cancel" onPress={cancelExport} />,
     error: <Button label="Try again" onPress={startExport} />,
     success: <Button icon={Share} label="Share again" onPress={shareAgain} />,
   };

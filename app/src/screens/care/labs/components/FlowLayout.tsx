@@ -1,4 +1,3 @@
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { StepHeader } from '@/components/StepHeader';
 import { PageLayout, type PageLayoutProps } from '@/layouts/Page.layout';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -10,12 +9,11 @@ interface FlowLayoutProps extends Omit<PageLayoutProps, 'header'> {
 }
 
 /** A step of the booking flow, under its progress bar. */
-export function FlowLayout({ step, footer, ...pageProps }: FlowLayoutProps) {
+export function FlowLayout({ step, ...pageProps }: FlowLayoutProps) {
   const navigation = useAppNavigation();
   return (
     <PageLayout
       {...pageProps}
-      footer={footer && <DoubleTapGuard className="gap-1">{footer}</DoubleTapGuard>}
       header={
         <StepHeader
           stepIndex={STEPS.indexOf(step)}

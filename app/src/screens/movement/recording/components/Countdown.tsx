@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ProgressRing } from '@/components/charts/ProgressRing';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Text } from '@/components/Text';
 import { COUNTDOWN_MS } from '@/services/run/run-recorder';
 import { useDevice } from '@/stores/device';
@@ -12,16 +13,16 @@ interface CountdownProps {
   onCancel: () => void;
 }
 
-/** Fills the screen. The bottom padding keeps Cancel away from a second tap on Start run. */
 export function Countdown({ remainingSeconds, onCancel }: CountdownProps) {
   const { haptics } = useDevice();
+  useDoubleTapGuard();
   useEffect(() => {
     haptics.play('impact');
     AccessibilityInfo.announceForAccessibility(String(remainingSeconds));
   }, [haptics, remainingSeconds]);
 
   return (
-    <View className="flex-1 items-center justify-center gap-8 bg-background pt-safe-offset-16 pb-safe-offset-28">
+    <View className="flex-1 items-center justify-center gap-8 bg-background py-safe-offset-16">
       <View role="timer" className="items-center gap-5">
         <Text variant="title">Get ready</Text>
         <ProgressRing

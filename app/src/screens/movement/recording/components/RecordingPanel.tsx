@@ -46,7 +46,6 @@ export function RecordingPanel({ run, actions }: { run: RunSnapshot; actions: Ru
       />
     );
   }
-  // A second tap on Stop lands on one of the last two answers, so neither may end the run.
   if (question === 'finish' && !run.hasDistance) {
     return (
       <RunQuestion

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { useDoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Text } from '@/components/Text';
 
 interface RunQuestionProps {
@@ -13,6 +14,7 @@ interface RunQuestionProps {
 /** Asks in the panel itself, so that the route stays in view. */
 export function RunQuestion({ title, message, answers }: RunQuestionProps) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useDoubleTapGuard(title);
   return (
     <>
       <View className="gap-0.5">
