@@ -9,12 +9,10 @@ import {
 import { isPast, mergeUpcoming } from '@/lib/labs/booking-state';
 import type { Booking } from '@/lib/labs/types';
 import { type ApiClient, getData } from '@/services/api/client';
-import { BOOKING_DRAFT, hasChosenTests } from '@/services/labs/booking-draft';
 
 import { useIsAppActive } from './app-state';
 import { LAB_QUERY_KEY } from './lab';
 import { useApi } from './session';
-import { useAccountValue } from './values';
 
 const BOOKINGS_KEY = 'bookings';
 const LISTS_KEY = [BOOKINGS_KEY, 'list'];
@@ -120,8 +118,4 @@ export function useBookingMutation<Variables = void>(
       void queryClient.invalidateQueries({ queryKey: [LAB_QUERY_KEY] });
     },
   });
-}
-
-export function useHasBookingDraft(): boolean {
-  return hasChosenTests(useAccountValue(BOOKING_DRAFT));
 }

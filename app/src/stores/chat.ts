@@ -1,14 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Party } from '@/lib/consultations/message';
 import type { ChatService } from '@/services/chat/chat.service';
 import type { ConnectionStatus } from '@/services/chat/connection';
-import { hasChatDraft } from '@/services/chat/drafts';
 import type { OutgoingMessage } from '@/services/chat/outbox';
 import { ChatThread } from '@/services/chat/thread';
 import { useServices } from './services';
 import { useAccount, useApi } from './session';
-import { useAccountValueStore } from './values';
 
 export function useChatService(): ChatService {
   return useServices().chat;
@@ -38,12 +36,4 @@ export function useOutgoingMessages(consultationId: string): OutgoingMessage[] {
     () => messages.filter((message) => message.consultationId === consultationId),
     [messages, consultationId],
   );
-}
-
-/** Whether any thread has a draft or an unacknowledged text. Drafts are read once, on mount. */
-export function useHasUnsentText(): boolean {
-  const values = useAccountValueStore();
-  const [hasDraft] = useState(() => hasChatDraft(values));
-  const outgoingMessages = useStore(useChatService().outbox.messages);
-  return hasDraft || outgoingMessages.length > 0;
 }

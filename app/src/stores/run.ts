@@ -13,7 +13,3 @@ export function useRunRecorder(): RunRecorder {
 export function useActiveRun(): RunSnapshot | null {
   return useStore(useRunRecorder().state, (state) => state.run);
 }
-
-export function useHasActiveRun(): boolean {
-  return useStore(useRunRecorder().state, (state) => state.run !== null);
-}

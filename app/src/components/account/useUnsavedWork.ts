@@ -4,15 +4,13 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Route from 'lucide-react-native/icons/route';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { formatCount } from '@/lib/numbers/format';
-import type { UnsavedWork } from '@/services/session/unsaved-work';
-import { useHasBookingDraft } from '@/stores/bookings';
-import { useHasUnsentText } from '@/stores/chat';
-import { useUnsavedDraftKey } from '@/stores/check-in-drafts';
-import { useHasActiveRun } from '@/stores/run';
-import { useSyncService, useSyncStatus } from '@/stores/sync';
+import { readUnsavedWork, type UnsavedWork } from '@/services/session/unsaved-work';
+import { useAccountServices } from '@/stores/services';
+import { useSyncStatus } from '@/stores/sync';
 
 export interface UnsavedWorkStatus {
   warnings: { icon: LucideIcon; message: string }[];
@@ -37,17 +35,16 @@ export function listWarnings(unsavedWork: UnsavedWork): UnsavedWorkStatus['warni
 
 /** Starts a sync, and follows the signed-in account's unsaved work. */
 export function useUnsavedWork(): UnsavedWorkStatus {
-  const syncService = useSyncService();
-  useEffect(() => void syncService.syncNow(), [syncService]);
+  const services = useAccountServices();
+  useEffect(() => void services.sync.syncNow(), [services]);
   const { phase, queuedCount, rejectedCount } = useSyncStatus();
-  const isSyncing = phase === 'syncing' && queuedCount > 0;
+  const selectUnsavedWork = useShallow(readUnsavedWork);
+  const unsavedWork = useSyncExternalStore(services.values.subscribe, () =>
+    selectUnsavedWork(services),
+  );
+  if (!unsavedWork) return { warnings: [], isSyncing: false };
 
-  const warnings = listWarnings({
-    unsyncedCount: rejectedCount + (isSyncing ? 0 : queuedCount),
-    hasActiveRun: useHasActiveRun(),
-    hasJournalDraft: useUnsavedDraftKey() !== undefined,
-    hasUnsentText: useHasUnsentText(),
-    hasBookingDraft: useHasBookingDraft(),
-  });
-  return { warnings, isSyncing };
+  const isSyncing = phase === 'syncing' && queuedCount > 0;
+  const unsyncedCount = isSyncing ? rejectedCount : unsavedWork.unsyncedCount;
+  return { warnings: listWarnings({ ...unsavedWork, unsyncedCount }), isSyncing };
 }
