@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import type { Booking } from '@/lib/labs/types';
 import { countDaysBetween, getWeekStart, shiftDate } from '@/lib/time/calendar';
 import { formatDate } from '@/lib/time/format';
@@ -11,8 +11,7 @@ import { signIn } from './sign-in';
 
 const LAB_DATE_FORMAT = new Intl.DateTimeFormat('en-CA', { timeZone: 'America/New_York' });
 
-// All tests share one lab, so each is allocated a past day that holds few other bookings.
-let pastDayCount = 14;
+let allocatedDateCount = 0;
 
 export type ArrangedBooking = Booking & { date: string };
 
@@ -27,7 +26,17 @@ interface BookingOptions {
 
 export const getLabToday = () => LAB_DATE_FORMAT.format(new Date());
 
-export const allocatePastDate = () => shiftDate(getLabToday(), -++pastDayCount);
+/**
+ * Returns a date, over a week ago, whose bookings no other test lists. Workers share one lab, so
+ * each takes every nth date. Today's weekday is skipped, because "Previous week" lists that day.
+ */
+export function allocatePastDate(): string {
+  const { config, parallelIndex } = test.info();
+  const dateIndex = allocatedDateCount * config.workers + parallelIndex;
+  allocatedDateCount += 1;
+  const weekCount = 1 + Math.floor(dateIndex / 6);
+  return shiftDate(getLabToday(), -(7 * weekCount + 1 + (dateIndex % 6)));
+}
 
 /** Creates a booking in `state`, one of those in server/dev/labs/arrangements.py. */
 export async function arrangeConsoleBooking(
