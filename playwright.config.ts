@@ -20,7 +20,8 @@ databaseUrl.pathname = `/dayleaf_e2e_${randomBytes(6).toString('hex')}`;
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.CI ? 2 : 1,
+  // A worker keeps about one core busy.
+  workers: process.env.CI ? '100%' : 1,
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 10_000 },
@@ -42,7 +43,13 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testMatch: '*.spec.ts',
+      // Playwright would wait a second for each sheet to slide in.
+      use: { reducedMotion: 'reduce' },
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

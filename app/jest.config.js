@@ -1,3 +1,6 @@
+// These layers import no React Native module, so a second preset would run the same code again.
+const PLATFORM_INDEPENDENT_PATHS = ['<rootDir>/src/lib/', '<rootDir>/src/services/'];
+
 const createProject = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -20,4 +23,9 @@ const createProject = (platform) => {
   };
 };
 
-module.exports = { projects: [createProject('ios'), createProject('android')] };
+module.exports = {
+  projects: [
+    createProject('ios'),
+    { ...createProject('android'), testPathIgnorePatterns: PLATFORM_INDEPENDENT_PATHS },
+  ],
+};

@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { expect, getButton, pressButton, pullRecords, signInAsNewMember, test } from './support';
 
+// The breathing guide is drawn differently with reduced motion, which the other tests use.
+test.use({ reducedMotion: 'no-preference' });
+
 async function startSession(page: Page, tileName: string) {
   // In the past, so that no stamp is ahead of the server after the clock is moved on.
   await page.clock.install({ time: new Date(2026, 2, 10, 9, 0) });

@@ -9,6 +9,8 @@ import {
 } from './support';
 import { waitForStableScreen } from './support/stable-screen';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(({ page }) => signInAsNewMember(page, { modules: ['nutrition'] }));
 
 test('a double tap leaves its sheet open', async ({ page }) => {
