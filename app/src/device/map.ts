@@ -27,10 +27,11 @@ export interface MapViewProps {
    * the member's zoom. `free` stays where the member has dragged it.
    */
   cameraMode: 'fixed' | 'following' | 'free';
-  /** Redrawn only when the array changes, and then only the lines that changed. */
+  /** Only the lines that changed are redrawn. */
   lines: readonly MapLine[];
   /** The short end of a route that is still growing. */
   pendingLines?: readonly MapLine[];
+  /** A marker may be added only at index 0, and not after the first line. */
   markers: readonly MapMarker[];
   theme: 'light' | 'dark';
   colors: MapColors;

@@ -1,12 +1,18 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { Polyline } from 'react-native-maps';
+import NativeMapView, { Polyline } from 'react-native-maps';
 import { Polyline as SvgPolyline } from 'react-native-svg';
 
 import { selectMapView } from './map';
 
 const mockAnimateCamera = jest.fn();
 const mockMount = jest.fn();
+
+/** Renders a host element whose id is constant for as long as the child is mounted. */
+function MockChild() {
+  const { createElement, useId } = require('react');
+  return createElement('MapChild', { testID: 'map-child', id: useId() });
+}
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -19,8 +25,8 @@ jest.mock('react-native-maps', () => ({
       return this.props.children;
     }
   },
-  Marker: () => null,
-  Polyline: jest.fn(() => null),
+  Marker: () => MockChild(),
+  Polyline: jest.fn(() => MockChild()),
 }));
 
 const start = { lat: 60, lng: 13 };
@@ -45,6 +51,9 @@ function selectFor(platform, apiKey) {
   jest.replaceProperty(Platform, 'OS', platform);
   return selectMapView(apiKey);
 }
+
+const reportReady = () => act(() => screen.UNSAFE_getByType(NativeMapView).props.onMapReady());
+const listChildIds = () => screen.getAllByTestId('map-child').map((child) => child.props.id);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -83,6 +92,7 @@ test('a theme change remounts the map', () => {
 test('a following camera moves to the new centre', () => {
   const MapView = selectFor('ios');
   render(<MapView {...props} />);
+  reportReady();
 
   screen.rerender(<MapView {...props} region={movedRegion} />);
 
@@ -94,6 +104,7 @@ test('a following camera moves to the new centre', () => {
 test('a free camera stays where it is', () => {
   const MapView = selectFor('ios');
   render(<MapView {...props} cameraMode="free" />);
+  reportReady();
 
   screen.rerender(<MapView {...props} cameraMode="free" region={movedRegion} />);
 
@@ -108,4 +119,54 @@ test('a new pending line redraws no other line', () => {
   screen.rerender(<MapView {...props} pendingLines={[[end, start]]} />);
 
   expect(Polyline).toHaveBeenCalledTimes(1);
+});
+
+test('the camera does not move before the map has applied its initial region', () => {
+  const MapView = selectFor('ios');
+
+  render(<MapView {...props} />);
+
+  expect(mockAnimateCamera).not.toHaveBeenCalled();
+});
+
+test('no loading cover hides the route while tiles cannot load', () => {
+  const MapView = selectFor('android', 'key');
+
+  render(<MapView {...props} />);
+
+  expect(mockMount.mock.lastCall[0].loadingEnabled).toBeFalsy();
+});
+
+test('a map that returns from under another screen is replaced', () => {
+  const MapView = selectFor('android', 'key');
+  render(<MapView {...props} />);
+  reportReady();
+
+  reportReady();
+
+  expect(mockMount).toHaveBeenCalledTimes(2);
+});
+
+describe('a growing run only appends children, which Android cannot insert', () => {
+  const position = { kind: 'position', coordinate: end };
+  const located = { lines: [], markers: [position] };
+  const started = {
+    lines: [],
+    pendingLines: [[start, end]],
+    markers: [...props.markers, position],
+  };
+  const settled = { ...started, lines: [[start, end]] };
+
+  test.each([
+    ['with its start marker and first line', located, started],
+    ['with a settled line', started, settled],
+  ])('%s', (_name, before, after) => {
+    const MapView = selectFor('android', 'key');
+    render(<MapView {...props} {...before} />);
+    const previousIds = listChildIds();
+
+    screen.rerender(<MapView {...props} {...after} />);
+
+    expect(listChildIds().slice(0, previousIds.length)).toEqual(previousIds);
+  });
 });

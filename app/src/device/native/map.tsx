@@ -37,11 +37,12 @@ const Line = memo(function Line({ line, color }: { line: MapLine; color: string 
   );
 });
 
-const Lines = memo(function Lines({ lines, color }: { lines: readonly MapLine[]; color: string }) {
-  return lines.map((line, index) => <Line key={index} line={line} color={color} />);
-});
+interface NativeMapProps extends MapViewProps {
+  /** Android reports readiness again when the view returns from under another screen. */
+  onReattach(): void;
+}
 
-function PlatformMap(props: MapViewProps) {
+function NativeMap(props: NativeMapProps) {
   const { region, cameraMode, lines, pendingLines = [], markers, theme, colors, onDrag } = props;
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -49,14 +50,21 @@ function PlatformMap(props: MapViewProps) {
   const isFixed = cameraMode === 'fixed';
   const { lat, lng } = region.center;
 
+  // Until it is ready, iOS has not applied `initialRegion`, whose zoom the camera must keep.
   useEffect(() => {
-    if (cameraMode === 'following') {
+    if (isReady && cameraMode === 'following') {
       mapRef.current?.animateCamera({ center: toLatLng({ lat, lng }) });
     }
-  }, [cameraMode, lat, lng]);
+  }, [isReady, cameraMode, lat, lng]);
 
+  // `loadingEnabled` stays off: on Android its cover hides the route until every tile has loaded.
   return (
-    <View style={[StyleSheet.absoluteFill, { pointerEvents: isFixed ? 'none' : 'auto' }]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.background, pointerEvents: isFixed ? 'none' : 'auto' },
+      ]}
+    >
       <NativeMapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}
@@ -66,41 +74,47 @@ function PlatformMap(props: MapViewProps) {
         mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
         // Android dereferences its map for the padding without checking that it exists yet.
         mapPadding={isReady ? padding : undefined}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => (isReady ? props.onReattach() : setIsReady(true))}
         onPanDrag={onDrag}
-        loadingEnabled
-        loadingBackgroundColor={colors.background}
         moveOnMarkerPress={false}
         pitchEnabled={false}
         rotateEnabled={false}
         showsPointsOfInterests={false}
         toolbarEnabled={false}
       >
-        <Lines lines={lines} color={colors.line} />
-        <Lines lines={pendingLines} color={colors.line} />
-        {markers.map(({ kind, coordinate }, index) => (
-          <Marker
-            key={kind}
-            coordinate={toLatLng(coordinate)}
-            anchor={CENTER_ANCHOR}
-            zIndex={index}
-          >
+        {/* Android overwrites the child at an insertion's index, so a new child must come last.
+            A `zIndex` would make React Native reorder the children. */}
+        {[...markers].reverse().map(({ kind, coordinate }) => (
+          <Marker key={kind} coordinate={toLatLng(coordinate)} anchor={CENTER_ANCHOR}>
             <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox={MARKER_VIEW_BOX}>
               <MarkerShape kind={kind} colors={colors} />
             </Svg>
           </Marker>
+        ))}
+        {[...lines, ...pendingLines].map((line, index) => (
+          <Line key={index} line={line} color={colors.line} />
         ))}
       </NativeMapView>
     </View>
   );
 }
 
-/** Android reads `userInterfaceStyle` only when it creates the view. */
-function ThemeKeyedMap(props: MapViewProps) {
-  return <PlatformMap key={props.theme} {...props} />;
+/**
+ * Replaces the native view where Android does not update it: it reads `userInterfaceStyle` only at
+ * creation, and a reattached view redraws each line with its first coordinates.
+ */
+function PlatformMap(props: MapViewProps) {
+  const [reattachCount, setReattachCount] = useState(0);
+  return (
+    <NativeMap
+      {...props}
+      key={`${props.theme}/${reattachCount}`}
+      onReattach={() => setReattachCount(reattachCount + 1)}
+    />
+  );
 }
 
 /** Google Maps crashes on mounting without an API key. Apple Maps needs none. */
 export function selectMapView(androidApiKey: string | undefined): ComponentType<MapViewProps> {
-  return Platform.OS === 'android' && !androidApiKey ? OutlineMap : ThemeKeyedMap;
+  return Platform.OS === 'android' && !androidApiKey ? OutlineMap : PlatformMap;
 }
