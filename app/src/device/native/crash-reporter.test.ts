@@ -1,4 +1,6 @@
 import Bugsnag from '@bugsnag/expo';
+import NetInfo from '@react-native-community/netinfo';
+import { NativeModules } from 'react-native';
 import { createCrashReporter } from './crash-reporter';
 
 // The real client builds each report. Only its delivery is replaced.
@@ -7,9 +9,6 @@ jest.mock('@bugsnag/delivery-expo', () => () => ({
   sendEvent: (payload) => mockPayloads.push(JSON.stringify(payload)),
   sendSession: (payload) => mockPayloads.push(JSON.stringify(payload)),
 }));
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 
 const API_KEY = '0123456789abcdef0123456789abcdef';
 
@@ -28,6 +27,8 @@ beforeEach(() => {
   jest.useFakeTimers();
   mockPayloads.length = 0;
   Bugsnag._client = null;
+  // NetInfo's iOS module reports no `isInternetReachable`.
+  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
 });
 afterEach(() => jest.useRealTimers());
 
@@ -55,6 +56,28 @@ it('reports the error class and stack, and no identifier', async () => {
   expect(event.user).toEqual({});
   expect(event.device.id).toBeUndefined();
   expect(event.request).toEqual({ clientIp: '[REDACTED]' });
+});
+
+it.each([
+  ['/var/containers/Bundle/Application/5D1C7E52-0B5A/Dayleaf.app/main.jsbundle', 'main.jsbundle'],
+  ['index.android.bundle', 'index.android.bundle'],
+])('reports a Hermes frame in %s by its file name alone', async (path, fileName) => {
+  const stack = `Error: Failure\n    at saveRecord (address at ${path}:1:4821)`;
+
+  await reportError(startReporter(), Object.assign(new Error('Failure'), { stack }));
+
+  expect(JSON.parse(mockPayloads[0]).events[0].exceptions[0].stacktrace).toEqual([
+    { file: fileName, method: 'saveRecord', lineNumber: 1, columnNumber: 4821 },
+  ]);
+});
+
+it('contacts no third party to test the connection', async () => {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status: 204 });
+  startReporter();
+
+  await NetInfo.refresh();
+
+  expect(fetchSpy).not.toHaveBeenCalled();
 });
 
 it.each([

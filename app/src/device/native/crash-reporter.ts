@@ -1,9 +1,11 @@
 import Bugsnag, { type Client, type Event } from '@bugsnag/expo';
+import NetInfo from '@react-native-community/netinfo';
 import type { CrashReporter } from '../crash-reporter';
 
 const REDACTED = '[REDACTED]';
 const ERROR_CLASS_PATTERN = /^\w*Error$/;
 const BUNDLE_FILE_PATTERN = /\.(js|jsx|ts|tsx|bundle|jsbundle)(\?\S*)?$/;
+const DIRECTORY_PATTERN = /^.*[/ ]/;
 
 function scrubEvent(event: Event): void {
   const originalMessages = event.errors.map((error) => error.errorMessage);
@@ -16,6 +18,8 @@ function scrubEvent(event: Event): void {
       ({ file, lineNumber }) =>
         lineNumber !== undefined && BUNDLE_FILE_PATTERN.test(file) && !isMessageText(file),
     );
+    // On iOS the bundle's directory holds a UUID that identifies the installation.
+    for (const frame of error.stacktrace) frame.file = frame.file.replace(DIRECTORY_PATTERN, '');
     error.errorMessage = REDACTED;
     if (!ERROR_CLASS_PATTERN.test(error.errorClass)) error.errorClass = 'Error';
   }
@@ -50,6 +54,8 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
     setEnabled(value) {
       isEnabled = value;
       if (!isEnabled || !apiKey || client) return;
+      // Bugsnag subscribes to NetInfo, which on iOS would request a Google URL every minute.
+      NetInfo.configure({ reachabilityShouldRun: () => false });
       client = Bugsnag.start({
         apiKey,
         autoTrackSessions: false,
