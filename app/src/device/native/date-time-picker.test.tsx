@@ -26,6 +26,17 @@ test('on iOS, reports the date chosen in the inline picker', () => {
   expect(onChange).toHaveBeenCalledWith(pickedDate);
 });
 
+test('on iOS, never passes a minimum after the maximum, which the library rejects', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const limits = { minimumDate: new Date(2027, 0, 11), maximumDate: value };
+
+  render(
+    <DateTimePicker label="When" mode="date" value={value} {...limits} onChange={jest.fn()} />,
+  );
+
+  expect(InlinePicker.mock.lastCall[0].minimumDate).toEqual(value);
+});
+
 test('on Android, reports the time chosen in its own dialog', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   DateTimePickerAndroid.open.mockImplementation(({ mode, onValueChange }) => {

@@ -1,6 +1,7 @@
 import InlinePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
+import { format, min } from 'date-fns';
 import { Platform, Pressable, Text, View } from 'react-native';
+import { useCSSVariable } from 'uniwind';
 
 import { formatClockTime } from '@/lib/time/format';
 
@@ -8,24 +9,30 @@ import type { DateTimePickerProps } from '../date-time-picker';
 import { locale } from './locale';
 
 export function DateTimePicker(props: DateTimePickerProps) {
-  const { label, mode, onChange, ...pickerProps } = props;
-  if (Platform.OS === 'ios') {
-    return (
-      <InlinePicker
-        {...pickerProps}
-        accessibilityLabel={label}
-        mode={mode}
-        display="compact"
-        onValueChange={(_event, date) => onChange(date)}
-      />
-    );
-  }
+  if (Platform.OS === 'ios') return <CompactPicker {...props} />;
   // Android has dialogs only, and none for a date and a time together.
+  const { mode } = props;
   return (
     <View className="flex-row gap-2">
       {mode !== 'time' && <DialogButton {...props} mode="date" />}
       {mode !== 'date' && <DialogButton {...props} mode="time" />}
     </View>
+  );
+}
+
+function CompactPicker({ label, minimumDate, onChange, ...pickerProps }: DateTimePickerProps) {
+  const accentColor = String(useCSSVariable('--color-accent'));
+  const { maximumDate } = pickerProps;
+  return (
+    <InlinePicker
+      {...pickerProps}
+      // The library throws when `minimumDate` is after `maximumDate`.
+      minimumDate={minimumDate && maximumDate ? min([minimumDate, maximumDate]) : minimumDate}
+      accessibilityLabel={label}
+      accentColor={accentColor}
+      display="compact"
+      onValueChange={(_event, date) => onChange(date)}
+    />
   );
 }
 
