@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import type { RunSnapshot } from '@/services/run/active-run';
 import type { RunRecorder } from '@/services/run/run-recorder';
+import { useForegroundStore } from './app-state';
 import { useServices } from './services';
 
 export type { RunSnapshot };
@@ -9,7 +10,8 @@ export function useRunRecorder(): RunRecorder {
   return useServices().runRecorder;
 }
 
-/** Returns the run in progress, and renders again for each batch of fixes. */
+/** Returns the run in progress, and renders again for each batch of fixes in the foreground. */
 export function useActiveRun(): RunSnapshot | null {
-  return useStore(useRunRecorder().state, (state) => state.run);
+  const { state } = useRunRecorder();
+  return useForegroundStore(state.subscribe, () => state.getState().run);
 }

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useForegroundStore } from '@/stores/app-state';
 
 const TICK_MS = 200;
 
@@ -11,5 +11,5 @@ function subscribeToTicks(listener: () => void): () => void {
 export function useClockValue<Value extends string | number | boolean>(
   getValue: (now: number) => Value,
 ): Value {
-  return useSyncExternalStore(subscribeToTicks, () => getValue(Date.now()));
+  return useForegroundStore(subscribeToTicks, () => getValue(Date.now()));
 }
