@@ -3,8 +3,30 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'app.dayleaf';
 const LIGHT_BACKGROUND = '#F3F5F2';
 const DARK_BACKGROUND = '#070908';
+const LIGHT_ACCENT = '#0A7550';
+const DARK_ACCENT = '#43D69B';
 const LOCATION_PURPOSE =
   'Dayleaf uses your location to map a run and measure its distance and pace, and at no other time.';
+
+// expo-notifications depends on ShortcutBadger, which declares these to set a launcher badge count.
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 // The host of the server's PUBLIC_URL. Both platforms verify app links over HTTPS only.
 const publicUrl = process.env.PUBLIC_URL ?? process.env.EXPO_PUBLIC_API_URL;
@@ -33,6 +55,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Without it, Android has no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // expo-task-manager schedules persisted jobs, which crash without RECEIVE_BOOT_COMPLETED.
     permissions: [
       'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -55,6 +79,9 @@ const config: ExpoConfig = {
       'android.permission.RECORD_AUDIO',
       // Expo's template declares it for development overlays.
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // expo-application's install referrer library declares it, for advertising attribution.
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      ...BADGE_PERMISSIONS,
     ],
     adaptiveIcon: {
       backgroundImage: './assets/adaptive-icon-background.png',
@@ -99,13 +126,14 @@ const config: ExpoConfig = {
       'expo-local-authentication',
       { faceIDPermission: 'Dayleaf uses Face ID to unlock the app when you turn on the app lock.' },
     ],
-    ['expo-notifications', { icon: './assets/adaptive-icon-foreground.png', color: '#0A7550' }],
+    ['expo-notifications', { icon: './assets/adaptive-icon-foreground.png', color: LIGHT_ACCENT }],
     ['expo-secure-store', { configureAndroidBackup: true }],
     [
       'expo-sensors',
       { motionPermission: 'Dayleaf reads your step count to show it against your daily goal.' },
     ],
     ['./plugins/with-health-rationale.ts', { privacyPolicyUrl: process.env.PRIVACY_POLICY_URL }],
+    ['./plugins/with-accent-color.ts', { light: LIGHT_ACCENT, dark: DARK_ACCENT }],
     './plugins/without-background-fetch.ts',
     '@config-plugins/react-native-pdf',
     [

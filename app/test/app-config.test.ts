@@ -22,6 +22,7 @@ it('describes Face ID, without which iOS asks only for the passcode', () => {
 
 describe('the generated native projects', () => {
   let manifest;
+  let resources;
   let strings;
   let infoPlist;
 
@@ -32,6 +33,7 @@ describe('the generated native projects', () => {
     });
     const { android, ios } = JSON.parse(output)._internal.modResults;
     manifest = android.manifest.manifest;
+    resources = android;
     strings = android.strings.resources.string;
     infoPlist = ios.infoPlist;
   });
@@ -79,9 +81,33 @@ describe('the generated native projects', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['audio', 'location']);
   });
 
-  it('never ask for background location on Android', () => {
-    expect(manifest['uses-permission'].map(getName)).not.toContain(
-      'android.permission.ACCESS_BACKGROUND_LOCATION',
+  it('request only the Android permissions that a feature uses', () => {
+    const requested = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+
+    expect(requested.map(getName).sort()).toEqual(
+      [
+        'ACCESS_COARSE_LOCATION',
+        'ACCESS_FINE_LOCATION',
+        'CAMERA',
+        'FOREGROUND_SERVICE',
+        'FOREGROUND_SERVICE_LOCATION',
+        'INTERNET',
+        'RECEIVE_BOOT_COMPLETED',
+        'SCHEDULE_EXACT_ALARM',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
+        'VIBRATE',
+        'health.READ_STEPS',
+      ].map((name) => `android.permission.${name}`),
     );
+  });
+
+  it("give Android's own controls the accent colours of global.css", () => {
+    const css = readFileSync(path.join(__dirname, '../global.css'), 'utf8');
+    const themeColors = [resources.colors, resources.colorsNight].map((file) =>
+      file.resources.color.find(({ $ }) => $.name === 'colorAccent')._.toLowerCase(),
+    );
+
+    expect(themeColors).toEqual(css.match(/(?<= --accent: )#\w+/g));
   });
 });
