@@ -1,6 +1,6 @@
 import { createRoute } from '../../../test/route-factory';
 import { createFix } from '../../../test/run-simulator';
-import { getPathLength } from '../../../test/run-track';
+import { getPathLength } from '../../../test/path-length';
 import { getDistance } from '../run/geometry';
 import { exportGpx } from './export-gpx';
 import { importGpx } from './import-gpx';

@@ -4,8 +4,7 @@ import { computeStreak } from './streak';
 const DAILY = [{ effectiveFrom: '2027-01-01', weekdays: [1, 2, 3, 4, 5, 6, 7] }];
 const MON_WED_FRI = [{ effectiveFrom: '2027-01-04', weekdays: [1, 3, 5] }];
 
-const toJanuaryDates = (...days) =>
-  createCheckedDates(days.map((day) => `2027-01-${String(day).padStart(2, '0')}`));
+const toJanuaryDates = (...days) => days.map((day) => `2027-01-${String(day).padStart(2, '0')}`);
 
 test('checking today after three checked days gives 4', () => {
   expect(computeStreak(DAILY, toJanuaryDates(8, 9, 10, 11), '2027-01-11').currentStreak).toBe(4);
@@ -56,9 +55,19 @@ test('an empty schedule holds the streak', () => {
 });
 
 test('a streak runs across a DST change', () => {
-  const dates = createCheckedDates(['2027-03-27', '2027-03-28', '2027-03-29']);
+  const dates = ['2027-03-27', '2027-03-28', '2027-03-29'];
 
   expect(computeStreak(DAILY, dates, '2027-03-29').currentStreak).toBe(3);
+});
+
+test('dates can be in any order, and repeated', () => {
+  expect(computeStreak(DAILY, toJanuaryDates(11, 9, 10, 9), '2027-01-11').currentStreak).toBe(3);
+});
+
+test('reads the checks of month summaries', () => {
+  const checkedDates = createCheckedDates(['2027-01-30', '2027-01-31', '2027-02-01']);
+
+  expect(computeStreak(DAILY, checkedDates, '2027-02-01').currentStreak).toBe(3);
 });
 
 test('no schedule gives no streak', () => {

@@ -1,10 +1,15 @@
 import { getEpochDayWeekday, toEpochDay } from '../time/calendar';
-import type { CheckedDates } from './checked-dates';
+import { CheckedDates } from './checked-dates';
 import type { Schedule } from './schedule';
 
 export interface Streak {
   currentStreak: number;
   bestStreak: number;
+}
+
+function indexDates(dates: readonly string[]): Pick<CheckedDates, 'hasEpochDay'> {
+  const epochDays = new Set(dates.map(toEpochDay));
+  return { hasEpochDay: (day) => epochDays.has(day) };
 }
 
 /**
@@ -13,9 +18,10 @@ export interface Streak {
  */
 export function computeStreak(
   schedules: readonly Schedule[],
-  checkedDates: CheckedDates,
+  checkedDates: CheckedDates | readonly string[],
   today: string,
 ): Streak {
+  const checks = checkedDates instanceof CheckedDates ? checkedDates : indexDates(checkedDates);
   const lastDay = toEpochDay(today);
   const periods = schedules
     .map(({ effectiveFrom, weekdays }) => ({ firstDay: toEpochDay(effectiveFrom), weekdays }))
@@ -30,7 +36,7 @@ export function computeStreak(
     );
     for (let day = firstDay; day < endDay; day += 1) {
       if (!isScheduledByOffset[(day - firstDay) % 7]) continue;
-      if (checkedDates.hasEpochDay(day)) currentStreak += 1;
+      if (checks.hasEpochDay(day)) currentStreak += 1;
       else if (day < lastDay) currentStreak = 0;
       if (currentStreak > bestStreak) bestStreak = currentStreak;
     }

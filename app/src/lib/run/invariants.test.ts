@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createFix } from '../../../test/run-simulator';
-import { buildTrack } from '../../../test/run-track';
+import { buildTrack } from './distance';
 import { summarizeRoute } from './summary';
 import { getRoute } from './track';
 

@@ -1,5 +1,5 @@
 import { createStraightRun } from '../../../test/run-simulator';
-import { getPathLength } from '../../../test/run-track';
+import { getPathLength } from '../../../test/path-length';
 import { EMPTY_LIVE_LINES, extendLiveLines } from './live-lines';
 
 const points = createStraightRun({ meters: 2500, seconds: 250 });

@@ -1,5 +1,5 @@
 import { createFix, createStraightRun, simulateRun, START_TIME } from '../../../test/run-simulator';
-import { buildTrack } from '../../../test/run-track';
+import { buildTrack } from './distance';
 import { formatDistance, formatPaceValue } from './format';
 import { splitSegments } from './route';
 import { summarizeRoute } from './summary';

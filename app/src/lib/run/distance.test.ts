@@ -5,7 +5,7 @@ import {
   simulateRun,
   START_TIME,
 } from '../../../test/run-simulator';
-import { computeRunDistance } from '../../../test/run-track';
+import { computeRunDistance } from './distance';
 
 const shiftEast = (fix) => ({ ...fix, lng: fix.lng + 0.0015 });
 
