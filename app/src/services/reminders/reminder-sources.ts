@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import type { ReminderSources } from '@/lib/reminders/list-reminders';
+import { PLANNED_DAY_COUNT, type ReminderSources } from '@/lib/reminders/list-reminders';
 import { getQuietHours } from '@/lib/reminders/quiet-hours';
 import {
   DEFAULT_REMINDER_SETTINGS,
   REMINDER_SETTINGS_ID,
   visitSchema,
 } from '@/lib/reminders/types';
-import { toCalendarDate } from '@/lib/time/calendar';
+import { shiftDate, toCalendarDate } from '@/lib/time/calendar';
 
 import type { EntityName } from '../records/entities';
 import type { AccountServices } from '../session/account-services';
@@ -33,6 +33,8 @@ export function readReminderSources(
   now: number,
 ): ReminderSources {
   const today = toCalendarDate(new Date(now));
+  // After westward travel, a later date can already have a mark.
+  const lastDate = shiftDate(today, PLANNED_DAY_COUNT);
   const profile = records.get('profile', 'profile')?.data;
   const modules = profile?.modules ?? [];
   const settings =
@@ -42,9 +44,9 @@ export function readReminderSources(
     settings: { ...settings, checkin: settings.checkin && modules.includes('mood') },
     quietHours: getQuietHours(profile ?? {}),
     medications: modules.includes('medications') ? records.listAll('medication') : [],
-    doseLogs: records.listRange('dose_log', today, today),
+    doseLogs: records.listRange('dose_log', today, lastDate),
     habits: modules.includes('habits') ? records.listAll('habit') : [],
-    habitChecks: records.listRange('habit_check', today, today),
+    habitChecks: records.listRange('habit_check', today, lastDate),
     hasCheckedInToday: records.listRange('mood_entry', today, today).length > 0,
     visits: values.get(UPCOMING_VISITS) ?? [],
   };

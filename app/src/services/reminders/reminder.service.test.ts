@@ -1,4 +1,5 @@
 /** @jest-environment ./test/time-zone-environment.js */
+import { toDoseLog } from '@/lib/medications/doses';
 import { createTestDevice } from '../../../test/device';
 import { createMedication, createTimedHabit } from '../../../test/reminder-records';
 import { startServices } from '../../../test/start-services';
@@ -73,6 +74,17 @@ describe.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in 
     expect(device.notifications.schedule.mock.calls).toMatchObject([
       [{ trigger: { fireAt: toInstant('2027-01-12T08:00') } }],
     ]);
+  });
+
+  test('a dose marked before a westward flight over the date line has no reminder', async () => {
+    const { records, listFireTimes } = await startSignedIn();
+    const dose = { medicationId: 'm', date: '2027-01-12', time: '08:00' };
+    records.save('medication', 'm', createMedication(['08:00'], '2027-01-12'));
+
+    records.save('dose_log', 'm:2027-01-12:08:00', toDoseLog(dose, 'taken'));
+    await waitForReconciliation();
+
+    expect(listFireTimes()).toEqual([toInstant('2027-01-11T08:00')]);
   });
 
   test('signing out removes every reminder', async () => {
