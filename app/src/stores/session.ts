@@ -6,7 +6,7 @@ import type { Session } from '@/services/session/local-session';
 import type { SessionService } from '@/services/session/session.service';
 import { useServices } from './services';
 
-export type { Account, Session };
+export type { Account };
 
 export function useSessionService(): SessionService {
   return useServices().session;

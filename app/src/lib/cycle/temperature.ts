@@ -1,6 +1,5 @@
 import { parseDecimal } from '../numbers/parse-decimal';
-
-type Units = 'metric' | 'imperial';
+import type { Units } from '../run/units';
 
 export const TEMPERATURE_RANGE_CELSIUS = { minimum: 34, maximum: 42 };
 export const TEMPERATURE_UNITS = { metric: '°C', imperial: '°F' };

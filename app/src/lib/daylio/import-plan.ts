@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import { groupBy } from '../lists/group-by';
 import { MOOD_ENTRY_LIMITS, type MoodRecord } from '../mood/entry';
 import { getUtcOffsetMinutes, type LocalInstant } from '../time/local-time';
 import { type EntryContent, toEntryContent } from './entry-content';
@@ -75,28 +76,23 @@ export function planDaylioImport(
   storedEntries: ReadonlyMap<string, MoodRecord>,
 ): DaylioImportPlan {
   const rejectedRows = [...file.rejectedRows];
-  const rowsByMinute = new Map<string, ImportRow[]>();
-  let rowCount = 0;
+  const importRows: ImportRow[] = [];
   // Daylio writes the newest row first, so counting from the end is stable in later exports.
   for (const entry of [...file.entries].reverse()) {
     const { line, date, time, moodLabel } = entry;
     const content = toEntryContent(entry);
     if ((content.journal?.length ?? 0) > MOOD_ENTRY_LIMITS.journalLength) {
       rejectedRows.push(rejectRow(line, 'journal_too_long'));
-      continue;
+    } else {
+      importRows.push({ date, time, moodLabel, content });
     }
-    const minute = `${date}T${time}`;
-    const rows = rowsByMinute.get(minute) ?? [];
-    rows.push({ date, time, moodLabel, content });
-    rowsByMinute.set(minute, rows);
-    rowCount += 1;
   }
-  const newEntries = [...rowsByMinute]
+  const newEntries = [...groupBy(importRows, ({ date, time }) => `${date}T${time}`)]
     .sort(([first], [second]) => (first < second ? -1 : 1))
     .flatMap(([minute, rows]) => selectNewRows(minute, rows, storedEntries));
   return {
     newEntries,
-    alreadyImportedCount: rowCount - newEntries.length,
+    alreadyImportedCount: importRows.length - newEntries.length,
     unknownLabels: countUnknownLabels(newEntries.map((entry) => entry.moodLabel)),
     rejectedRows: rejectedRows.sort((first, second) => first.line - second.line),
   };

@@ -61,7 +61,7 @@ function parseRow({ line, getCell }: TableRow, date: string | null): DaylioEntry
 /** Reads a Daylio CSV export. Throws a `DaylioFileError` when the whole file is unusable. */
 export function parseDaylioCsv(text: string): DaylioFile {
   checkDaylioFileSize(text.length);
-  // PostgreSQL cannot store NUL in text.
+  // ASCII text that was saved as UTF-16 has a NUL beside each character.
   const { rows, rejectedRows } = readDaylioTable(text.replaceAll('\0', ''));
   checkEncoding(text);
   const dates = resolveRowDates(rows);

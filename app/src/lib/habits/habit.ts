@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { components } from '@/services/api/schema';
 
+import { createTextSchema } from '../forms/schemas';
 import { getWeekday, shiftDate } from '../time/calendar';
 import { areWeekdaysEqual } from './schedule';
 
@@ -10,11 +11,7 @@ export type HabitData = components['schemas']['HabitData'];
 export const MAXIMUM_HABIT_NAME_LENGTH = 80;
 
 export const habitFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Give your habit a name.')
-    .max(MAXIMUM_HABIT_NAME_LENGTH, `Use ${MAXIMUM_HABIT_NAME_LENGTH} characters or fewer.`),
+  name: createTextSchema(MAXIMUM_HABIT_NAME_LENGTH).min(1, 'Give your habit a name.'),
   weekdays: z.array(z.number()).min(1, 'Choose at least one day.'),
   remind_at: z.string().nullable(),
 });

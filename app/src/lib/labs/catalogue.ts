@@ -1,3 +1,4 @@
+import { groupBy } from '../lists/group-by';
 import { foldText } from '../text/fold-text';
 import type { CatalogueTest } from './types';
 
@@ -18,8 +19,7 @@ export function searchTests(tests: readonly CatalogueTest[], query: string): Cat
 
 /** Keeps the catalogue's order. */
 export function groupByCategory(tests: readonly CatalogueTest[]): [string, CatalogueTest[]][] {
-  const categories = [...new Set(tests.map(({ category }) => category))];
-  return categories.map((name) => [name, tests.filter(({ category }) => category === name)]);
+  return [...groupBy(tests, ({ category }) => category)];
 }
 
 /** Omits the ids that the catalogue no longer offers. */

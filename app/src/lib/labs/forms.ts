@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '../forms/schemas';
+
 export const MAX_CONTACT_NAME_LENGTH = 80;
 export const MAX_ADDRESS_LENGTH = 300;
 export const MAX_PHONE_LENGTH = 32;
@@ -16,9 +18,6 @@ export const CANCEL_REASONS = [
 ] as const;
 
 const PHONE_MESSAGE = 'Enter a phone number, such as +1 202 555 0142.';
-
-const createTextSchema = (maxLength: number) =>
-  z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
 
 /** A number copied from a contacts app can hold direction marks, and non-breaking separators. */
 function normalizePhone(phone: string): string {

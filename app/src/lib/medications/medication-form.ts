@@ -1,24 +1,13 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '../forms/schemas';
+
 export const MEDICATION_LIMITS = { nameLength: 120, doseLength: 80, timeCount: 24 };
 
 export const medicationFormSchema = z
   .object({
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Enter a name.')
-      .max(
-        MEDICATION_LIMITS.nameLength,
-        `Use ${MEDICATION_LIMITS.nameLength} characters or fewer.`,
-      ),
-    dose: z
-      .string()
-      .trim()
-      .max(
-        MEDICATION_LIMITS.doseLength,
-        `Use ${MEDICATION_LIMITS.doseLength} characters or fewer.`,
-      ),
+    name: createTextSchema(MEDICATION_LIMITS.nameLength).min(1, 'Enter a name.'),
+    dose: createTextSchema(MEDICATION_LIMITS.doseLength),
     times: z
       .array(z.string())
       .min(1)

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { localInstantSchema } from '../forms/schemas';
 import type { LocalInstant } from '../time/local-time';
 import { MOOD_ENTRY_LIMITS, type MoodRecord } from './entry';
 
@@ -12,7 +13,7 @@ export const checkInValuesSchema = z.object({
   tags: z.array(z.string()),
   journal: z.string(),
   /** Null until the member picks a time. */
-  instant: z.object({ at: z.string(), utc_offset_minutes: z.number() }).nullable(),
+  instant: localInstantSchema.nullable(),
 });
 
 export type CheckInValues = z.infer<typeof checkInValuesSchema>;
@@ -45,8 +46,7 @@ export function toMoodRecord(
 ): MoodRecord {
   const { score, feelings, tags } = values;
   const { at, utc_offset_minutes } = values.instant ?? saved ?? now;
-  // PostgreSQL cannot store NUL in text.
-  const editedJournal = values.journal.replaceAll('\0', '').trim() || null;
+  const editedJournal = values.journal.trim() || null;
   const journal = values.journal === saved?.journal ? saved.journal : editedJournal;
   return { score, feelings, tags, journal, at, utc_offset_minutes };
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../lists/group-by';
 import { getLocalDate, type LocalInstant } from '../time/local-time';
 
 export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
@@ -33,13 +34,9 @@ export interface MoodDay<Entry extends MoodRecord = MoodRecord> {
 export function groupMoodDays<Entry extends MoodRecord>(
   entries: readonly Entry[],
 ): MoodDay<Entry>[] {
-  const entriesByDate = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const date = getLocalDate(entry.at, entry.utc_offset_minutes);
-    const dayEntries = entriesByDate.get(date);
-    if (dayEntries) dayEntries.push(entry);
-    else entriesByDate.set(date, [entry]);
-  }
+  const entriesByDate = groupBy(entries, (entry) =>
+    getLocalDate(entry.at, entry.utc_offset_minutes),
+  );
   return [...entriesByDate]
     .map(([date, dayEntries]) => ({
       date,

@@ -1,5 +1,6 @@
 import { sum } from 'jstat';
 
+import { groupBy } from '../lists/group-by';
 import { type DayGroup, estimateFactorEffect, fitMoodModel, type ModelDay } from './pattern-model';
 
 /** Days are compared within a weekday, which takes about three of each. */
@@ -47,9 +48,7 @@ export interface PatternShortfall {
 
 /** Returns one day per date, ascending. A repeated date would otherwise count as more evidence. */
 function mergeByDate(days: readonly PatternDay[]): PatternDay[] {
-  const groups = new Map<string, PatternDay[]>();
-  for (const day of days) groups.set(day.date, [...(groups.get(day.date) ?? []), day]);
-  return [...groups]
+  return [...groupBy(days, (day) => day.date)]
     .map(([date, group]) => ({
       date,
       mood: sum(group.map((day) => day.mood)) / group.length,

@@ -1,16 +1,14 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '../forms/schemas';
 import { MOOD_ENTRY_LIMITS } from './entry';
 import { findTagByName, type MoodTag } from './tags';
 
 /** `otherTags` holds the names that are taken. */
 export function createTagFormSchema(otherTags: readonly MoodTag[]) {
   return z.object({
-    name: z
-      .string()
-      .trim()
+    name: createTextSchema(MOOD_ENTRY_LIMITS.tagLength)
       .min(1, 'Give the tag a name.')
-      .max(MOOD_ENTRY_LIMITS.tagLength, `Use at most ${MOOD_ENTRY_LIMITS.tagLength} characters.`)
       .superRefine((name, context) => {
         const tag = findTagByName(otherTags, name);
         if (!tag) return;

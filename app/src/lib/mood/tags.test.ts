@@ -98,7 +98,7 @@ describe('resolveImportedTags', () => {
 test.each([
   ['  ', 'Give the tag a name.'],
   [' office ', 'You already have this tag.'],
-  ['a'.repeat(61), 'Use at most 60 characters.'],
+  ['a'.repeat(61), 'Use 60 characters or fewer.'],
 ])('the tag form refuses the name %p', (name, expected) => {
   const { error } = createTagFormSchema(RENAMED_TAGS).safeParse({ name, icon: 'tag' });
 

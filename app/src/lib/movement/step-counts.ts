@@ -1,3 +1,5 @@
+import { median } from 'jstat';
+
 import type { components } from '@/services/api/schema';
 
 /** Fewer days do not establish a member's usual count. */
@@ -35,7 +37,6 @@ export function getAverageSteps(days: readonly StepCount[]): number | null {
 /** Returns, by date, whether the count exceeds the median of `days`. */
 export function compareWithUsualSteps(days: readonly StepCount[]): Map<string, boolean> {
   if (days.length < MIN_BASELINE_DAY_COUNT) return new Map();
-  const sortedSteps = days.map(({ steps }) => steps).sort((left, right) => left - right);
-  const median = sortedSteps[Math.floor((sortedSteps.length - 1) / 2)] ?? 0;
-  return new Map(days.map(({ date, steps }) => [date, steps > median]));
+  const usualSteps = median(days.map(({ steps }) => steps));
+  return new Map(days.map(({ date, steps }) => [date, steps > usualSteps]));
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { createWholeNumberSchema } from '../forms/schemas';
 import { formatInteger } from '../numbers/format';
 import { MAX_STEP_GOAL, MIN_STEP_GOAL } from './limits';
-import { createWholeNumberSchema } from './workout-form';
 
 export const stepGoalFormSchema = z.object({
   step_goal: createWholeNumberSchema(

@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
+import {
+  createOptionalWholeNumberSchema,
+  createTextSchema,
+  createWholeNumberSchema,
+  localInstantSchema,
+} from '../forms/schemas';
 import { formatInteger } from '../numbers/format';
 import { parseDecimal } from '../numbers/parse-decimal';
-import { parseWholeNumber } from '../numbers/parse-whole-number';
 import { formatDistanceValue, getDistanceUnitLabel } from '../run/format';
 import { METERS_PER_DISTANCE_UNIT, type Units } from '../run/units';
 import type { LocalInstant } from '../time/local-time';
@@ -18,40 +23,25 @@ import { ALL_WORKOUT_TYPES, WORKOUT_TYPES } from './workout-types';
 /** A route's times are epoch milliseconds, which the server requires to be non-negative. */
 const MIN_WORKOUT_TIME = Date.UTC(1970, 0, 2);
 
-export function createWholeNumberSchema(minimum: number, maximum: number, message: string) {
-  return z
-    .string()
-    .transform(parseWholeNumber)
-    .pipe(z.number(message).min(minimum, message).max(maximum, message));
-}
-
 export const minutesSchema = createWholeNumberSchema(
   1,
   MAX_TYPED_MINUTES,
   `Enter 1 to ${formatInteger(MAX_TYPED_MINUTES)} min.`,
 );
 
-export const startSchema = z
-  .object({ at: z.string(), utc_offset_minutes: z.number() })
-  .refine(({ at }) => Date.parse(at) >= MIN_WORKOUT_TIME, 'Choose a later date.');
-
-const kcalSchema = z
-  .string()
-  .trim()
-  .refine(
-    (text) => text === '' || (parseWholeNumber(text) ?? Infinity) <= MAX_WORKOUT_KCAL,
-    `Enter 0 to ${formatInteger(MAX_WORKOUT_KCAL)}.`,
-  )
-  .transform(parseWholeNumber);
+export const startSchema = localInstantSchema.refine(
+  ({ at }) => Date.parse(at) >= MIN_WORKOUT_TIME,
+  'Choose a later date.',
+);
 
 const fieldsSchema = z.object({
   type: z.enum(ALL_WORKOUT_TYPES),
-  name: z
-    .string()
-    .trim()
-    .max(MAX_WORKOUT_NAME_LENGTH, `Use ${MAX_WORKOUT_NAME_LENGTH} characters or fewer.`),
+  name: createTextSchema(MAX_WORKOUT_NAME_LENGTH),
   minutes: minutesSchema,
-  kcal: kcalSchema,
+  kcal: createOptionalWholeNumberSchema(
+    MAX_WORKOUT_KCAL,
+    `Enter 0 to ${formatInteger(MAX_WORKOUT_KCAL)}.`,
+  ),
   distance: z.string().trim(),
   start: startSchema,
 });

@@ -1,16 +1,21 @@
 import { z } from 'zod';
 
+import {
+  createOptionalWholeNumberSchema,
+  createTextSchema,
+  localInstantSchema,
+} from '../forms/schemas';
 import { formatInteger } from '../numbers/format';
-import { parseWholeNumber } from '../numbers/parse-whole-number';
 import { MEAL_TYPES } from './meals';
 
 export const MAXIMUM_MEAL_TEXT_LENGTH = 500;
 export const MAXIMUM_KCAL = 10_000;
 
 function createInstantSchema(getNow: () => number) {
-  return z
-    .object({ at: z.string(), utc_offset_minutes: z.number() })
-    .refine(({ at }) => Date.parse(at) <= getNow(), "That time hasn't come yet.");
+  return localInstantSchema.refine(
+    ({ at }) => Date.parse(at) <= getNow(),
+    "That time hasn't come yet.",
+  );
 }
 
 /** `getNow` returns epoch milliseconds. */
@@ -18,19 +23,11 @@ export function createMealFormSchema(getNow: () => number) {
   return z
     .object({
       meal: z.enum(MEAL_TYPES),
-      text: z
-        .string()
-        .trim()
-        .min(1, 'Say what you had.')
-        .max(MAXIMUM_MEAL_TEXT_LENGTH, `Use ${MAXIMUM_MEAL_TEXT_LENGTH} characters or fewer.`),
-      kcal: z
-        .string()
-        .trim()
-        .refine(
-          (text) => text === '' || (parseWholeNumber(text) ?? Infinity) <= MAXIMUM_KCAL,
-          `Enter a whole number up to ${formatInteger(MAXIMUM_KCAL)}, or leave it empty.`,
-        )
-        .transform(parseWholeNumber),
+      text: createTextSchema(MAXIMUM_MEAL_TEXT_LENGTH).min(1, 'Say what you had.'),
+      kcal: createOptionalWholeNumberSchema(
+        MAXIMUM_KCAL,
+        `Enter a whole number up to ${formatInteger(MAXIMUM_KCAL)}, or leave it empty.`,
+      ),
       instant: createInstantSchema(getNow),
     })
     .transform(({ instant, ...fields }) => ({ ...fields, ...instant }));

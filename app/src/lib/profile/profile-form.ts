@@ -1,16 +1,14 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '../forms/schemas';
+
 const MAXIMUM_NAME_LENGTH = 80;
 const MINIMUM_BIRTH_YEAR = 1900;
 
 /** Validates the typed name and birth year. The year is optional. */
 export function createProfileFormSchema(currentYear: number) {
   return z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Enter your name.')
-      .max(MAXIMUM_NAME_LENGTH, `Use ${MAXIMUM_NAME_LENGTH} characters or fewer.`),
+    name: createTextSchema(MAXIMUM_NAME_LENGTH).min(1, 'Enter your name.'),
     birth_year: z
       .string()
       .trim()

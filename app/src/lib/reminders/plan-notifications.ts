@@ -1,5 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 
+import { groupBy } from '../lists/group-by';
 import { listDates, shiftDate, toCalendarDate } from '../time/calendar';
 import { getWallClockInstant } from '../time/local-time';
 import { listReminders, PLANNED_DAY_COUNT, type ReminderSources } from './list-reminders';
@@ -10,19 +11,9 @@ import type { PlannedNotification, Reminder } from './types';
 const MAXIMUM_NOTIFICATION_COUNT = 60;
 const RENEWAL_REQUEST = 'Open Dayleaf to keep your reminders coming.';
 
-function groupReminders<Key>(
-  reminders: Reminder[],
-  getKey: (reminder: Reminder) => Key,
-): Map<Key, Reminder[]> {
-  const groups = new Map<Key, Reminder[]>();
-  for (const reminder of reminders)
-    groups.set(getKey(reminder), [...(groups.get(getKey(reminder)) ?? []), reminder]);
-  return groups;
-}
-
 function planDated(reminders: Reminder[], showsNames: boolean): PlannedNotification[] {
   const openReminders = reminders.filter(({ isDone }) => !isDone);
-  return [...groupReminders(openReminders, ({ fireAt }) => fireAt)].map(([fireAt, group]) => ({
+  return [...groupBy(openReminders, ({ fireAt }) => fireAt)].map(([fireAt, group]) => ({
     trigger: { type: 'date', fireAt },
     ...describeReminders(group, showsNames),
     targets: group.map(({ kind, id, date, time }) => ({ kind, id, date, time })),
@@ -38,9 +29,9 @@ function planDaily(
   const today = toCalendarDate(new Date(now));
   const weekDates = listDates(today, shiftDate(today, daysInWeek));
   const notificationsByTime = new Map<string, PlannedNotification>();
-  for (const [time, group] of groupReminders(reminders, (reminder) => reminder.time)) {
+  for (const [time, group] of groupBy(reminders, (reminder) => reminder.time)) {
     const firingDates = weekDates.filter((date) => getWallClockInstant(date, time) > now);
-    const series = [...groupReminders(group, ({ id }) => id).values()];
+    const series = [...groupBy(group, ({ id }) => id).values()];
     const dailyReminders = series
       .filter((occurrences) =>
         firingDates.every((date) => occurrences.some((reminder) => reminder.date === date)),

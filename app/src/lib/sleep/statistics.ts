@@ -1,5 +1,6 @@
 import { mean, median } from 'jstat';
 
+import { groupBy } from '../lists/group-by';
 import type { MoodDay } from '../mood/entry';
 import { averageMoodDays } from '../mood/statistics';
 import { getWeekStart } from '../time/calendar';
@@ -40,12 +41,7 @@ export function groupSleepDays(entries: readonly SleepEntry[]): SleepDay[] {
 export function groupByWakeWeek<Item extends { data: SleepEntry }>(
   records: readonly Item[],
 ): Map<string, Item[]> {
-  const recordsByWeek = new Map<string, Item[]>();
-  for (const record of records) {
-    const weekStart = getWeekStart(getWakeDate(record.data));
-    recordsByWeek.set(weekStart, [...(recordsByWeek.get(weekStart) ?? []), record]);
-  }
-  return recordsByWeek;
+  return groupBy(records, ({ data }) => getWeekStart(getWakeDate(data)));
 }
 
 /** Returns null for no days. A date without an entry is unknown, and never counts as zero. */

@@ -1,5 +1,6 @@
 import type { components } from '@/services/api/schema';
 
+import type { Units } from '../run/units';
 import type { ValueRange, VitalReading, VitalType } from './reading';
 
 export type GlucoseUnit = components['schemas']['VitalsSettingsData']['glucose_unit'];
@@ -15,10 +16,7 @@ export interface DisplayUnit {
 
 export type DisplayUnits = Record<VitalType, DisplayUnit>;
 
-export function getDisplayUnits(
-  unitSystem: 'metric' | 'imperial',
-  glucoseUnit: GlucoseUnit,
-): DisplayUnits {
+export function getDisplayUnits(unitSystem: Units, glucoseUnit: GlucoseUnit): DisplayUnits {
   return {
     weight:
       unitSystem === 'metric'

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ApiErrorCode } from '../api/errors';
-import { StorageWriteError } from '../storage/errors';
+import { ignoreWriteError } from '../storage/errors';
 import { defineAccountValue, type ValueStore } from '../storage/value-store';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
@@ -83,11 +83,7 @@ export class Outbox {
 
   private saveMessages(messages: OutgoingMessage[]): void {
     this.messages.setState(messages, true);
-    try {
-      this.values?.set(UNSENT_TEXTS, messages);
-    } catch (error) {
-      // Full storage must not block sending.
-      if (!(error instanceof StorageWriteError)) throw error;
-    }
+    // Full storage must not block sending.
+    ignoreWriteError(() => this.values?.set(UNSENT_TEXTS, messages));
   }
 }
