@@ -14,6 +14,14 @@ from dayleaf.encryption.models import MasterKeyCheck, MemberKey
 CHECK_CONTEXT = "master_key_check"
 ROTATION_BATCH_SIZE = 1000
 ROTATION_LOCK_ID = func.hashtext("dayleaf.master_key")
+BLOCK_ROTATION = select(func.pg_advisory_xact_lock_shared(ROTATION_LOCK_ID))
+SELECT_CHECK = select(MasterKeyCheck.ciphertext)
+INSERT_KEY = (
+    insert(MemberKey)
+    .on_conflict_do_nothing()
+    .returning(MemberKey.user_id)
+    .execution_options(dml_strategy="raw")
+)
 SELECT_WRAPPED_KEY = select(MemberKey.wrapped_key).where(MemberKey.user_id == bindparam("user_id"))
 
 
@@ -35,30 +43,32 @@ async def verify_master_key(session: AsyncSession, master_cipher: Cipher) -> Non
 
     The shared lock blocks a rotation until the caller's transaction ends.
     """
-    await session.execute(select(func.pg_advisory_xact_lock_shared(ROTATION_LOCK_ID)))
-    await session.execute(
-        insert(MasterKeyCheck)
-        .values(id=1, ciphertext=master_cipher.encrypt(b"", CHECK_CONTEXT))
-        .on_conflict_do_nothing()
-    )
-    result = await session.execute(select(MasterKeyCheck.ciphertext))
+    await session.execute(BLOCK_ROTATION)
+    ciphertext = await session.scalar(SELECT_CHECK)
+    if ciphertext is None:
+        new_check = {"id": 1, "ciphertext": master_cipher.encrypt(b"", CHECK_CONTEXT)}
+        await session.execute(insert(MasterKeyCheck).values(new_check).on_conflict_do_nothing())
+        ciphertext = (await session.execute(SELECT_CHECK)).scalar_one()
     try:
-        master_cipher.decrypt(result.scalar_one(), CHECK_CONTEXT)
+        master_cipher.decrypt(ciphertext, CHECK_CONTEXT)
     except DecryptionError:
         raise WrongMasterKeyError from None
+
+
+async def create_member_key(session: AsyncSession, master_cipher: Cipher, user_id: UUID) -> bytes:
+    """Return a new wrapped key, or the one that a concurrent transaction created first."""
+    # A process started before a rotation must not wrap a new key under the old master key.
+    await verify_master_key(session, master_cipher)
+    new_key = master_cipher.encrypt(secrets.token_bytes(KEY_BYTES), _get_key_context(user_id))
+    if await session.scalar(INSERT_KEY, {"user_id": user_id, "wrapped_key": new_key}):
+        return new_key
+    return (await session.execute(SELECT_WRAPPED_KEY, {"user_id": user_id})).scalar_one()
 
 
 async def load_member_cipher(session: AsyncSession, master_cipher: Cipher, user_id: UUID) -> Cipher:
     """Return the cipher for the member's data, creating its key on first use."""
     wrapped_key = await session.scalar(SELECT_WRAPPED_KEY, {"user_id": user_id})
-    if wrapped_key is None:
-        # A process started before a rotation must not wrap a new key under the old master key.
-        await verify_master_key(session, master_cipher)
-        new_key = master_cipher.encrypt(secrets.token_bytes(KEY_BYTES), _get_key_context(user_id))
-        await session.execute(
-            insert(MemberKey).values(user_id=user_id, wrapped_key=new_key).on_conflict_do_nothing()
-        )
-        wrapped_key = (await session.execute(SELECT_WRAPPED_KEY, {"user_id": user_id})).scalar_one()
+    wrapped_key = wrapped_key or await create_member_key(session, master_cipher, user_id)
     return unwrap_member_key(master_cipher, user_id, wrapped_key)
 
 

@@ -11,8 +11,8 @@ from dayleaf.clock import get_current_time
 if TYPE_CHECKING:
     from _typeshed import ReadableBuffer
 
-# Non-empty lists of JSON objects, as text.
-RecordBatches = AsyncIterable[list[str]]
+# Non-empty lists of JSON objects.
+RecordBatches = AsyncIterator[list[bytes]]
 
 OWNER_READ_WRITE = 0o600 << 16
 
@@ -39,6 +39,15 @@ def create_entry(path: str) -> ZipInfo:
     return info
 
 
+async def _render_json_array(batches: RecordBatches) -> AsyncIterator[bytes]:
+    yield b"["
+    separator = b"\n"
+    async for batch in batches:
+        yield separator + b",\n".join(batch)
+        separator = b",\n"
+    yield b"\n]\n"
+
+
 async def stream_archive(
     batches_by_name: Mapping[str, RecordBatches], attachments: AsyncIterable[tuple[str, bytes]]
 ) -> AsyncIterator[bytes]:
@@ -46,14 +55,10 @@ async def stream_archive(
     with ZipFile(buffer, "w") as archive:
         for name, batches in batches_by_name.items():
             with archive.open(create_entry(f"{name}.json"), "w") as file:
-                file.write(b"[")
-                separator = "\n"
-                async for batch in batches:
-                    text = separator + ",\n".join(batch)
-                    await asyncio.to_thread(file.write, text.encode())
-                    separator = ",\n"
-                    yield buffer.drain_bytes()
-                file.write(b"\n]\n")
+                async for json_part in _render_json_array(batches):
+                    await asyncio.to_thread(file.write, json_part)
+                    if chunk := buffer.drain_bytes():
+                        yield chunk
         async for path, content in attachments:
             await asyncio.to_thread(archive.writestr, create_entry(path), content)
             yield buffer.drain_bytes()

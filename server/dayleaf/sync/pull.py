@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES
 from dayleaf.sync.reader import (
-    MAX_PAGE_ROWS,
+    SYNC_PAGE_LIMIT,
     StoredRow,
     build_page_end_query,
     build_page_query,
@@ -50,7 +50,7 @@ class PullWindow:
 
 async def _narrow_window(session: AsyncSession, window: PullWindow) -> PullWindow:
     """End a long window with its first page, or every table would render a full page of rows."""
-    if window.last_sequence - window.cursor <= MAX_PAGE_ROWS:
+    if window.last_sequence - window.cursor <= SYNC_PAGE_LIMIT.row_count:
         return window
     page_end = await session.scalar(SELECT_PAGE_END, vars(window))
     return replace(window, last_sequence=page_end) if page_end else window
@@ -76,9 +76,10 @@ async def pull_rows(
     return rows, cursor
 
 
-def render_change(row: StoredRow, cipher: Cipher) -> str:
+def render_change(row: StoredRow, cipher: Cipher) -> bytes:
     # No value needs escaping: the patterns in keys.py admit no quote or backslash in an id.
-    return (
-        f'{{"entity":"{row.entity}","id":"{row.id}","updated_at":"{row.updated_at}",'
-        f'"device_id":"{row.updated_by}","data":{render_data(row, cipher)}}}'
+    envelope = (
+        f'"entity":"{row.entity}","id":"{row.id}",'
+        f'"updated_at":"{row.updated_at}","device_id":"{row.updated_by}"'
     )
+    return b'{%b,"data":%b}' % (envelope.encode(), render_data(row, cipher))

@@ -1,7 +1,7 @@
-"""Reads entity rows as JSON text, in pages bounded by rows and bytes.
+"""Reads entity rows as JSON, in pages bounded by rows and bytes.
 
 Rows were validated when written, so they are not parsed again: PostgreSQL renders the columns,
-and the decrypted fields are joined to them as text.
+and the decrypted fields are joined to them as bytes.
 """
 
 from collections.abc import Callable, Iterable, Mapping
@@ -27,10 +27,16 @@ from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES_BY_NAME
 from dayleaf.sync.entity import Entity
 
-MAX_PAGE_ROWS = 2000
-# A page ends with the row whose encrypted fields reach this total.
-MAX_PAGE_BYTES = 2 * 1024 * 1024
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+
+
+class PageLimit(NamedTuple):
+    row_count: int
+    # A page ends with the row whose encrypted fields reach this total.
+    byte_count: int
+
+
+SYNC_PAGE_LIMIT = PageLimit(row_count=2000, byte_count=2 * 1024 * 1024)
 
 
 class StoredRow(NamedTuple):
@@ -66,6 +72,7 @@ def _render_columns(entity: Entity) -> ColumnElement[str]:
 def build_page_query(
     entities: Iterable[Entity],
     build_condition: Callable[[Table], ColumnElement[bool]],
+    limit: PageLimit = SYNC_PAGE_LIMIT,
     order_column_name: str = "sequence",
 ) -> Executable:
     """Build one statement for the first page of the rows of the bound `user_id`."""
@@ -82,7 +89,7 @@ def build_page_query(
         )
         .where(entity.table.c.user_id == bindparam("user_id"), build_condition(entity.table))
         .order_by("sort_key")
-        .limit(MAX_PAGE_ROWS)
+        .limit(limit.row_count)
         .subquery()
         .select()
         for entity in entities
@@ -94,12 +101,12 @@ def build_page_query(
     measured = (
         select(merged, func.coalesce(preceding_bytes, 0).label("preceding_bytes"))
         .order_by(merged.c.sort_key)
-        .limit(MAX_PAGE_ROWS)
+        .limit(limit.row_count)
         .subquery()
     )
     return (
         select(*measured.c[StoredRow._fields])
-        .where(measured.c.preceding_bytes < MAX_PAGE_BYTES)
+        .where(measured.c.preceding_bytes < limit.byte_count)
         .order_by(measured.c.sort_key)
     )
 
@@ -107,35 +114,40 @@ def build_page_query(
 def build_page_end_query(
     entities: Iterable[Entity], build_condition: Callable[[Table], ColumnElement[bool]]
 ) -> Executable:
-    """Build a statement for the sequence of row MAX_PAGE_ROWS of the bound `user_id`, if any."""
+    """Build a statement for the sequence that ends a full sync page of the bound `user_id`."""
+    row_count = SYNC_PAGE_LIMIT.row_count
     branches = [
         select(entity.table.c.sequence)
         .where(entity.table.c.user_id == bindparam("user_id"), build_condition(entity.table))
         .order_by(entity.table.c.sequence)
-        .limit(MAX_PAGE_ROWS)
+        .limit(row_count)
         for entity in entities
     ]
-    return union_all(*branches).order_by("sequence").offset(MAX_PAGE_ROWS - 1).limit(1)
+    return union_all(*branches).order_by("sequence").offset(row_count - 1).limit(1)
 
 
 async def load_page(
-    session: AsyncSession, page_query: Executable, parameters: Mapping[str, object]
+    session: AsyncSession,
+    page_query: Executable,
+    parameters: Mapping[str, object],
+    limit: PageLimit = SYNC_PAGE_LIMIT,
 ) -> Page:
+    """`limit` must be the one that `page_query` was built with."""
     result = await session.execute(page_query, parameters)
     rows = [StoredRow._make(row) for row in result.all()]
     byte_count = sum(len(row.encrypted_fields or b"") for row in rows)
-    return Page(rows, is_full=len(rows) == MAX_PAGE_ROWS or byte_count >= MAX_PAGE_BYTES)
+    return Page(rows, is_full=len(rows) == limit.row_count or byte_count >= limit.byte_count)
 
 
-def merge_json_objects(first: str, second: str) -> str:
+def merge_json_objects(first: bytes, second: bytes) -> bytes:
     """Join two JSON objects that share no key and have no surrounding whitespace."""
-    separator = "" if "{}" in (first, second) else ","
-    return f"{first[:-1]}{separator}{second[1:]}"
+    separator = b"" if b"{}" in (first, second) else b","
+    return separator.join((first[:-1], second[1:]))
 
 
-def render_data(row: StoredRow, cipher: Cipher) -> str:
+def render_data(row: StoredRow, cipher: Cipher) -> bytes:
     """Return the JSON of the row's data, which is null for a tombstone."""
     if row.encrypted_fields is None:
-        return "null"
+        return b"null"
     decrypted = ENTITIES_BY_NAME[row.entity].decrypt_fields(cipher, row.id, row.encrypted_fields)
-    return merge_json_objects(row.columns_json, decrypted.decode())
+    return merge_json_objects(row.columns_json.encode(), decrypted)

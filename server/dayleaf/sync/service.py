@@ -1,3 +1,4 @@
+from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.auth.caller import Caller
@@ -18,7 +19,7 @@ async def sync_device(
     caller: Caller,
     request: SyncRequest,
     database_epoch: int,
-) -> str:
+) -> bytes:
     """Push, then pull, and return the JSON of a SyncResponse."""
     push = Push(request.changes, caller.device_id, get_current_time())
     if push.has_valid_changes:
@@ -51,7 +52,7 @@ async def sync_device(
         cursor=cursor,
         has_more=cursor < last_sequence,
     )
-    return merge_json_objects(summary.model_dump_json(), f'{{"changes":[{",".join(changes)}]}}')
+    return merge_json_objects(to_json(summary), b'{"changes":[%b]}' % b",".join(changes))
 
 
 def _list_erasures(state: SyncState) -> list[Erasure]:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.encryption.cipher import Cipher
 from dayleaf.encryption.models import MemberKey
-from dayleaf.encryption.service import load_member_cipher, unwrap_member_key
+from dayleaf.encryption.service import create_member_key, unwrap_member_key
 from dayleaf.sync.models import ModuleErasure, SyncCounter
 
 SELECT_STATE = (
@@ -33,10 +33,11 @@ class SyncState:
     erased_at_by_module: dict[str, datetime]
 
     async def load_cipher(self, session: AsyncSession, master_cipher: Cipher) -> Cipher:
-        """Return the member's cipher. It costs a statement only while the member has no key."""
-        if self.wrapped_key is None:
-            return await load_member_cipher(session, master_cipher, self.user_id)
-        return unwrap_member_key(master_cipher, self.user_id, self.wrapped_key)
+        """Return the member's cipher. It costs statements only while the member has no key."""
+        wrapped_key = self.wrapped_key or await create_member_key(
+            session, master_cipher, self.user_id
+        )
+        return unwrap_member_key(master_cipher, self.user_id, wrapped_key)
 
 
 async def load_sync_state(session: AsyncSession, user_id: UUID) -> SyncState:

@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from dayleaf.accounts.models import Role
 from dayleaf.entities import ENTITIES, ENTITIES_BY_MODULE, ENTITIES_BY_NAME
-from dayleaf.sync.reader import MAX_PAGE_ROWS
+from dayleaf.sync.reader import SYNC_PAGE_LIMIT
 from tests.sync.helpers import (
     EARLIER,
     LATER,
@@ -86,7 +86,7 @@ async def test_a_cursor_from_before_the_erasure_misses_no_remaining_row(member, 
 
 async def test_an_erasure_between_two_pages_of_a_pull_skips_no_row(member, second_device):
     await push_changes(member, create_cycle_change())
-    await push_changes(member, *(create_mood_change() for _ in range(MAX_PAGE_ROWS)))
+    await push_changes(member, *(create_mood_change() for _ in range(SYNC_PAGE_LIMIT.row_count)))
     await push_changes(member, create_mood_change())
     await push_changes(member, create_cycle_change("2026-02-04"))
     first_page = await post_sync(second_device)
