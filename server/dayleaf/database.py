@@ -92,7 +92,7 @@ class Database:
         self.commit_listeners: list[Callable[[AsyncSession], None]] = []
 
     @asynccontextmanager
-    async def _begin(
+    async def _begin_transaction(
         self, first_statement: Executable, parameters: Mapping[str, str]
     ) -> AsyncIterator[AsyncSession]:
         async with self._create_session() as session:
@@ -119,7 +119,9 @@ class Database:
 
         It commits on success and on CountedAttemptError, and rolls back on any other exception.
         """
-        async with self._begin(ENTER_REQUEST_ROLE, {"user_id": str(user_id or "")}) as session:
+        async with self._begin_transaction(
+            ENTER_REQUEST_ROLE, {"user_id": str(user_id or "")}
+        ) as session:
             try:
                 yield session
             except CountedAttemptError:
@@ -129,7 +131,7 @@ class Database:
     @asynccontextmanager
     async def begin_maintenance(self) -> AsyncIterator[AsyncSession]:
         """Open a transaction that sees every row. For jobs and the CLI, never for a request."""
-        async with self._begin(ENTER_MAINTENANCE, {}) as session:
+        async with self._begin_transaction(ENTER_MAINTENANCE, {}) as session:
             yield session
 
     async def close(self) -> None:

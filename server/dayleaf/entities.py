@@ -7,8 +7,7 @@ from dayleaf.medications.entities import DOSE_LOG, MEDICATION
 from dayleaf.mood.entities import MOOD_ENTRY, MOOD_TAG
 from dayleaf.movement.entities import MOVEMENT_SETTINGS, STEP_DAY, WORKOUT
 from dayleaf.nutrition.entities import MEAL_ENTRY, WATER_ENTRY, WATER_GOAL
-from dayleaf.profile.entities import PROFILE
-from dayleaf.profile.reminder_settings import REMINDER_SETTINGS
+from dayleaf.profile.entities import PROFILE, REMINDER_SETTINGS
 from dayleaf.sleep.entities import SLEEP_ENTRY
 from dayleaf.vitals.entities import VITAL_READING, VITALS_SETTINGS
 

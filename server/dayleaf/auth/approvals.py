@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import Account, Protection
 from dayleaf.accounts.service import enter_account, lock_account
-from dayleaf.auth.mailbox_proof import check_mailbox_proof, spend_token
+from dayleaf.auth.mailbox_proof import check_mailbox_proof, consume_token
 from dayleaf.auth.models import ApprovalStatus, DeviceApproval, DeviceSession
 from dayleaf.auth.schemas import ApprovalResult, DeviceIdentity, MailboxProof, StartedApproval
 from dayleaf.auth.sessions import open_session
@@ -64,7 +64,7 @@ async def start_approval(
     account = await enter_account(session, token.email)
     if account is None or account.protection is Protection.OFF:
         raise ApiError(ErrorCode.APPROVAL_NOT_REQUIRED, "POST /auth/verify accepts this proof.")
-    await spend_token(session, token)
+    await consume_token(session, token)
     await session.execute(
         delete(DeviceApproval).where(
             DeviceApproval.user_id == account.id, DeviceApproval.device_id == proof.device.id

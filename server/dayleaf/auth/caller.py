@@ -90,9 +90,14 @@ CurrentCaller = Annotated[Caller, Depends(get_caller)]
 CallerTransaction = Annotated[AsyncSession, Depends(get_caller_transaction)]
 
 
+def require_role(caller: Caller, *roles: Role) -> None:
+    if caller.role not in roles:
+        message = f"The route requires role {' or '.join(roles)}, not {caller.role}."
+        raise ApiError(ErrorCode.FORBIDDEN, message)
+
+
 async def get_member(caller: CurrentCaller) -> Caller:
-    if caller.role is not Role.MEMBER:
-        raise ApiError(ErrorCode.FORBIDDEN, f"The route requires role member, not {caller.role}.")
+    require_role(caller, Role.MEMBER)
     return caller
 
 

@@ -87,14 +87,14 @@ async def _check_code(
 async def check_mailbox_proof(
     session: AsyncSession, settings: Settings, limiter: RateLimiter, proof: MailboxProof
 ) -> SignInToken:
-    """Lock and return the token that `proof` names, without spending it."""
+    """Lock and return the token that `proof` names, without consuming it."""
     if proof.email is None or proof.code is None:
         return await _check_link(session, proof.token or "")
     async with limiter.limit_failures(session, CODE_FAILURE_LIMIT, proof.email):
         return await _check_code(session, settings, proof.email, proof.code)
 
 
-async def spend_token(session: AsyncSession, token: SignInToken) -> None:
+async def consume_token(session: AsyncSession, token: SignInToken) -> None:
     await set_lookup_key(session, token.token_hash)
     await session.delete(token)
     await session.flush()

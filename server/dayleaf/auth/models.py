@@ -22,7 +22,7 @@ class ApprovalStatus(StrEnum):
 
 
 class SignInToken(Base):
-    """One sign-in mail. Spending either its link or its code deletes the row."""
+    """One sign-in mail. Consuming either its link or its code deletes the row."""
 
     __tablename__ = "sign_in_tokens"
 

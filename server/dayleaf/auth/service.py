@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import Account, Protection
 from dayleaf.accounts.service import enter_or_create_account
-from dayleaf.auth.mailbox_proof import check_mailbox_proof, spend_token
+from dayleaf.auth.mailbox_proof import check_mailbox_proof, consume_token
 from dayleaf.auth.models import DeviceSession
 from dayleaf.auth.schemas import SignIn, VerifyRequest
 from dayleaf.auth.sessions import match_active_sessions, open_session
@@ -37,7 +37,7 @@ async def sign_in(
     request: VerifyRequest,
     previous_claims: TokenClaims | None,
 ) -> SignIn:
-    """The token is spent only on success, so the app can retry it with a recovery code."""
+    """The token is consumed only on success, so the app can retry it with a recovery code."""
     async with limiter.limit_client_failures(session):
         token = await check_mailbox_proof(session, settings, limiter, request)
         account = await enter_or_create_account(session, token.email)
@@ -51,5 +51,5 @@ async def sign_in(
                     ErrorCode.APPROVAL_REQUIRED,
                     "A new device needs recovery_code or approval from a signed-in device.",
                 )
-    await spend_token(session, token)
+    await consume_token(session, token)
     return await open_session(session, settings, account, request.device)

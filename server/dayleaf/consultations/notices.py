@@ -18,20 +18,6 @@ NOTICE_DELAY = timedelta(seconds=10)
 BATCH_SIZE = 5
 
 
-async def find_newest_received(
-    session: AsyncSession, consultation: Consultation, party: Party
-) -> int:
-    """Return the sequence of the other party's newest message, or 0."""
-    sequence = await session.scalar(
-        select(Message.sequence)
-        .filter_by(user_id=consultation.user_id, consultation_id=consultation.id)
-        .where(Message.sender != party)
-        .order_by(Message.sequence.desc())
-        .limit(1)
-    )
-    return sequence or 0
-
-
 async def _send_due_notices(
     session: AsyncSession, consultation: Consultation, now: datetime
 ) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import Role
-from dayleaf.auth.caller import Caller, CallerTransaction, CurrentCaller
+from dayleaf.auth.caller import Caller, CallerTransaction, CurrentCaller, require_role
 from dayleaf.consultations.models import Consultation, Party
 from dayleaf.dependencies import MasterCipher
 from dayleaf.encryption.cipher import Cipher
@@ -52,28 +52,21 @@ class Participant:
 async def get_participant(
     caller: CurrentCaller, session: CallerTransaction, master_cipher: MasterCipher
 ) -> Participant:
-    if caller.role not in PARTY_BY_ROLE:
-        message = f"The route requires role member or professional, not {caller.role}."
-        raise ApiError(ErrorCode.FORBIDDEN, message)
+    require_role(caller, *PARTY_BY_ROLE)
     return Participant(session, master_cipher, caller, PARTY_BY_ROLE[caller.role])
 
 
 AnyParticipant = Annotated[Participant, Depends(get_participant)]
 
 
-def _require_party(participant: Participant, party: Party) -> Participant:
-    if participant.party is not party:
-        message = f"The route requires role {party}, not {participant.party}."
-        raise ApiError(ErrorCode.FORBIDDEN, message)
+async def get_member_participant(participant: AnyParticipant) -> Participant:
+    require_role(participant.caller, Role.MEMBER)
     return participant
 
 
-async def get_member_participant(participant: AnyParticipant) -> Participant:
-    return _require_party(participant, Party.MEMBER)
-
-
 async def get_professional_participant(participant: AnyParticipant) -> Participant:
-    return _require_party(participant, Party.PROFESSIONAL)
+    require_role(participant.caller, Role.PROFESSIONAL)
+    return participant
 
 
 MemberParticipant = Annotated[Participant, Depends(get_member_participant)]

@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.access_records.models import AccessAction, AccessResource
 from dayleaf.access_records.service import Access, record_accesses
@@ -12,7 +13,6 @@ from dayleaf.clock import get_current_time
 from dayleaf.consultations import schemas
 from dayleaf.consultations.content import describe_message
 from dayleaf.consultations.models import Consultation, Message, MessageKind, Party
-from dayleaf.consultations.notices import find_newest_received
 from dayleaf.consultations.participant import Participant
 from dayleaf.database import match_enum_values
 from dayleaf.notices.models import NoticeKind
@@ -66,6 +66,20 @@ async def load_message_page(
     )
 
 
+async def _find_newest_received_sequence(
+    session: AsyncSession, consultation: Consultation, party: Party
+) -> int:
+    """Return the sequence of the other party's newest message, or 0."""
+    sequence = await session.scalar(
+        select(Message.sequence)
+        .filter_by(user_id=consultation.user_id, consultation_id=consultation.id)
+        .where(Message.sender != party)
+        .order_by(Message.sequence.desc())
+        .limit(1)
+    )
+    return sequence or 0
+
+
 async def mark_read(participant: Participant, consultation_id: UUID, sequence: int) -> None:
     """Move the caller's read position forward to `sequence`, at most to the last message."""
     session, party, user_id = participant.session, participant.party, participant.caller.user_id
@@ -80,6 +94,6 @@ async def mark_read(participant: Participant, consultation_id: UUID, sequence: i
         else:
             consultation.professional_read_sequence = read_sequence
         await publish_change(session, consultation, [party])
-    if read_sequence >= await find_newest_received(session, consultation, party):
+    if read_sequence >= await _find_newest_received_sequence(session, consultation, party):
         kinds = (NoticeKind.CONSULTATION_MESSAGE, NoticeKind.CONSULTATION_CLOSED)
         await withdraw_notices(session, user_id, consultation.id, *kinds)

@@ -2,7 +2,7 @@
 
 import asyncio
 import io
-from collections.abc import AsyncIterable, AsyncIterator, Mapping
+from collections.abc import AsyncGenerator, AsyncIterable, AsyncIterator, Mapping
 from typing import TYPE_CHECKING
 from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
@@ -50,7 +50,7 @@ async def _render_json_array(batches: RecordBatches) -> AsyncIterator[bytes]:
 
 async def stream_archive(
     batches_by_name: Mapping[str, RecordBatches], attachments: AsyncIterable[tuple[str, bytes]]
-) -> AsyncIterator[bytes]:
+) -> AsyncGenerator[bytes, None]:
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w") as archive:
         for name, batches in batches_by_name.items():

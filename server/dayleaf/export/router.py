@@ -1,4 +1,5 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator, AsyncIterator
+from contextlib import aclosing
 
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
@@ -18,13 +19,14 @@ router = APIRouter(tags=["privacy"])
 
 
 async def abort_when_session_ends(
-    chunks: AsyncIterator[bytes], database: Database, claims: TokenClaims
+    chunks: AsyncGenerator[bytes, None], database: Database, claims: TokenClaims
 ) -> AsyncIterator[bytes]:
     """A stalled download reads its next batch late, possibly after the device was revoked."""
-    async for chunk in chunks:
-        async with database.begin_request(claims.user_id) as session:
-            await load_caller(session, claims)
-        yield chunk
+    async with aclosing(chunks):
+        async for chunk in chunks:
+            async with database.begin_request(claims.user_id) as session:
+                await load_caller(session, claims)
+            yield chunk
 
 
 @router.get(

@@ -1,6 +1,6 @@
 """The contents of a member's export."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -57,7 +57,7 @@ EXPORTED_TABLES = {
 
 async def start_export(
     session: AsyncSession, database: Database, master_cipher: Cipher, user_id: UUID
-) -> AsyncIterator[bytes]:
+) -> AsyncGenerator[bytes, None]:
     """Return the chunks of the ZIP. Iterating over them does not use `session`."""
     cipher = await load_member_cipher(session, master_cipher, user_id)
     reader = ExportReader(database, user_id, cipher)

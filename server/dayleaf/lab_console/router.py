@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Header, Query, Request, Response
 
 from dayleaf.access_records.models import AccessAction, AccessResource
 from dayleaf.accounts.models import Role
-from dayleaf.auth.caller import CallerTransaction, CurrentCaller
+from dayleaf.auth.caller import CallerTransaction, CurrentCaller, require_role
 from dayleaf.bookings.models import BookingStatus
 from dayleaf.bookings.queries import load_booking, lock_booking
 from dayleaf.bookings.reports import PDF_CONTENT, check_report, create_pdf_response
@@ -14,8 +14,7 @@ from dayleaf.bookings.schemas import SlotRequest
 from dayleaf.bookings.service import advance_booking, move_booking
 from dayleaf.clock import get_current_time
 from dayleaf.dependencies import MasterCipher
-from dayleaf.errors import ApiError, ErrorCode
-from dayleaf.lab_console import refunds, service
+from dayleaf.lab_console import refunds, reports, service
 from dayleaf.lab_console.schemas import (
     AdvanceRequest,
     BookingFilter,
@@ -35,9 +34,7 @@ router = APIRouter(prefix="/lab-console", tags=["lab console"])
 async def open_console(
     caller: CurrentCaller, session: CallerTransaction, master_cipher: MasterCipher
 ) -> service.Console:
-    if caller.role is not Role.LAB_OPERATOR:
-        message = f"The route requires role lab_operator, not {caller.role}."
-        raise ApiError(ErrorCode.FORBIDDEN, message)
+    require_role(caller, Role.LAB_OPERATOR)
     return service.Console(session, master_cipher, caller)
 
 
@@ -114,7 +111,7 @@ async def upload_console_report(
     content = await request.body()
     await check_report(content)
     booking = await lock_booking(console.session, booking_id)
-    await service.upload_report(console, booking, unquote(x_confirmed_name), content)
+    await reports.upload_report(console, booking, unquote(x_confirmed_name), content)
     return await console.disclose_booking(booking, AccessAction.CHANGED, AccessResource.REPORT)
 
 
@@ -126,7 +123,7 @@ async def upload_console_report(
 async def get_console_report(booking_id: UUID, console: OperatorConsole) -> Response:
     """The uploaded PDF, at any stage. Each request writes an access record."""
     booking = await load_booking(console.session, booking_id)
-    return create_pdf_response(await service.disclose_report(console, booking), "report")
+    return create_pdf_response(await reports.disclose_report(console, booking), "report")
 
 
 @router.get("/refunds")

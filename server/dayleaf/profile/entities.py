@@ -37,3 +37,24 @@ PROFILE = Entity(
         "disclaimer_accepted_at": DateTime(timezone=True),
     },
 )
+
+
+class ReminderSettingsData(EntityData):
+    """A switch per reminder kind. The quiet hours are on the profile."""
+
+    habit: bool
+    medication: bool
+    visit: bool
+    checkin: bool
+    checkin_time: ClockTime
+    shows_names: bool
+
+
+REMINDER_SETTINGS = Entity(
+    name="reminder_settings",
+    table_name="reminder_settings",
+    module=None,
+    key=SingletonKey("reminder_settings"),
+    data_model=ReminderSettingsData,
+    columns={},
+)

@@ -33,6 +33,9 @@ async def create_staff(
             f"{email} is a member, and staff have no member screens."
             " Use another address, or pass --convert-member.",
         )
+    if account.role not in (Role.MEMBER, role):
+        # The devices may have cached members' data that the new role must not read.
+        await revoke_all_sessions(session, account.id)
     account.role = role
     account.employer_id = None
     await create_default_profile(session, master_cipher, account.id, name)

@@ -7,7 +7,6 @@ from dayleaf.encryption.cipher import Cipher
 from dayleaf.entities import ENTITIES_BY_MODULE
 from dayleaf.sync.pull import PullWindow, pull_rows, render_change
 from dayleaf.sync.push import Push
-from dayleaf.sync.reader import merge_json_objects
 from dayleaf.sync.schemas import Erasure, SyncRequest, SyncSummary
 from dayleaf.sync.state import SyncState, load_sync_state
 from dayleaf.sync.writer import RowWriter
@@ -52,7 +51,8 @@ async def sync_device(
         cursor=cursor,
         has_more=cursor < last_sequence,
     )
-    return merge_json_objects(to_json(summary), b'{"changes":[%b]}' % b",".join(changes))
+    # Appends the changes to the summary's object, without parsing them.
+    return b'%b,"changes":[%b]}' % (to_json(summary).removesuffix(b"}"), b",".join(changes))
 
 
 def _list_erasures(state: SyncState) -> list[Erasure]:

@@ -27,7 +27,7 @@ async def operator(create_caller):
 
 @pytest.fixture
 def open_bookings(app, database, member, operator):
-    async def open_(*booking_ids, staff=operator, role=Role.LAB_OPERATOR):
+    async def record_openings(*booking_ids, staff=operator, role=Role.LAB_OPERATOR):
         caller = Caller(staff.user_id, role, staff.device_id, staff.session_id)
         accesses = [
             Access(member.user_id, AccessAction.OPENED, AccessResource.BOOKING, booking_id)
@@ -36,7 +36,7 @@ def open_bookings(app, database, member, operator):
         async with database.begin_request(staff.user_id) as session:
             await record_accesses(session, app.state.master_cipher, caller, accesses)
 
-    return open_
+    return record_openings
 
 
 async def get_page(caller, **parameters):

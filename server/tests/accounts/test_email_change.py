@@ -15,12 +15,12 @@ NEW_EMAIL = "new@example.com"
 def request_change(outbox):
     """Request a change from a signed-in device and return the mailed code."""
 
-    async def request(caller, new_email=NEW_EMAIL, is_personal=True):
+    async def request_code(caller, new_email=NEW_EMAIL, is_personal=True):
         body = {"new_email": new_email, "is_personal": is_personal}
         (await caller.client.post("/account/email-change", json=body)).raise_for_status()
         return outbox.list_mails(new_email)[0].code
 
-    return request
+    return request_code
 
 
 async def confirm_change(caller, code):

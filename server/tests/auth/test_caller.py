@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete, event, func, select, text
+from sqlalchemy import delete, func, select, text
 
 from dayleaf.accounts.models import Account
 from dayleaf.auth.caller import CallerTransaction, CurrentCaller
@@ -27,7 +27,7 @@ def add_probe_routes(app):
         }
 
 
-async def get_error(client):
+async def get_caller_error(client):
     response = await client.get("/caller")
     return response.status_code, response.json()["code"]
 
@@ -43,11 +43,9 @@ async def test_identifies_the_account_role_and_device(member):
     }
 
 
-async def test_costs_two_statements(app, member):
+async def test_costs_two_statements(member, record_statements):
     await member.client.get("/caller")
-    statements = []
-    engine = app.state.database.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
+    statements = record_statements()
 
     await member.client.get("/caller")
 
@@ -63,27 +61,27 @@ async def test_an_unfiltered_query_sees_only_the_callers_account(member, create_
 
 
 async def test_a_request_without_a_token_is_unauthenticated(client):
-    assert await get_error(client) == (401, "unauthenticated")
+    assert await get_caller_error(client) == (401, "unauthenticated")
 
 
 async def test_a_token_signed_with_another_secret_is_unauthenticated(app, member):
     other_settings = create_dev_settings(session_secret="x" * 32)
     token = encode_session_token(other_settings, member.user_id, member.session_id)
 
-    assert await get_error(create_client(app, token)) == (401, "unauthenticated")
+    assert await get_caller_error(create_client(app, token)) == (401, "unauthenticated")
 
 
 async def test_a_session_missing_from_the_database_is_unauthenticated(database, member):
     async with database.begin_maintenance() as session:
         await session.execute(delete(DeviceSession))
 
-    assert await get_error(member.client) == (401, "unauthenticated")
+    assert await get_caller_error(member.client) == (401, "unauthenticated")
 
 
 async def test_a_token_expires_after_90_days(member, time_machine):
     time_machine.move_to(get_current_time() + timedelta(days=90))
 
-    assert await get_error(member.client) == (401, "session_expired")
+    assert await get_caller_error(member.client) == (401, "session_expired")
 
 
 async def test_revocation_takes_precedence_over_expiry(database, member, time_machine):
@@ -91,11 +89,11 @@ async def test_revocation_takes_precedence_over_expiry(database, member, time_ma
         await revoke_all_sessions(session, member.user_id)
     time_machine.move_to(get_current_time() + timedelta(days=91))
 
-    assert await get_error(member.client) == (401, "session_revoked")
+    assert await get_caller_error(member.client) == (401, "session_revoked")
 
 
 async def test_a_session_of_a_deleted_account_is_revoked(database, member):
     async with database.begin_maintenance() as session:
         await session.execute(delete(Account))
 
-    assert await get_error(member.client) == (401, "session_revoked")
+    assert await get_caller_error(member.client) == (401, "session_revoked")

@@ -17,13 +17,13 @@ pytestmark = pytest.mark.usefixtures("lab")
 def remove_account(database, member, advance_clock):
     """Run the removal job 14 days later, and return the retained payments."""
 
-    async def remove():
+    async def run_removal_job():
         advance_clock(days=14)
         await run_job(database, remove_deleted_accounts)
         async with database.begin_maintenance() as session:
             return (await session.scalars(select(RetainedPayment))).all()
 
-    return remove
+    return run_removal_job
 
 
 async def test_the_preview_quotes_each_upcoming_booking(member, create_booking):

@@ -26,16 +26,16 @@ async def servers(database, database_url):
 async def open_server_socket():
     async with AsyncExitStack() as stack:
 
-        async def open_ready(server, caller):
+        async def open_ready_socket(server, caller):
             connection = server.connect_chat(f"Bearer {caller.session_token}")
             chat = ChatClient(await stack.enter_async_context(connection))
             assert await chat.receive_frame() == {"type": "ready"}
             return chat
 
-        yield open_ready
+        yield open_ready_socket
 
 
-async def send_all(chat, consultation_id, bodies_by_client_id):
+async def send_messages(chat, consultation_id, bodies_by_client_id):
     for client_id, body in bodies_by_client_id.items():
         await chat.send_message(consultation_id, body, clientId=client_id)
 
@@ -59,8 +59,10 @@ async def test_killing_a_process_mid_conversation_delivers_every_message_once_an
     member_chat = await open_server_socket(killed_server, member)
     professional_chat = await open_server_socket(surviving_server, professional)
     questions = {str(uuid4()): body for body in QUESTIONS}
-    await send_all(member_chat, consultation_id, questions)
-    await send_all(professional_chat, consultation_id, {str(uuid4()): body for body in ANSWERS})
+    await send_messages(member_chat, consultation_id, questions)
+    await send_messages(
+        professional_chat, consultation_id, {str(uuid4()): body for body in ANSWERS}
+    )
     member_messages = [await member_chat.receive_message() for _ in range(4)]
 
     killed_server.process.kill()
@@ -68,7 +70,7 @@ async def test_killing_a_process_mid_conversation_delivers_every_message_once_an
     for message in member_messages:
         questions.pop(message["client_id"], None)
     member_chat = await open_server_socket(surviving_server, member)
-    await send_all(member_chat, consultation_id, questions)
+    await send_messages(member_chat, consultation_id, questions)
     page = await get_messages(member, consultation_id, after=member_messages[-1]["sequence"])
     member_messages += page["messages"]
     while len(member_messages) < len(SEQUENCES):

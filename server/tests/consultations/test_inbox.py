@@ -1,6 +1,7 @@
 import pytest
 
 from dayleaf.profile.service import create_default_profile
+from tests.access_records.helpers import list_accesses
 from tests.fixtures.consultations import (
     LISTING,
     get_messages,
@@ -15,11 +16,6 @@ from tests.fixtures.consultations import (
 async def list_inbox_ids(professional, **query):
     page = (await professional.client.get("/inbox", params=query)).json()
     return [consultation["id"] for consultation in page["consultations"]]
-
-
-async def list_accesses(member):
-    records = (await member.client.get("/access-records")).json()["records"]
-    return [(record["action"], record["resource"], record["resource_id"]) for record in records]
 
 
 @pytest.fixture

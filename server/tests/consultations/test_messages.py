@@ -136,3 +136,20 @@ async def test_the_export_holds_each_message_of_a_long_thread_once(member, long_
     records = (await download_export(member))["message.json"]
 
     assert list_sequences(records) == list(range(1, 206))
+
+
+async def test_the_export_holds_each_of_51_threads_once(app, database, member, professional):
+    threads = [ArrangedThread(is_closed=True) for _ in range(51)]
+    async with database.begin_maintenance() as session:
+        for thread in threads:
+            await arrange_consultation(
+                session,
+                app.state.master_cipher,
+                member.user_id,
+                professional.professional_id,
+                thread,
+            )
+
+    records = (await download_export(member))["consultation.json"]
+
+    assert [record["id"] for record in records] == [str(thread.id) for thread in threads]

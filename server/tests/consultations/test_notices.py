@@ -11,11 +11,11 @@ from tests.fixtures.push import list_updates
 def run_job_after(app, time_machine, advance_clock):
     time_machine.move_to(get_current_time(), tick=False)
 
-    async def run(seconds):
+    async def run_notice_job(seconds):
         advance_clock(seconds=seconds)
         await run_job(app.state.database, send_message_notices)
 
-    return run
+    return run_notice_job
 
 
 async def list_kinds(caller):

@@ -1,3 +1,4 @@
+import asyncio
 import base64
 from uuid import uuid4
 
@@ -50,6 +51,14 @@ async def test_each_member_has_a_different_key(app, member, create_caller):
 
     with pytest.raises(DecryptionError):
         other_cipher.decrypt(ciphertext, "context")
+
+
+async def test_concurrent_first_uses_share_one_key(app, member):
+    first, *others = await asyncio.gather(*(load_cipher(app, member) for _ in range(4)))
+
+    ciphertext = first.encrypt(b"journal", "context")
+
+    assert [cipher.decrypt(ciphertext, "context") for cipher in others] == [b"journal"] * 3
 
 
 async def test_a_ciphertext_copied_to_another_row_does_not_decrypt(app, database, member):

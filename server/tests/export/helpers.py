@@ -1,5 +1,6 @@
 import io
 import json
+from datetime import date, timedelta
 from zipfile import ZipFile
 
 
@@ -13,3 +14,7 @@ async def download_export(caller):
         name: json.loads(content) if name.endswith(".json") else content
         for name, content in contents.items()
     }
+
+
+def list_dates(day_count):
+    return [str(date(2020, 1, 1) + timedelta(days=offset)) for offset in range(day_count)]

@@ -15,14 +15,14 @@ async def run_jobs_in_two_apps(app, settings, outbox, push_gateway):
     """Run every job in both apps at once, and then again, as offset schedules do."""
     states = [app.state, create_app(settings, outbox, push_gateway=push_gateway).state]
 
-    async def run():
+    async def run_all_jobs():
         for _ in range(2):
             await asyncio.gather(
                 *(run_job(state.database, job) for job in JOB_INTERVALS for state in states)
             )
         await asyncio.gather(*(state.push_dispatcher.wait_until_idle() for state in states))
 
-    yield run
+    yield run_all_jobs
     await states[1].database.close()
 
 

@@ -21,12 +21,12 @@ def find_server_errors(app, populated_member, operator, create_caller):
         "owners_professional": populated_member.professional,
     }
 
-    async def find(route):
+    async def find_route_errors(route):
         method, path = route.split()
         # A new session, because some routes revoke theirs.
         caller = await create_caller(callers[ROUTE_CASES[route].authorized_callers[0]].email)
 
-        async def send_all(requests):
+        async def send_requests(requests):
             return [
                 ((await send_request(caller.client, method, path, request)).status_code, request)
                 for request in requests
@@ -36,14 +36,14 @@ def find_server_errors(app, populated_member, operator, create_caller):
         requests = generate_requests(operation, document, known_ids)
         for request in requests:
             request["path"] = {name: values.get(name, id_) for name, id_ in request["path"].items()}
-        results = await send_all(requests)
+        results = await send_requests(requests)
         # An accepted request carries an extreme value furthest into the route.
         _, base_request = min(results, key=lambda result: (result[0], -len(str(result[1]))))
         for value in EXTREME_VALUES:
-            results += await send_all(replace_each_leaf(base_request, value))
+            results += await send_requests(replace_each_leaf(base_request, value))
         return [(route, request) for status, request in results if status >= 500]
 
-    return find
+    return find_route_errors
 
 
 async def test_no_generated_request_causes_a_server_error(find_server_errors):

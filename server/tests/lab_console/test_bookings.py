@@ -1,5 +1,6 @@
 import pytest
 
+from tests.access_records.helpers import list_accesses
 from tests.fixtures.labs import (
     OTHER_SLOT,
     get_booking,
@@ -21,11 +22,6 @@ async def list_ids(operator, **parameters):
 async def post_refund_status(operator, booking, status):
     path = f"/lab-console/refunds/{booking['refunds'][0]['payment_id']}"
     return await operator.client.post(path, json={"status": status})
-
-
-async def list_accesses(member):
-    records = (await member.client.get("/access-records")).json()["records"]
-    return [(record["action"], record["resource"], record["resource_id"]) for record in records]
 
 
 async def test_a_date_is_a_day_in_the_labs_time_zone(

@@ -7,12 +7,12 @@ from tests.fixtures.labs import CATALOGUE, create_hours
 
 @pytest.fixture
 def run_with_file(run_command, tmp_path):
-    async def run(command, document):
+    async def write_file_and_run(command, document):
         path = tmp_path / "input.json"
         path.write_text(json.dumps(document))
         return await run_command(command, path)
 
-    return run
+    return write_file_and_run
 
 
 async def list_tests(caller):

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.export.helpers import download_export
+from tests.export.helpers import download_export, list_dates
 from tests.sync.helpers import create_deletion, create_example_change, push_changes
 
 
@@ -33,3 +33,10 @@ async def test_the_count_of_each_device_has_a_file_of_its_own(member):
     counts = await export_counts(member, "step_day_by_device.json")
 
     assert sorted(counts) == [("2026-03-01", 120), ("2026-03-01", 9000)]
+
+
+async def test_more_dates_than_a_batch_are_each_exported_once(member):
+    dates = list_dates(501)
+    await push_changes(member, *(create_count(date, steps) for date in dates for steps in (1, 2)))
+
+    assert await export_counts(member) == [(date, 2) for date in dates]

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.export.helpers import download_export
+from tests.export.helpers import download_export, list_dates
 from tests.sync.helpers import create_deletion, create_example_change, push_changes
 
 
@@ -47,3 +47,12 @@ async def test_each_date_keeps_the_goal_that_applied_then(member):
     await push_changes(member, *drinks, *goals)
 
     assert [day["goal_ml"] for day in await export_water_days(member)] == [2000, 1500, 1500, 3000]
+
+
+async def test_more_dates_than_a_batch_are_each_exported_once(member):
+    dates = list_dates(501)
+    await push_changes(member, *(create_drink(250, f"{date}T09:00:00Z") for date in dates * 2))
+
+    days = await export_water_days(member)
+
+    assert [(day["date"], day["ml"]) for day in days] == [(date, 500) for date in dates]

@@ -24,14 +24,14 @@ OTHER_TEXT = "Your visit is on Thursday, 10:00\N{EN DASH}11:00."
 def run_job_at(app, time_machine, read_pushes):
     """Run the job at this time, and return the text of every visit reminder pushed so far."""
 
-    async def run(instant):
+    async def run_reminder_job(instant):
         time_machine.move_to(instant, tick=False)
         await run_job(app.state.database, send_visit_reminders)
         return [
             payload.text for _, payload in await read_pushes() if payload.kind == "visit_reminder"
         ]
 
-    return run
+    return run_reminder_job
 
 
 async def report_visits(caller, *booking_ids, slot_start=SLOT, **overrides):

@@ -58,6 +58,20 @@ async def test_revoking_removes_the_role_and_wipes_every_device(
     assert (await sign_in(EMAIL)).json()["account"]["role"] == "member"
 
 
+@pytest.mark.parametrize(
+    ("previous_role", "expected_code"),
+    [(Role.LAB_OPERATOR, "session_revoked"), (Role.PROFESSIONAL, None)],
+)
+async def test_staff_devices_are_wiped_only_when_the_role_changes(
+    run_command, create_caller, previous_role, expected_code
+):
+    staff = await create_caller(EMAIL, previous_role)
+
+    await run_command("create-staff", EMAIL, *OPTIONS)
+
+    assert (await get_account(staff)).get("code") == expected_code
+
+
 async def test_revoking_does_not_sign_a_member_out(run_command, member):
     result = await run_command("revoke-staff", member.email)
 

@@ -1,7 +1,6 @@
 import asyncio
 
 import pytest
-from sqlalchemy import event
 
 from dayleaf.sync.reader import load_page
 from tests.sync.helpers import (
@@ -169,11 +168,11 @@ async def test_every_reply_carries_the_database_epoch(member, settings, changes)
     [([], 0, 3), ([], 1, 4), ([create_mood_change()], 0, 6)],
     ids=["idle", "pull", "push"],
 )
-async def test_the_statement_count_of_a_sync(app, member, changes, unpulled_count, expected_count):
+async def test_the_statement_count_of_a_sync(
+    member, record_statements, changes, unpulled_count, expected_count
+):
     cursor = (await post_sync(member, create_example_changes()))["cursor"]
-    statements = []
-    engine = app.state.database.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
+    statements = record_statements()
 
     await post_sync(member, changes, cursor - unpulled_count)
 
