@@ -27,6 +27,7 @@ import { speech } from '@/device/native/speech';
 import { steps } from '@/device/native/steps';
 import { storage } from '@/device/native/storage';
 import { switcherCover } from '@/device/native/switcher-cover';
+import { watchTimeZone } from '@/device/native/time-zone';
 import type { DeviceServices } from '@/device/services';
 import { parseConfig } from '@/services/config';
 import { ensureRunRecorder } from '@/services/run/run-recorder';
@@ -67,6 +68,8 @@ const config = parseConfig(
   },
   { allowsCleartext: __DEV__ },
 );
+
+watchTimeZone();
 
 // The system can start the app for a batch of fixes alone, and then renders nothing.
 ensureRunRecorder(device);
