@@ -2,12 +2,14 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { network } from './network';
 
 jest.mock('expo-network', () => ({
+  NetworkStateType: jest.requireActual('expo-network').NetworkStateType,
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
 }));
 
 it.each([
-  [{ isConnected: false }, false],
+  [{ type: 'NONE', isConnected: false }, false],
+  [{ type: 'UNKNOWN', isConnected: false }, true],
   [{ isConnected: true, isInternetReachable: false }, true],
   [{}, true],
 ])('reads the state %j as connected: %p', async (state, expected) => {

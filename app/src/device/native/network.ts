@@ -1,8 +1,14 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
 import type { Network } from '../network';
 
-// An unknown state counts as connected, so that the request decides.
-const hasConnection = (state: NetworkState) => state.isConnected !== false;
+// Android reports an unknown transport or a failed read as disconnected. The request decides then.
+const hasConnection = ({ isConnected, type }: NetworkState) =>
+  isConnected !== false || type === NetworkStateType.UNKNOWN;
 
 export const network: Network = {
   isConnected: () => getNetworkStateAsync().then(hasConnection, () => true),

@@ -63,6 +63,13 @@ it('rejects as offline after one attempt when the server is unreachable', async 
   expect(fetch).toHaveBeenCalledTimes(1);
 });
 
+it('rejects as offline when the connection is lost within the reply body', async () => {
+  const headers = { 'Content-Type': 'application/json' };
+  const { api } = createClient({ fetch: async () => new Response('{"email":"ad', { headers }) });
+
+  await expect(api.GET('/account')).rejects.toMatchObject({ code: 'offline' });
+});
+
 it('rejects as timeout when no reply arrives within 20 seconds', async () => {
   jest.useFakeTimers();
   const fetch = (_request, { signal }) =>

@@ -38,7 +38,10 @@ async function bufferJsonBody(response: Response): Promise<Response> {
   const isJson = response.headers.get('Content-Type')?.includes('application/json');
   if (!isJson || response.status === 204) return response;
   const { status, headers } = response;
-  return new Response(await response.text(), { status, headers });
+  const text = await response.text();
+  // On Android, expo/fetch resolves with the received part when a download fails or is aborted.
+  if (response.ok && parseJson(text) === undefined) throw new Error('The JSON body is incomplete');
+  return new Response(text, { status, headers });
 }
 
 async function sendRequest(request: Request, options: ApiClientOptions): Promise<Response> {
