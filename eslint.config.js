@@ -91,6 +91,19 @@ const restrictImports = (...patterns) => ({
   ],
 });
 
+// Node and Chromium have these, so no test would fail.
+const missingInHermes = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({
+  ...restriction,
+  message: 'Hermes does not provide it on both platforms.',
+}));
+
 module.exports = defineConfig([
   globalIgnores([
     '**/{dist,.expo}/',
@@ -137,6 +150,7 @@ module.exports = defineConfig([
           zones: [...layerZones, ...featureZones, rootFileZone, nativeZone, devZone],
         },
       ],
+      'no-restricted-properties': ['error', ...missingInHermes],
     },
   },
   {
