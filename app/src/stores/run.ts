@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import type { RunSnapshot } from '@/services/run/active-run';
 import type { RunRecorder } from '@/services/run/run-recorder';
 import { useForegroundStore } from './app-state';

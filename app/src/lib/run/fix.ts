@@ -11,7 +11,7 @@ export interface Fix extends Coordinate {
   t: number;
   /** Radius of uncertainty in metres. Unknown is null, negative on iOS and 0 on Android. */
   accuracy: number | null;
-  /** Metres above sea level. */
+  /** Metres above sea level on iOS, and above the WGS 84 ellipsoid on Android. */
   alt?: number | null;
 }
 
