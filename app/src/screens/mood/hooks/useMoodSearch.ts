@@ -33,11 +33,17 @@ function searchNextBatch(
   };
 }
 
-/** A partial result replaces `shown` only when it adds a visible row, since a render is costly. */
-function selectShownProgress(shown: SearchProgress, next: SearchProgress): SearchProgress {
-  const addsVisibleRow =
-    shown.entries.length < SCREEN_ENTRY_COUNT && next.entries.length > shown.entries.length;
-  return addsVisibleRow || next.remainingMonths.length === 0 ? next : shown;
+const isComplete = ({ remainingMonths }: SearchProgress) => remainingMonths.length === 0;
+
+/** Rendering the list is costly, so this is false unless `next` would change what is visible. */
+function shouldShow(next: SearchProgress, shown: SearchProgress): boolean {
+  if (!isComplete(next)) {
+    return shown.entries.length < Math.min(SCREEN_ENTRY_COUNT, next.entries.length);
+  }
+  const hasSameEntries =
+    next.entries.length === shown.entries.length &&
+    next.entries.every((entry, index) => entry === shown.entries[index]);
+  return !isComplete(shown) || !hasSameEntries;
 }
 
 /**
@@ -56,11 +62,11 @@ export function useMoodSearch(search: MoodSearch): { entries: MoodEntry[]; isCom
     const timer = setInterval(() => {
       const next = searchNextBatch(store, search, progress);
       progress = next;
-      if (next.remainingMonths.length === 0) clearInterval(timer);
-      startTransition(() => setShownProgress((shown) => selectShownProgress(shown, next)));
+      if (isComplete(next)) clearInterval(timer);
+      startTransition(() => setShownProgress((shown) => (shouldShow(next, shown) ? next : shown)));
     }, BATCH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [store, months, search]);
 
-  return { entries: shownProgress.entries, isComplete: shownProgress.remainingMonths.length === 0 };
+  return { entries: shownProgress.entries, isComplete: isComplete(shownProgress) };
 }
