@@ -1,4 +1,12 @@
-import { expect, openYouRow, pressButton, setAppState, signInAsNewMember, test } from './support';
+import {
+  expect,
+  getButton,
+  openYouRow,
+  pressButton,
+  setAppState,
+  signInAsNewMember,
+  test,
+} from './support';
 import { answerPrompt, removePasscode, turnOnAppLock } from './support/privacy';
 
 test.beforeEach(async ({ page }) => {
@@ -13,17 +21,17 @@ test('a restart shows only the lock until it is unlocked', async ({ page }) => {
   await answerPrompt(page, 'Cancel');
   await expect(page.locator('body')).not.toContainText('Member');
 
-  await page.getByRole('button', { name: 'Unlock' }).click();
+  await pressButton(page, 'Unlock');
   await answerPrompt(page, 'Authenticate');
 
-  await expect(page.getByRole('button', { name: 'Add an entry' })).toBeVisible();
+  await expect(getButton(page, 'Add an entry')).toBeVisible();
 });
 
 test('the lock covers an open sheet and dialog, which keep their draft', async ({ page }) => {
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await pressButton(page, /^Edit profile/);
   await page.getByLabel('Name').fill('New name');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
   await expect(page.getByText('Discard your changes?')).toBeVisible();
 
   await setAppState(page, 'background');
@@ -36,9 +44,9 @@ test('the lock covers an open sheet and dialog, which keep their draft', async (
   );
   expect(topText).toContain('Dayleaf is locked');
 
-  await page.getByRole('button', { name: 'Unlock' }).click();
+  await pressButton(page, 'Unlock');
   await answerPrompt(page, 'Authenticate');
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await pressButton(page, 'Keep editing');
   await expect(page.getByLabel('Name')).toHaveValue('New name');
 });
 

@@ -130,7 +130,7 @@ test.describe('booking', () => {
     await pressButton(page, 'Care');
 
     await expect(page.getByText("Lab test booking isn't available right now.")).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Book a test' })).toBeHidden();
+    await expect(getButton(page, 'Book a test')).toBeHidden();
   });
 });
 
@@ -229,10 +229,9 @@ test.describe('changes', () => {
     const { id } = await arrangeBooking(email, { slot_start: getDayAt(3, '09:00') });
     await signInAsNewMember(page, { email });
     await expect.poll(() => listVisitReminders(page)).toHaveLength(1);
+    const operatorClient = await createOperatorClient();
 
-    await (
-      await createOperatorClient()
-    ).POST('/lab-console/bookings/{booking_id}/move', {
+    await operatorClient.POST('/lab-console/bookings/{booking_id}/move', {
       params: { path: { booking_id: id } },
       body: { slot_start: getDayAt(5, '10:00').toISOString() },
     });

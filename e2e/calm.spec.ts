@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, pressButton, pullRecords, signInAsNewMember, test } from './support';
+import {
+  expect,
+  getButton,
+  pressButton,
+  pullRecords,
+  refuseStorageWrites,
+  signInAsNewMember,
+  test,
+} from './support';
 
 // The breathing guide is drawn differently with reduced motion, which the other tests use.
 test.use({ reducedMotion: 'no-preference' });
@@ -11,7 +19,7 @@ async function startSession(page: Page, tileName: string) {
   const email = await signInAsNewMember(page, { modules: ['calm'] });
   await page.getByRole('button', { name: new RegExp(`^${tileName}`) }).click();
   await pressButton(page, /^Start/);
-  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await expect(getButton(page, 'Pause')).toBeVisible();
   return email;
 }
 
@@ -33,11 +41,11 @@ test('a focus session that is left early saves the time spent, without its pause
 }) => {
   await startSession(page, 'Focus');
   await page.clock.fastForward('02:00');
-  await page.getByRole('button', { name: 'Pause' }).click();
+  await pressButton(page, 'Pause');
   await page.clock.fastForward('10:00');
-  await page.getByRole('button', { name: 'Resume' }).click();
+  await pressButton(page, 'Resume');
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await expect(getButton(page, /^Focus .* 2 min$/)).toBeVisible();
 });
@@ -52,12 +60,12 @@ test('a deleted session comes back with Undo', async ({ page }) => {
   } as const;
   await signInAsNewMember(page, { modules: ['calm'], records: [{ entity: 'session', data }] });
   await pressButton(page, /^Focus/);
-  await page.getByRole('button', { name: 'See all' }).click();
+  await pressButton(page, 'See all');
   await pressButton(page, /5 min$/);
-  await page.getByRole('button', { name: 'Delete session' }).click();
+  await pressButton(page, 'Delete session');
   await expect(page.getByText('No sessions yet')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(getButton(page, /5 min$/)).toBeVisible();
 });
@@ -68,11 +76,7 @@ test('a session that the phone cannot store is not reported as saved', async ({
 }) => {
   allowError(/StorageWriteError/);
   await startSession(page, 'Focus');
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
-    };
-  });
+  await refuseStorageWrites(page);
 
   await page.clock.fastForward('05:00');
 

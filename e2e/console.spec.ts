@@ -104,9 +104,9 @@ test('double taps advance one stage, which the list then shows', async ({ page }
   const booking = await arrangeConsoleBooking('confirmed');
   await openAsOperator(page, booking);
 
-  await page.getByRole('button', { name: 'Mark sample collected' }).dblclick();
+  await getButton(page, 'Mark sample collected').dblclick();
   await getButton(page, 'Confirm').dblclick();
-  await expect(page.getByRole('button', { name: 'Mark in transit' })).toBeVisible();
+  await expect(getButton(page, 'Mark in transit')).toBeVisible();
   await pressButton(page, 'Back');
 
   await expect(getBookingCard(page, booking)).toContainText('Sample collected');
@@ -126,7 +126,7 @@ test('a booking that another operator advanced is refused and reloaded', async (
   await expect(page.getByText(/has changed since you opened it/)).toBeVisible();
   await pressButton(page, 'Cancel');
 
-  await expect(page.getByRole('button', { name: 'Mark at the lab' })).toBeVisible();
+  await expect(getButton(page, 'Mark at the lab')).toBeVisible();
 });
 
 test('advancing without a connection says so', async ({ page }) => {

@@ -47,39 +47,40 @@ async function postMessage(email: string, consultationId: string, body: string):
 }
 
 async function shareMoodSummary(page: Page): Promise<string> {
-  await page.getByRole('button', { name: 'Share a summary' }).click();
+  await pressButton(page, 'Share a summary');
   await page.getByRole('checkbox', { name: 'Mood' }).click();
   const preview = await page.getByRole('group', { name: 'Summary' }).textContent();
-  await page.getByRole('button', { name: 'Send summary' }).click();
+  await pressButton(page, 'Send summary');
   return preview!;
 }
 
-test("a professional's reply appears without a refresh @acceptance-12", async ({
-  page,
-  openPhone,
-}) => {
-  const { professional } = await signInWithThread(page);
-  await openConversation(page, professional.name);
-  await sendMessage(page, 'I wake at four every night.');
-  const professionalPage = await openPhone();
-  await signIn(professionalPage, professional.email);
-  await openConversation(professionalPage, 'Member');
-  await expect(getMessageLog(professionalPage)).toContainText('I wake at four every night.');
+test(
+  "a professional's reply appears without a refresh",
+  { tag: '@acceptance-12' },
+  async ({ page, openPhone }) => {
+    const { professional } = await signInWithThread(page);
+    await openConversation(page, professional.name);
+    await sendMessage(page, 'I wake at four every night.');
+    const professionalPage = await openPhone();
+    await signIn(professionalPage, professional.email);
+    await openConversation(professionalPage, 'Member');
+    await expect(getMessageLog(professionalPage)).toContainText('I wake at four every night.');
 
-  await sendMessage(professionalPage, 'When do you go to bed?');
+    await sendMessage(professionalPage, 'When do you go to bed?');
 
-  await expect(getMessageLog(page).getByText('When do you go to bed?')).toBeInViewport();
-});
+    await expect(getMessageLog(page).getByText('When do you go to bed?')).toBeInViewport();
+  },
+);
 
 test('a member starts a thread after the emergency note', async ({ page }) => {
   const professional = await createProfessional();
   await signInAsNewMember(page);
   await pressButton(page, 'Care');
-  await page.getByRole('button', { name: 'Find a professional' }).click();
+  await pressButton(page, 'Find a professional');
   await page.getByRole('button', { name: professional.name }).click();
   await expect(page.getByRole('dialog')).toContainText('not for emergencies');
 
-  await page.getByRole('button', { name: 'Start a conversation' }).click();
+  await pressButton(page, 'Start a conversation');
   await sendMessage(page, 'Hello');
 
   await expect(getMessageLog(page)).toContainText(/HelloSent \d/);
@@ -92,7 +93,7 @@ test('a reply counts as unread until the thread is opened', async ({ page }) => 
   await expect(getButton(page, 'Care')).toHaveText('1Care');
 
   await openConversation(page, professional.name);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await expect(getButton(page, 'Care')).toHaveText('Care');
 });
@@ -106,7 +107,7 @@ test('a message written offline fails at once, and a retry sends it', async ({ p
   await expect(getMessageLog(page)).toContainText('Not sent. You were offline.');
 
   await page.context().setOffline(false);
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await pressButton(page, 'Retry');
 
   await expect(getMessageLog(page)).toContainText(/HelloSent \d/);
 });
@@ -166,7 +167,7 @@ test('the professional sees the previewed summary until it is withdrawn', async 
   expect(preview).toContain('Average score4.0 of 5');
   await expect(professionalPage.getByRole('group', { name: 'Summary' })).toHaveText(preview);
 
-  await page.getByRole('button', { name: 'Withdraw summary' }).click();
+  await pressButton(page, 'Withdraw summary');
   await pressButton(page, 'Withdraw');
 
   await expect(getMessageLog(professionalPage)).toContainText('This summary was withdrawn');
@@ -180,8 +181,8 @@ test('closing a thread makes it read-only for the member', async ({ page, openPh
   await signIn(professionalPage, professional.email);
   await openConversation(professionalPage, 'Member');
 
-  await professionalPage.getByRole('button', { name: 'Close conversation' }).click();
-  await professionalPage.getByRole('button', { name: 'Close it' }).click();
+  await pressButton(professionalPage, 'Close conversation');
+  await pressButton(professionalPage, 'Close it');
 
   await expect(page.getByText(`${professional.name} closed it.`)).toBeVisible();
   await expect(getComposer(page)).toHaveCount(0);
@@ -192,7 +193,7 @@ test("a revoked professional's thread is closed with a notice", async ({ page })
   await callDevRoute('/professionals/revoke', { email: professional.email });
   await page.reload();
 
-  await page.getByRole('button', { name: 'A conversation was closed.' }).click();
+  await pressButton(page, 'A conversation was closed.');
 
   await expect(page.getByText(`${professional.name} is no longer on Dayleaf.`)).toBeVisible();
 });
@@ -204,7 +205,7 @@ test('a long link does not push the unread count out of its row', async ({ page,
 
   await signIn(page, professional.email);
 
-  const row = page.getByRole('button', { name: /1 unread, .*See x/ });
+  const row = getButton(page, /1 unread, .*See x/);
   expect(await row.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
 });
 

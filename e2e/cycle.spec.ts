@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   getButton,
+  openYouRow,
   pressButton,
   pullRecords,
   signIn,
@@ -28,7 +29,7 @@ test(
 
     await pressButton(page, /^29 January/);
     await page.getByRole('checkbox', { name: 'Medium' }).click();
-    await page.getByRole('button', { name: 'Save day' }).click();
+    await pressButton(page, 'Save day');
 
     await expect(page.getByText('26 Feb', { exact: true })).toBeVisible();
     await expect(page.getByText('7–13 Feb')).toBeVisible();
@@ -41,8 +42,7 @@ test('a new member sees no cycle tracking until turning it on', async ({ page, e
   await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
   await expect(getButton(page, /^Cycle/)).toHaveCount(0);
 
-  await pressButton(page, 'You');
-  await pressButton(page, /^What you track/);
+  await openYouRow(page, 'What you track');
   await page.getByRole('switch', { name: /^Cycle/ }).click();
 
   await expect.poll(() => pullRecords(email, 'profile')).toMatchObject([{ cycle_enabled: true }]);
@@ -52,7 +52,7 @@ test('pregnancy mode shows the weeks in place of estimates', async ({ page }) =>
   await openCycle(page, '2026-02-20T17:00:00Z', [createPeriodDay('2026-01-01')]);
 
   await pressButton(page, /^Pregnancy mode/);
-  await page.getByRole('button', { name: 'Turn on' }).click();
+  await pressButton(page, 'Turn on');
 
   await expect(page.getByText('7 weeks', { exact: true })).toBeInViewport();
   await expect(page.getByText('Next period')).toHaveCount(0);
@@ -62,7 +62,7 @@ test('a double tap turns pregnancy mode on once', async ({ page }) => {
   const email = await openCycle(page, '2026-02-20T17:00:00Z', []);
   await pressButton(page, /^Pregnancy mode/);
 
-  await page.getByRole('button', { name: 'Turn on' }).evaluate((button: HTMLElement) => {
+  await getButton(page, 'Turn on').evaluate((button: HTMLElement) => {
     button.click();
     button.click();
   });
@@ -75,7 +75,7 @@ test('closing pregnancy mode asks before a changed due date is lost', async ({ p
   await pressButton(page, /^Pregnancy mode/);
   await page.getByLabel('Due date').fill('2026-07-30');
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
 
   await expect(page.getByText('Discard your changes?')).toBeVisible();
 });
@@ -86,10 +86,10 @@ test('turning pregnancy mode off can be undone', async ({ page }) => {
   await signInAsNewMember(page, { modules: ['cycle'], records: [{ entity: 'pregnancy', data }] });
   await pressButton(page, /^Pregnancy/);
   await pressButton(page, /^Pregnancy mode/);
-  await page.getByRole('button', { name: 'Turn off pregnancy mode' }).click();
+  await pressButton(page, 'Turn off pregnancy mode');
   await pressButton(page, 'Turn off');
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(page.getByText('7 weeks', { exact: true })).toBeVisible();
 });
@@ -97,12 +97,12 @@ test('turning pregnancy mode off can be undone', async ({ page }) => {
 test('a cleared day comes back with Undo', async ({ page }) => {
   await openCycle(page, '2026-03-10T17:00:00Z', [createPeriodDay('2026-03-01')]);
   await pressButton(page, /^1 March/);
-  await page.getByRole('button', { name: 'Clear day' }).click();
+  await pressButton(page, 'Clear day');
   await expect(page.getByText('Start from your latest period')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
-  await expect(page.getByRole('button', { name: '1 March, Period, logged' })).toBeVisible();
+  await expect(getButton(page, '1 March, Period, logged')).toBeVisible();
 });
 
 test('deleting an ended pregnancy record brings the estimates back', async ({ page }) => {
@@ -113,7 +113,7 @@ test('deleting an ended pregnancy record brings the estimates back', async ({ pa
   ]);
 
   await pressButton(page, /^Pregnancy mode/);
-  await page.getByRole('button', { name: 'Delete the record of 10 Jan 2026' }).click();
+  await pressButton(page, 'Delete the record of 10 Jan 2026');
 
   await expect(page.getByText('29 Jan', { exact: true })).toBeVisible();
 });
@@ -125,7 +125,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Tonga
     test('a cycle day keeps its date', async ({ page }) => {
       await openCycle(page, '2026-03-10T12:00:00Z', [createPeriodDay('2026-03-01')]);
 
-      await expect(page.getByRole('button', { name: '1 March, Period, logged' })).toBeVisible();
+      await expect(getButton(page, '1 March, Period, logged')).toBeVisible();
       await expect(page.getByText('29 Mar', { exact: true })).toBeVisible();
     });
   });

@@ -62,7 +62,7 @@ test('confirming a personal address turns protection off', async ({ page }) => {
   await pressButton(page, /^This address is personal/);
   await pressButton(page, "Yes, it's personal");
 
-  await expect(page.getByRole('button', { name: 'Turn on protection' })).toBeVisible();
+  await expect(getButton(page, 'Turn on protection')).toBeVisible();
 });
 
 test('after a move to a personal address, that mailbox opens the account', async ({
@@ -78,7 +78,7 @@ test('after a move to a personal address, that mailbox opens the account', async
   await pressButton(page, 'Send me a code');
   await page.getByLabel('Code from the e-mail').fill((await waitForMail(personalEmail)).code);
   await pressButton(page, 'Change address');
-  await expect(page.getByRole('button', { name: 'Turn on protection' })).toBeVisible();
+  await expect(getButton(page, 'Turn on protection')).toBeVisible();
 
   const secondPhone = await openPhone();
   await signIn(secondPhone, personalEmail);

@@ -40,15 +40,15 @@ test('ticking today after three days shows 4', { tag: '@acceptance-3' }, async (
 
 test('a habit made from the add sheet syncs with its days and time', async ({ page }) => {
   const email = await signInWithHabits(page, []);
-  await page.getByRole('button', { name: 'Add an entry' }).click();
-  await page.getByRole('button', { name: 'New habit' }).click();
+  await pressButton(page, 'Add an entry');
+  await pressButton(page, 'New habit');
 
   await page.getByRole('textbox', { name: 'Name' }).fill(' Read ');
-  await page.getByRole('button', { name: 'Weekends' }).click();
+  await pressButton(page, 'Weekends');
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
   await page.getByRole('switch', { name: /Remind me/ }).click();
   await page.getByLabel('Time', { exact: true }).fill('21:30');
-  await page.getByRole('button', { name: 'Save habit' }).click();
+  await pressButton(page, 'Save habit');
 
   await expect(page.getByRole('checkbox', { name: 'Read' })).not.toBeChecked();
   await expect
@@ -73,9 +73,9 @@ test('a new schedule keeps the streak of the old one', async ({ page }) => {
   await signInWithHabits(page, records);
   await openHabit(page);
 
-  await page.getByRole('button', { name: 'Edit habit' }).click();
+  await pressButton(page, 'Edit habit');
   await pressButton(page, 'Every day');
-  await page.getByRole('button', { name: 'Save habit' }).click();
+  await pressButton(page, 'Save habit');
   await page.getByRole('checkbox', { name: 'Thursday 12 March' }).click();
 
   await expect(page.getByText('4 days', { exact: true })).toBeVisible();
@@ -107,21 +107,23 @@ test('an archived habit leaves the list and keeps its best streak', async ({ pag
   await openHabit(page);
 
   await pressButton(page, /^Archive habit/);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: 'Read Best: 3-day streak' })).toBeVisible();
+  await expect(getButton(page, 'Read Best: 3-day streak')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Read' })).toHaveCount(0);
 });
 
 test('undoing a synced deletion restores the checks on the server', async ({ page }) => {
   const email = await signInWithHabits(page, createHabitRecords(LAST_THREE_DAYS));
   await openHabit(page);
-  const deletionReply = page.waitForResponse('**/sync');
+  const deletionReply = page.waitForResponse((response) =>
+    Boolean(response.request().postData()?.includes('"data":null')),
+  );
   await pressButton(page, /^Delete habit/);
   await deletionReply;
   expect(await pullRecords(email, 'habit_check')).toEqual([]);
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(getButton(page, /^Read, 3-day streak/)).toBeVisible();
   await expect.poll(() => pullRecords(email, 'habit_check')).toHaveLength(3);

@@ -1,17 +1,17 @@
-import { expect, getButton, pressButton, pullRecords, test } from './support';
+import { expect, getButton, pressButton, pullRecords, refuseStorageWrites, test } from './support';
 import { IRON, openTodayAtNine } from './support/medications';
 
 test('a medication added from a suggestion is due on Today', async ({ page }) => {
   await openTodayAtNine(page, []);
   await pressButton(page, /^Medications/);
-  await page.getByRole('button', { name: 'Add a medication' }).click();
+  await pressButton(page, 'Add a medication');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('parac');
-  await page.getByRole('button', { name: 'Paracetamol' }).click();
-  await page.getByRole('button', { name: 'Save medication' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Paracetamol');
+  await pressButton(page, 'Save medication');
+  await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: 'Paracetamol Due · 8:00' })).toBeVisible();
+  await expect(getButton(page, 'Paracetamol Due · 8:00')).toBeVisible();
 });
 
 test('a dose is missed after two hours, and can be corrected', async ({ page }) => {
@@ -20,7 +20,7 @@ test('a dose is missed after two hours, and can be corrected', async ({ page }) 
 
   await page.clock.fastForward('01:01:00');
   await pressButton(page, /Missed · 8:00/);
-  await page.getByRole('button', { name: 'Mark as taken' }).click();
+  await pressButton(page, 'Mark as taken');
 
   await expect
     .poll(() => pullRecords(email, 'dose_log'))
@@ -30,10 +30,10 @@ test('a dose is missed after two hours, and can be corrected', async ({ page }) 
 test('marking a dose on Today does not move the next one under the finger', async ({ page }) => {
   const zinc = { entity: 'medication', data: { ...IRON.data, name: 'Zinc' } } as const;
   await openTodayAtNine(page, [IRON, zinc]);
-  const zincButton = page.getByRole('button', { name: 'Mark Zinc as taken' });
+  const zincButton = getButton(page, 'Mark Zinc as taken');
   const expectedBox = await zincButton.boundingBox();
 
-  await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
+  await pressButton(page, 'Mark Iron as taken');
 
   await expect(getButton(page, /^Iron.*Taken · 8:00/)).toBeVisible();
   expect(await zincButton.boundingBox()).toEqual(expectedBox);
@@ -41,9 +41,9 @@ test('marking a dose on Today does not move the next one under the finger', asyn
 
 test('marking a dose can be undone', async ({ page }) => {
   await openTodayAtNine(page, [IRON]);
-  await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
+  await pressButton(page, 'Mark Iron as taken');
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(getButton(page, /Due · 8:00/)).toBeVisible();
 });
@@ -53,34 +53,34 @@ test("yesterday's dose is corrected from the week of days", async ({ page }) => 
   await openTodayAtNine(page, [{ ...IRON, data }]);
   await pressButton(page, /^Medications/);
 
-  await page.getByRole('button', { name: 'Monday 9 March: 0 of 1 taken' }).click();
+  await pressButton(page, 'Monday 9 March: 0 of 1 taken');
   await pressButton(page, /Missed · 8:00/);
-  await page.getByRole('button', { name: 'Mark as taken' }).click();
+  await pressButton(page, 'Mark as taken');
 
   await expect(getButton(page, /^Monday 9 March: 1 of 1 taken/)).toBeVisible();
 });
 
 test("a medication added after its time shows tomorrow's dose as the next", async ({ page }) => {
   await openTodayAtNine(page, []);
-  await page.getByRole('button', { name: /^Medications/ }).click();
-  await page.getByRole('button', { name: 'Add a medication' }).click();
+  await pressButton(page, /^Medications/);
+  await pressButton(page, 'Add a medication');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Iron');
   await page.getByLabel('Every day at').fill('06:00');
-  await page.getByRole('button', { name: 'Save medication' }).click();
+  await pressButton(page, 'Save medication');
 
   await expect(page.getByText('Next tomorrow at 6:00')).toBeVisible();
 });
 
 test('undoing the deletion of a medication keeps its doses', async ({ page }) => {
   const email = await openTodayAtNine(page, [IRON]);
-  await page.getByRole('button', { name: 'Mark Iron as taken' }).click();
+  await pressButton(page, 'Mark Iron as taken');
   await pressButton(page, /^Medications/);
   await pressButton(page, /Daily at 8:00/);
-  await page.getByRole('button', { name: 'Delete medication' }).click();
+  await pressButton(page, 'Delete medication');
   await expect.poll(() => pullRecords(email, 'medication')).toEqual([]);
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect.poll(() => pullRecords(email, 'dose_log')).toMatchObject([{ status: 'taken' }]);
 });
@@ -88,15 +88,11 @@ test('undoing the deletion of a medication keeps its doses', async ({ page }) =>
 test('a write that the phone refuses shows an error and keeps the form', async ({ page }) => {
   await openTodayAtNine(page, []);
   await pressButton(page, /^Medications/);
-  await page.getByRole('button', { name: 'Add a medication' }).click();
+  await pressButton(page, 'Add a medication');
   await page.getByRole('textbox', { name: 'Name' }).fill('Iron');
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
-    };
-  });
+  await refuseStorageWrites(page);
 
-  await page.getByRole('button', { name: 'Save medication' }).click();
+  await pressButton(page, 'Save medication');
 
   await expect(page.getByText(/Couldn't save on this phone/)).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Iron');
@@ -107,6 +103,6 @@ test("last night's dose stays due after midnight, and is not one of today's", as
 
   await page.clock.fastForward('15:30:00');
 
-  await expect(page.getByRole('button', { name: 'Mark Iron as taken' })).toBeVisible();
+  await expect(getButton(page, 'Mark Iron as taken')).toBeVisible();
   await expect(getButton(page, /^Medications 0 of 1/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import {
   expect,
   getButton,
+  openYouRow,
   pressButton,
   pullRecords,
   signIn,
@@ -8,6 +9,7 @@ import {
   test,
 } from './support';
 import { createCheckIn, openMood, startOnFixedDate, writeNote } from './support/mood';
+import { saveGoodMood } from './support/today';
 
 test('a check-in keeps its feelings, a new tag and a prompted note', async ({ page }) => {
   const email = await startOnFixedDate(page, [createCheckIn(1)]);
@@ -41,7 +43,7 @@ test('a check-in cannot be saved over a new tag that is still being typed', asyn
 
   await page.getByLabel('Tag name').fill('Choir');
 
-  await expect(page.getByRole('button', { name: 'Save check-in' })).toBeDisabled();
+  await expect(getButton(page, 'Save check-in')).toBeDisabled();
 });
 
 test('a draft survives the app being killed, until it is saved', async ({ page }) => {
@@ -64,11 +66,10 @@ test('signing out warns of a draft', async ({ page }) => {
   await writeNote(page, 'Half a thought');
   await page.reload();
 
-  await pressButton(page, 'You');
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await openYouRow(page, 'Sign out');
 
   await expect(page.getByText(/Your unsaved note will be lost/)).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Sign out and lose changes' })).toBeVisible();
+  await expect(getButton(page, 'Sign out and lose changes')).toBeVisible();
 });
 
 test('a discarded edit leaves the entry unchanged and no draft', async ({ page }) => {
@@ -183,9 +184,7 @@ test.describe('in Los Angeles', () => {
   test('a mood logged at 23:30 keeps its date and time in Berlin', async ({ page, openPhone }) => {
     await page.clock.setFixedTime('2026-03-10T23:30:00-07:00');
     const email = await signInAsNewMember(page);
-    await pressButton(page, 'Check in');
-    await page.getByRole('radio', { name: 'Good' }).click();
-    await pressButton(page, 'Save check-in');
+    await saveGoodMood(page);
     await expect.poll(() => pullRecords(email, 'mood_entry')).toHaveLength(1);
 
     const berlinPhone = await openPhone({ timezoneId: 'Europe/Berlin' });
@@ -194,6 +193,6 @@ test.describe('in Los Angeles', () => {
     await openMood(berlinPhone, 'Journal');
 
     await expect(berlinPhone.getByRole('heading', { name: 'Tue 10 Mar' })).toBeVisible();
-    await expect(berlinPhone.getByRole('button', { name: 'Good 23:30' })).toBeVisible();
+    await expect(getButton(berlinPhone, 'Good 23:30')).toBeVisible();
   });
 });

@@ -6,6 +6,7 @@ import {
   openMood,
   startOnFixedDate,
 } from './support/mood';
+import { saveGoodMood } from './support/today';
 
 test('a pattern shows both means and day counts, also on Trends', async ({ page }) => {
   const checkIns = Array.from({ length: 60 }, (_, daysAgo) => {
@@ -27,9 +28,7 @@ test('with too little data, Patterns says how much more it needs', async ({ page
   await openMood(page);
   await expect(page.getByText('Patterns need at least 20 more days')).toBeVisible();
 
-  await pressButton(page, 'Check in');
-  await page.getByRole('radio', { name: 'Good' }).click();
-  await pressButton(page, 'Save check-in');
+  await saveGoodMood(page);
 
   await expect(page.getByText('Patterns need at least 19 more days')).toBeVisible();
 });
@@ -82,7 +81,7 @@ test('a day leads to the others of its week, and a face fills an empty one', asy
   await pressButton(page, 'Great');
   await pressButton(page, 'Save check-in');
 
-  await expect(page.getByRole('button', { name: 'Monday 9 March, Great' })).toBeVisible();
+  await expect(getButton(page, 'Monday 9 March, Great')).toBeVisible();
 });
 
 test('a missed day of an earlier year can be filled in from the calendar', async ({ page }) => {
@@ -97,7 +96,7 @@ test('a missed day of an earlier year can be filled in from the calendar', async
   await pressButton(page, 'Save check-in');
   await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: 'Monday 2 June, Great' })).toBeVisible();
+  await expect(getButton(page, 'Monday 2 June, Great')).toBeVisible();
 });
 
 test('the journal recalls this day of an earlier year', async ({ page }) => {
@@ -105,7 +104,7 @@ test('the journal recalls this day of an earlier year', async ({ page }) => {
 
   await openMood(page, 'Journal');
 
-  await expect(page.getByRole('button', { name: '2 years ago · Great First swim' })).toBeVisible();
+  await expect(getButton(page, '2 years ago · Great First swim')).toBeVisible();
 });
 
 test('the timeline draws few rows at once, and scrolls to the first entry', async ({ page }) => {
@@ -117,7 +116,7 @@ test('the timeline draws few rows at once, and scrolls to the first entry', asyn
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(page.getByText('The first')).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  }).toPass({ intervals: [0] });
 
   expect(await getButton(page, /^Okay \d/).count()).toBeLessThan(40);
 });

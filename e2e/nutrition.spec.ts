@@ -21,7 +21,7 @@ function getWaterTile(page: Page) {
 }
 
 function addGlass(page: Page) {
-  return page.getByRole('button', { name: 'Add 250 ml of water' }).click();
+  return pressButton(page, 'Add 250 ml of water');
 }
 
 function selectYesterday(page: Page) {
@@ -40,7 +40,7 @@ test('a glass added from Today can be undone', async ({ page }) => {
   await addGlass(page);
   await expect(getWaterTile(page)).toContainText('250');
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(getWaterTile(page)).toContainText('Log your first glass');
 });
@@ -66,8 +66,8 @@ test('a new goal leaves yesterday with its own', async ({ page }) => {
   await openNutrition(page, [{ entity: 'water_entry', data: { ml: 2000, ...YESTERDAY } }]);
   await pressButton(page, /^Change the goal/);
 
-  await page.getByRole('button', { name: 'Increase goal' }).click();
-  await page.getByRole('button', { name: 'Save goal' }).click();
+  await pressButton(page, 'Increase goal');
+  await pressButton(page, 'Save goal');
 
   const water = page.getByRole('group', { name: 'Water' });
   await expect(water).toContainText('of 2,250 ml');
@@ -79,7 +79,7 @@ test('removing a glass takes 250 ml off a larger drink', async ({ page }) => {
   await openNutrition(page, [{ entity: 'water_entry', data: { ml: 750, ...YESTERDAY } }]);
   await selectYesterday(page);
 
-  await page.getByRole('button', { name: 'Remove 250 ml of water' }).click();
+  await pressButton(page, 'Remove 250 ml of water');
 
   await expect(getButton(page, /^500 ml/)).toBeVisible();
 });
@@ -88,10 +88,10 @@ test('a meal added on a past day is saved on that day', async ({ page }) => {
   const email = await openNutrition(page);
   await selectYesterday(page);
 
-  await page.getByRole('button', { name: 'Add a meal' }).click();
+  await pressButton(page, 'Add a meal');
   await page.getByRole('radio', { name: 'Snack' }).click();
   await page.getByRole('textbox', { name: 'What did you have?' }).fill('Apple');
-  await page.getByRole('button', { name: 'Save meal' }).click();
+  await pressButton(page, 'Save meal');
 
   await expect
     .poll(() => pullRecords(email, 'meal_entry'))
@@ -103,7 +103,7 @@ test('a meal added on a past day is saved on that day', async ({ page }) => {
 test('a recent meal is logged again with one tap', async ({ page }) => {
   await openNutrition(page, [{ entity: 'meal_entry', data: PORRIDGE }]);
 
-  await page.getByRole('button', { name: 'Log Porridge again' }).click();
+  await pressButton(page, 'Log Porridge again');
 
   await expect(page.getByRole('group', { name: 'Meals' })).toContainText(/Porridge.*340 kcal/);
 });
@@ -114,7 +114,7 @@ test('editing the calories leaves the time of a meal as it was', async ({ page }
 
   await pressButton(page, /^Porridge/);
   await page.getByRole('textbox', { name: /Calories/ }).fill('400');
-  await page.getByRole('button', { name: 'Save meal' }).click();
+  await pressButton(page, 'Save meal');
 
   await expect.poll(() => pullRecords(email, 'meal_entry')).toEqual([{ ...PORRIDGE, kcal: 400 }]);
 });
@@ -124,10 +124,10 @@ test('a deleted meal comes back with Undo', async ({ page }) => {
   await selectYesterday(page);
   const mealRow = getButton(page, /^Porridge/);
   await mealRow.click();
-  await page.getByRole('button', { name: 'Delete meal' }).click();
+  await pressButton(page, 'Delete meal');
   await expect(mealRow).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(mealRow).toBeVisible();
 });

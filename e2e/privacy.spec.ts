@@ -74,13 +74,12 @@ test('the access history loads older pages while scrolling', async ({ page }) =>
 
 test('the export is a ZIP of JSON files', { tag: '@acceptance-11' }, async ({ page }) => {
   const email = await signInWithJournal(page);
-  await pressButton(page, 'You');
-  await pressButton(page, /^Settings/);
+  await openYouRow(page, 'Settings');
   await pressButton(page, /^Export data/);
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Export my data' }).click(),
+    pressButton(page, 'Export my data'),
   ]);
 
   const files = Object.entries(unzipSync(await readFile(await download.path())));
@@ -99,7 +98,7 @@ test('erasing a module clears it on the server and on the phone', async ({ page 
   expect(await readStorage(page)).toContain('MARKER');
 
   await pressButton(page, /^Mood/);
-  await page.getByRole('button', { name: 'Erase for good' }).click();
+  await pressButton(page, 'Erase for good');
 
   await expect(page.getByText('Mood records erased').first()).toBeVisible();
   expect(await pullRecords(email, 'mood_entry')).toEqual([]);
@@ -124,9 +123,9 @@ test('signing in before the removal can undo the deletion', async ({ page, openP
   const secondPhone = await openPhone();
   await signIn(secondPhone, email);
 
-  await secondPhone.getByRole('button', { name: 'Keep my account' }).click();
+  await pressButton(secondPhone, 'Keep my account');
 
-  await expect(secondPhone.getByRole('button', { name: 'Add an entry' })).toBeVisible();
+  await expect(getButton(secondPhone, 'Add an entry')).toBeVisible();
   expect(await readStorage(secondPhone)).toContain('MARKER');
 });
 

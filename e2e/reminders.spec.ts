@@ -1,4 +1,4 @@
-import { expect, openYouRow, pressButton, pullRecords, test } from './support';
+import { expect, getButton, openYouRow, pressButton, pullRecords, test } from './support';
 import { IRON, openTodayAtNine } from './support/medications';
 import { denyNotifications, listNotifications } from './support/notifications';
 
@@ -24,7 +24,7 @@ test('quiet hours silence a dose, and say so', async ({ page }) => {
   await pressButton(page, /^Quiet hours/);
   await page.getByLabel('Until').fill('08:30');
   await expect(page.getByText('This silences Iron at 8:00.')).toBeVisible();
-  await page.getByRole('button', { name: 'Save quiet hours' }).click();
+  await pressButton(page, 'Save quiet hours');
 
   await expect.poll(() => listNotifications(page)).toEqual([]);
 });
@@ -46,7 +46,7 @@ test('closing changed quiet hours asks first', async ({ page }) => {
   await pressButton(page, /^Quiet hours/);
   await page.getByLabel('From').fill('21:00');
 
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
 
   await expect(page.getByText('Discard your changes?')).toBeVisible();
 });
@@ -56,7 +56,7 @@ test('with notifications denied, Today still lists the due dose', async ({ page 
 
   await openTodayAtNine(page, [IRON]);
 
-  await expect(page.getByRole('button', { name: 'Mark Iron as taken' })).toBeVisible();
+  await expect(getButton(page, 'Mark Iron as taken')).toBeVisible();
   await openYouRow(page, 'Reminders');
   await expect(page.getByRole('heading', { name: 'Notifications are off' })).toBeVisible();
 });

@@ -1,5 +1,14 @@
 import type { Page } from '@playwright/test';
-import { doubleTapButton, expect, getButton, pressButton, pullRecords, test } from './support';
+import {
+  doubleTapButton,
+  enterForeground,
+  expect,
+  getButton,
+  openYouRow,
+  pressButton,
+  pullRecords,
+  test,
+} from './support';
 import {
   advanceSeconds,
   holdStopButton,
@@ -84,7 +93,7 @@ test('the run screen opens on return from turning on precise location', async ({
   await expect(page.getByText('Precise location is off')).toBeVisible();
 
   await setLocationScenario(page, { access: 'granted' });
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await enterForeground(page);
 
   await expect(page.getByText('GPS strong')).toBeVisible();
 });
@@ -94,8 +103,7 @@ test('a run goes on behind Today, even with Movement turned off', async ({ page 
   await openRunScreen(page);
   await startRun(page, 0);
   await pressButton(page, 'Minimise run');
-  await pressButton(page, 'You');
-  await page.getByRole('button', { name: 'What you track' }).click();
+  await openYouRow(page, 'What you track');
   await page.getByRole('switch', { name: /^Movement/ }).click();
   await pressButton(page, 'Back');
   await pressButton(page, 'Today');
@@ -229,8 +237,7 @@ test('signing out warns of a run in progress', async ({ page }) => {
   await startRun(page, 0);
   await pressButton(page, 'Minimise run');
 
-  await pressButton(page, 'You');
-  await pressButton(page, 'Sign out');
+  await openYouRow(page, 'Sign out');
 
   await expect(page.getByText(/Your run in progress will be lost/)).toBeVisible();
 });

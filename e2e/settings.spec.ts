@@ -23,7 +23,7 @@ test('an edited name reaches the server', async ({ page }) => {
   await pressButton(page, /^Edit profile/);
 
   await page.getByLabel('Name').fill('New name');
-  await page.getByRole('button', { name: 'Save profile' }).click();
+  await pressButton(page, 'Save profile');
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect.poll(() => pullRecords(email, 'profile')).toMatchObject([{ name: 'New name' }]);
@@ -33,14 +33,14 @@ test('closing a changed form asks first and can keep the text', async ({ page })
   await pressButton(page, /^Edit profile/);
   await page.getByLabel('Name').fill('New name');
 
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
 
   await expect(page.getByLabel('Name')).toHaveValue('New name');
 });
 
 test('signing out returns to an empty sign-in form', async ({ page }) => {
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
 
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 

@@ -17,7 +17,6 @@ test('a double tap leaves its sheet open', async ({ page }) => {
   await pressButton(page, 'You');
 
   await doubleTapButton(page, /^Edit profile/, page.getByRole('dialog'));
-  await waitForStableScreen(page);
 
   await expect(page.getByRole('dialog')).toBeVisible();
 });
@@ -28,7 +27,6 @@ for (const pointer of ['touch', 'mouse'] as const) {
     await waitForStableScreen(page);
 
     await doubleTapButton(page, 'Save profile', getButton(page, 'Add an entry'), pointer);
-    await waitForStableScreen(page);
 
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });
@@ -44,11 +42,11 @@ test('a tap on the backdrop closes a sheet', async ({ page }) => {
 });
 
 test('opening a sheet hides an Undo toast', async ({ page }) => {
-  await page.getByRole('button', { name: 'Add 250 ml' }).click();
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await pressButton(page, 'Add 250 ml of water');
+  await expect(getButton(page, 'Undo')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Add an entry' }).click();
+  await pressButton(page, 'Add an entry');
 
   // The toast would otherwise stay for 7 seconds.
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 4000 });
+  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: 4000 });
 });

@@ -16,7 +16,7 @@ import { finishOnboarding } from './support/onboarding';
 
 async function requestLink(page: Page, email: string) {
   await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: 'Send me a sign-in link' }).click();
+  await pressButton(page, 'Send me a sign-in link');
 }
 
 test('a new member signs in by link, onboards and reaches Today', async ({ page, email }) => {
@@ -60,7 +60,7 @@ test('a spent link offers a new one', async ({ page, email, openPhone }) => {
 
   await openMailedLink(secondPhone, link);
 
-  await expect(secondPhone.getByRole('button', { name: 'Get a new link' })).toBeVisible();
+  await expect(getButton(secondPhone, 'Get a new link')).toBeVisible();
 });
 
 test('signing in offline says so and keeps the address', async ({ page, email }) => {
@@ -76,7 +76,7 @@ test('signing in offline says so and keeps the address', async ({ page, email })
 
 test('an unknown employer code is reported and does not block sign-in', async ({ page, email }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: 'I have an employer code' }).click();
+  await pressButton(page, 'I have an employer code');
   await page.getByLabel('Employer code').fill('UNKNOWN');
   await requestLink(page, email);
 
@@ -84,17 +84,17 @@ test('an unknown employer code is reported and does not block sign-in', async ({
   await finishOnboarding(page);
 
   await expect(page.getByRole('alert')).toContainText("We don't recognise that employer code");
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
   await expect(page.getByRole('heading', { name: 'Log your first entry' })).toBeVisible();
 });
 
 test('onboarding cannot finish until the medical notice is accepted', async ({ page, email }) => {
   await signIn(page, email);
   await page.getByLabel('Name').fill('Member');
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Continue');
 
-  await page.getByRole('button', { name: 'Start using Dayleaf' }).click();
+  await pressButton(page, 'Start using Dayleaf');
 
   await expect(page.getByRole('alert')).toHaveText('Tick the box to continue.');
 });
@@ -112,15 +112,15 @@ test.describe('the modules step of onboarding', () => {
   test.beforeEach(async ({ page, email }) => {
     await signIn(page, email);
     await page.getByLabel('Name').fill('Member');
-    await page.getByRole('button', { name: 'Continue' }).click();
+    await pressButton(page, 'Continue');
   });
 
   test('turns cycle tracking on', async ({ page, email }) => {
     await page.getByRole('switch', { name: 'Cycle' }).click();
 
-    await page.getByRole('button', { name: 'Continue' }).click();
+    await pressButton(page, 'Continue');
     await page.getByRole('checkbox', { name: /not a medical device/ }).click();
-    await page.getByRole('button', { name: 'Start using Dayleaf' }).click();
+    await pressButton(page, 'Start using Dayleaf');
 
     await expect.poll(() => pullRecords(email, 'profile')).toMatchObject([{ cycle_enabled: true }]);
   });
@@ -130,7 +130,7 @@ test.describe('the modules step of onboarding', () => {
     const enabledSwitches = page.getByRole('switch', { checked: true });
     for (const tile of (await enabledSwitches.all()).reverse()) await tile.click();
 
-    await page.getByRole('button', { name: 'Continue' }).click();
+    await pressButton(page, 'Continue');
 
     await expect(page.getByRole('alert')).toHaveText('Choose at least one.');
   });
@@ -141,5 +141,5 @@ test('staff get no member tabs', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
   await expect(getButton(page, 'You')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Today' })).toHaveCount(0);
+  await expect(getButton(page, 'Today')).toHaveCount(0);
 });

@@ -21,8 +21,7 @@ import {
 } from './support/account';
 import { getComposer, openConversation, signInWithThread } from './support/consultations';
 
-const getSignInButton = (page: Page) =>
-  page.getByRole('button', { name: 'Send me a sign-in link' });
+const getSignInButton = (page: Page) => getButton(page, 'Send me a sign-in link');
 
 async function pressSheetButton(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();

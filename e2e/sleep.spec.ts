@@ -38,12 +38,12 @@ async function openSleep(page: Page, records: TestRecord[] = []) {
 test('23:00 to 07:00 is saved as 7 hours on the night that DST starts', async ({ page }) => {
   const email = await openSleep(page);
 
-  await page.getByRole('button', { name: 'Log sleep' }).click();
+  await pressButton(page, 'Log sleep');
   await page.getByRole('radio', { name: 'Good' }).click();
-  await page.getByRole('button', { name: 'Save sleep' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Save sleep');
+  await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: 'Sleep 7:00 h Slept well' })).toBeVisible();
+  await expect(getButton(page, 'Sleep 7:00 h Slept well')).toBeVisible();
   await expect
     .poll(() => pullRecords(email, 'sleep_entry'))
     .toEqual([
@@ -72,9 +72,9 @@ test('average hours stand beside the mood of the wake dates', async ({ page }) =
 test('a new entry is prefilled from the last night, and can be backdated', async ({ page }) => {
   await openSleep(page, NIGHTS);
 
-  await page.getByRole('button', { name: 'Log sleep' }).click();
+  await pressButton(page, 'Log sleep');
   await page.getByLabel('Woke up on').fill('2026-03-28');
-  await page.getByRole('button', { name: 'Save sleep' }).click();
+  await pressButton(page, 'Save sleep');
 
   await expect(getButton(page, /Good 0:30–7:00 Yesterday/)).toBeVisible();
 });
@@ -82,22 +82,22 @@ test('a new entry is prefilled from the last night, and can be backdated', async
 test('an overlapping night is refused, and closing the form then asks first', async ({ page }) => {
   await openSleep(page, NIGHTS);
 
-  await page.getByRole('button', { name: 'Log sleep' }).click();
+  await pressButton(page, 'Log sleep');
   await page.getByLabel('Woke up on').fill('2026-03-27');
-  await page.getByRole('button', { name: 'Save sleep' }).click();
+  await pressButton(page, 'Save sleep');
   await expect(page.getByText(/You've already logged sleep then/)).toBeVisible();
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
 
   await expect(page.getByText('Discard your changes?')).toBeVisible();
 });
 
 test('a night is edited from the history', async ({ page }) => {
   await openSleep(page, NIGHTS);
-  await page.getByRole('button', { name: 'See all' }).click();
+  await pressButton(page, 'See all');
 
   await pressButton(page, /^7 h 30 min/);
   await page.getByLabel('Wake time').fill('07:45');
-  await page.getByRole('button', { name: 'Save sleep' }).click();
+  await pressButton(page, 'Save sleep');
 
   await expect(getButton(page, /^8 h 15 min · Okay 23:30–7:45/)).toBeVisible();
 });
@@ -107,9 +107,9 @@ test('deleting a night can be undone', async ({ page }) => {
   const row = getButton(page, /^7 h 30 min/);
 
   await row.click();
-  await page.getByRole('button', { name: 'Delete sleep' }).click();
+  await pressButton(page, 'Delete sleep');
   await expect(page.getByRole('group', { name: 'Last 7 days' })).toContainText('1 night');
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(row).toBeVisible();
 });

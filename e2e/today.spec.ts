@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   getButton,
+  openYouRow,
   pressButton,
   pullRecords,
   signIn,
@@ -43,7 +44,7 @@ test(
     await expect(getGoodMoodTile(page)).toBeVisible();
     await expect(page.getByText("You're offline. Entries are saved on this phone.")).toBeVisible();
     await page.context().setOffline(false);
-    await expect(page.getByRole('button', { name: 'Sync status: Up to date' })).toBeVisible();
+    await expect(getButton(page, 'Sync status: Up to date')).toBeVisible();
 
     const secondPhone = await openPhone();
     await signIn(secondPhone, email);
@@ -68,8 +69,7 @@ test('signing out warns of an unsynced entry', async ({ page }) => {
   await page.context().setOffline(true);
   await saveGoodMood(page);
 
-  await pressButton(page, 'You');
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await openYouRow(page, 'Sign out');
 
   await expect(page.getByText(/1 change has not synced yet/)).toBeVisible();
 });

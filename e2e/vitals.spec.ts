@@ -18,11 +18,11 @@ async function openForm(page: Page, type: string) {
 async function startScan(page: Page, scenario: string, speed?: number) {
   await setPulseCamera(page, scenario, speed);
   await pressButton(page, /^Measure with camera/);
-  await page.getByRole('button', { name: 'Start' }).click();
+  await pressButton(page, 'Start');
 }
 
 async function saveReading(page: Page) {
-  await page.getByRole('button', { name: 'Save reading' }).click();
+  await pressButton(page, 'Save reading');
 }
 
 async function expectNoReadings(page: Page) {
@@ -41,8 +41,8 @@ test(
     await saveReading(page);
 
     await expect(page.getByText('Systolic has to be higher than diastolic.')).toBeVisible();
-    await page.getByRole('button', { name: 'Close' }).click();
-    await page.getByRole('button', { name: 'Discard' }).click();
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Discard');
     await expectNoReadings(page);
   },
 );
@@ -58,7 +58,7 @@ test('a corrected blood pressure loses its error and reaches Today', async ({ pa
   await page.getByRole('textbox', { name: 'Diastolic' }).fill('76');
   await expect(page.getByRole('alert')).toBeHidden();
   await saveReading(page);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await expect(getButton(page, /^Vitals 118\/76 mmHg/)).toBeVisible();
 });
@@ -108,9 +108,9 @@ test('deleting a reading can be undone', async ({ page }) => {
   const row = getButton(page, /^72\.5 kg/);
 
   await row.click();
-  await page.getByRole('button', { name: 'Delete reading' }).click();
+  await pressButton(page, 'Delete reading');
   await expectNoReadings(page);
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(row).toBeVisible();
 });
@@ -125,7 +125,7 @@ test("a type's history reaches a reading behind many newer ones of another type"
   await openVitals(page, { records: readings.map((data) => ({ entity: 'vital_reading', data })) });
 
   await pressButton(page, /^Heart rate/);
-  await page.getByRole('button', { name: 'See all' }).click();
+  await pressButton(page, 'See all');
 
   await expect(getButton(page, /^\d/)).toHaveText([/^61 bpm/]);
 });
@@ -136,8 +136,8 @@ test('a camera scan is saved and shown as an estimate', async ({ page }) => {
   await openForm(page, 'Pulse');
 
   await pressButton(page, 'Measure with camera');
-  await page.getByRole('button', { name: 'Start' }).click();
-  await page.getByRole('button', { name: 'Save estimate' }).click();
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Save estimate');
 
   await expect(getButton(page, /^68 bpm · estimate/)).toBeVisible();
   await expect
@@ -151,7 +151,7 @@ test('a poor signal saves nothing', async ({ page }) => {
   await startScan(page, 'poor_signal');
 
   await expect(page.getByText("Couldn't read, keep finger still")).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expectNoReadings(page);
 });
 
@@ -159,9 +159,9 @@ test('cancelling a scan returns to the instructions', async ({ page }) => {
   await openVitals(page);
   await startScan(page, 'good', 0);
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel');
 
-  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
+  await expect(getButton(page, 'Start')).toBeVisible();
 });
 
 test('a denied camera offers the settings and manual entry', async ({ page }) => {
@@ -169,7 +169,7 @@ test('a denied camera offers the settings and manual entry', async ({ page }) =>
 
   await startScan(page, 'denied');
 
-  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
-  await page.getByRole('button', { name: 'Type it in instead' }).click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await pressButton(page, 'Type it in instead');
   await expect(page.getByRole('textbox', { name: 'Heart rate' })).toBeVisible();
 });

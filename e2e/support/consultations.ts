@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Schemas } from '@/services/api/types';
 import { callDevRoute, createEmailAddress } from './api';
 import { pressButton } from './screen';
-import { signInAsNewMember, type NewMemberOptions } from './sign-in';
+import { createMember, signIn, type NewMemberOptions } from './sign-in';
 
 export interface ArrangedMessage {
   sender: 'member' | 'professional';
@@ -39,19 +39,20 @@ export async function arrangeThread(
   return ((await response.json()) as { id: string }).id;
 }
 
+interface MemberThreadOptions extends ThreadOptions {
+  member?: NewMemberOptions;
+  listing?: Partial<Schemas['Professional']>;
+}
+
 /** Signs `page` in as a new member, on the Care tab, with one thread. */
 export async function signInWithThread(
   page: Page,
-  {
-    member,
-    listing,
-    ...thread
-  }: ThreadOptions & { member?: NewMemberOptions; listing?: Partial<Schemas['Professional']> } = {},
+  { member, listing, ...thread }: MemberThreadOptions = {},
 ) {
   const professional = await createProfessional(listing);
-  const email = await signInAsNewMember(page, member);
+  const email = await createMember(member);
   const consultationId = await arrangeThread(email, professional, thread);
-  await page.reload();
+  await signIn(page, email);
   await pressButton(page, 'Care');
   return { email, professional, consultationId };
 }

@@ -22,6 +22,15 @@ export function readStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
+/** Makes every later write fail, as on a phone whose storage is full. */
+export async function refuseStorageWrites(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The quota is exceeded', 'QuotaExceededError');
+    };
+  });
+}
+
 /** Presses `buttonName`, and answers the file picker that it opens with `file`. */
 export async function pickFile(
   page: Page,

@@ -19,6 +19,6 @@ export async function removePasscode(page: Page): Promise<void> {
 /** Starts on the Privacy screen. */
 export async function deleteAccount(page: Page): Promise<void> {
   await pressButton(page, /^Delete account/);
-  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await pressButton(page, 'Delete my account');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
 }

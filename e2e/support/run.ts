@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './screen';
+import { getButton, pressButton } from './screen';
 import { signInAsNewMember } from './sign-in';
 
 /** The settings of app/dev/device/location.ts. */
@@ -32,7 +32,7 @@ export async function signInAsRunner(
 }
 
 export async function openRunScreen(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Add an entry' }).click();
+  await pressButton(page, 'Add an entry');
   await page.getByRole('dialog').getByRole('button', { name: 'Run', exact: true }).click();
 }
 
@@ -42,13 +42,13 @@ export function advanceSeconds(page: Page, seconds: number): Promise<void> {
 
 /** Starts a run from the run screen, and moves the clock `seconds` past the countdown. */
 export async function startRun(page: Page, seconds: number): Promise<void> {
-  await page.getByRole('button', { name: 'Start run' }).click();
+  await pressButton(page, 'Start run');
   await advanceSeconds(page, 3 + seconds);
   await expect(getButton(page, 'Pause')).toBeVisible();
 }
 
 export async function holdStopButton(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Hold to stop' }).hover();
+  await getButton(page, 'Hold to stop').hover();
   await page.mouse.down();
   await page.clock.runFor(1200);
   await page.mouse.up();

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { waitForStableScreen } from './stable-screen';
 
 /** A string `name` must match in full. */
 export function getButton(page: Page, name: string | RegExp): Locator {
@@ -18,7 +19,10 @@ export async function openYouRow(page: Page, title: string): Promise<void> {
   await pressButton(page, new RegExp(`^${title}`));
 }
 
-/** Taps again once `nextElement` shows, 100 ms later by the page's clock, whatever the load. */
+/**
+ * Taps again once `nextElement` shows, 100 ms later by the page's clock, whatever the load. It then
+ * waits for a stable screen, so that any effect of the second tap has happened.
+ */
 export async function doubleTapButton(
   page: Page,
   name: string | RegExp,
@@ -43,4 +47,5 @@ export async function doubleTapButton(
   await expect(nextElement).toBeVisible();
   await tapButtonPosition(2);
   await page.clock.resume();
+  await waitForStableScreen(page);
 }

@@ -36,16 +36,13 @@ export async function signIn(page: Page, email: string): Promise<void> {
   ]);
 }
 
-/** Signs `page` in to a new account that has finished onboarding, and returns its address. */
-export async function signInAsNewMember(
-  page: Page,
-  {
-    email = createEmailAddress(),
-    modules = ['mood'],
-    profile,
-    records = [],
-  }: NewMemberOptions = {},
-): Promise<string> {
+/** Creates an account that has finished onboarding, and returns its address. */
+export async function createMember({
+  email = createEmailAddress(),
+  modules = ['mood'],
+  profile,
+  records = [],
+}: NewMemberOptions = {}): Promise<string> {
   const data: ProfileData = {
     name: 'Member',
     birth_year: 1992,
@@ -57,6 +54,12 @@ export async function signInAsNewMember(
     ...profile,
   };
   await pushRecords(email, [{ entity: 'profile', id: 'profile', data }, ...records]);
+  return email;
+}
+
+/** Signs `page` in to a new account that has finished onboarding, and returns its address. */
+export async function signInAsNewMember(page: Page, options?: NewMemberOptions): Promise<string> {
+  const email = await createMember(options);
   await signIn(page, email);
   return email;
 }

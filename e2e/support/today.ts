@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './screen';
 
-/** Saves a new account's first check-in from Today. */
+/** Starts on a screen with a Check in button. */
 export async function saveGoodMood(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Check in' }).click();
+  await pressButton(page, 'Check in');
   await page.getByRole('radio', { name: 'Good' }).click();
-  await page.getByRole('button', { name: 'Save check-in' }).click();
+  await pressButton(page, 'Save check-in');
 }
