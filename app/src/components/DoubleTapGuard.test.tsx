@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Button } from 'react-native';
 
 import { DoubleTapGuard, useDoubleTapGuard } from './DoubleTapGuard';
+import { Touchable } from './Touchable';
 
 const FIRST_TAP = { pageX: 100, pageY: 700, timestamp: 1000 };
 
@@ -11,8 +11,8 @@ function Form({ onClose }: { onClose: () => void }) {
   useDoubleTapGuard(step);
   return (
     <>
-      <Button title="Next step" onPress={() => setStep('second')} />
-      <Button title="Save" onPress={onClose} />
+      <Touchable aria-label="Next step" onPress={() => setStep('second')} />
+      <Touchable aria-label="Save" onPress={onClose} />
     </>
   );
 }
@@ -22,8 +22,11 @@ function Diary({ isInitiallyOpen }: { isInitiallyOpen: boolean }) {
   const [drinkCount, setDrinkCount] = useState(0);
   return (
     <>
-      <Button title={`Drinks: ${drinkCount}`} onPress={() => setDrinkCount(drinkCount + 1)} />
-      <Button title="Open" onPress={() => setIsOpen(true)} />
+      <Touchable
+        aria-label={`Drinks: ${drinkCount}`}
+        onPress={() => setDrinkCount(drinkCount + 1)}
+      />
+      <Touchable aria-label="Open" onPress={() => setIsOpen(true)} />
       {isOpen && <Form onClose={() => setIsOpen(false)} />}
     </>
   );
