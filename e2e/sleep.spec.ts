@@ -35,6 +35,23 @@ async function openSleep(page: Page, records: TestRecord[] = []) {
   return email;
 }
 
+test('dragging an end of the dial changes its time, and leaves the sheet open', async ({
+  page,
+}) => {
+  await openSleep(page);
+  await pressButton(page, 'Log sleep');
+  const dial = page.getByRole('img', { name: /of sleep$/ });
+
+  // The dial is 216 points wide. The drag starts at 07:00 and ends in the direction of 09:00.
+  await dial.dragTo(dial, {
+    sourcePosition: { x: 197, y: 132 },
+    targetPosition: { x: 210, y: 210 },
+    steps: 60,
+  });
+
+  await expect(page.getByLabel('Wake time')).toHaveValue('09:00');
+});
+
 test('23:00 to 07:00 is saved as 7 hours on the night that DST starts', async ({ page }) => {
   const email = await openSleep(page);
 

@@ -95,6 +95,7 @@ export function SleepEntrySheet() {
           bedTime={values.bedTime}
           wakeTime={values.wakeTime}
           minutes={Math.max(0, getDurationMinutes(toSleepEntry(values, savedEntry)))}
+          onChange={changeValues}
         />
       </View>
       <View className="gap-2">

@@ -40,7 +40,7 @@ export function LatestNightCard({ day }: { day: SleepDay }) {
       </View>
       <View className="items-center">
         <NightSky />
-        <SleepDial isLarge bedTime={bedTime} wakeTime={wakeTime} minutes={minutes} />
+        <SleepDial bedTime={bedTime} wakeTime={wakeTime} minutes={minutes} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         {times.map(({ label, time, icon }) => (

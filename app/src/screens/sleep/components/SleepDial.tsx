@@ -1,28 +1,26 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { cn } from 'heroui-native';
-import type { LucideIcon } from 'lucide-react-native';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useColor, useColors } from '@/components/theme/colors';
-import { countClockMinutesBetween, toClockMinutes } from '@/lib/time/clock-minutes';
+import { getDialPoint } from '@/lib/sleep/dial';
 import { formatHours } from '@/lib/sleep/entry';
+import { countClockMinutesBetween, toClockMinutes } from '@/lib/time/clock-minutes';
 import { formatMinutes } from '@/lib/time/format';
 
-const SIZES = { regular: 168, large: 216 };
-const RING_SHARE_OF_SIZE = 0.15;
-const TICK_MARGIN = 4;
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+import { DialHandle } from './DialHandle';
 
-/** Returns the point at `clockMinutes` and `radius`, in a dial that is `size` points wide. */
-function getPoint(clockMinutes: number, radius: number, size: number): { x: number; y: number } {
-  const angle = (clockMinutes / minutesInDay) * 2 * Math.PI;
-  return { x: size / 2 + radius * Math.sin(angle), y: size / 2 - radius * Math.cos(angle) };
-}
+const SIZE = 216;
+const VIEW_BOX = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;
+const RING_WIDTH = 32;
+const RING_RADIUS = (SIZE - RING_WIDTH) / 2;
+const RING = { r: RING_RADIUS, strokeWidth: RING_WIDTH, fill: 'none' };
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+const TICK_RADIUS = SIZE / 2 - RING_WIDTH - 4;
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 interface SleepDialProps {
   /** HH:mm. */
@@ -30,85 +28,65 @@ interface SleepDialProps {
   wakeTime: string;
   /** The duration shown in the centre. */
   minutes: number;
-  /** A large dial also labels midnight and noon. */
-  isLarge?: boolean;
+  /** Makes the ends of the arc draggable. A screen reader cannot reach them, so offer fields too. */
+  onChange?: (change: { bedTime: string } | { wakeTime: string }) => void;
 }
 
 /** A 24-hour dial, midnight at the top, with an arc from bedtime to waking. */
-export function SleepDial({ bedTime, wakeTime, minutes, isLarge = false }: SleepDialProps) {
+export function SleepDial({ bedTime, wakeTime, minutes, onChange }: SleepDialProps) {
   const getColor = useColors(['inset', 'sleep']);
-  const size = isLarge ? SIZES.large : SIZES.regular;
-  const center = size / 2;
-  const ringWidth = size * RING_SHARE_OF_SIZE;
-  const radius = center - ringWidth / 2;
-  const circumference = 2 * Math.PI * radius;
-  const ring = { cx: center, cy: center, r: radius, strokeWidth: ringWidth, fill: 'none' };
-  const arcLength = (countClockMinutesBetween(bedTime, wakeTime) / minutesInDay) * circumference;
+  const arcLength = (countClockMinutesBetween(bedTime, wakeTime) / minutesInDay) * CIRCUMFERENCE;
   const startDegrees = (toClockMinutes(bedTime) / minutesInDay) * 360 - 90;
-
-  function renderArcEnd(icon: LucideIcon, time: string) {
-    const { x, y } = getPoint(toClockMinutes(time), radius, size);
-    return (
-      <View
-        className="absolute items-center justify-center rounded-full bg-sleep"
-        style={{
-          left: x - ringWidth / 2,
-          top: y - ringWidth / 2,
-          width: ringWidth,
-          height: ringWidth,
-        }}
-      >
-        <Icon icon={icon} color="surface" size={ringWidth * 0.58} />
-      </View>
-    );
-  }
-
   return (
     <View
       accessible
       role="img"
       aria-label={`${formatMinutes(minutes)} of sleep`}
       className="items-center justify-center"
-      style={{ width: size, height: size }}
+      style={{ width: SIZE, height: SIZE }}
     >
       <View aria-hidden className="absolute inset-0">
-        <Svg width={size} height={size}>
-          <Circle {...ring} stroke={getColor('inset')} />
-          <HourTicks size={size} radius={center - ringWidth - TICK_MARGIN} />
+        <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
+          <Circle {...RING} stroke={getColor('inset')} />
+          <HourTicks />
           <Circle
-            {...ring}
+            {...RING}
             stroke={getColor('sleep')}
             strokeLinecap="round"
-            strokeDasharray={[arcLength, circumference]}
-            transform={`rotate(${startDegrees} ${center} ${center})`}
+            strokeDasharray={[arcLength, CIRCUMFERENCE]}
+            transform={`rotate(${startDegrees})`}
           />
         </Svg>
-        {renderArcEnd(Moon, bedTime)}
-        {renderArcEnd(Sun, wakeTime)}
+        <DialHandle
+          icon={Moon}
+          point={getDialPoint(toClockMinutes(bedTime), RING_RADIUS)}
+          onChange={onChange && ((time) => onChange({ bedTime: time }))}
+        />
+        <DialHandle
+          icon={Sun}
+          point={getDialPoint(toClockMinutes(wakeTime), RING_RADIUS)}
+          onChange={onChange && ((time) => onChange({ wakeTime: time }))}
+        />
       </View>
-      {isLarge && <AxisLabel label="Midnight" />}
-      <Duration minutes={minutes} isLarge={isLarge} />
-      {isLarge && <AxisLabel label="Noon" />}
+      <AxisLabel label="Midnight" />
+      <Duration minutes={minutes} />
+      <AxisLabel label="Noon" />
     </View>
   );
 }
 
 /** The dial has a fixed size, so its texts do not grow. */
-function Duration({ minutes, isLarge }: { minutes: number; isLarge: boolean }) {
+function Duration({ minutes }: { minutes: number }) {
   const [hourText, minuteText] = formatHours(minutes).split(':');
   const parts = [
     { value: hourText, unit: 'h' },
     { value: minuteText, unit: 'm' },
   ];
   return (
-    <View className={cn('flex-row gap-1', isLarge && 'my-4')}>
+    <View className="my-4 flex-row gap-1">
       {parts.map(({ value, unit }) => (
         <View key={unit} className="flex-row items-baseline">
-          <Text
-            allowFontScaling={false}
-            variant={isLarge ? 'title' : 'section'}
-            className="tabular-nums"
-          >
+          <Text allowFontScaling={false} variant="title" className="tabular-nums">
             {value}
           </Text>
           <Text allowFontScaling={false} className="text-muted">
@@ -128,12 +106,12 @@ function AxisLabel({ label }: { label: string }) {
   );
 }
 
-function HourTicks({ size, radius }: { size: number; radius: number }) {
+function HourTicks() {
   const color = useColor('muted');
   return HOURS.map((hour) => {
     const isMajor = hour % 6 === 0;
-    const outer = getPoint(hour * minutesInHour, radius, size);
-    const inner = getPoint(hour * minutesInHour, radius - (isMajor ? 5 : 2), size);
+    const outer = getDialPoint(hour * minutesInHour, TICK_RADIUS);
+    const inner = getDialPoint(hour * minutesInHour, TICK_RADIUS - (isMajor ? 5 : 2));
     return (
       <Line
         key={hour}
