@@ -27,6 +27,7 @@ test('a year of use', async ({ page }) => {
   await signInWithSampleData(page);
   await expect(page.getByText('How are you feeling?')).toBeVisible();
   await captureScreen(page, 'today');
+  await captureScreen(page, 'today-full', { fullHeight: true });
 
   await pressButton(page, /^Sync status/);
   await captureScreen(page, 'sync');

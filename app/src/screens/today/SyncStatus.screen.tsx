@@ -18,6 +18,7 @@ export function SyncStatusScreen() {
   const syncService = useSyncService();
   const rejectedRecords = useRejectedRecords();
   const formatTimestamp = useTimestampFormat();
+  const waitingCount = status.queuedCount + status.rejectedCount;
   const syncedAt = status.lastSyncedAt === null ? null : new Date(status.lastSyncedAt);
   return (
     <StackLayout title="Sync">
@@ -43,11 +44,7 @@ export function SyncStatusScreen() {
           icon={Smartphone}
           color="calm"
           title="Waiting on this phone"
-          subtitle={
-            status.queuedCount > 0
-              ? formatCount(status.queuedCount, 'change', 'changes')
-              : 'Nothing'
-          }
+          subtitle={waitingCount > 0 ? formatCount(waitingCount, 'change', 'changes') : 'Nothing'}
         />
       </ListGroup>
       <Text variant="caption" className="px-4">

@@ -56,11 +56,12 @@ export function TodayScreen() {
 
 function SyncButton() {
   const navigation = useAppNavigation();
-  const { icon, title } = describeSyncStatus(useSyncStatus());
+  const { icon, color, title } = describeSyncStatus(useSyncStatus());
   return (
     <IconButton
       icon={icon}
-      color="muted"
+      // Only a problem is coloured.
+      color={color === 'accent' ? 'muted' : color}
       label={`Sync status: ${title}`}
       onPress={() => navigation.navigate('SyncStatus')}
     />

@@ -1,13 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 
 import { Notice } from '@/components/feedback/Notice';
-import { BookingRow } from '@/components/labs/BookingRow';
+import { STATUS_COLORS } from '@/components/labs/StatusLabel';
+import { useSlotTimeFormat } from '@/components/labs/useSlotTimeFormat';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { describeChange, listFutureFirst } from '@/lib/labs/booking-state';
+import { describeChange, getPhase, listFutureFirst, PHASE_LABELS } from '@/lib/labs/booking-state';
+import { formatTestNames } from '@/lib/labs/labels';
+import { getSlotDate } from '@/lib/labs/slots';
+import type { Booking } from '@/lib/labs/types';
 import { toCalendarDate } from '@/lib/time/calendar';
 import { formatRelativeDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -40,7 +45,7 @@ export function TodayBookings() {
           {listFutureFirst(bookings, now)
             .slice(0, MAX_BOOKING_COUNT)
             .map((booking) => (
-              <BookingRow key={booking.id} booking={booking} />
+              <UpcomingBookingRow key={booking.id} booking={booking} />
             ))}
         </ListGroup>
       )}
@@ -63,9 +68,29 @@ function BookingNotice({ notice }: { notice: Schemas['UpdateNotice'] }) {
   );
 }
 
+/** Shows the time of a confirmed visit, and the state of any other booking. */
+function UpcomingBookingRow({ booking }: { booking: Booking }) {
+  const navigation = useAppNavigation();
+  const formatSlotTime = useSlotTimeFormat();
+  const phase = getPhase(booking);
+  if (phase === 'confirmed') {
+    return (
+      <VisitRow bookingId={booking.id} date={getSlotDate(booking)} time={formatSlotTime(booking)} />
+    );
+  }
+  return (
+    <ListRow
+      icon={FlaskConical}
+      color={STATUS_COLORS[booking.status]}
+      title={PHASE_LABELS[phase]}
+      subtitle={formatTestNames(booking.tests)}
+      onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}
+    />
+  );
+}
+
 /** The next visit as this phone last knew it, for a start without a connection. */
 function StoredVisit() {
-  const navigation = useAppNavigation();
   const today = useToday();
   const getDate = (slotStart: string) => toCalendarDate(new Date(slotStart));
   const visit = useAccountValue(UPCOMING_VISITS)?.find(
@@ -74,13 +99,25 @@ function StoredVisit() {
   if (!visit) return null;
   return (
     <ListGroup>
-      <ListRow
-        icon={TestTubes}
-        color="calm"
-        title="Sample collection"
-        subtitle={`${formatRelativeDate(getDate(visit.slotStart), today)} · ${visit.slotLabel}`}
-        onPress={() => navigation.navigate('Booking', { bookingId: visit.bookingId })}
+      <VisitRow
+        bookingId={visit.bookingId}
+        date={getDate(visit.slotStart)}
+        time={visit.slotLabel}
       />
     </ListGroup>
+  );
+}
+
+function VisitRow({ bookingId, date, time }: { bookingId: string; date: string; time: string }) {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  return (
+    <ListRow
+      icon={TestTubes}
+      color="calm"
+      title="Sample collection"
+      subtitle={`${formatRelativeDate(date, today)} · ${time}`}
+      onPress={() => navigation.navigate('Booking', { bookingId })}
+    />
   );
 }
