@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
+  iconSize?: number;
   className?: string;
 }
 
@@ -21,6 +22,7 @@ export function IconButton({
   onPress,
   color,
   isDisabled,
+  iconSize,
   className,
 }: IconButtonProps) {
   const background = useControlBackground();
@@ -31,7 +33,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={cn('size-11 items-center justify-center rounded-full', background, className)}
     >
-      <Icon icon={icon} color={color} />
+      <Icon icon={icon} color={color} size={iconSize} />
     </Touchable>
   );
 }

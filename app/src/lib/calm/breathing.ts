@@ -41,8 +41,6 @@ export const BREATHING_PATTERNS: Record<BreathingPatternId, BreathingPattern> = 
   },
 };
 
-export const BREATHING_PATTERN_IDS = Object.keys(BREATHING_PATTERNS) as BreathingPatternId[];
-
 export interface BreathingPosition {
   phaseIndex: number;
   action: BreathingPhase['action'];
@@ -51,7 +49,7 @@ export interface BreathingPosition {
   fullness: number;
 }
 
-function getCycleSeconds({ phases }: BreathingPattern): number {
+export function getCycleSeconds({ phases }: BreathingPattern): number {
   return phases.reduce((sum, phase) => sum + phase.seconds, 0);
 }
 

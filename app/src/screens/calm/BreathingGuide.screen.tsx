@@ -20,9 +20,9 @@ import { BreathingCircle } from './components/BreathingCircle';
 import { SessionFinished } from './components/SessionFinished';
 import { TimerControls } from './components/TimerControls';
 import { useSessionTimer } from './hooks/useSessionTimer';
+import { PHASE_LABELS } from './phase-labels';
 
 const INSTRUCTIONS = { in: 'Breathe in', hold: 'Hold', out: 'Breathe out' };
-const PHASE_LABELS = { in: 'In', hold: 'Hold', out: 'Out' };
 
 export function BreathingGuideScreen() {
   const { patternId, minutes } = useRouteParameters<'BreathingGuide'>();
@@ -69,7 +69,10 @@ export function BreathingGuideScreen() {
         {pattern.phases.map((phase, index) => (
           <View
             key={index}
-            className={cn('rounded-full px-3 py-2', index === phaseIndex ? 'bg-calm' : 'bg-inset')}
+            className={cn(
+              'rounded-full px-3 py-2',
+              index === phaseIndex ? 'bg-calm' : 'bg-surface',
+            )}
           >
             <Text
               maxFontSizeMultiplier={1.4}

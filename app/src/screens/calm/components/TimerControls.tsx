@@ -14,6 +14,7 @@ export function TimerControls({ timer }: { timer: SessionTimer }) {
       <IconButton
         icon={isPaused ? Play : Pause}
         label={isPaused ? 'Resume' : 'Pause'}
+        iconSize={28}
         className="size-18"
         onPress={timer.togglePause}
       />

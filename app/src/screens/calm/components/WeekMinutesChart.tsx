@@ -22,7 +22,6 @@ export function WeekMinutesChart({ sessions }: { sessions: readonly LocalRecord<
         const minutes = minutesByDate.get(date) ?? null;
         return {
           value: minutes,
-          isDimmed: date !== today,
           axisLabel: axisLabels[index],
           detail: `${formatRelativeDate(date, today)} · ${minutes ? formatMinutes(minutes) : 'No session'}`,
         };

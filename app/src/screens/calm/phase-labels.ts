@@ -1,0 +1,1 @@
+export const PHASE_LABELS = { in: 'In', hold: 'Hold', out: 'Out' };
