@@ -3,8 +3,6 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ProgressRing } from '@/components/charts/ProgressRing';
-import { Glow } from '@/components/Glow';
 import { useKeepAwake } from '@/components/hooks/useKeepAwake';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -16,8 +14,7 @@ import {
 import { StackLayout } from '@/layouts/Stack.layout';
 import { useDevice } from '@/stores/device';
 
-const RING_SIZE = 248;
-const PICTURE_SIZE = 204;
+import { PICTURE_SIZE, ScanRing } from './ScanRing';
 
 const PHASE_TEXTS: Record<ScanProgress['phase'], { title: string; message: string }> = {
   preparing: { title: 'Cover the camera', message: 'The circle should glow red all over.' },
@@ -54,22 +51,17 @@ export function ScanInProgress({ progress, onCancel, ...scannerProps }: ScanInPr
       footer={<Button variant="secondary" label="Cancel" onPress={onCancel} />}
     >
       <View className="grow items-center justify-center pb-6">
-        <View className="size-80 items-center justify-center">
-          <Glow color="vitals" origin="center" />
-          <ProgressRing progress={fraction} color="vitals" size={RING_SIZE} strokeWidth={10}>
-            <View className="overflow-hidden rounded-full bg-inset">
-              <pulseCamera.Scanner
-                {...scannerProps}
-                style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
-              />
-              {progress.phase === 'analyzing' && (
-                <View className="absolute inset-0 items-center justify-center bg-surface">
-                  <Icon icon={HeartPulse} color="vitals" size={72} />
-                </View>
-              )}
+        <ScanRing progress={fraction}>
+          <pulseCamera.Scanner
+            {...scannerProps}
+            style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
+          />
+          {progress.phase === 'analyzing' && (
+            <View className="absolute inset-0 items-center justify-center bg-surface">
+              <Icon icon={HeartPulse} color="vitals" size={72} />
             </View>
-          </ProgressRing>
-        </View>
+          )}
+        </ScanRing>
         <View
           accessible
           role="progressbar"

@@ -4,15 +4,18 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
-import { StateCard } from '@/components/feedback/StateCard';
+import { Button } from '@/components/Button';
 import { useToasts } from '@/components/feedback/useToasts';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useDevice } from '@/stores/device';
 
 import type { ScanProblem } from '../hooks/usePulseScan';
+import { ScanRing } from './ScanRing';
 
 const PERMISSION_REASON = 'Dayleaf uses the camera only to see the pulse in your fingertip.';
 
@@ -60,27 +63,39 @@ export function ScanProblemStep({ problem, onRetry }: ScanProblemStepProps) {
   const navigation = useAppNavigation();
   const { links } = useDevice();
   const { showError } = useToasts();
-  const texts = PROBLEM_TEXTS[problem];
+  const { icon, title, message } = PROBLEM_TEXTS[problem];
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(texts.title);
-  }, [texts.title]);
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
-    <StackLayout title="Measure pulse">
-      <StateCard
-        {...texts}
-        color="vitals"
-        action={
-          problem === 'blocked'
-            ? { label: 'Open settings', onPress: () => links.openSettings().catch(showError) }
-            : { label: 'Try again', onPress: onRetry }
-        }
-        secondaryAction={{
-          label: 'Type it in instead',
-          onPress: () => navigation.replace('VitalReading', { type: 'hr' }),
-        }}
-      />
+    <StackLayout
+      title="Measure pulse"
+      footer={
+        <>
+          {problem === 'blocked' ? (
+            <Button label="Open settings" onPress={() => links.openSettings().catch(showError)} />
+          ) : (
+            <Button label="Try again" onPress={onRetry} />
+          )}
+          <Button
+            variant="plain"
+            label="Type it in instead"
+            onPress={() => navigation.replace('VitalReading', { type: 'hr' })}
+          />
+        </>
+      }
+    >
+      <View className="grow items-center justify-center px-2 pb-6">
+        <ScanRing progress={0}>
+          <Icon icon={icon} color="vitals" size={72} />
+        </ScanRing>
+        <Text variant="section" role="heading" className="text-center">
+          {title}
+        </Text>
+        <Text className="mt-1 text-center text-muted">{message}</Text>
+      </View>
     </StackLayout>
   );
 }

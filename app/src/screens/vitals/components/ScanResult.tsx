@@ -57,7 +57,10 @@ export function ScanResult({ estimate, onMeasureAgain }: ScanResultProps) {
         </>
       }
     >
-      <Card glow={{ color: 'vitals', origin: 'top' }} className="items-center py-9">
+      <Card
+        glow={{ color: 'vitals', origin: 'top' }}
+        className="grow items-center justify-center py-9"
+      >
         <IconBadge icon={HeartPulse} color="vitals" size={64} isSolid />
         <View accessible className="items-center">
           <Text variant="display" className="text-7xl tabular-nums">
