@@ -103,6 +103,7 @@
   --color-cycle: var(--cycle);
   --color-accent-inverse: var(--accent-inverse);
   --color-danger-inverse: var(--danger-inverse);
+  --color-mood-fill: #fbbf45;
   --color-switch-thumb: #ffffff;
   --color-switch-track: var(--switch-track);
   --color-score-1: #e5646e;

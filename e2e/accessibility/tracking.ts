@@ -13,7 +13,7 @@ export const TRACKING_SCENARIOS: Record<string, Step[]> = {
     'Back',
     checkScreen('Trends', 'Trends'),
     checkScreen('Add', 'Add an entry'),
-    checkScreen('CheckIn', 'Check in'),
+    checkScreen('CheckIn', 'Good'),
     checkScreen('MoodTags', 'Edit tags'),
     checkScreen('MoodTagForm', 'Edit Coffee'),
   ],

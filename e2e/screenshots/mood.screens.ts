@@ -130,7 +130,7 @@ test('no pattern', async ({ page }) => {
   await expect(page.getByText('No clear pattern yet')).toBeVisible();
   await captureScreen(page, 'mood-patterns-none');
   await page.getByRole('radio', { name: '90 days' }).click();
-  await expect(page.getByText('Each dot is a day.')).toBeVisible();
+  await expect(page.getByText('by week')).toBeVisible();
   await captureScreen(page, 'mood-patterns-trend');
 });
 
@@ -142,7 +142,7 @@ test('reading a slow file', async ({ page }) => {
     Blob.prototype.text = () => new Promise(() => {});
   });
   await chooseDaylioFile(page, DAYLIO_CSV);
-  await expect(page.getByText('Reading your file…')).toBeVisible();
+  await expect(page.getByText('Reading your file')).toBeVisible();
   await captureScreen(page, 'mood-import-reading');
 });
 

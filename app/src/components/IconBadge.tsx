@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { type ColorName, useColor } from './theme/colors';
+import { type ColorName, useFillColor } from './theme/colors';
 
 interface IconBadgeProps {
   icon: LucideIcon;
@@ -13,7 +13,8 @@ interface IconBadgeProps {
 }
 
 export function IconBadge({ icon, color = 'accent', size = 36, isSolid = false }: IconBadgeProps) {
-  const backgroundColor = useColor(color);
+  const backgroundColor = useFillColor(color);
+  const solidIconColor = color === 'mood' ? 'score-foreground' : 'accent-foreground';
   return (
     <View
       className="items-center justify-center overflow-hidden"
@@ -21,7 +22,7 @@ export function IconBadge({ icon, color = 'accent', size = 36, isSolid = false }
     >
       <View className="absolute inset-0" style={{ backgroundColor, opacity: isSolid ? 1 : 0.15 }} />
       <View>
-        <Icon icon={icon} color={isSolid ? 'accent-foreground' : color} size={size * 0.53} />
+        <Icon icon={icon} color={isSolid ? solidIconColor : color} size={size * 0.53} />
       </View>
     </View>
   );

@@ -38,7 +38,9 @@ export function MonthCalendar({
       <View className="flex-row flex-wrap gap-y-1">
         {WEEKDAY_INITIALS.map((initial, index) => (
           <View key={index} aria-hidden className={COLUMN_CLASS_NAME}>
-            <Text variant="caption">{initial}</Text>
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {initial}
+            </Text>
           </View>
         ))}
         {Array.from({ length: getWeekday(fromDate) - 1 }, (_, index) => (

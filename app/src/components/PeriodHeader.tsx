@@ -20,7 +20,7 @@ export function PeriodHeader({ title, unit, isLatest, onShift }: PeriodHeaderPro
   return (
     <View className="flex-row items-center gap-2">
       {typeof title === 'string' ? (
-        <Text variant="heading" role="heading" className="flex-1">
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4} className="flex-1">
           {title}
         </Text>
       ) : (

@@ -5,7 +5,7 @@ import { useHasRecords } from '@/stores/records';
 
 import type { TrackingModule } from './types';
 
-export type { AddAction, MoodFactor, TrackingModule } from './types';
+export type { MoodFactor, TrackingModule } from './types';
 
 // The list imports the screens, so screens read it from this context to avoid an import cycle.
 export const ModulesContext = createContext<TrackingModule[]>([]);

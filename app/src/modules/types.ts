@@ -10,7 +10,7 @@ import type { RecordStore } from '@/services/records/record-store';
 import type { Services } from '@/services/services';
 import type { AccountServices } from '@/services/session/account-services';
 
-export interface AddAction {
+interface AddAction {
   label: string;
   icon: LucideIcon;
   /** Called from the add sheet, so it opens its route with `navigation.replace`. */
@@ -42,6 +42,8 @@ export interface TrackingModule {
   entities: EntityName[];
   routes: RouteDefinition[];
   addActions: AddAction[];
+  /** A full-width card above the actions of the add sheet. */
+  AddCard?: ComponentType;
   /** Leads back to something in progress. It tops Today even while the module is turned off. */
   OngoingCard?: ComponentType;
   /** A full-width card above the tiles. `isFirstUse` is true until anything has been logged. */

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import type { AxisScale } from '@/lib/charts/axis-scale';
@@ -20,6 +20,8 @@ export interface ChartAxisProps {
   summary: string;
   height?: number;
   formatAxisValue?: (value: number) => string;
+  /** Draws a tick of the value axis in place of its text. */
+  renderAxisValue?: (value: number) => ReactNode;
 }
 
 interface ChartFrameProps extends ChartAxisProps {
@@ -36,13 +38,14 @@ export function ChartFrame({
   scale,
   height = 120,
   formatAxisValue = String,
+  renderAxisValue = (value) => <AxisLabel label={formatAxisValue(value)} />,
   renderPlot,
 }: ChartFrameProps) {
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const columnWidth = width / columns.length;
   const selectedColumn = selectedIndex === null ? undefined : columns[selectedIndex];
-  const tickLabels = scale.ticks.map(formatAxisValue).reverse();
+  const tickLabels = scale.ticks.map(formatAxisValue);
   const axisWidth = Math.max(...tickLabels.map((label) => label.length)) * AXIS_CHARACTER_WIDTH;
 
   function selectColumn({ nativeEvent }: GestureResponderEvent) {
@@ -53,8 +56,8 @@ export function ChartFrame({
   return (
     <View accessible role="img" aria-label={summary} className="flex-row gap-2 pt-3 pb-6">
       <View className="-my-2 justify-between" style={{ minWidth: axisWidth }}>
-        {tickLabels.map((label, index) => (
-          <AxisLabel key={index} label={label} />
+        {[...scale.ticks].reverse().map((tick) => (
+          <Fragment key={tick}>{renderAxisValue(tick)}</Fragment>
         ))}
       </View>
       <View

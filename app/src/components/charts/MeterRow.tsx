@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Text } from '../Text';
-import { type ColorName, useColor } from '../theme/colors';
+import { type ColorName, useFillColor } from '../theme/colors';
 
 interface MeterRowProps {
   label: string;
@@ -25,7 +25,7 @@ export function MeterRow({
   isDimmed = false,
   labelClassName = 'w-[36%]',
 }: MeterRowProps) {
-  const backgroundColor = useColor(color);
+  const backgroundColor = useFillColor(color);
   const isLargeText = useIsLargeText();
   return (
     <View accessible className="flex-row flex-wrap items-center gap-x-3">

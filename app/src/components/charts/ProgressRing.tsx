@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { type ColorName, useColor } from '../theme/colors';
+import { IsOnSurfaceContext } from '../theme/surface';
 
 interface ProgressRingProps {
   /** From 0 to 1; larger values fill the ring. */
@@ -21,7 +22,7 @@ export function ProgressRing({
   strokeWidth = 6,
   children,
 }: ProgressRingProps) {
-  const trackColor = useColor('inset');
+  const trackColor = useColor(use(IsOnSurfaceContext) ? 'inset' : 'separator');
   const arcColor = useColor(color);
   const center = size / 2;
   const radius = center - strokeWidth / 2;

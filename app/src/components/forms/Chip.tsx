@@ -34,7 +34,7 @@ export function Chip({
       hitSlop={4}
       onPress={() => onPress()}
       className={cn(
-        'min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full px-3.5 py-1.5',
+        'min-h-9 max-w-full flex-row items-center gap-1.5 rounded-3xl px-3.5 py-1.5',
         isSelected ? 'bg-accent' : background,
       )}
     >

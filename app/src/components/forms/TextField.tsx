@@ -8,6 +8,7 @@ import { withUniwind } from 'uniwind';
 import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
 import { useColor } from '../theme/colors';
+import { MAX_FONT_SCALE } from '../theme/font-scale';
 import { useControlBackground } from '../theme/surface';
 import { FieldError } from './FieldError';
 
@@ -60,7 +61,7 @@ export function TextField({
         {icon && <InlineIcon icon={icon} color="muted" />}
         <Input
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={placeholderColor}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={cn(

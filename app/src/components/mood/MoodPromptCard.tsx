@@ -1,35 +1,20 @@
-import { View } from 'react-native';
-
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { getMoodLabel, MOOD_SCORES, type MoodScore } from './mood-scores';
-import { MoodFace } from './MoodFace';
+import type { MoodScore } from './mood-scores';
+import { MoodFaceRow } from './MoodFaceRow';
 
 interface MoodPromptCardProps {
   question: string;
   onSelect: (score: MoodScore) => void;
 }
 
-/** The five faces that start a check-in. */
 export function MoodPromptCard({ question, onSelect }: MoodPromptCardProps) {
   return (
     <Card glow={{ color: 'mood' }}>
       <Text variant="heading" role="heading">
         {question}
       </Text>
-      <View className="flex-row justify-between gap-2">
-        {MOOD_SCORES.map((score) => (
-          <Touchable
-            key={score}
-            aria-label={getMoodLabel(score)}
-            onPress={() => onSelect(score)}
-            className="aspect-square max-w-14 flex-1"
-          >
-            <MoodFace score={score} size="100%" />
-          </Touchable>
-        ))}
-      </View>
+      <MoodFaceRow onSelect={onSelect} />
     </Card>
   );
 }

@@ -16,6 +16,7 @@ export type ColorName =
   | 'danger-foreground'
   | 'danger-inverse'
   | 'mood'
+  | 'mood-fill'
   | 'movement'
   | 'sleep'
   | 'vitals'
@@ -31,6 +32,11 @@ export type ColorName =
 /** Resolves a token for a prop that takes no class name, such as an SVG fill. */
 export function useColor(name: ColorName): string {
   return String(useCSSVariable(`--color-${name}`));
+}
+
+/** Resolves a token for an area. The light theme's `mood` is dark enough for text, so it fills brown. */
+export function useFillColor(name: ColorName): string {
+  return useColor(name === 'mood' ? 'mood-fill' : name);
 }
 
 /** Resolves several tokens, and returns a lookup for them. */

@@ -35,7 +35,11 @@ export function convertElevation(meters: number, units: Units): number {
   return units === 'metric' ? meters : meters / METERS_PER_FOOT;
 }
 
+export function getElevationUnitLabel(units: Units): string {
+  return units === 'metric' ? 'm' : 'ft';
+}
+
 /** Returns "42 m" or "138 ft". */
 export function formatElevation(meters: number, units: Units): string {
-  return `${formatInteger(convertElevation(meters, units))} ${units === 'metric' ? 'm' : 'ft'}`;
+  return `${formatInteger(convertElevation(meters, units))} ${getElevationUnitLabel(units)}`;
 }

@@ -1,74 +1,48 @@
-import { cn } from 'heroui-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useScaledWidth } from '@/components/hooks/useScaledWidth';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
-import type { ColorName } from '@/components/theme/colors';
 import { Touchable } from '@/components/Touchable';
 import { SheetLayout } from '@/layouts/Sheet.layout';
-import { type AddAction, useEnabledModules } from '@/modules';
+import { useEnabledModules } from '@/modules';
 import { useAppNavigation } from '@/navigation/hooks';
 
-const WIDTH_CLASS_NAMES = ['w-full', 'w-1/2', 'w-1/3'];
-const COLUMN_COUNT = WIDTH_CLASS_NAMES.length;
+// The screen width that each column needs at the default text size.
+const WIDTH_PER_COLUMN = 90;
 
 export function AddSheet() {
   const navigation = useAppNavigation();
-  const actions = useEnabledModules().flatMap(({ addActions, color }) =>
-    addActions.map((action) => ({ action, color })),
+  const modules = useEnabledModules();
+  const actions = modules.flatMap(({ addActions, color }) =>
+    addActions.map((action) => ({ ...action, color })),
   );
-  // The first actions share a wide row, so that the grid below it has no gap.
-  const wideCount = actions.length % COLUMN_COUNT;
+  const columnCount = Math.floor(useWindowDimensions().width / useScaledWidth(WIDTH_PER_COLUMN));
   return (
     <SheetLayout title="Add to your day">
-      <View className="-m-1 flex-row flex-wrap">
-        {actions.map(({ action, color }, index) => (
-          <ActionButton
-            key={action.label}
-            action={action}
-            color={color}
-            rowLength={index < wideCount ? wideCount : COLUMN_COUNT}
-          />
-        ))}
-      </View>
+      {modules.map(({ id, AddCard }) => AddCard && <AddCard key={id} />)}
+      {actions.length > 0 && (
+        <View className="-mx-3 flex-row flex-wrap">
+          {actions.map(({ label, icon, color, open }) => (
+            <Touchable
+              key={label}
+              onPress={() => open(navigation)}
+              className="items-center gap-1.5 px-1.5 py-2.5"
+              style={{ width: `${Math.floor(100 / columnCount)}%` }}
+            >
+              <IconBadge icon={icon} color={color} size={56} />
+              <Text className="text-center font-medium text-sm">{label}</Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
       <Button
         isCompact
-        variant="plain"
+        variant="secondary"
         label="Choose what you track"
         onPress={() => navigation.replace('Modules')}
       />
     </SheetLayout>
-  );
-}
-
-interface ActionButtonProps {
-  action: AddAction;
-  color: ColorName;
-  /** The number of buttons in this one's row. */
-  rowLength: number;
-}
-
-function ActionButton({ action, color, rowLength }: ActionButtonProps) {
-  const navigation = useAppNavigation();
-  const isWide = rowLength < COLUMN_COUNT;
-  return (
-    <View className={cn('p-1', WIDTH_CLASS_NAMES[rowLength - 1])}>
-      <Touchable
-        onPress={() => action.open(navigation)}
-        className={cn(
-          'grow items-center rounded-3xl bg-inset py-4',
-          isWide ? 'flex-row justify-center gap-3 px-3' : 'gap-2 px-1',
-        )}
-      >
-        <IconBadge icon={action.icon} color={color} size={44} isSolid={isWide} />
-        <Text
-          maxFontSizeMultiplier={1.4}
-          className={cn('shrink text-center font-semibold', !isWide && 'text-sm')}
-        >
-          {action.label}
-        </Text>
-      </Touchable>
-    </View>
   );
 }

@@ -2,6 +2,7 @@ import Smile from 'lucide-react-native/icons/smile';
 
 import type { TrackingModule } from '@/modules';
 
+import { MoodAddCard } from './components/MoodAddCard';
 import { MoodTile } from './components/MoodTile';
 import { MoodTodayCard } from './components/MoodTodayCard';
 import { MoodTrendCards } from './components/MoodTrendCards';
@@ -15,9 +16,8 @@ export const moodModule: TrackingModule = {
   color: 'mood',
   entities: ['mood_entry', 'mood_tag'],
   routes: moodRoutes,
-  addActions: [
-    { label: 'Check in', icon: Smile, open: (navigation) => navigation.replace('CheckIn', {}) },
-  ],
+  addActions: [],
+  AddCard: MoodAddCard,
   TodayCard: MoodTodayCard,
   TodayTiles: MoodTile,
   TrendCards: MoodTrendCards,

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { DeleteRecordButton } from '@/components/forms/DeleteRecordButton';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { InstantField } from '@/components/forms/InstantField';
 import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { SheetLayout } from '@/layouts/Sheet.layout';
@@ -23,7 +24,6 @@ import { useRouteParameters } from '@/navigation/hooks';
 import { useDevice } from '@/stores/device';
 import { useProfile } from '@/stores/profile';
 
-import { StartField } from './components/StartField';
 import { WorkoutTypePicker } from './components/WorkoutTypePicker';
 import { useFullWorkout } from './hooks/useWorkouts';
 
@@ -117,13 +117,7 @@ export function WorkoutSheet() {
           <FormTextField {...nameProps} placeholder="Optional" className={fieldClassName} />
         )}
       </View>
-      <Controller
-        control={control}
-        name="start"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <StartField value={value} error={fieldState.error?.message} onChange={onChange} />
-        )}
-      />
+      <InstantField control={control} name="start" label="Started" />
     </SheetLayout>
   );
 }

@@ -19,16 +19,14 @@ export function SleepScreen() {
   const navigation = useAppNavigation();
   const { records } = usePagedRecords('sleep_entry');
   const latestDay = groupSleepDays(records.map(({ data }) => data)).at(-1);
-  const addAction = {
-    label: 'Log sleep',
-    icon: Plus,
-    onPress: () => navigation.navigate('SleepEntry', {}),
-  };
+  const logButton = (
+    <Button icon={Plus} label="Log sleep" onPress={() => navigation.navigate('SleepEntry', {})} />
+  );
 
   if (!latestDay) {
     return (
-      <StackLayout title="Sleep">
-        <FirstNightCards action={addAction} />
+      <StackLayout title="Sleep" footer={logButton}>
+        <FirstNightCards />
       </StackLayout>
     );
   }
@@ -36,7 +34,7 @@ export function SleepScreen() {
   return (
     <StackLayout title="Sleep">
       <LatestNightCard day={latestDay} />
-      <Button {...addAction} />
+      {logButton}
       <NightsCard />
       <SleepAndMoodCard />
       <SectionHeader

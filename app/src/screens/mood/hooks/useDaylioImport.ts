@@ -9,6 +9,7 @@ import {
   rejectFutureEntries,
 } from '@/lib/daylio/import-plan';
 import { checkDaylioFileSize, parseDaylioCsv } from '@/lib/daylio/parse-daylio-csv';
+import { computeScoreDistribution, type ScoreShare } from '@/lib/mood/statistics';
 import { listMoodTags, resolveImportedTags } from '@/lib/mood/tags';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { useToday } from '@/stores/clock';
@@ -22,7 +23,7 @@ type ImportState =
   | { phase: 'reading' }
   | { phase: 'preview'; plan: DaylioImportPlan }
   | { phase: 'saving'; savedCount: number; entryCount: number }
-  | { phase: 'finished'; entryCount: number }
+  | { phase: 'finished'; entryCount: number; distribution: ScoreShare[] }
   | { phase: 'failed'; title: string; message: string };
 
 export function useDaylioImport() {
@@ -73,7 +74,8 @@ export function useDaylioImport() {
         store.saveMany('mood_entry', records.slice(savedCount, savedCount + SAVE_BATCH_SIZE));
       }
       haptics.play('success');
-      setState({ phase: 'finished', entryCount });
+      const distribution = computeScoreDistribution(records.map(({ data }) => data));
+      setState({ phase: 'finished', entryCount, distribution });
     } catch (error) {
       const message = `${getErrorMessage(error)} Importing the file again adds only what is missing.`;
       setState({ phase: 'failed', title: "The import didn't finish", message });

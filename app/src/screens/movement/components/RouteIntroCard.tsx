@@ -1,10 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
-import { Text } from '@/components/Text';
+import { IllustratedCard } from '@/components/IllustratedCard';
 import { type ColorName, useColors } from '@/components/theme/colors';
 
 // The origin is the centre of the drawing, where the route ends under the badge.
@@ -32,23 +30,12 @@ interface RouteIntroCardProps {
 export function RouteIntroCard(props: RouteIntroCardProps) {
   const { icon, color = 'movement', title, message, isRouteMissing = false } = props;
   return (
-    <Card className="gap-0 p-2">
-      <View
-        aria-hidden
-        className="h-40 items-center justify-center overflow-hidden rounded-2xl bg-inset"
-      >
-        <View className="absolute inset-0">
-          <RouteDrawing isRouteMissing={isRouteMissing} />
-        </View>
-        <IconBadge icon={icon} color={color} size={56} isSolid />
-      </View>
-      <View className="gap-1 px-2 pt-3 pb-2">
-        <Text variant="section" role="heading">
-          {title}
-        </Text>
-        <Text className="text-muted">{message}</Text>
-      </View>
-    </Card>
+    <IllustratedCard
+      drawing={<RouteDrawing isRouteMissing={isRouteMissing} />}
+      badge={<IconBadge icon={icon} color={color} size={56} isSolid />}
+      title={title}
+      message={message}
+    />
   );
 }
 

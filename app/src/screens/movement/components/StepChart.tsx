@@ -1,5 +1,4 @@
 import { BarChart } from '@/components/charts/BarChart';
-import { computeAxisScale } from '@/lib/charts/axis-scale';
 import { getDateAxisLabels } from '@/lib/charts/date-labels';
 import { formatStepAxisValue } from '@/lib/movement/format';
 import type { StepCount } from '@/lib/movement/step-counts';
@@ -33,8 +32,7 @@ export function StepChart({ period, isHighlighted, height }: StepChartProps) {
       summary={`${formatCount(totalSteps, 'step')} over the last ${dates.length} days, counted on ${formatCount(counts.length, 'day')}`}
       color="movement"
       height={height}
-      // The axis includes the goal, so that a few steps do not draw a full bar.
-      scale={computeAxisScale([0, stepGoal, ...counts.map(({ steps }) => steps)])}
+      goal={stepGoal}
       formatAxisValue={formatStepAxisValue}
       bars={dates.map((date, index) => {
         const count = countsByDate.get(date);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import { LegendItem } from '@/components/charts/LegendItem';
 import { Figure } from '@/components/Figure';
-import { Text } from '@/components/Text';
 import { getAverageSteps, listCompleteDays } from '@/lib/movement/step-counts';
 import { formatInteger } from '@/lib/numbers/format';
 import { useToday } from '@/stores/clock';
@@ -33,10 +33,7 @@ export function StepMonth({ period }: { period: StepPeriod }) {
         />
       </View>
       <StepChart period={period} isHighlighted={({ steps }) => steps >= stepGoal} />
-      <View className="flex-row items-center gap-2">
-        <View className="size-2.5 rounded-full bg-movement" />
-        <Text variant="caption">{formatInteger(stepGoal)} steps or more</Text>
-      </View>
+      <LegendItem color="movement" label={`${formatInteger(stepGoal)} steps or more`} />
     </>
   );
 }

@@ -71,9 +71,11 @@ export function WeeklyTotals({ weeks }: { weeks: WeekTotals[] }) {
       <BarChart
         summary={weeks.map(describeWeek).join('. ')}
         color="movement"
+        formatAxisValue={(value) => `${value} ${unit}`}
         bars={weeks.map((week, index) => ({
           value: week[metric] / divisor,
-          isDimmed: index < weeks.length - 1,
+          // The two weeks of the figures stand out.
+          isDimmed: index < weeks.length - 2,
           axisLabel: getAxisLabel(weeks, index),
           detail: describeWeek(week),
         }))}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { startOfHour, subDays } from 'date-fns';
 import { useMemo, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { DiscardGuard } from '@/components/feedback/DiscardGuard';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { InstantField } from '@/components/forms/InstantField';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { getUntimedRoute, type GpxTiming } from '@/lib/gpx/import-gpx';
 import type { ParsedGpx } from '@/lib/gpx/parse-gpx';
@@ -19,7 +20,6 @@ import { toLocalInstant } from '@/lib/time/local-time';
 import { useProfile } from '@/stores/profile';
 
 import { RouteMap } from '../components/RouteMap';
-import { StartField } from '../components/StartField';
 
 const timingFormSchema = createTimingFormSchema(() => Date.now());
 
@@ -38,7 +38,6 @@ export function ImportTimingForm({ gpx, onSubmit }: ImportTimingFormProps) {
     resolver: zodResolver(timingFormSchema),
     defaultValues: { start, minutes: '' },
   });
-  const { field, fieldState } = useController({ control, name: 'start' });
   return (
     <StackLayout
       title="Import GPX"
@@ -51,11 +50,7 @@ export function ImportTimingForm({ gpx, onSubmit }: ImportTimingFormProps) {
             title="When was this?"
             subtitle={`The file has a route of ${formatDistance(distanceMeters, units)}, but no times.`}
           />
-          <StartField
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
+          <InstantField control={control} name="start" label="Started" />
           <FormTextField
             control={control}
             name="minutes"

@@ -1,12 +1,15 @@
 import Chart from 'lucide-react-native/icons/chart-no-axes-column';
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Smile from 'lucide-react-native/icons/smile';
+import { View } from 'react-native';
 
-import type { ButtonProps } from '@/components/Button';
-import { StateCard } from '@/components/feedback/StateCard';
+import { Glow } from '@/components/Glow';
+import { IllustratedCard } from '@/components/IllustratedCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+
+import { NightSky } from './NightSky';
+import { QualityMoon } from './QualityMoon';
 
 const FEATURES = [
   { icon: Chart, title: 'Your nights side by side', subtitle: 'From bedtime to waking' },
@@ -14,15 +17,27 @@ const FEATURES = [
   { icon: Repeat, title: 'Quick from then on', subtitle: 'Each night starts from the last one' },
 ];
 
-export function FirstNightCards({ action }: { action: ButtonProps }) {
+const MOON_SIZES = [28, 34, 42, 50, 60];
+
+export function FirstNightCards() {
   return (
     <>
-      <StateCard
-        icon={MoonStar}
-        color="sleep"
+      <IllustratedCard
+        drawing={
+          <View className="flex-1 bg-sleep/15">
+            <Glow color="sleep" origin="top" />
+            <NightSky />
+          </View>
+        }
+        badge={
+          <View className="flex-row items-center gap-1.5">
+            {MOON_SIZES.map((size, index) => (
+              <QualityMoon key={index} quality={index + 1} size={size} />
+            ))}
+          </View>
+        }
         title="How did you sleep?"
         message="Log when you went to bed, when you woke up, and how it felt."
-        action={action}
       />
       <ListGroup>
         {FEATURES.map((feature) => (

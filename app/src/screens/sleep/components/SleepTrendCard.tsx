@@ -25,7 +25,7 @@ export function SleepTrendCard() {
     >
       {summary && (
         <>
-          <Figure value={formatHours(summary.meanMinutes)} unit="h a night on average" />
+          <Figure value={formatHours(summary.meanMinutes)} unit="h" caption="A night, on average" />
           <NightsChart dates={dates} days={days} summary={summary} height={130} />
         </>
       )}

@@ -12,6 +12,7 @@ import { getMoodColor } from '@/components/mood/mood-scores';
 import { MoodFace } from '@/components/mood/MoodFace';
 import { Text } from '@/components/Text';
 import { useColor } from '@/components/theme/colors';
+import { MAX_FONT_SCALE } from '@/components/theme/font-scale';
 import { Touchable } from '@/components/Touchable';
 import { MOOD_ENTRY_LIMITS } from '@/lib/mood/entry';
 import { appendPrompt, listJournalPrompts } from '@/lib/mood/journal-prompts';
@@ -53,7 +54,7 @@ export function JournalEditor({ form, onClose }: { form: CheckInForm; onClose: (
             placeholder="Write as much or as little as you like."
             placeholderTextColor={placeholderColor}
             textAlignVertical="top"
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             maxLength={MOOD_ENTRY_LIMITS.journalLength}
             value={journal}
             onChangeText={(text) => form.setField('journal', text)}

@@ -52,7 +52,9 @@ export function YearInPixels({ onSelectMonth }: { onSelectMonth: (month: string)
         {MOOD_SCORES.map((score) => (
           <View key={score} className="flex-row items-center gap-0.75">
             <MoodFace score={score} size={16} />
-            <Text className="text-muted text-xs">{getMoodLabel(score)}</Text>
+            <Text maxFontSizeMultiplier={1.3} className="text-muted text-xs">
+              {getMoodLabel(score)}
+            </Text>
           </View>
         ))}
       </View>

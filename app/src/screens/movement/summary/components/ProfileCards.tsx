@@ -7,7 +7,12 @@ import { computeAxisScale } from '@/lib/charts/axis-scale';
 import { formatTotalDistance, type PaceFormat } from '@/lib/movement/format';
 import { sampleAltitudes } from '@/lib/movement/route-profiles';
 import { formatInteger } from '@/lib/numbers/format';
-import { convertElevation, formatDistance, formatElevation } from '@/lib/run/format';
+import {
+  convertElevation,
+  formatDistance,
+  formatElevation,
+  getElevationUnitLabel,
+} from '@/lib/run/format';
 import type { Route } from '@/lib/run/route';
 import type { Split } from '@/lib/run/splits';
 import type { RunSummary } from '@/lib/run/summary';
@@ -77,7 +82,7 @@ export function ElevationCard({ route, summary }: { route: Route; summary: RunSu
         summary={`Elevation over the distance. ${subtitle}`}
         height={84}
         scale={computeAxisScale([...values, minimumTop])}
-        formatAxisValue={formatInteger}
+        formatAxisValue={(value) => `${formatInteger(value)} ${getElevationUnitLabel(units)}`}
         columns={listColumns(paceSeries, units, (index) =>
           formatElevation(altitudes[index] ?? 0, units),
         )}
