@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type MoodSearch, searchMoodEntries } from '@/lib/mood/search';
 import { getMonthRange } from '@/lib/time/calendar';
@@ -63,7 +63,8 @@ export function useMoodSearch(search: MoodSearch): { entries: MoodEntry[]; isCom
       const next = searchNextBatch(store, search, progress);
       progress = next;
       if (isComplete(next)) clearInterval(timer);
-      startTransition(() => setShownProgress((shown) => (shouldShow(next, shown) ? next : shown)));
+      // Not a transition: FlashList changes its layout while rendering, so it cannot be interrupted.
+      setShownProgress((shown) => (shouldShow(next, shown) ? next : shown));
     }, BATCH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [store, months, search]);

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { HistoryList, type HistoryListProps } from '@/components/HistoryList';
 import { getLocalDate } from '@/lib/time/local-time';
 
@@ -9,6 +11,9 @@ interface TimelineProps extends Omit<HistoryListProps<MoodEntry>, 'getDate' | 'r
   query?: string;
 }
 
+// Earlier entries arrive while the list is shown, and leave the visible rows as they are.
+const MemoizedEntryRow = memo(EntryRow);
+
 function getEntryDate(entry: MoodEntry): string {
   return getLocalDate(entry.at, entry.utc_offset_minutes);
 }
@@ -18,7 +23,7 @@ export function Timeline({ query, ...listProps }: TimelineProps) {
     <HistoryList
       {...listProps}
       getDate={getEntryDate}
-      renderRow={(entry) => <EntryRow entry={entry} query={query} />}
+      renderRow={(entry) => <MemoizedEntryRow entry={entry} query={query} />}
     />
   );
 }
