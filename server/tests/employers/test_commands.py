@@ -3,8 +3,7 @@ from uuid import uuid4
 import pytest
 
 from dayleaf.accounts.models import Account
-from tests.employers.test_membership import post_join
-from tests.fixtures.sign_in import JOIN_CODE, get_account, get_error
+from tests.fixtures.sign_in import JOIN_CODE, get_account, get_error, post_join
 
 
 def get_join_code(result):

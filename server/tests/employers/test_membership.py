@@ -1,9 +1,5 @@
 from dayleaf.employers.models import Employer
-from tests.fixtures.sign_in import JOIN_CODE, get_account, get_error
-
-
-async def post_join(caller, code):
-    return await caller.client.post("/profile/join", json={"code": code})
+from tests.fixtures.sign_in import JOIN_CODE, get_account, get_error, post_join
 
 
 async def test_a_code_in_lower_case_with_spaces_is_the_clean_code(member, employer):

@@ -7,7 +7,7 @@ from pydantic import SecretStr
 
 from dayleaf.mail.smtp import SmtpMailer
 from dayleaf.settings import SmtpSettings
-from tests.fixtures.sign_in import get_error, post_verify
+from tests.fixtures.sign_in import get_error, post_link, post_verify
 from tests.mail.certificate import create_server_context
 
 MAIL_UNAVAILABLE = (503, "mail_unavailable")
@@ -73,10 +73,6 @@ def certificate_path(smtp_options, smtp_settings, tmp_path):
     smtp_settings.smtp_username = "user"
     smtp_settings.smtp_password = SecretStr("pass")
     return path
-
-
-async def post_link(client):
-    return await client.post("/auth/link", json={"email": "name@example.com"})
 
 
 def read_token(smtp_handler):

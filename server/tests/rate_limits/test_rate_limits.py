@@ -2,13 +2,9 @@ import pytest
 
 from dayleaf.rate_limits.service import get_client_network
 from tests.fixtures.app import create_client
-from tests.fixtures.sign_in import get_error, post_verify
+from tests.fixtures.sign_in import get_error, post_link, post_verify
 
 RATE_LIMITED = (429, "rate_limited")
-
-
-async def post_link(client, email="name@example.com"):
-    return await client.post("/auth/link", json={"email": email})
 
 
 async def test_an_address_gets_ten_mails_an_hour(client, outbox):
