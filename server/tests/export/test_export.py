@@ -84,23 +84,22 @@ async def test_a_table_longer_than_a_batch_is_exported_once(database, member):
 
 
 async def measure_peak_bytes(app, member):
-    async with app.state.database.begin_request(member.user_id) as session:
-        chunks = await start_export(
-            session, app.state.database, app.state.master_cipher, member.user_id
-        )
-    tracemalloc.start()
-    async for _ in chunks:
-        pass
-    _, peak_bytes = tracemalloc.get_traced_memory()
-    tracemalloc.stop()
-    return peak_bytes
+    """Return the lowest peak of three exports, which omits one-time allocations such as caches."""
+    database, peaks = app.state.database, []
+    for _ in range(3):
+        async with database.begin_request(member.user_id) as session:
+            chunks = await start_export(session, database, app.state.master_cipher, member.user_id)
+        tracemalloc.start()
+        async for _chunk in chunks:
+            pass
+        peaks.append(tracemalloc.get_traced_memory()[1])
+        tracemalloc.stop()
+    return min(peaks)
 
 
 async def test_ten_times_the_journals_need_no_more_memory(app, member):
     journal = base64.b64encode(Random(1).randbytes(37_500)).decode()
     await push_changes(member, *(create_mood_change(journal=journal) for _ in range(15)))
-    # The first export compiles its statements.
-    await download_export(member)
     initial_peak_bytes = await measure_peak_bytes(app, member)
 
     await push_changes(member, *(create_mood_change(journal=journal) for _ in range(135)))
