@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'app.dayleaf';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const LIGHT_BACKGROUND = '#F3F5F2';
 const DARK_BACKGROUND = '#070908';
 const LIGHT_ACCENT = '#0A7550';
@@ -43,6 +44,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: {
@@ -54,6 +56,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     // Without it, Android has no push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
