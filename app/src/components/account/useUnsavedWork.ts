@@ -5,10 +5,12 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Route from 'lucide-react-native/icons/route';
 import TestTubes from 'lucide-react-native/icons/test-tubes';
 import { useEffect, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { formatCount } from '@/lib/numbers/format';
 import { readUnsavedWork, type UnsavedWork } from '@/services/session/unsaved-work';
+import { useChatService } from '@/stores/chat';
 import { useAccountServices } from '@/stores/services';
 import { useSyncStatus } from '@/stores/sync';
 
@@ -38,7 +40,10 @@ export function useUnsavedWork(): UnsavedWorkStatus {
   const services = useAccountServices();
   useEffect(() => void services.sync.syncNow(), [services]);
   const { phase, queuedCount, rejectedCount } = useSyncStatus();
-  const selectUnsavedWork = useShallow(readUnsavedWork);
+  const outgoingCount = useStore(useChatService().outbox.messages, ({ length }) => length);
+  const selectUnsavedWork = useShallow((account: typeof services) =>
+    readUnsavedWork(account, outgoingCount),
+  );
   const unsavedWork = useSyncExternalStore(services.values.subscribe, () =>
     selectUnsavedWork(services),
   );

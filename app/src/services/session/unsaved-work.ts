@@ -14,14 +14,20 @@ export interface UnsavedWork {
   hasBookingDraft: boolean;
 }
 
-/** Reads the store, so it also serves an account that is not signed in. Null if there is none. */
-export function readUnsavedWork({ records, values, sync }: AccountServices): UnsavedWork | null {
+/**
+ * Reads the store, so it also serves an account that is not signed in. Null if there is none.
+ * `outgoingCount` counts the messages in the live outbox, which a full store may have refused.
+ */
+export function readUnsavedWork(
+  { records, values, sync }: AccountServices,
+  outgoingCount = 0,
+): UnsavedWork | null {
   const { queuedCount, rejectedCount } = sync.status.getState();
   const unsavedWork = {
     unsyncedCount: queuedCount + rejectedCount,
     hasActiveRun: readRunStart(values) !== null,
     hasJournalDraft: findUnsavedDraftKey(records, values.get(CHECK_IN_DRAFTS)) !== undefined,
-    hasUnsentText: hasChatDraft(values) || hasStoredUnsentText(values),
+    hasUnsentText: outgoingCount > 0 || hasChatDraft(values) || hasStoredUnsentText(values),
     hasBookingDraft: hasChosenTests(values.get(BOOKING_DRAFT)),
   };
   return Object.values(unsavedWork).some(Boolean) ? unsavedWork : null;
