@@ -48,6 +48,7 @@ export function createMemoryStorage(): MemoryStorage {
       };
     },
     exists: (instanceId) => instances.has(instanceId),
+    compact: () => {},
     delete: (instanceId) => void instances.delete(instanceId),
   };
 }

@@ -20,6 +20,8 @@ export const storage: DeviceStorage = {
     };
   },
   exists: (instanceId) => localStorage.getItem(getMarkerKey(instanceId)) !== null,
+  // localStorage frees a value when it is removed.
+  compact: () => {},
   delete(instanceId) {
     listKeys(instanceId).forEach((key) => localStorage.removeItem(key));
     localStorage.removeItem(getMarkerKey(instanceId));

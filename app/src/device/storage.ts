@@ -13,6 +13,8 @@ export interface DeviceStorage {
    */
   open(instanceId: string, encryptionKey?: string): StorageInstance;
   exists(instanceId: string): boolean;
+  /** Frees the space of removed values in an open instance, if that speeds up its next opening. */
+  compact(instanceId: string): void;
   /** Deletes the instance's data. An instance that was opened earlier must not be used again. */
   delete(instanceId: string): void;
 }

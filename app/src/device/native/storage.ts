@@ -4,6 +4,11 @@ import type { DeviceStorage } from '../storage';
 // MMKV silently truncates a longer key.
 const AES_256_KEY_LENGTH = 32;
 
+// MMKV only appends, and decrypts removed values too when it opens. A smaller file costs little.
+const MIN_COMPACTION_BYTES = 512 * 1024;
+
+const compactedByteSizes = new Map<string, number>();
+
 const openInstances = new Map<string, MMKV>();
 
 // deleteMMKV frees the native instance, which the library's AppState listeners would still call.
@@ -35,6 +40,13 @@ export const storage: DeviceStorage = {
     return instance;
   },
   exists: (id) => !clearedIds.has(id) && existsMMKV(id),
+  compact(id) {
+    const instance = openInstances.get(id);
+    const maxByteSize = Math.max(MIN_COMPACTION_BYTES, 2 * (compactedByteSizes.get(id) ?? 0));
+    if (!instance || instance.byteSize <= maxByteSize) return;
+    instance.trim();
+    compactedByteSizes.set(id, instance.byteSize);
+  },
   delete(id) {
     const instance = openInstances.get(id);
     if (instance) {

@@ -25,6 +25,15 @@ export class BucketIndex {
     return this.readList(this.getBucketKey(bucket), () => this.scanBuckets().get(bucket) ?? []);
   }
 
+  listAllEntries(): string[] {
+    return this.listBuckets().flatMap((bucket) => this.listEntries(bucket));
+  }
+
+  hasEntry(entry: string): boolean {
+    return this.listEntries(this.options.getBucket(entry)).includes(entry);
+  }
+
+  /** Writes nothing for entries that are already listed. */
   addEntries(entries: readonly string[]): void {
     const groups = this.groupByBucket(entries);
     const buckets = this.listBuckets();
@@ -32,8 +41,7 @@ export class BucketIndex {
     if (newBuckets.length > 0) this.writeList(this.options.key, [...buckets, ...newBuckets].sort());
 
     for (const [bucket, addedEntries] of groups) {
-      const mergedEntries = new Set([...this.listEntries(bucket), ...addedEntries]);
-      this.writeList(this.getBucketKey(bucket), [...mergedEntries]);
+      this.writeBucket(bucket, [...new Set([...this.listEntries(bucket), ...addedEntries])]);
     }
   }
 
@@ -42,8 +50,23 @@ export class BucketIndex {
     for (const [bucket, removedEntries] of this.groupByBucket(entries)) {
       const removedSet = new Set(removedEntries);
       const keptEntries = this.listEntries(bucket).filter((entry) => !removedSet.has(entry));
-      this.writeList(this.getBucketKey(bucket), keptEntries);
+      this.writeBucket(bucket, keptEntries);
     }
+  }
+
+  /** Returns whether the bucket is empty. */
+  removeBucketIfEmpty(bucket: string): boolean {
+    if (this.listEntries(bucket).length > 0) return false;
+    this.writeList(this.getBucketKey(bucket), []);
+    const keptBuckets = this.listBuckets().filter((other) => other !== bucket);
+    this.writeList(this.options.key, keptBuckets);
+    return true;
+  }
+
+  /** `entries` is a subset or a superset of the bucket, so an equal length means no change. */
+  private writeBucket(bucket: string, entries: readonly string[]): void {
+    if (entries.length === this.listEntries(bucket).length) return;
+    this.writeList(this.getBucketKey(bucket), entries);
   }
 
   private getBucketKey(bucket: string): string {
@@ -76,7 +99,8 @@ export class BucketIndex {
   }
 
   private writeList(key: string, list: readonly string[]): void {
-    this.options.storage.set(key, JSON.stringify(list));
+    if (list.length > 0) this.options.storage.set(key, JSON.stringify(list));
+    else this.options.storage.remove(key);
     this.lists.set(key, list);
   }
 }

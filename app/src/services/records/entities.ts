@@ -20,6 +20,8 @@ export interface EntityDefinition<Data> {
   parent?: { entity: EntityName; field: keyof Data & string };
   /** A large, nullable field that is stored apart and read only by `getFullData`. */
   lazyField?: keyof Data & string;
+  /** For few rows that Today reads far back. Other dated rows are archived once synced. */
+  staysInMainFile?: true;
   /** Reduces a month's records, which lack the lazy field, to JSON that MonthSummaries stores. */
   summarizeMonth?(records: readonly { id: string; data: Data }[]): unknown;
 }
@@ -52,14 +54,14 @@ export const ENTITIES = {
   session: STARTED_ENTRY,
   meal_entry: TIMED_ENTRY,
   water_entry: TIMED_ENTRY,
-  water_goal: { getDate: (data) => data.effective_from },
+  water_goal: { getDate: (data) => data.effective_from, staysInMainFile: true },
   habit: {},
   habit_check: {
     getDate: (data) => data.date,
     parent: { entity: 'habit', field: 'habit_id' },
     summarizeMonth: summarizeCheckMonth,
   },
-  cycle_day: { getDate: (data) => data.date },
+  cycle_day: { getDate: (data) => data.date, staysInMainFile: true },
   pregnancy: {},
   medication: {},
   dose_log: {

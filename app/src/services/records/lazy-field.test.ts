@@ -1,6 +1,7 @@
 import { createMemoryStorage } from '../../../test/memory-storage';
+import { TEST_STORE_KEY } from '../../../test/stored-session';
+import { openAccountStorage } from '../session/account-storage';
 import { StorageWriteError } from '../storage/errors';
-import { createStorageHandle } from '../storage/storage-handle';
 import { collectBatch } from '../sync/push-batch';
 import { createRecordStore, createRowTables } from './record-store';
 
@@ -9,7 +10,7 @@ const CLOCK = { getDeviceTime: () => 1000, toServerTime: (time) => time, getEras
 const ROUTE = [{ lat: 51.5, lng: -0.12 }];
 
 function openStore(storage) {
-  const tables = createRowTables(createStorageHandle(storage.open('test')), DEFINITIONS);
+  const tables = createRowTables(openAccountStorage(storage, TEST_STORE_KEY), DEFINITIONS);
   return { tables, records: createRecordStore(tables, CLOCK) };
 }
 
@@ -17,7 +18,7 @@ function createStoreWithWalk() {
   const storage = createMemoryStorage();
   const store = openStore(storage);
   store.records.save('walk', 'a', { date: '2026-03-10', name: 'Park', route: ROUTE });
-  return { ...store, storage, entries: storage.instances.get('test').entries };
+  return { ...store, storage, entries: storage.instances.get('account').entries };
 }
 
 it('leaves the lazy field out of lists', () => {

@@ -54,7 +54,8 @@ export class RecordQueries {
     return getOrCompute(this.results, 'months', () =>
       this.table
         .listIndexedMonths()
-        .filter((month) => !UNDATED.startsWith(month) && this.hasRecordsInMonth(month)),
+        .filter((month) => !UNDATED.startsWith(month))
+        .filter((month) => this.table.hasArchivedMonth(month) || this.hasRecordsInMonth(month)),
     );
   }
 
@@ -66,7 +67,8 @@ export class RecordQueries {
 
   hasRecords(): boolean {
     return getOrCompute(this.results, 'exists', () =>
-      this.table.listIndexedMonths().some((month) => this.hasRecordsInMonth(month)),
+      // Newest first, because the latest quarter's file is the most likely to be open.
+      [...this.table.listIndexedMonths()].reverse().some((month) => this.hasRecordsInMonth(month)),
     );
   }
 

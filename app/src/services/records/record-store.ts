@@ -1,4 +1,3 @@
-import type { StorageInstance } from '@/device/storage';
 import { createEmitter } from '@/lib/events/emitter';
 import type { SyncClock } from '../sync/sync-clock';
 import {
@@ -12,6 +11,7 @@ import {
   type RecordInput,
 } from './entities';
 import { RecordQueries } from './record-queries';
+import type { RecordStorage } from './row-archive';
 import { RowTable, type RowWrite } from './row-table';
 import type { PendingVersion, RejectionCode, RowData } from './stored-row';
 
@@ -66,7 +66,7 @@ export interface RecordStore {
 }
 
 export function createRowTables(
-  storage: StorageInstance,
+  storage: RecordStorage,
   definitions: Record<string, object> = ENTITIES,
 ): RowTable[] {
   return Object.entries(definitions).map(

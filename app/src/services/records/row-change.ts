@@ -41,14 +41,14 @@ export function buildNextRow(
   return { next: { ...row, lazySlot }, lazyText: JSON.stringify(lazyValue) };
 }
 
+/** `added` includes unchanged entries, since the main file's index lacks those of archived rows. */
 export function diffIndexEntries(changes: readonly RowChange[], getEntry: IndexEntryGetter) {
   const added: string[] = [];
   const removed: string[] = [];
   for (const { id, previous, next } of changes) {
     const previousEntry = getEntry(id, previous);
     const nextEntry = getEntry(id, next);
-    if (previousEntry === nextEntry) continue;
-    if (previousEntry !== undefined) removed.push(previousEntry);
+    if (previousEntry !== undefined && previousEntry !== nextEntry) removed.push(previousEntry);
     if (nextEntry !== undefined) added.push(nextEntry);
   }
   return { added, removed };

@@ -1,11 +1,13 @@
 import { createMemoryStorage } from '../../../test/memory-storage';
+import { TEST_STORE_KEY } from '../../../test/stored-session';
 import { createRun } from '../../../test/workout';
+import { openAccountStorage } from '../session/account-storage';
 import { createRecordStore, createRowTables } from './record-store';
 
 const CLOCK = { getDeviceTime: () => 1, toServerTime: (time) => time, getErasedAt: () => 0 };
 
 function createFixture() {
-  const storage = createMemoryStorage().open('account');
+  const storage = openAccountStorage(createMemoryStorage(), TEST_STORE_KEY);
   const tables = createRowTables(storage);
   const records = createRecordStore(tables, CLOCK);
   records.save('workout', 'run-a', createRun());

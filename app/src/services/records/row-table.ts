@@ -1,11 +1,11 @@
-import type { StorageInstance } from '@/device/storage';
 import { createEmitter } from '@/lib/events/emitter';
 import { parseJson } from '@/lib/json/parse-json';
-import { getMonth } from '@/lib/time/calendar';
 import { ignoreWriteError } from '../storage/errors';
 import { BucketIndex } from './bucket-index';
+import { parseDateEntry } from './date-entry';
 import type { EntityDefinition } from './entities';
 import { MonthSummaries } from './month-summaries';
+import type { RecordStorage } from './row-archive';
 import {
   buildNextRow,
   diffIndexEntries,
@@ -14,13 +14,8 @@ import {
   type RowChange,
   type RowWrite,
 } from './row-change';
-import {
-  parseStoredRow,
-  UNDATED,
-  type PendingVersion,
-  type RowData,
-  type StoredRow,
-} from './stored-row';
+import { RowStorage } from './row-storage';
+import type { PendingVersion, RowData, StoredRow } from './stored-row';
 
 export type { RowWrite };
 
@@ -29,12 +24,11 @@ interface TableChange {
   months: ReadonlySet<string>;
 }
 
-const getDateEntry: IndexEntryGetter = (id, row) => (row?.data ? row.date + id : undefined);
 const getQueueEntry: IndexEntryGetter = (id, row) =>
   row && row.version.state !== 'synced' ? id : undefined;
 
 /**
- * The rows of one entity, one per storage key, with an index by date and a queue of pending rows.
+ * The rows of one entity, with a cache, an index by date and a queue of pending rows.
  *
  * Storage has no transactions. Index entries are added before a row's write and removed after it,
  * and readers check each entry against its row, so a crash leaves at most an ignored entry.
@@ -42,41 +36,31 @@ const getQueueEntry: IndexEntryGetter = (id, row) =>
 export class RowTable {
   readonly changes = createEmitter<TableChange>();
   readonly monthSummaries: MonthSummaries;
+  private readonly rowStorage: RowStorage;
   private readonly rows = new Map<string, StoredRow>();
-  private readonly corruptIds = new Set<string>();
-  private readonly dateIndex: BucketIndex;
   private readonly queueIndex: BucketIndex;
   private pendingVersions: Map<string, PendingVersion> | undefined;
 
   constructor(
-    private readonly storage: StorageInstance,
+    storage: RecordStorage,
     readonly entity: string,
     readonly definition: EntityDefinition<RowData>,
   ) {
     this.monthSummaries = new MonthSummaries(storage, `summary/${entity}`);
-    this.dateIndex = new BucketIndex({
-      storage,
-      key: `dates/${entity}`,
-      getBucket: getMonth,
-      scanEntries: () => this.scanEntries(getDateEntry),
-    });
+    this.rowStorage = new RowStorage(storage, entity, definition);
     this.queueIndex = new BucketIndex({
       storage,
       key: `queue/${entity}`,
       getBucket: (id) => id.slice(-1),
-      scanEntries: () => this.scanEntries(getQueueEntry),
+      scanEntries: () =>
+        this.rowStorage.listMainFileIds().flatMap((id) => getQueueEntry(id, this.getRow(id)) ?? []),
     });
   }
 
   /** Returns undefined for a missing or corrupt row. */
   getRow(id: string): StoredRow | undefined {
-    const cachedRow = this.rows.get(id);
-    if (cachedRow) return cachedRow;
-    const text = this.storage.getString(this.getRowKey(id));
-    if (text === undefined) return undefined;
-    const row = parseStoredRow(text);
+    const row = this.rows.get(id) ?? this.rowStorage.readRow(id);
     if (row) this.rows.set(id, row);
-    else this.corruptIds.add(id);
     return row;
   }
 
@@ -86,21 +70,25 @@ export class RowTable {
     const { lazyField } = this.definition;
     if (!row?.data || lazyField === undefined) return row?.data;
     if (row.lazySlot === null) return { ...row.data, [lazyField]: null };
-    const value = parseJson(this.storage.getString(this.getLazyKey(id, row.lazySlot)));
+    const value = parseJson(this.rowStorage.readLazyText(id, row));
     return value === undefined ? undefined : { ...row.data, [lazyField]: value };
   }
 
   /** Ascending. May include months that no longer hold a row. */
   listIndexedMonths(): readonly string[] {
-    return this.dateIndex.listBuckets();
+    return this.rowStorage.listMonths();
+  }
+
+  /** Whether the archive holds rows of `month`, which this does not read. */
+  hasArchivedMonth(month: string): boolean {
+    return this.rowStorage.hasArchivedMonth(month);
   }
 
   /** Yields the live rows of `month` within the inclusive range, reading no other row. */
   *iterateMonth(month: string, fromDate: string, toDate: string): Generator<[string, StoredRow]> {
-    for (const entry of this.dateIndex.listEntries(month)) {
-      const date = entry.slice(0, UNDATED.length);
+    for (const entry of this.rowStorage.listDateEntries(month)) {
+      const { id, date } = parseDateEntry(entry);
       if (date < fromDate || date > toDate) continue;
-      const id = entry.slice(UNDATED.length);
       const row = this.getRow(id);
       if (row?.data && row.date === date) yield [id, row];
     }
@@ -109,8 +97,7 @@ export class RowTable {
   getPendingVersions(): ReadonlyMap<string, PendingVersion> {
     if (!this.pendingVersions) {
       this.pendingVersions = new Map();
-      const ids = this.queueIndex.listBuckets().flatMap((key) => this.queueIndex.listEntries(key));
-      for (const id of ids) {
+      for (const id of this.queueIndex.listAllEntries()) {
         const version = this.getRow(id)?.version;
         if (version && version.state !== 'synced') this.pendingVersions.set(id, version);
       }
@@ -118,10 +105,9 @@ export class RowTable {
     return this.pendingVersions;
   }
 
-  /** Includes tombstones and corrupt rows. It lists every key of the storage, so it is slow. */
+  /** Includes tombstones and corrupt rows. It opens the whole archive, so it is slow. */
   listStoredIds(): string[] {
-    const prefix = this.getRowKey('');
-    return this.listKeys(prefix).map((key) => key.slice(prefix.length));
+    return this.rowStorage.listIds();
   }
 
   /** Each row is written atomically. If this throws, some rows may have been written. */
@@ -130,7 +116,7 @@ export class RowTable {
       const previous = this.getRow(id);
       return { id, previous, ...buildNextRow(this.definition, previous, write) };
     });
-    this.quarantineCorruptRows(writesById.keys());
+    this.rowStorage.quarantineRows(writesById.keys());
     this.applyChanges(rowChanges);
   }
 
@@ -153,88 +139,47 @@ export class RowTable {
     this.writeRows(writes);
   }
 
-  /** True once a read has met a row that does not parse. */
-  hasCorruptRows(): boolean {
-    return this.corruptIds.size > 0;
+  /** Moves one month's synced rows to the archive, which no read shows. False if none is left. */
+  archiveNextMonth(): boolean {
+    const pendingVersions = this.getPendingVersions();
+    return this.rowStorage.archiveNextMonth((id) => pendingVersions.has(id));
   }
 
-  /** Moves the bytes of corrupt rows to a key of their own, where no later write replaces them. */
-  quarantineCorruptRows(ids: Iterable<string> = this.corruptIds): void {
-    for (const id of ids) {
-      if (!this.corruptIds.has(id)) continue;
-      const rowKey = this.getRowKey(id);
-      this.storage.set(`corrupt/${rowKey}`, this.storage.getString(rowKey) ?? '');
-      this.storage.remove(rowKey);
-      this.corruptIds.delete(id);
-    }
+  /** True once a read has met a row that does not parse, or an archive file that lost writes. */
+  hasCorruptRows(): boolean {
+    return this.rowStorage.hasCorruptRows();
+  }
+
+  /** Call it after the pull position is reset, since it makes `hasCorruptRows` false. */
+  quarantineCorruptRows(): void {
+    this.rowStorage.quarantineAllRows();
   }
 
   removeQuarantinedRows(): void {
-    this.listKeys(`corrupt/${this.getRowKey('')}`).forEach((key) => this.storage.remove(key));
+    this.rowStorage.removeQuarantinedRows();
   }
 
   private applyChanges(rowChanges: readonly RowChange[]): void {
     if (rowChanges.length === 0) return;
-    const dateEntries = diffIndexEntries(rowChanges, getDateEntry);
     const queueEntries = diffIndexEntries(rowChanges, getQueueEntry);
     const months = new Set(rowChanges.flatMap(listChangedMonths));
 
     if (this.definition.summarizeMonth) {
       months.forEach((month) => this.monthSummaries.invalidate(month));
     }
-    this.dateIndex.addEntries(dateEntries.added);
     this.queueIndex.addEntries(queueEntries.added);
     try {
-      rowChanges.forEach((change) => this.commitChange(change));
-      ignoreWriteError(() => {
-        rowChanges.forEach((change) => this.removeUnusedLazyValues(change));
-        this.dateIndex.removeEntries(dateEntries.removed);
-        this.queueIndex.removeEntries(queueEntries.removed);
-      });
+      this.rowStorage.applyChanges(rowChanges, (change) => this.updateCaches(change));
+      ignoreWriteError(() => this.queueIndex.removeEntries(queueEntries.removed));
     } finally {
       this.changes.emit({ months });
     }
   }
 
-  private commitChange(change: RowChange): void {
-    const { id, next, lazyText } = change;
-    if (next) {
-      if (lazyText !== undefined && next.lazySlot !== null) {
-        this.storage.set(this.getLazyKey(id, next.lazySlot), lazyText);
-      }
-      this.storage.set(this.getRowKey(id), JSON.stringify(next));
-    } else {
-      // The row goes last, because a repeated removal finds the lazy values only through its id.
-      this.removeUnusedLazyValues(change);
-      this.storage.remove(this.getRowKey(id));
-      this.corruptIds.delete(id);
-    }
+  private updateCaches({ id, next }: RowChange): void {
     // The next read parses the stored text, so the cache never shares an object with the caller.
     this.rows.delete(id);
     if (!next || next.version.state === 'synced') this.pendingVersions?.delete(id);
     else this.pendingVersions?.set(id, next.version);
-  }
-
-  private removeUnusedLazyValues({ id, next }: RowChange): void {
-    if (this.definition.lazyField === undefined) return;
-    for (const slot of [0, 1]) {
-      if (slot !== next?.lazySlot) this.storage.remove(this.getLazyKey(id, slot));
-    }
-  }
-
-  private listKeys(prefix: string): string[] {
-    return this.storage.getAllKeys().filter((key) => key.startsWith(prefix));
-  }
-
-  private scanEntries(getEntry: IndexEntryGetter): string[] {
-    return this.listStoredIds().flatMap((id) => getEntry(id, this.getRow(id)) ?? []);
-  }
-
-  private getRowKey(id: string): string {
-    return `row/${this.entity}/${id}`;
-  }
-
-  private getLazyKey(id: string, slot: number): string {
-    return `lazy/${this.entity}/${id}/${slot}`;
   }
 }

@@ -1,9 +1,10 @@
 import type { ApiClient } from '../api/client';
+import { createArchiver, type Archiver } from '../records/archiver';
 import { createRecordStore, createRowTables, type RecordStore } from '../records/record-store';
-import type { StorageHandle } from '../storage/storage-handle';
 import { createValueStore, type ValueStore } from '../storage/value-store';
 import { createSyncClock } from '../sync/sync-clock';
 import { createSyncService, type SyncDevice, type SyncService } from '../sync/sync.service';
+import type { AccountStorage } from './account-storage';
 
 /** Everything that belongs to the signed-in account. It is replaced at sign-in and sign-out. */
 export interface AccountServices {
@@ -11,11 +12,12 @@ export interface AccountServices {
   records: RecordStore;
   values: ValueStore<'account'>;
   sync: SyncService;
+  archiver: Archiver;
   close(): void;
 }
 
 interface AccountServicesOptions {
-  storage: StorageHandle;
+  storage: AccountStorage;
   api: ApiClient;
   device: SyncDevice;
   deviceId: string;
@@ -29,14 +31,21 @@ export function createAccountServices(options: AccountServicesOptions): AccountS
   const tables = createRowTables(storage);
   const records = createRecordStore(tables, clock);
   const sync = createSyncService({ api, tables, values, clock, deviceId }, device);
+  const archiver = createArchiver({
+    tables,
+    compactMainFile: storage.compact,
+    reportError: (error) => device.crashReporter.reportError(error),
+  });
 
   return {
     deviceId,
     records,
     values,
     sync,
+    archiver,
     close() {
       sync.stop();
+      archiver.stop();
       storage.close();
     },
   };

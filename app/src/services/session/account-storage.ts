@@ -1,28 +1,67 @@
 import type { DeviceServices } from '@/device/services';
 import type { DeviceStorage } from '@/device/storage';
+import type { RecordStorage } from '../records/row-archive';
+import { ArchiveFiles } from '../storage/archive-files';
 import { createStorageHandle, type StorageHandle } from '../storage/storage-handle';
 import { createValueStore, type ValueStore } from '../storage/value-store';
 import { loadCredentials } from './credentials';
 
 // One account's data is on the device at a time, and each account gets a new key.
-const INSTANCE_ID = 'account';
+const MAIN_INSTANCE_ID = 'account';
 const VERSION_KEY = 'version';
 
-/** Raise it, and convert the older layout in openAccountStorage, when the stored format changes. */
-const STORAGE_VERSION = 1;
+/**
+ * Raise it, and convert the older layout in openAccountStorage, when the stored format changes.
+ * Version 1 is version 2 with nothing archived yet.
+ */
+const STORAGE_VERSION = 2;
 
-export const hasAccountStorage = (storage: DeviceStorage) => storage.exists(INSTANCE_ID);
-export const deleteAccountStorage = (storage: DeviceStorage) => storage.delete(INSTANCE_ID);
+export interface AccountStorage extends StorageHandle, RecordStorage {
+  compact(): void;
+}
+
+const getArchiveInstanceId = (index: number) => `account-archive-${index}`;
+
+export const hasAccountStorage = (storage: DeviceStorage) => storage.exists(MAIN_INSTANCE_ID);
+
+/** Needs no key. The archive goes last to first, so that a repeated call finds what is left. */
+export function deleteAccountStorage(storage: DeviceStorage): void {
+  storage.delete(MAIN_INSTANCE_ID);
+  let fileCount = 0;
+  while (storage.exists(getArchiveInstanceId(fileCount))) fileCount += 1;
+  for (let index = fileCount - 1; index >= 0; index -= 1) {
+    storage.delete(getArchiveInstanceId(index));
+  }
+}
 
 /** Throws, and changes nothing, when a newer build wrote the storage. */
-export function openAccountStorage(storage: DeviceStorage, storeKey: string): StorageHandle {
-  const handle = createStorageHandle(storage.open(INSTANCE_ID, storeKey));
-  const version = handle.getString(VERSION_KEY);
-  if (version === undefined) handle.set(VERSION_KEY, String(STORAGE_VERSION));
-  else if (Number(version) > STORAGE_VERSION) {
+export function openAccountStorage(storage: DeviceStorage, storeKey: string): AccountStorage {
+  const mainFile = createStorageHandle(storage.open(MAIN_INSTANCE_ID, storeKey));
+  const version = Number(mainFile.getString(VERSION_KEY) ?? 0);
+  if (version > STORAGE_VERSION) {
     throw new Error(`Storage version ${version} is newer than supported (${STORAGE_VERSION})`);
   }
-  return handle;
+  if (version !== STORAGE_VERSION) mainFile.set(VERSION_KEY, String(STORAGE_VERSION));
+
+  const archiveFiles = new ArchiveFiles(mainFile, {
+    open: (index) => storage.open(getArchiveInstanceId(index), storeKey),
+    delete: (index) => storage.delete(getArchiveInstanceId(index)),
+  });
+  return {
+    ...mainFile,
+    archiveFiles,
+    compact: () => storage.compact(MAIN_INSTANCE_ID),
+    close() {
+      archiveFiles.close();
+      mainFile.close();
+    },
+  };
+}
+
+/** Reads find nothing and writes throw. */
+export function createClosedAccountStorage(): AccountStorage {
+  const mainFile = createStorageHandle(null);
+  return { ...mainFile, archiveFiles: new ArchiveFiles(mainFile, null), compact: () => {} };
 }
 
 /**

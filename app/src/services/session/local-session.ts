@@ -4,11 +4,16 @@ import type { DeviceServices } from '@/device/services';
 import type { ApiClient } from '../api/client';
 import type { Account } from '../api/types';
 import { ignoreWriteError } from '../storage/errors';
-import { createStorageHandle, type StorageHandle } from '../storage/storage-handle';
 import { createValueStore, defineAccountValue } from '../storage/value-store';
 import type { SyncDevice } from '../sync/sync.service';
 import { createAccountServices, type AccountServices } from './account-services';
-import { deleteAccountStorage, hasAccountStorage, openAccountStorage } from './account-storage';
+import {
+  createClosedAccountStorage,
+  deleteAccountStorage,
+  hasAccountStorage,
+  openAccountStorage,
+  type AccountStorage,
+} from './account-storage';
 import {
   createStoreKey,
   loadCredentials,
@@ -209,18 +214,22 @@ export class LocalSession {
     this.credentials = credentials;
   }
 
-  private publish(session: Session, handle: StorageHandle | null = null): void {
+  private publish(session: Session, handle: AccountStorage | null = null): void {
     this.state.getState().accountServices.close();
     this.state.setState({ session, accountServices: this.createServices(handle) });
   }
 
-  private createServices(handle: StorageHandle | null): AccountServices {
+  private createServices(handle: AccountStorage | null): AccountServices {
     const { device, syncApi: api, getDeviceTime } = this.options;
     const { deviceId } = this;
-    const storage = handle ?? createStorageHandle(null);
+    const storage = handle ?? createClosedAccountStorage();
     const services = createAccountServices({ storage, api, device, deviceId, getDeviceTime });
-    if (handle) services.sync.start();
-    else services.sync.stop();
+    if (handle) {
+      services.sync.start();
+      services.archiver.start();
+    } else {
+      services.sync.stop();
+    }
     return services;
   }
 }
