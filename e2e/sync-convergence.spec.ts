@@ -11,7 +11,7 @@ const ROW_COUNT = 3;
 const deviceIndex = fc.nat(DEVICE_COUNT - 1);
 const editArbitrary = fc.record({
   rowIndex: fc.nat(ROW_COUNT - 1),
-  at: fc.constantFrom('2026-02-10T09:00:00.000Z', '2026-03-10T09:00:00.000Z', null),
+  at: fc.constantFrom('2026-02-10T09:00:00.000Z', '2026-04-10T09:00:00.000Z', null),
 });
 // The server accepts a stamp 4 minutes ahead, and refuses one a day ahead.
 const skewArbitrary = fc.constantFrom(
@@ -33,6 +33,7 @@ const stepArbitrary = fc.oneof(
     }),
   },
   fc.record({ type: fc.constant('crash'), writeCount: fc.nat(8) }),
+  { weight: 3, arbitrary: fc.record({ type: fc.constant('archive'), writeCount: fc.nat(60) }) },
   fc.record({ type: fc.constant('restart') }),
   fc.record({ type: fc.constant('skew'), skewMs: skewArbitrary }),
 );
@@ -95,6 +96,8 @@ async function runStep(step: Step, device: SimulatedDevice, rows: RowHistory[]):
       return device.sync({ ...step, duringRequest: () => applyEdit(step.editInFlight) });
     case 'crash':
       return device.crashDuringSync(step.writeCount);
+    case 'archive':
+      return device.crashDuringArchiving(step.writeCount);
     case 'restart':
       return device.restart();
     case 'erase':

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, getData } from '@/services/api/client';
 import type { ErasableModuleId, PushedChange, Schemas, SyncResponse } from '@/services/api/types';
 import type { AccountServices } from '@/services/session/account-services';
+import { ignoreWriteError } from '@/services/storage/errors';
+import { archiveAllRows } from '../../app/test/archive-fixture';
 import { createMemoryDevice } from '../../app/test/memory-device';
 import { openAccountServices } from '../../app/test/stored-session';
 import { requestSignInMail } from './api';
@@ -54,6 +56,14 @@ export class SimulatedDevice {
   async crashDuringSync(writeCount: number): Promise<void> {
     this.device.storage.failWritesAfter(writeCount);
     await this.sync();
+    this.device.storage.failWritesAfter(Infinity);
+    this.restart();
+  }
+
+  /** Archives the synced rows, and stops the process after `writeCount` storage writes. */
+  crashDuringArchiving(writeCount: number): void {
+    this.device.storage.failWritesAfter(writeCount);
+    ignoreWriteError(() => archiveAllRows(this.services.archiver));
     this.device.storage.failWritesAfter(Infinity);
     this.restart();
   }

@@ -1,5 +1,5 @@
 jest.mock('react-native-mmkv', () => ({
-  createMMKV: jest.fn(() => ({ clearAll: jest.fn(), encrypt: jest.fn() })),
+  createMMKV: jest.fn(() => ({ clearAll: jest.fn(), encrypt: jest.fn(), trim: jest.fn() })),
   deleteMMKV: jest.fn(),
   existsMMKV: jest.fn(() => true),
 }));
@@ -29,6 +29,18 @@ it('opens with AES-256 and recovery from corruption', () => {
 
 it('refuses a key that MMKV would truncate', () => {
   expect(() => storage.open('account', 'a'.repeat(64))).toThrow('must have 32 characters');
+});
+
+it.each([
+  [100_000, 0],
+  [2_000_000, 1],
+])('trims an instance of %i bytes %i times while its size stays the same', (byteSize, count) => {
+  const instance = Object.assign(storage.open('account', KEY), { byteSize });
+
+  storage.compact('account');
+  storage.compact('account');
+
+  expect(instance.trim).toHaveBeenCalledTimes(count);
 });
 
 it('deletes the files of an instance that is not open', () => {

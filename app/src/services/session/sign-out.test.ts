@@ -1,3 +1,4 @@
+import { archiveAllRows, findInstanceIds } from '../../../test/archive-fixture';
 import { createMoodEntry } from '../../../test/mood-entry';
 import {
   ACCOUNT,
@@ -42,6 +43,17 @@ describe('signing out', () => {
 
     expect(fixture.device.storage.exists('account')).toBe(false);
     expect([...fixture.device.secureStore.entries.keys()]).toEqual(['device-id']);
+  });
+
+  it('deletes the archived rows', async () => {
+    await fixture.storeUnsyncedJournal();
+    const app = await fixture.launchApp();
+    archiveAllRows(app.getServices().archiver);
+    expect(findInstanceIds(fixture.device.storage, 'MARKER')).not.toContain('account');
+
+    await app.signOut();
+
+    expect([...fixture.device.storage.instances.keys()]).toEqual([]);
   });
 
   it('revokes the session on reconnection after an offline sign-out', async () => {
