@@ -15,6 +15,11 @@ jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
 jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 jest.mock('expo-video/build/NativeVideoModule', () => ({ VideoPlayer: class {} }));
 jest.mock('react-native-blob-util', () => ({}));
+// Under Jest the library reports that every instance exists.
+jest.mock('react-native-mmkv', () => ({
+  ...jest.requireActual('react-native-mmkv'),
+  existsMMKV: () => false,
+}));
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const { get } = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
