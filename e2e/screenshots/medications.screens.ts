@@ -36,7 +36,11 @@ test('first medication', async ({ page }) => {
 test('a day with every dose status and a long name', async ({ page }) => {
   const records = [
     { name: 'Hydrochlorothiazide', dose: '12.5 mg with breakfast', times: ['06:00', '08:30'] },
-    { name: 'Levothyroxine', dose: '50 mcg', times: ['06:30', '07:30', '18:00', '22:30'] },
+    {
+      name: 'Phenoxymethylpenicillin',
+      dose: '250 mg',
+      times: ['06:30', '07:30', '18:00', '22:30'],
+    },
   ].map((fields) => ({ entity: 'medication' as const, data: { ...IRON.data, ...fields } }));
   await openTodayAtNine(page, [IRON, ...records]);
   await page.getByRole('button', { name: 'Mark Iron as taken' }).click();

@@ -14,7 +14,8 @@ import { useRouteParameters } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 
 import { DoseWeek } from './components/DoseWeek';
-import { formatDoseTitle, STATUS_APPEARANCE } from './dose-appearance';
+import { MedicationLabel } from './components/MedicationLabel';
+import { STATUS_APPEARANCE } from './dose-appearance';
 import { useDoses, useLogDose } from './hooks/useDoses';
 
 export function DoseSheet() {
@@ -30,7 +31,7 @@ export function DoseSheet() {
   const { label, icon, color } = STATUS_APPEARANCE[dose.status];
   return (
     <SheetLayout
-      title={formatDoseTitle(dose)}
+      title={`${formatTime(dose.time)} dose`}
       footer={
         <>
           {dose.status !== 'taken' && (
@@ -60,14 +61,15 @@ export function DoseSheet() {
         </>
       }
     >
+      <View accessible className="-mt-3">
+        <MedicationLabel name={dose.name} detail={dose.dose} />
+      </View>
       <View className="gap-4 rounded-3xl bg-inset p-4">
         <View accessible className="flex-row items-center gap-3">
           <IconBadge icon={icon} color={color} size={52} isSolid />
           <View className="flex-1">
             <Text variant="figure">{label}</Text>
-            <Text className="text-muted">
-              Dose at {formatTime(dose.time)} · {formatRelativeDate(date, today)}
-            </Text>
+            <Text className="text-muted">{formatRelativeDate(date, today)}</Text>
           </View>
         </View>
         <DoseWeek dose={dose} />

@@ -20,7 +20,3 @@ export const STATUS_APPEARANCE: Record<DoseStatus, StatusAppearance> = {
   skipped: { label: 'Skipped', icon: SkipForward, color: 'muted' },
   missed: { label: 'Missed', icon: ClockAlert, color: 'mood' },
 };
-
-export function formatDoseTitle({ name, dose }: { name: string; dose: string }): string {
-  return dose ? `${name}, ${dose}` : name;
-}

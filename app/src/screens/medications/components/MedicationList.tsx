@@ -1,15 +1,20 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pill from 'lucide-react-native/icons/pill';
+import { View } from 'react-native';
 
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
+import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
+import { ROW_CLASS_NAME } from '@/components/ListRow';
+import { Touchable } from '@/components/Touchable';
 import { getUpcomingStart, type Medication } from '@/lib/medications/schedule';
 import { formatDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import type { LocalRecord } from '@/services/records/entities';
 import { useToday } from '@/stores/clock';
 
-import { formatDoseTitle } from '../dose-appearance';
+import { MedicationBadge } from './MedicationBadge';
+import { MedicationLabel } from './MedicationLabel';
 
 export function MedicationList({
   medications,
@@ -41,14 +46,20 @@ export function MedicationList({
   return (
     <ListGroup>
       {sortedMedications.map(({ id, data }) => (
-        <ListRow
+        <Touchable
           key={id}
-          icon={Pill}
-          color={hasEnded(data) ? 'muted' : 'medications'}
-          title={formatDoseTitle(data)}
-          subtitle={describeSchedule(data)}
+          className={ROW_CLASS_NAME}
           onPress={() => navigation.navigate('Medication', { medicationId: id })}
-        />
+        >
+          <MedicationBadge icon={Pill} color={hasEnded(data) ? 'muted' : 'medications'} />
+          <View className="flex-1">
+            <MedicationLabel
+              name={data.name}
+              detail={[data.dose, describeSchedule(data)].filter(Boolean).join('\n')}
+            />
+          </View>
+          <Icon icon={ChevronRight} color="muted" size={18} />
+        </Touchable>
       ))}
     </ListGroup>
   );
