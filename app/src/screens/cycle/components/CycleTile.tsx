@@ -24,7 +24,7 @@ export function CycleTile() {
         age
           ? {
               value: String(age.weeks),
-              unit: 'weeks',
+              unit: age.weeks === 1 ? 'week' : 'weeks',
               caption: `and ${formatCount(age.days, 'day')}`,
             }
           : cycleFigure

@@ -9,6 +9,8 @@ import { formatCount } from '@/lib/numbers/format';
 import { formatDate } from '@/lib/time/format';
 import { useToday } from '@/stores/clock';
 
+import { TrimesterBar } from './TrimesterBar';
+
 export function PregnancyCard({ dueDate }: { dueDate: string }) {
   const { weeks, days, daysToGo } = getGestationalAge(dueDate, useToday());
   return (
@@ -16,10 +18,12 @@ export function PregnancyCard({ dueDate }: { dueDate: string }) {
       <ProgressRing
         progress={1 - daysToGo / PREGNANCY_DAY_COUNT}
         color="cycle"
-        size={220}
-        strokeWidth={14}
+        size={224}
+        strokeWidth={18}
       >
-        <Text variant="title">{formatCount(weeks, 'week')}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.15}>
+          {formatCount(weeks, 'week')}
+        </Text>
         <Text maxFontSizeMultiplier={1.4} className="text-muted">
           and {formatCount(days, 'day')}
         </Text>
@@ -32,6 +36,7 @@ export function PregnancyCard({ dueDate }: { dueDate: string }) {
           caption={daysToGo >= 0 ? 'To go' : 'Since the due date'}
         />
       </View>
+      <TrimesterBar weekCount={weeks} />
       <Text variant="caption" className="text-center">
         Cycle estimates are paused.
       </Text>
