@@ -14,6 +14,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
 
 import { CompletionOverview } from './components/CompletionOverview';
+import { DayProgressCard } from './components/DayProgressCard';
 import { FirstHabitCards } from './components/FirstHabitCards';
 import { HabitRow } from './components/HabitRow';
 import { useHabits } from './hooks/useHabits';
@@ -46,6 +47,10 @@ export function HabitsScreen() {
             description: describeCompletion(completion),
           };
         }}
+      />
+      <DayProgressCard
+        completion={getDayCompletion(habits, date, today)}
+        isToday={date === today}
       />
       {listedHabits.length > 0 && (
         <ListGroup>
