@@ -13,6 +13,7 @@ import { SheetLayout } from '@/layouts/Sheet.layout';
 import { getQuietHours, type QuietHours } from '@/lib/reminders/quiet-hours';
 import { useProfile } from '@/stores/profile';
 
+import { QuietHoursDial } from './components/QuietHoursDial';
 import { useSilencedReminders } from './useSilencedReminders';
 
 const SUGGESTED_QUIET_HOURS = { start: '22:00', end: '07:00' };
@@ -59,6 +60,7 @@ export function QuietHoursSheet() {
       <Text className="text-muted">
         No reminder comes between these times, except for a sample collection.
       </Text>
+      <QuietHoursDial quietHours={quietHours} silencedTimes={silenced.map(({ time }) => time)} />
       <View className="gap-2">
         <ClockTimeField
           label="From"
