@@ -71,3 +71,21 @@ textarea[aria-label='Message'] {
 .pointer-events-box-none > * > * {
   pointer-events: auto;
 }
+
+/*
+ * In a browser, ScopedTheme applies only the first definition of a theme, which is HeroUI's. These
+ * repeat the tokens of global.css that ThemePicker draws with.
+ */
+div.light {
+  --background: #f3f5f2;
+  --surface: #ffffff;
+  --foreground: #131715;
+  --accent: #0a7550;
+}
+
+div.dark {
+  --background: #070908;
+  --surface: #161a18;
+  --foreground: #f6f9f7;
+  --accent: #43d69b;
+}

@@ -81,7 +81,7 @@ export function YouScreen() {
           icon={Settings}
           color="sleep"
           title="Settings"
-          subtitle="Theme, units and more"
+          subtitle={role === 'member' ? 'Theme, units and more' : 'Theme, account and data'}
           onPress={() => navigation.navigate('Settings')}
         />
         <ListRow

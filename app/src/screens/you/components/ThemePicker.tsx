@@ -67,7 +67,7 @@ function ThemePreview({ theme }: { theme: 'light' | 'dark' }) {
           <View className="h-1.5 w-1/2 rounded-full bg-score-2" />
           <View className="h-1.5 w-3/4 rounded-full bg-score-3" />
         </View>
-        <View className="h-2.5 rounded-full bg-score-5" />
+        <View className="h-2.5 rounded-full bg-accent" />
       </View>
     </ScopedTheme>
   );
