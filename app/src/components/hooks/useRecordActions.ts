@@ -4,6 +4,7 @@ import { useDevice } from '@/stores/device';
 import { useRecordStore } from '@/stores/records';
 
 import { useToasts } from '../feedback/useToasts';
+import { useTryWrite } from './useTryWrite';
 
 /** Each action returns false after showing the error of a failed write; keep the form open then. */
 interface RecordActions {
@@ -28,18 +29,8 @@ interface RecordActions {
 export function useRecordActions(): RecordActions {
   const store = useRecordStore();
   const { haptics } = useDevice();
-  const { showMessage, showError } = useToasts();
-
-  function tryWrite(write: () => void): boolean {
-    try {
-      write();
-      return true;
-    } catch (error) {
-      haptics.play('error');
-      showError(error);
-      return false;
-    }
-  }
+  const { showMessage } = useToasts();
+  const tryWrite = useTryWrite();
 
   function offerUndo(message: string, undo: () => void): void {
     showMessage(message, { label: 'Undo', onPress: () => tryWrite(undo) });

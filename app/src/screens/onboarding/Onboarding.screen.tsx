@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CheckboxRow } from '@/components/forms/CheckboxRow';
 import { FieldError } from '@/components/forms/FieldError';
+import { Headline } from '@/components/Headline';
 import { useHardwareBack } from '@/components/hooks/useHardwareBack';
 import { useRecordActions } from '@/components/hooks/useRecordActions';
 import { MedicalNotice } from '@/components/profile/MedicalNotice';
@@ -93,12 +94,7 @@ export function OnboardingScreen() {
         </>
       }
     >
-      <View className="gap-1 px-1 py-2">
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text className="text-muted">{subtitle}</Text>
-      </View>
+      <Headline title={title} subtitle={subtitle} />
       {stepIndex === 0 && (
         <Card className="gap-4">
           <ProfileFields form={form} />

@@ -1,10 +1,13 @@
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { ActivityIndicator, View } from 'react-native';
 
 import { StatusPage } from '@/components/account/StatusPage';
+import { AppMark } from '@/components/brand/AppMark';
 import { Button } from '@/components/Button';
-import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { StateCard } from '@/components/feedback/StateCard';
+import { Glow } from '@/components/Glow';
+import { Text } from '@/components/Text';
+import { useColor } from '@/components/theme/colors';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useSyncService, useSyncStatus } from '@/stores/sync';
 
@@ -24,14 +27,7 @@ export function RestoringScreen() {
           action={{ label: 'Try again', onPress: () => void syncService.syncNow() }}
         />
       ) : (
-        <>
-          <StateCard
-            icon={CloudDownload}
-            title="Welcome back"
-            message="Bringing your records to this phone."
-          />
-          <ListSkeleton />
-        </>
+        <RestoreProgress />
       )}
       <Button
         isCompact
@@ -40,5 +36,24 @@ export function RestoringScreen() {
         onPress={() => navigation.navigate('SignOut', {})}
       />
     </StatusPage>
+  );
+}
+
+function RestoreProgress() {
+  const spinnerColor = useColor('accent');
+  return (
+    <View className="flex-1 items-center justify-center gap-1.5">
+      <View className="size-56 items-center justify-center">
+        <Glow color="accent" origin="center" />
+        <AppMark size={88} />
+      </View>
+      <Text variant="figure" role="heading" className="-mt-10 text-center">
+        Welcome back
+      </Text>
+      <Text className="text-center text-muted">Bringing your records to this phone.</Text>
+      <View className="mt-5">
+        <ActivityIndicator aria-label="Loading" color={spinnerColor} />
+      </View>
+    </View>
   );
 }

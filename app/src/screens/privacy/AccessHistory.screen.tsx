@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { cn } from 'heroui-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,6 +13,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { StateCard } from '@/components/feedback/StateCard';
 import { useTimestampFormat } from '@/components/hooks/useTimestampFormat';
 import { IntroCard } from '@/components/IntroCard';
+import { ListGroupItem } from '@/components/ListGroupItem';
 import { ListRow } from '@/components/ListRow';
 import { StackLayout } from '@/layouts/Stack.layout';
 
@@ -58,7 +58,9 @@ export function AccessHistoryScreen() {
         showsVerticalScrollIndicator={false}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <AccessRow record={item} isFirst={index === 0} isLast={index === records.length - 1} />
+          <ListGroupItem isFirst={index === 0} isLast={index === records.length - 1}>
+            <AccessRow record={item} />
+          </ListGroupItem>
         )}
         onEndReached={() => query.hasNextPage && loadNextPage()}
         ListHeaderComponent={
@@ -89,29 +91,13 @@ export function AccessHistoryScreen() {
   );
 }
 
-interface AccessRowProps {
-  record: AccessRecord;
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-function AccessRow({ record, isFirst, isLast }: AccessRowProps) {
+function AccessRow({ record }: { record: AccessRecord }) {
   const formatTimestamp = useTimestampFormat();
   return (
-    <View
-      className={cn(
-        'mx-4 bg-surface px-4',
-        isFirst && 'rounded-t-3xl pt-1',
-        // The overlap hides the gap that a fractional row height leaves.
-        isLast ? 'rounded-b-3xl pb-1' : '-mb-px pb-px',
-      )}
-    >
-      {!isFirst && <View className="h-px bg-separator" />}
-      <ListRow
-        {...STYLE_BY_RESOURCE[record.resource]}
-        title={describeAccess(record)}
-        subtitle={`${record.staff_name} · ${formatTimestamp(record.accessed_at)}`}
-      />
-    </View>
+    <ListRow
+      {...STYLE_BY_RESOURCE[record.resource]}
+      title={describeAccess(record)}
+      subtitle={`${record.staff_name} · ${formatTimestamp(record.accessed_at)}`}
+    />
   );
 }

@@ -8,15 +8,13 @@ const ACTORS: Record<AccessRecord['staff_role'], string> = {
   member: 'Staff',
 };
 
-const ACTIONS: Record<AccessRecord['action'], string> = { opened: 'opened', changed: 'changed' };
-
 const RESOURCES: Record<AccessRecord['resource'], string> = {
   booking: 'a booking',
   report: 'a report',
-  consultation: 'a consultation',
+  consultation: 'a conversation',
 };
 
 /** Returns a sentence such as "The lab opened a booking". */
 export function describeAccess({ staff_role: role, action, resource }: AccessRecord): string {
-  return `${ACTORS[role]} ${ACTIONS[action]} ${RESOURCES[resource]}`;
+  return `${ACTORS[role]} ${action} ${RESOURCES[resource]}`;
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useHideToastOnMount } from '@/components/feedback/useToasts';
 import { hasErrorCode } from '@/services/api/errors';
 import type { SignInProof } from '@/services/session/session.service';
 
@@ -28,6 +29,8 @@ export function SignInScreen({ link, reason, previousEmail }: SignInScreenProps)
   const [values, setValues] = useState({ email: previousEmail ?? '', employerCode: '' });
   const [step, setStep] = useState<Step>({ name: 'address' });
   const { approval, setApproval, discardApproval } = usePendingApproval();
+  // A toast of the ended session would cover the main button.
+  useHideToastOnMount();
 
   function restartSignIn() {
     link.dismiss();

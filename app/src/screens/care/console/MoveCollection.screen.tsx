@@ -1,13 +1,9 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 
-import { Card } from '@/components/Card';
-import { CardHeader } from '@/components/CardHeader';
 import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { useToasts } from '@/components/feedback/useToasts';
 import { SlotPicker } from '@/components/labs/SlotPicker';
 import { useSlotFormat } from '@/components/labs/useSlotTimeFormat';
-import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import type { BookedSlot } from '@/lib/labs/types';
 import { useRouteParameters } from '@/navigation/hooks';
@@ -16,6 +12,7 @@ import { hasErrorCode } from '@/services/api/errors';
 import { useSlotCalendar } from '@/stores/lab';
 import { useApi } from '@/stores/session';
 
+import { BookingSummaryCard } from '../labs/components/BookingSummaryCard';
 import { SlotFooter } from '../labs/components/SlotFooter';
 import { useConsoleBookingMutation } from './hooks/useConsoleMutations';
 
@@ -63,17 +60,11 @@ export function MoveCollectionScreen() {
         />
       }
     >
-      <Card>
-        <CardHeader
-          icon={CalendarClock}
-          color="calm"
-          title={booking.contact.name}
-          subtitle={`Now ${formatSlot(booking)}`}
-        />
-        <Text className="text-muted">
-          The member is told of the new time. It uses none of their own reschedules.
-        </Text>
-      </Card>
+      <BookingSummaryCard
+        title={booking.contact.name}
+        slot={booking}
+        note="The member is told of the new time. It uses none of their own reschedules."
+      />
       <SlotPicker
         value={selectedSlot}
         currentSlot={booking}

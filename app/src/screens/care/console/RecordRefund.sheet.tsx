@@ -8,7 +8,6 @@ import { useCloseForm } from '@/components/feedback/DiscardGuard';
 import { RequestError } from '@/components/feedback/RequestError';
 import { useToasts } from '@/components/feedback/useToasts';
 import { Figure } from '@/components/Figure';
-import { Chip } from '@/components/forms/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
@@ -19,6 +18,7 @@ import { useRouteParameters } from '@/navigation/hooks';
 import { hasErrorCode } from '@/services/api/errors';
 import { useDevice } from '@/stores/device';
 
+import { RadioRow } from '../labs/components/RadioRow';
 import { getRecipientName } from './components/RefundRow';
 import { useRefundMutation } from './hooks/useConsoleMutations';
 
@@ -78,11 +78,10 @@ export function RecordRefundSheet() {
           : "Send this refund with your payment provider, then record the result. “Refunded” can't be undone."}
       </Text>
       {!hasFailed && (
-        <View role="radiogroup" aria-label="Result" className="flex-row flex-wrap gap-2">
+        <View role="radiogroup" aria-label="Result">
           {RESULT_STATUSES.map((resultStatus) => (
-            <Chip
+            <RadioRow
               key={resultStatus}
-              role="radio"
               label={REFUND_STATUS_LABELS[resultStatus]}
               isSelected={status === resultStatus}
               onPress={() => setStatus(resultStatus)}

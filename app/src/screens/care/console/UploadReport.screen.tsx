@@ -1,14 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Replace from 'lucide-react-native/icons/replace';
 import Upload from 'lucide-react-native/icons/upload';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { CardHeader } from '@/components/CardHeader';
 import { DiscardGuard, useCloseForm } from '@/components/feedback/DiscardGuard';
 import { Notice } from '@/components/feedback/Notice';
 import { RequestError } from '@/components/feedback/RequestError';
@@ -16,13 +13,14 @@ import { useToasts } from '@/components/feedback/useToasts';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { formatTestNames } from '@/lib/labs/labels';
-import { formatSlotDate } from '@/lib/labs/slots';
 import { useRouteParameters } from '@/navigation/hooks';
 import { getErrorMessage } from '@/services/api/error-messages';
 import { hasErrorCode } from '@/services/api/errors';
 
+import { BookingSummaryCard } from '../labs/components/BookingSummaryCard';
 import { ReportFileCard } from './components/ReportFileCard';
-import { useReportPicker, useReportUpload } from './hooks/useReportUpload';
+import { useReportPicker } from './hooks/useReportPicker';
+import { useReportUpload } from './hooks/useReportUpload';
 
 const FILE_ERROR_CODES = ['report_invalid', 'request_too_large'] as const;
 
@@ -82,14 +80,11 @@ export function UploadReportScreen() {
         </View>
       }
     >
-      <Card>
-        <CardHeader
-          icon={UserRound}
-          color="calm"
-          title={booking.contact.name}
-          subtitle={`${formatTestNames(booking.tests)}\n${formatSlotDate(booking)}`}
-        />
-      </Card>
+      <BookingSummaryCard
+        title={booking.contact.name}
+        slot={booking}
+        note={formatTestNames(booking.tests)}
+      />
       {isReplacement && (
         <Notice
           icon={Replace}

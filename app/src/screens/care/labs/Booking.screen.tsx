@@ -1,18 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { Headline } from '@/components/Headline';
 import { BookingTimeline } from '@/components/labs/BookingTimeline';
 import { VisitCard } from '@/components/labs/VisitCard';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { type BookingPhase, getPhase } from '@/lib/labs/booking-state';
 import { formatTestNames } from '@/lib/labs/labels';
+import type { Booking } from '@/lib/labs/types';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
 import { useBooking } from '@/stores/bookings';
 
 import { BookingActions } from './components/BookingActions';
 import { BookingFooter, hasMainAction } from './components/BookingFooter';
 import { CancellationCard, RefundCard } from './components/CancellationCards';
-import { Headline } from './components/Headline';
 import { LoadingLayout } from './components/LoadingLayout';
 import { PaymentCard } from './components/PaymentCard';
 import { PhaseCard } from './components/PhaseCard';
@@ -34,6 +35,14 @@ const TITLES: Record<BookingPhase, string> = {
   report_ready: 'Your report is ready',
   cancelled: 'Booking cancelled',
 };
+
+/** The lab can mark the report ready before it uploads it. That stage stays open until then. */
+function getShownTimeline(booking: Booking): Booking['timeline'] {
+  if (getPhase(booking) !== 'report_pending') return booking.timeline;
+  return booking.timeline.map((stage) =>
+    stage.status === 'report_ready' ? { ...stage, reached_at: null } : stage,
+  );
+}
 
 export function BookingScreen() {
   const navigation = useAppNavigation();
@@ -76,7 +85,7 @@ export function BookingScreen() {
         </>
       ) : (
         <>
-          {!hasEnded && <BookingTimeline timeline={booking.timeline} />}
+          {!hasEnded && <BookingTimeline timeline={getShownTimeline(booking)} />}
           <VisitCard isExpected={false} slot={booking} contact={booking.contact} />
           <PaymentCard booking={booking} />
           {!hasEnded && phase !== 'report_ready' && <BookingActions booking={booking} />}

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { Headline } from '@/components/Headline';
 import { contactFormSchema } from '@/lib/labs/forms';
 import type { Contact } from '@/lib/labs/types';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -13,7 +14,6 @@ import { useLabOverview } from '@/stores/lab';
 import { useProfile } from '@/stores/profile';
 
 import { FlowLayout } from './components/FlowLayout';
-import { Headline } from './components/Headline';
 import { useBookingDraft } from './hooks/useBookingDraft';
 
 export function BookingContactScreen() {

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { RequestError } from '@/components/feedback/RequestError';
 import { StateCard } from '@/components/feedback/StateCard';
+import { Headline } from '@/components/Headline';
 import { DetailRow } from '@/components/labs/DetailRow';
 import { VisitCard } from '@/components/labs/VisitCard';
 import { Text } from '@/components/Text';
@@ -18,7 +19,6 @@ import { useDevice } from '@/stores/device';
 import { useLabOverview } from '@/stores/lab';
 
 import { FlowLayout } from './components/FlowLayout';
-import { Headline } from './components/Headline';
 import { PreparationCard } from './components/PreparationCard';
 import { TermsCard } from './components/TermsCard';
 import { TestPrices } from './components/TestPrices';

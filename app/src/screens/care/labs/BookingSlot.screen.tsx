@@ -1,8 +1,8 @@
+import { Headline } from '@/components/Headline';
 import { SlotPicker } from '@/components/labs/SlotPicker';
 import { useAppNavigation } from '@/navigation/hooks';
 
 import { FlowLayout } from './components/FlowLayout';
-import { Headline } from './components/Headline';
 import { PreparationCard } from './components/PreparationCard';
 import { SlotFooter } from './components/SlotFooter';
 import { useBookingDraft } from './hooks/useBookingDraft';

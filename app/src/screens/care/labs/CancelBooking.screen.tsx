@@ -8,12 +8,10 @@ import { Card } from '@/components/Card';
 import { DiscardGuard, useCloseForm } from '@/components/feedback/DiscardGuard';
 import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
-import { Notice } from '@/components/feedback/Notice';
 import { RequestError } from '@/components/feedback/RequestError';
 import { StateCard } from '@/components/feedback/StateCard';
 import { FieldError } from '@/components/forms/FieldError';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { useSlotFormat } from '@/components/labs/useSlotTimeFormat';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { CANCEL_REASONS, cancelFormSchema } from '@/lib/labs/forms';
@@ -29,7 +27,8 @@ import {
   useRefundQuote,
 } from '@/stores/bookings';
 
-import { ReasonOption } from './components/ReasonOption';
+import { BookingSummaryCard } from './components/BookingSummaryCard';
+import { RadioRow } from './components/RadioRow';
 import { RefundQuoteCard } from './components/RefundQuoteCard';
 
 const TITLE = 'Cancel booking';
@@ -38,7 +37,6 @@ const QUESTION = 'Why are you cancelling?';
 export function CancelBookingScreen() {
   const { bookingId } = useRouteParameters<'CancelBooking'>();
   const closeForm = useCloseForm();
-  const formatSlot = useSlotFormat();
   const { data: booking } = useBooking(bookingId);
   const { data: quote, error, refetch } = useRefundQuote(bookingId);
   const { control, handleSubmit } = useForm({
@@ -94,12 +92,7 @@ export function CancelBookingScreen() {
       {error ? <ErrorCard error={error} onRetry={refetch} /> : !quote && <ListSkeleton />}
       {currentQuote && (
         <>
-          {booking && (
-            <Notice
-              icon={CalendarX}
-              message={`${formatTestNames(booking.tests)}\n${formatSlot(booking)}`}
-            />
-          )}
+          {booking && <BookingSummaryCard title={formatTestNames(booking.tests)} slot={booking} />}
           <RefundQuoteCard quote={currentQuote} />
           <Card className={reason.value === 'other' ? '' : 'pb-1'}>
             <Text variant="heading" role="heading">
@@ -107,7 +100,7 @@ export function CancelBookingScreen() {
             </Text>
             <View role="radiogroup" aria-label={QUESTION}>
               {CANCEL_REASONS.map((value) => (
-                <ReasonOption
+                <RadioRow
                   key={value}
                   label={CANCEL_REASON_LABELS[value]}
                   isSelected={reason.value === value}

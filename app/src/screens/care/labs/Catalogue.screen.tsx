@@ -10,6 +10,7 @@ import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { StateCard } from '@/components/feedback/StateCard';
 import { TextField } from '@/components/forms/TextField';
+import { Headline } from '@/components/Headline';
 import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -22,7 +23,6 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useCatalogue, useLabOverview } from '@/stores/lab';
 
 import { FlowLayout } from './components/FlowLayout';
-import { Headline } from './components/Headline';
 import { TestRow } from './components/TestRow';
 import { useTestSelection } from './hooks/useTestSelection';
 

@@ -1,9 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Figure } from '@/components/Figure';
+import { InlineIcon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { formatMoney } from '@/lib/labs/money';
@@ -52,10 +54,11 @@ export function LabTestSheet() {
           <Text variant="label" role="heading">
             {test.included_test_ids.length > 0 ? "What's included" : 'What it measures'}
           </Text>
-          <View className="flex-row flex-wrap gap-2">
+          <View role="list" className="gap-2.5 rounded-2xl bg-inset p-3.5">
             {test.contents.map((name, index) => (
-              <View key={index} className="rounded-xl border border-separator px-3 py-1.5">
-                <Text className="font-medium text-sm">{name}</Text>
+              <View key={index} role="listitem" className="flex-row items-center gap-2.5">
+                <InlineIcon icon={Check} color="calm" size={18} />
+                <Text className="flex-1 font-medium">{name}</Text>
               </View>
             ))}
           </View>

@@ -1,17 +1,17 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 
-import { Notice } from '@/components/feedback/Notice';
 import { useToasts } from '@/components/feedback/useToasts';
 import { SlotPicker } from '@/components/labs/SlotPicker';
 import { useSlotFormat } from '@/components/labs/useSlotTimeFormat';
 import { StackLayout } from '@/layouts/Stack.layout';
+import { formatTestNames } from '@/lib/labs/labels';
 import type { BookedSlot } from '@/lib/labs/types';
 import { formatCount } from '@/lib/numbers/format';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
 import { getBookingParameters, useBooking, useBookingMutation } from '@/stores/bookings';
 import { useLabOverview } from '@/stores/lab';
 
+import { BookingSummaryCard } from './components/BookingSummaryCard';
 import { LoadingLayout } from './components/LoadingLayout';
 import { SlotFooter } from './components/SlotFooter';
 
@@ -42,9 +42,9 @@ export function RescheduleScreen() {
   }
 
   if (!booking) return <LoadingLayout title={TITLE} error={error} onRetry={refetch} />;
-  const limitNote = terms
-    ? ` You have ${formatCount(terms.max_reschedule_count - booking.reschedule_count, 'change')} left.`
-    : '';
+  const limitNote =
+    terms &&
+    `You have ${formatCount(terms.max_reschedule_count - booking.reschedule_count, 'change')} left`;
   return (
     <StackLayout
       title={TITLE}
@@ -58,11 +58,7 @@ export function RescheduleScreen() {
         />
       }
     >
-      <Notice
-        icon={CalendarClock}
-        color="calm"
-        message={`Now ${formatSlot(booking)}.${limitNote}`}
-      />
+      <BookingSummaryCard title={formatTestNames(booking.tests)} slot={booking} note={limitNote} />
       <SlotPicker
         value={slot}
         currentSlot={booking}

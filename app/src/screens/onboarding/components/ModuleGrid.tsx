@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { toggleItem } from '@/lib/lists/toggle-item';
 import { type TrackingModule, useModules } from '@/modules';
 
 const MIN_TILE_WIDTH = 86;
@@ -20,18 +21,14 @@ interface ModuleGridProps {
 export function ModuleGrid({ enabledIds, onChange }: ModuleGridProps) {
   return (
     <View className="flex-row flex-wrap gap-2">
-      {useModules().map((module) => {
-        const isOn = enabledIds.includes(module.id);
-        const otherIds = enabledIds.filter((id) => id !== module.id);
-        return (
-          <ModuleChoice
-            key={module.id}
-            module={module}
-            isOn={isOn}
-            onPress={() => onChange(isOn ? otherIds : [...otherIds, module.id])}
-          />
-        );
-      })}
+      {useModules().map((module) => (
+        <ModuleChoice
+          key={module.id}
+          module={module}
+          isOn={enabledIds.includes(module.id)}
+          onPress={() => onChange(toggleItem(enabledIds, module.id))}
+        />
+      ))}
     </View>
   );
 }

@@ -7,9 +7,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
-import { useToasts } from '@/components/feedback/useToasts';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { SwitchRow } from '@/components/forms/SwitchRow';
+import { useTryWrite } from '@/components/hooks/useTryWrite';
 import { ListGroup } from '@/components/ListGroup';
 import { formatCount } from '@/lib/numbers/format';
 import { COVER_ENABLED, LOCK_TIMEOUT_MS } from '@/services/app-lock/settings';
@@ -38,18 +38,6 @@ export function PhoneSettings() {
   );
 }
 
-/** Returns a function that runs a storage write and shows its failure. */
-function useSaveSetting(): (write: () => void) => void {
-  const { showError } = useToasts();
-  return (write) => {
-    try {
-      write();
-    } catch (error) {
-      showError(error);
-    }
-  };
-}
-
 function describeLock(timeoutMs: number | null, hasPasscode: boolean): string {
   if (timeoutMs === null) return 'Face, fingerprint or passcode';
   if (!hasPasscode) return 'Paused until this phone has a passcode';
@@ -62,19 +50,19 @@ function AppLockSetting() {
   const { authenticator } = useDevice();
   const values = useAccountValueStore();
   const timeoutMs = useAccountValue(LOCK_TIMEOUT_MS);
-  const saveSetting = useSaveSetting();
+  const tryWrite = useTryWrite();
   const [needsPasscode, setNeedsPasscode] = useState(false);
   // A query, because queries reload on the return from the system settings.
   const { data: hasPasscode = true } = useQuery({
     queryKey: ['has-passcode'],
     queryFn: () => authenticator.isAvailable(),
   });
-  const saveTimeout = (value: number) => saveSetting(() => values.set(LOCK_TIMEOUT_MS, value));
+  const saveTimeout = (value: number) => tryWrite(() => values.set(LOCK_TIMEOUT_MS, value));
 
   async function changeLock(isOn: boolean) {
     const result = await appLock.authenticate(isOn ? 'Turn on app lock' : 'Turn off app lock');
     if (result === 'failed') return;
-    if (!isOn) saveSetting(() => values.remove(LOCK_TIMEOUT_MS));
+    if (!isOn) tryWrite(() => values.remove(LOCK_TIMEOUT_MS));
     else if (result === 'unavailable') setNeedsPasscode(true);
     else saveTimeout(DEFAULT_TIMEOUT_MS);
   }
@@ -115,7 +103,7 @@ function CoverSetting() {
   const values = useAccountValueStore();
   const isLockOn = useAccountValue(LOCK_TIMEOUT_MS) !== null;
   const isEnabled = useIsCoverEnabled();
-  const saveSetting = useSaveSetting();
+  const tryWrite = useTryWrite();
   const description = isLockOn ? 'Always on with app lock' : 'Covers the screen when you leave';
   return (
     <SwitchRow
@@ -125,14 +113,14 @@ function CoverSetting() {
       subtitle={blocksScreenshots ? `${description}, and blocks screenshots` : description}
       isOn={isEnabled}
       isDisabled={isLockOn}
-      onChange={(isOn) => saveSetting(() => values.set(COVER_ENABLED, isOn))}
+      onChange={(isOn) => tryWrite(() => values.set(COVER_ENABLED, isOn))}
     />
   );
 }
 
 function CrashReportSetting() {
   const { isEnabled, setEnabled } = useCrashReportSetting();
-  const saveSetting = useSaveSetting();
+  const tryWrite = useTryWrite();
   return (
     <SwitchRow
       icon={Bug}
@@ -140,7 +128,7 @@ function CrashReportSetting() {
       title="Send crash reports"
       subtitle="What broke, never what you log"
       isOn={isEnabled}
-      onChange={(isOn) => saveSetting(() => setEnabled(isOn))}
+      onChange={(isOn) => tryWrite(() => setEnabled(isOn))}
     />
   );
 }

@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { formatByteCount } from '@/lib/numbers/format';
 import { useAppNavigation } from '@/navigation/hooks';
 
-import type { useReportPicker } from '../hooks/useReportUpload';
+import type { useReportPicker } from '../hooks/useReportPicker';
 
 const BADGE_SIZE = 64;
 

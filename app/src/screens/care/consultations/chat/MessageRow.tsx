@@ -50,7 +50,7 @@ export function MessageRow(props: MessageRowProps) {
               'max-w-[82%] rounded-[20px] px-3.5 py-2.5',
               isOwn ? 'rounded-br-md bg-accent' : 'rounded-bl-md bg-surface',
               !position.startsGroup && (isOwn ? 'rounded-tr-md' : 'rounded-tl-md'),
-              failedMessage && 'bg-inset',
+              failedMessage && 'border border-danger bg-surface',
             )}
           >
             <Text

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { cn } from 'heroui-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
+import { ListGroupItem } from '@/components/ListGroupItem';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { Consultation } from '@/lib/consultations/message';
 
@@ -55,19 +55,16 @@ export function ConversationList({
       ListHeaderComponent={<View className="gap-3 px-4">{header}</View>}
       ListFooterComponent={<View className="px-4 pt-3 pb-safe-offset-4">{renderFooter()}</View>}
       renderItem={({ item: { consultation, isFirst, isLast } }) => (
-        <View className={cn('gap-2 px-4', isFirst && 'pt-2')}>
-          {isFirst && <SectionHeader isSmall title={getSectionTitle(consultation)} />}
-          <View
-            className={cn(
-              'bg-surface px-4',
-              isFirst && 'rounded-t-3xl pt-1',
-              isLast && 'rounded-b-3xl pb-1',
-            )}
-          >
-            {!isFirst && <View className="h-px bg-separator" />}
+        <>
+          {isFirst && (
+            <View className="px-4 py-2">
+              <SectionHeader isSmall title={getSectionTitle(consultation)} />
+            </View>
+          )}
+          <ListGroupItem isFirst={isFirst} isLast={isLast}>
             <ConversationRow consultation={consultation} />
-          </View>
-        </View>
+          </ListGroupItem>
+        </>
       )}
     />
   );

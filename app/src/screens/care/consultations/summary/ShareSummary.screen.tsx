@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,42 +12,18 @@ import { FieldError } from '@/components/forms/FieldError';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StackLayout } from '@/layouts/Stack.layout';
-import { type SharedSummary, SUMMARY_TOPICS, type SummaryTopic } from '@/lib/consultations/summary';
+import { SUMMARY_TOPICS, type SummaryTopic } from '@/lib/consultations/summary';
+import { toggleItem } from '@/lib/lists/toggle-item';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
-import { getData } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/error-messages';
-import { useChatService } from '@/stores/chat';
-import { useDevice } from '@/stores/device';
-import { useApi } from '@/stores/session';
 
 import { SummaryCard } from './SummaryCard';
 import { TOPICS } from './topics';
 import { TopicTile } from './TopicTile';
+import { useShareSummary } from './useShareSummary';
 import { useSummary } from './useSummary';
 
 const PERIOD_OPTIONS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
-
-function useShareSummary(consultationId: string) {
-  const api = useApi();
-  const chat = useChatService();
-  const { random } = useDevice();
-  // Retrying the same figures repeats the id, so a lost reply cannot share them twice.
-  const clientIdsByContent = useRef(new Map<string, string>());
-  return useMutation({
-    mutationFn: (summary: SharedSummary) => {
-      const content = JSON.stringify(summary);
-      const clientId = clientIdsByContent.current.get(content) ?? random.createUuid();
-      clientIdsByContent.current.set(content, clientId);
-      return getData(
-        api.POST('/consultations/{consultation_id}/summaries', {
-          params: { path: { consultation_id: consultationId } },
-          body: { client_id: clientId, summary },
-        }),
-      );
-    },
-    onSuccess: (message) => chat.receiveMessage(message),
-  });
-}
 
 export function ShareSummaryScreen() {
   const navigation = useAppNavigation();
@@ -59,12 +34,6 @@ export function ShareSummaryScreen() {
   const share = useShareSummary(consultationId);
   const emptyTopics = topics.filter((topic) => !summary[topic]);
   const hasFigures = topics.length > emptyTopics.length;
-
-  function toggleTopic(topic: SummaryTopic) {
-    setTopics(
-      topics.includes(topic) ? topics.filter((other) => other !== topic) : [...topics, topic],
-    );
-  }
 
   return (
     <StackLayout
@@ -88,7 +57,7 @@ export function ShareSummaryScreen() {
             key={topic}
             topic={topic}
             isSelected={topics.includes(topic)}
-            onPress={() => toggleTopic(topic)}
+            onPress={() => setTopics(toggleItem(topics, topic))}
           />
         ))}
       </View>

@@ -47,7 +47,7 @@ export function SummaryMessage({ message, isOwn }: { message: Message; isOwn: bo
           />
         </View>
       ) : (
-        <View className="max-w-[82%] flex-row items-center gap-2 rounded-[20px] bg-inset px-3.5 py-2.5">
+        <View className="max-w-[82%] flex-row items-center gap-2 rounded-[20px] bg-surface px-3.5 py-2.5">
           <Icon icon={EyeOff} color="muted" size={16} />
           <Text className="shrink text-muted">
             {isOwn ? 'You withdrew this summary' : 'This summary was withdrawn'}

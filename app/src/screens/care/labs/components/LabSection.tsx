@@ -43,9 +43,14 @@ export function LabSection() {
       <Card glow={{ color: 'calm' }}>
         <View className="flex-row items-center gap-3">
           <IconBadge isSolid icon={TestTubes} color="calm" size={44} />
-          <Text variant="section" role="heading" className="flex-1">
-            Lab tests at home
-          </Text>
+          <View className="flex-1">
+            <Text variant="section" role="heading">
+              Lab tests at home
+            </Text>
+            {bookings.length > 0 && (
+              <Text variant="caption">The lab comes to you for the sample</Text>
+            )}
+          </View>
         </View>
         {bookings.length === 0 && <BookingSteps />}
         {isUnavailable ? (

@@ -1,4 +1,4 @@
-import { useToasts } from '@/components/feedback/useToasts';
+import { useTryWrite } from '@/components/hooks/useTryWrite';
 import { BOOKING_DRAFT, type BookingDraft } from '@/services/labs/booking-draft';
 import { useAccountValue, useAccountValueStore } from '@/stores/values';
 
@@ -7,16 +7,10 @@ export const EMPTY_DRAFT: BookingDraft = { testIds: [], contact: null, slot: nul
 /** What the booking flow has collected. `updateDraft` shows a failed write and returns false. */
 export function useBookingDraft() {
   const values = useAccountValueStore();
-  const { showError } = useToasts();
+  const tryWrite = useTryWrite();
   const getDraft = () => values.get(BOOKING_DRAFT) ?? EMPTY_DRAFT;
   function updateDraft(changes: Partial<BookingDraft>): boolean {
-    try {
-      values.set(BOOKING_DRAFT, { ...getDraft(), ...changes });
-      return true;
-    } catch (error) {
-      showError(error);
-      return false;
-    }
+    return tryWrite(() => values.set(BOOKING_DRAFT, { ...getDraft(), ...changes }));
   }
   return { draft: useAccountValue(BOOKING_DRAFT) ?? EMPTY_DRAFT, getDraft, updateDraft };
 }

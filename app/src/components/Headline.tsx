@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from './Text';
 
+/** The large title that starts the content of a step or a status screen. */
 export function Headline({ title, subtitle }: { title: string; subtitle: string }) {
   return (
     <View className="gap-0.5 px-1 pb-1">

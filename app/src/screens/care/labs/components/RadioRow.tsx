@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 
-interface ReasonOptionProps {
+interface RadioRowProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function ReasonOption({ label, isSelected, onPress }: ReasonOptionProps) {
+export function RadioRow({ label, isSelected, onPress }: RadioRowProps) {
   return (
     <Touchable
       role="radio"
