@@ -7,7 +7,7 @@ import { PageLayout } from '@/layouts/Page.layout';
 export function StatusPage({ children }: { children: ReactNode }) {
   return (
     <PageLayout>
-      <View className="flex-1 justify-center gap-3">{children}</View>
+      <View className="flex-1 justify-center gap-3 pt-4">{children}</View>
     </PageLayout>
   );
 }

@@ -116,7 +116,7 @@ function DeviceRow({ device, onSignOut }: { device: Device; onSignOut: () => voi
           variant="danger-plain"
           label="Sign out"
           accessibilityLabel={`Sign out ${device.device_name}`}
-          className="-mr-2 px-2"
+          className="-mx-4"
           onPress={onSignOut}
         />
       }

@@ -11,6 +11,7 @@ import { EmployerCodeField } from '@/components/account/EmployerCodeField';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { FieldError } from '@/components/forms/FieldError';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { PageLayout } from '@/layouts/Page.layout';
@@ -42,6 +43,7 @@ interface AddressStepProps {
 export function AddressStep({ defaultValues, reason, onSent, onLostMailbox }: AddressStepProps) {
   const { secureStore } = useDevice();
   const sessionService = useSessionService();
+  const isLargeText = useIsLargeText();
   const [hasEmployerCode, setHasEmployerCode] = useState(defaultValues.employerCode !== '');
   const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(addressSchema),
@@ -55,28 +57,34 @@ export function AddressStep({ defaultValues, reason, onSent, onLostMailbox }: Ad
     onSuccess: (_result, values) => onSent(values),
   });
   const requestLink = handleSubmit((values) => request.mutate(values));
+  // With large text these scroll, because in the footer they would leave no room for the field.
+  const secondaryActions = (
+    <>
+      {!hasEmployerCode && (
+        <Button
+          isCompact
+          variant="plain"
+          label="I have an employer code"
+          onPress={() => setHasEmployerCode(true)}
+        />
+      )}
+      <Touchable
+        className="-mb-2 min-h-11 justify-center"
+        onPress={() => onLostMailbox(getValues('email'))}
+      >
+        <Text variant="caption" className="text-center underline">
+          {"I can't get into my mailbox"}
+        </Text>
+      </Touchable>
+    </>
+  );
 
   return (
     <PageLayout
       footer={
         <>
           <Button label="Send me a sign-in link" isBusy={request.isPending} onPress={requestLink} />
-          {!hasEmployerCode && (
-            <Button
-              isCompact
-              variant="plain"
-              label="I have an employer code"
-              onPress={() => setHasEmployerCode(true)}
-            />
-          )}
-          <Touchable
-            className="-mb-2 min-h-11 justify-center"
-            onPress={() => onLostMailbox(getValues('email'))}
-          >
-            <Text variant="caption" className="text-center underline">
-              {"I can't get into my mailbox"}
-            </Text>
-          </Touchable>
+          {!isLargeText && secondaryActions}
         </>
       }
     >
@@ -110,6 +118,7 @@ export function AddressStep({ defaultValues, reason, onSent, onLostMailbox }: Ad
         />
       )}
       <FieldError message={request.error && getErrorMessage(request.error)} />
+      {isLargeText && secondaryActions}
     </PageLayout>
   );
 }

@@ -31,7 +31,7 @@ export function HistoryHeader({ consultation, thread }: HistoryHeaderProps) {
 
   if (hasOlderMessages(transcript)) {
     return (
-      <View className="min-h-16 items-center justify-center px-4">
+      <View className="min-h-16 items-center justify-center px-4 py-2">
         {historyStatus === 'failed' ? (
           <Button
             isCompact

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { DetailRow } from '@/components/labs/DetailRow';
+import { Text } from '@/components/Text';
 import { formatMoney } from '@/lib/labs/money';
 import type { Booking } from '@/lib/labs/types';
 
@@ -9,7 +9,12 @@ export function TestPrices({ tests, currency }: Pick<Booking, 'tests' | 'currenc
   return (
     <View className="gap-2 border-separator border-b pb-3">
       {tests.map(({ id, name, price_minor }) => (
-        <DetailRow key={id} label={name} value={formatMoney(price_minor, currency)} />
+        <View key={id} className="flex-row gap-3">
+          <Text className="flex-1 text-muted">{name}</Text>
+          <Text variant="label" className="tabular-nums">
+            {formatMoney(price_minor, currency)}
+          </Text>
+        </View>
       ))}
     </View>
   );
