@@ -7,12 +7,12 @@ import { ErrorCard } from '@/components/feedback/ErrorCard';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { StateCard } from '@/components/feedback/StateCard';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
-import { BookingRow } from '@/components/labs/BookingRow';
 import { ListGroup } from '@/components/ListGroup';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { useAppNavigation, useRouteParameters } from '@/navigation/hooks';
 import { usePastBookings, useUpcomingBookings } from '@/stores/bookings';
 
+import { BookingRow } from './components/BookingRow';
 import { ReloadNotice } from './components/ReloadNotice';
 
 const SCOPES = [

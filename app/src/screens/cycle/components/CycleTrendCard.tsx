@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 
 import { useCycle } from '../hooks/useCycle';
 
-const BAR_COUNT = 6;
+const BAR_COUNT = 5;
 
 export function CycleTrendCard() {
   const navigation = useAppNavigation();
@@ -33,7 +33,7 @@ export function CycleTrendCard() {
           bars={cycles.map(({ start, length }, index) => ({
             value: length,
             isDimmed: index < cycles.length - 1,
-            axisLabel: formatDate(start, 'MMM'),
+            axisLabel: formatDate(start, 'd MMM'),
             detail: `From ${formatDate(start, 'd MMM')} · ${length} days`,
           }))}
         />

@@ -18,7 +18,7 @@ const PERCENT_SCALE = { minimum: 0, maximum: 100, ticks: [0, 50, 100] };
 const SEGMENTS = [
   { status: 'taken', color: 'medications' },
   { status: 'skipped', color: 'muted' },
-  { status: 'missed', color: 'mood' },
+  { status: 'missed', color: 'mood-fill' },
 ] as const;
 
 function describeAdherence(adherence: Adherence): string {

@@ -19,7 +19,7 @@ import { MedicationBadge } from './MedicationBadge';
 import { MedicationLabel } from './MedicationLabel';
 
 // The button and the status have one size, so that marking a dose does not move the rows below it.
-const TRAILING_WIDTH = 72;
+const TRAILING_WIDTH = 64;
 
 export function DoseRow({ dose }: { dose: Dose }) {
   const navigation = useAppNavigation();
@@ -62,7 +62,7 @@ export function DoseRow({ dose }: { dose: Dose }) {
               isCompact
               label="Take"
               accessibilityLabel={`Mark ${dose.name} as taken`}
-              className="min-h-11"
+              className="min-h-11 px-3!"
               onPress={() => logDose(dose, 'taken')}
             />
           </View>

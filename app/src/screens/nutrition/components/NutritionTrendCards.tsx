@@ -63,6 +63,7 @@ function WaterTrendCard({ fromDate, today, dates, axisLabels, onPress }: Period)
           <BarChart
             color="nutrition"
             height={96}
+            goal={days.at(-1)?.goalMl}
             summary={`Water by day. ${caption}`}
             formatAxisValue={(ml) => `${ml / 1000} L`}
             bars={days.map((day, index) => ({
@@ -86,6 +87,7 @@ function KcalTrendCard({ fromDate, today, dates, axisLabels, onPress }: Period) 
   );
   const averageKcal = computeDailyAverage(totals);
   if (averageKcal === null) return null;
+  const latestIndex = totals.findLastIndex((kcal) => kcal !== null);
 
   const caption = `${formatCount(meals.length, 'meal')} logged`;
   return (
@@ -106,7 +108,7 @@ function KcalTrendCard({ fromDate, today, dates, axisLabels, onPress }: Period) 
           const kcal = totals[index] ?? null;
           return {
             value: kcal,
-            isDimmed: date !== today,
+            isDimmed: index < latestIndex,
             axisLabel: axisLabels[index],
             detail: `${formatRelativeDate(date, today)} · ${kcal === null ? 'No calories logged' : formatKcal(kcal)}`,
           };

@@ -9,7 +9,6 @@ import { Card } from '@/components/Card';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { Notice } from '@/components/feedback/Notice';
 import { IconBadge } from '@/components/IconBadge';
-import { BookingRow } from '@/components/labs/BookingRow';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
@@ -18,6 +17,7 @@ import { usePastBookings, useUpcomingBookings } from '@/stores/bookings';
 import { useLabOverview } from '@/stores/lab';
 
 import { useBookingDraft } from '../hooks/useBookingDraft';
+import { BookingRow } from './BookingRow';
 import { BookingSteps } from './BookingSteps';
 import { ReloadNotice } from './ReloadNotice';
 

@@ -1,6 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
+import { Icon } from '@/components/Icon';
+import { DateTile } from '@/components/labs/DateTile';
+import { StageBar } from '@/components/labs/StageBar';
+import { StatusLabel } from '@/components/labs/StatusLabel';
+import { useSlotTimeFormat } from '@/components/labs/useSlotTimeFormat';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { getPhase, isPast, PHASE_LABELS } from '@/lib/labs/booking-state';
 import { formatTestNames } from '@/lib/labs/labels';
 import { getSlotDate } from '@/lib/labs/slots';
@@ -8,15 +16,6 @@ import type { Booking } from '@/lib/labs/types';
 import { formatRelativeDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
-
-import { useIsLargeText } from '../hooks/useIsLargeText';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { DateTile } from './DateTile';
-import { StageBar } from './StageBar';
-import { StatusLabel } from './StatusLabel';
-import { useSlotTimeFormat } from './useSlotTimeFormat';
 
 /** A member's booking in a ListGroup, which opens its detail. */
 export function BookingRow({ booking }: { booking: Booking }) {
