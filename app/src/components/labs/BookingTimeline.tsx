@@ -9,6 +9,7 @@ import { Card } from '../Card';
 import { useTimestampFormat } from '../hooks/useTimestampFormat';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { TrailingRow } from '../TrailingRow';
 
 /** The five stages, each with the time at which it was reached. */
 export function BookingTimeline({ timeline }: { timeline: Booking['timeline'] }) {
@@ -35,11 +36,12 @@ export function BookingTimeline({ timeline }: { timeline: Booking['timeline'] })
                 />
                 <Connector isVisible={!!nextStage} isReached={!!nextStage?.reached_at} />
               </View>
-              <View className="flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-1">
-                <Text variant="label" className={cn(!time && 'font-medium text-muted')}>
-                  {STATUS_LABELS[status]}
-                </Text>
-                {time ? <Text variant="caption">{time}</Text> : null}
+              <View className="flex-1 flex-row items-center py-1">
+                <TrailingRow trailing={time ? <Text variant="caption">{time}</Text> : null}>
+                  <Text variant="label" className={cn(!time && 'font-medium text-muted')}>
+                    {STATUS_LABELS[status]}
+                  </Text>
+                </TrailingRow>
               </View>
             </View>
           );

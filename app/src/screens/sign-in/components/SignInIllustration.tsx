@@ -3,7 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppMark } from '@/components/brand/AppMark';
 import { Glow } from '@/components/Glow';
@@ -12,6 +12,7 @@ import { Icon } from '@/components/Icon';
 import { MoodFace } from '@/components/mood/MoodFace';
 import type { ColorName } from '@/components/theme/colors';
 
+const MINIMUM_SCREEN_HEIGHT = 700;
 const SATELLITES: { icon: LucideIcon; color: ColorName; left: number; top: number }[] = [
   { icon: MoonStar, color: 'sleep', left: 20, top: 16 },
   { icon: Footprints, color: 'movement', left: 204, top: 0 },
@@ -20,8 +21,10 @@ const SATELLITES: { icon: LucideIcon; color: ColorName; left: number; top: numbe
 ];
 
 export function SignInIllustration() {
-  // Large text needs the space for the address field.
-  if (useIsLargeText()) {
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  // The address field needs the space.
+  if (isLargeText || height < MINIMUM_SCREEN_HEIGHT) {
     return (
       <View className="flex-1 items-center justify-end pt-6">
         <AppMark size={72} />

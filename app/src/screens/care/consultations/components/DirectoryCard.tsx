@@ -12,14 +12,14 @@ import { getSpecialtyColor } from '../specialty-color';
 import { Avatar } from './Avatar';
 
 const MAX_AVATAR_COUNT = 4;
-const AVATAR_SIZE = 44;
+const AVATAR_SIZE = 40;
 
 /** Introduces the professionals to a member who has no conversation. */
 export function DirectoryCard({ children }: { children: ReactNode }) {
   const professionals = (useProfessionals().data ?? []).filter(({ available }) => available);
   return (
     <Card>
-      <View className="min-h-12.5 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-11.5 flex-row flex-wrap items-center justify-between gap-x-3">
         {professionals.length === 0 ? (
           <IconBadge icon={MessagesSquare} color="sleep" size={AVATAR_SIZE} />
         ) : (
