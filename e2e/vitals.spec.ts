@@ -73,7 +73,7 @@ test('a backdated glucose reading in mg/dL syncs in mmol/L', async ({ page }) =>
   await page.getByLabel('When').fill('2026-01-05T07:30');
   await saveReading(page);
 
-  await expect(getButton(page, /^99 mg\/dL 7:30 · Fasting/)).toBeVisible();
+  await expect(getButton(page, /^99 mg\/dL 5 Jan 2026, 7:30 · Fasting/)).toBeVisible();
   await expect
     .poll(() => pullRecords(email, 'vital_reading'))
     .toEqual([

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { use } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useIsLargeText } from './hooks/useIsLargeText';
 import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { type ColorName, useColor } from './theme/colors';
@@ -45,6 +46,8 @@ export function Button({
   const { base, color } = VARIANTS[variant];
   const labelColor = useColor(color);
   const isOnSurface = use(IsOnSurfaceContext);
+  // Large text needs the width, and a label that wraps would strand the icon at the edge.
+  const showsIcon = !useIsLargeText() && !isBusy;
   return (
     <HeroButton
       variant={base}
@@ -63,7 +66,7 @@ export function Button({
       )}
     >
       {isBusy && <ActivityIndicator aria-hidden color={labelColor} />}
-      {!isBusy && icon && <InlineIcon icon={icon} color={color} size={18} />}
+      {showsIcon && icon && <InlineIcon icon={icon} color={color} size={18} />}
       <Text
         variant="label"
         className={cn('shrink text-center', !isCompact && 'text-[16px]')}

@@ -20,7 +20,7 @@ const RIPPLES = [
 export function PromptCard({ prompt, onShuffle }: { prompt: FocusPrompt; onShuffle: () => void }) {
   return (
     <Card
-      glow={{ color: 'calm', origin: 'center' }}
+      glow={{ color: 'calm', origin: 'top' }}
       className="grow items-center justify-center gap-4 py-6"
     >
       <Ripples />

@@ -24,7 +24,8 @@ export function FirstNightCards() {
     <>
       <IllustratedCard
         drawing={
-          <View className="flex-1 bg-sleep/15">
+          <View className="flex-1 bg-surface">
+            <View className="absolute inset-0 bg-sleep opacity-12" />
             <Glow color="sleep" origin="top" />
             <NightSky />
           </View>

@@ -1,7 +1,6 @@
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
 import { useDisplayUnits } from '@/components/hooks/useVitalUnits';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { formatRelativeDate } from '@/lib/time/format';
 import { getLocalTime } from '@/lib/time/local-time';
 import { getReadingDate } from '@/lib/vitals/statistics';
@@ -23,18 +22,14 @@ export function ReadingRow({ record: { id, data }, showsDate = false }: ReadingR
   const formatTime = useTimeFormat();
   const unit = useDisplayUnits()[data.type];
   const time = formatTime(getLocalTime(data.at, data.utc_offset_minutes));
+  const when = showsDate ? `${formatRelativeDate(getReadingDate(data), today)}, ${time}` : time;
   const estimateLabel = data.source === 'camera' ? ' · estimate' : '';
   return (
     <ListRow
       icon={TYPE_ICONS[data.type]}
       color="vitals"
       title={`${formatValues(data, unit)} ${unit.label}${estimateLabel}`}
-      subtitle={data.context ? `${time} · ${CONTEXT_LABELS[data.context]}` : time}
-      trailing={
-        showsDate && (
-          <Text variant="caption">{formatRelativeDate(getReadingDate(data), today)}</Text>
-        )
-      }
+      subtitle={data.context ? `${when} · ${CONTEXT_LABELS[data.context]}` : when}
       onPress={() => navigation.navigate('VitalReading', { readingId: id })}
     />
   );

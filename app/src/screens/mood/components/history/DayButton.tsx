@@ -1,6 +1,6 @@
 import { cn } from 'heroui-native';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { getMoodLabel } from '@/components/mood/mood-scores';
@@ -10,6 +10,9 @@ import { Touchable } from '@/components/Touchable';
 import { formatDate } from '@/lib/time/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useToday } from '@/stores/clock';
+
+const MAX_FACE_SIZE = 34;
+const FACE_SHARE_OF_SCREEN = 0.095;
 
 interface DayButtonProps {
   date: string;
@@ -23,6 +26,7 @@ interface DayButtonProps {
 export function DayButton({ date, mean, labelPattern, isHighlighted }: DayButtonProps) {
   const navigation = useAppNavigation();
   const isFuture = date > useToday() && mean === null;
+  const size = Math.min(MAX_FACE_SIZE, useWindowDimensions().width * FACE_SHARE_OF_SCREEN);
   return (
     <Touchable
       aria-label={`${formatDate(date, 'EEEE d MMMM')}, ${mean === null ? 'no check-in' : getMoodLabel(mean)}`}
@@ -31,11 +35,14 @@ export function DayButton({ date, mean, labelPattern, isHighlighted }: DayButton
       className="w-full items-center gap-0.5 py-0.5"
     >
       {mean === null ? (
-        <View className="size-8.5 items-center justify-center rounded-[13px] bg-inset">
+        <View
+          className="items-center justify-center rounded-xl bg-inset"
+          style={{ width: size, height: size }}
+        >
           {!isFuture && <Icon icon={Plus} color="muted" size={14} />}
         </View>
       ) : (
-        <MoodFace score={mean} size={34} />
+        <MoodFace score={mean} size={size} />
       )}
       <View className={cn('rounded-full px-1', isHighlighted && 'bg-foreground')}>
         <Text

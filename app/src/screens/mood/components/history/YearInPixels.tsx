@@ -48,7 +48,7 @@ export function YearInPixels({ onSelectMonth }: { onSelectMonth: (month: string)
           />
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-around gap-x-1 gap-y-1">
+      <View className="-mx-2 flex-row flex-wrap justify-around gap-1">
         {MOOD_SCORES.map((score) => (
           <View key={score} className="flex-row items-center gap-0.75">
             <MoodFace score={score} size={16} />

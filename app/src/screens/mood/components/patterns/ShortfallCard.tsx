@@ -40,7 +40,7 @@ export function ShortfallCard({ analysis, shortfall }: ShortfallCardProps) {
   return (
     <Card className="flex-row items-center">
       <ProgressRing
-        color="mood"
+        color="mood-fill"
         size={52}
         progress={loggedDayCount / (loggedDayCount + missingDayCount)}
       >

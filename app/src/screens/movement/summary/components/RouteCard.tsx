@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { useTimeFormat } from '@/components/hooks/useTimeFormat';
-import { Icon } from '@/components/Icon';
+import { InlineIcon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { getPaceFormat } from '@/lib/movement/format';
 import { getWorkoutDate, type Workout } from '@/lib/movement/workout';
@@ -90,7 +90,7 @@ export function RouteCard({ workout, route, summary }: RouteCardProps) {
                 key={text}
                 className="shrink flex-row items-center gap-1.5 rounded-2xl bg-inset px-3 py-1.5"
               >
-                <Icon icon={icon} color="movement" size={15} />
+                <InlineIcon icon={icon} color="movement" size={15} />
                 <Text className="shrink font-medium text-sm tabular-nums">{text}</Text>
               </View>
             ))}
