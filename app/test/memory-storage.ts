@@ -48,6 +48,8 @@ export function createMemoryStorage(): MemoryStorage {
       };
     },
     exists: (instanceId) => instances.has(instanceId),
+    getByteSize: (instanceId) =>
+      [...(instances.get(instanceId)?.entries ?? [])].flat().join('').length,
     compact: () => {},
     delete: (instanceId) => void instances.delete(instanceId),
   };

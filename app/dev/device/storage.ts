@@ -20,6 +20,8 @@ export const storage: DeviceStorage = {
     };
   },
   exists: (instanceId) => localStorage.getItem(getMarkerKey(instanceId)) !== null,
+  getByteSize: (instanceId) =>
+    listKeys(instanceId).reduce((size, key) => size + (localStorage.getItem(key)?.length ?? 0), 0),
   // localStorage frees a value when it is removed.
   compact: () => {},
   delete(instanceId) {

@@ -13,7 +13,9 @@ export interface DeviceStorage {
    */
   open(instanceId: string, encryptionKey?: string): StorageInstance;
   exists(instanceId: string): boolean;
-  /** Frees the space of removed values in an open instance, if that speeds up its next opening. */
+  /** The bytes that an open instance has written, which include removed and replaced values. */
+  getByteSize(instanceId: string): number;
+  /** Rewrites an open instance without its removed and replaced values. */
   compact(instanceId: string): void;
   /** Deletes the instance's data. An instance that was opened earlier must not be used again. */
   delete(instanceId: string): void;

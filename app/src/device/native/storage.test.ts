@@ -10,6 +10,8 @@ const NEW_KEY = 'b'.repeat(32);
 let mmkv;
 let storage;
 
+const getNativeInstance = () => mmkv.createMMKV.mock.results[0].value;
+
 beforeEach(() => {
   jest.resetModules();
   mmkv = require('react-native-mmkv');
@@ -31,16 +33,19 @@ it('refuses a key that MMKV would truncate', () => {
   expect(() => storage.open('account', 'a'.repeat(64))).toThrow('must have 32 characters');
 });
 
-it.each([
-  [100_000, 0],
-  [2_000_000, 1],
-])('trims an instance of %i bytes %i times while its size stays the same', (byteSize, count) => {
-  const instance = Object.assign(storage.open('account', KEY), { byteSize });
+it('trims an instance to compact it', () => {
+  storage.open('account', KEY);
 
   storage.compact('account');
-  storage.compact('account');
 
-  expect(instance.trim).toHaveBeenCalledTimes(count);
+  expect(getNativeInstance().trim).toHaveBeenCalled();
+});
+
+it('throws when a removal is refused', () => {
+  const instance = storage.open('account', KEY);
+  Object.assign(getNativeInstance(), { remove: () => false, contains: () => true });
+
+  expect(() => instance.remove('key')).toThrow('MMKV kept a removed key');
 });
 
 it('deletes the files of an instance that is not open', () => {
@@ -50,11 +55,11 @@ it('deletes the files of an instance that is not open', () => {
 });
 
 it('empties an open instance without freeing it', () => {
-  const instance = storage.open('account', KEY);
+  storage.open('account', KEY);
 
   storage.delete('account');
 
-  expect(instance.clearAll).toHaveBeenCalled();
+  expect(getNativeInstance().clearAll).toHaveBeenCalled();
   expect(mmkv.deleteMMKV).not.toHaveBeenCalled();
   expect(storage.exists('account')).toBe(false);
 });
@@ -63,5 +68,7 @@ it('encrypts an emptied instance with its new key', () => {
   storage.open('account', KEY);
   storage.delete('account');
 
-  expect(storage.open('account', NEW_KEY).encrypt).toHaveBeenCalledWith(NEW_KEY, 'AES-256');
+  storage.open('account', NEW_KEY);
+
+  expect(getNativeInstance().encrypt).toHaveBeenCalledWith(NEW_KEY, 'AES-256');
 });

@@ -1,13 +1,8 @@
 import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv';
-import type { DeviceStorage } from '../storage';
+import type { DeviceStorage, StorageInstance } from '../storage';
 
 // MMKV silently truncates a longer key.
 const AES_256_KEY_LENGTH = 32;
-
-// MMKV only appends, and decrypts removed values too when it opens. A smaller file costs little.
-const MIN_COMPACTION_BYTES = 512 * 1024;
-
-const compactedByteSizes = new Map<string, number>();
 
 const openInstances = new Map<string, MMKV>();
 
@@ -21,6 +16,19 @@ function createInstance(id: string, encryptionKey: string | undefined): MMKV {
   return encryptionKey === undefined
     ? createMMKV({ id, recoveryStrategy })
     : createMMKV({ id, recoveryStrategy, encryptionKey, encryptionType: 'AES-256' });
+}
+
+function toStorageInstance(instance: MMKV): StorageInstance {
+  return {
+    getString: (key) => instance.getString(key),
+    getAllKeys: () => instance.getAllKeys(),
+    set: (key, value) => instance.set(key, value),
+    remove(key) {
+      // It returns false for a missing key, and also when the file cannot grow.
+      if (!instance.remove(key) && instance.contains(key))
+        throw new Error('MMKV kept a removed key');
+    },
+  };
 }
 
 export const storage: DeviceStorage = {
@@ -37,16 +45,11 @@ export const storage: DeviceStorage = {
       clearedIds.delete(id);
     }
     openInstances.set(id, instance);
-    return instance;
+    return toStorageInstance(instance);
   },
   exists: (id) => !clearedIds.has(id) && existsMMKV(id),
-  compact(id) {
-    const instance = openInstances.get(id);
-    const maxByteSize = Math.max(MIN_COMPACTION_BYTES, 2 * (compactedByteSizes.get(id) ?? 0));
-    if (!instance || instance.byteSize <= maxByteSize) return;
-    instance.trim();
-    compactedByteSizes.set(id, instance.byteSize);
-  },
+  getByteSize: (id) => openInstances.get(id)?.byteSize ?? 0,
+  compact: (id) => openInstances.get(id)?.trim(),
   delete(id) {
     const instance = openInstances.get(id);
     if (instance) {

@@ -1,4 +1,4 @@
-import { findInstanceIds, PULLED_CHANGES } from '../../../test/archive-fixture';
+import { archiveAllRows, findInstanceIds, PULLED_CHANGES } from '../../../test/archive-fixture';
 import { createSyncFixture } from '../../../test/sync-fixture';
 
 let fixture;
@@ -47,14 +47,37 @@ it('moves one month at a time', async () => {
   expect(findInstanceIds(storage, 'SUMMER')).toEqual(['account']);
 });
 
-it('compacts the main file once, when it has finished', async () => {
-  const compact = jest.spyOn(storage, 'compact');
+describe('compacting the main file', () => {
+  function countCompactions(launchCount) {
+    const compact = jest.spyOn(storage, 'compact');
+    for (let launch = 0; launch < launchCount; launch += 1) {
+      fixture.restart().archiver.start();
+      jest.runAllTimers();
+    }
+    return compact.mock.calls.length;
+  }
+
+  it('is skipped for a small file', () => {
+    expect(countCompactions(1)).toBe(0);
+  });
+
+  it('is not repeated for a large file that has not grown', () => {
+    storage.instances.get('account').entries.set('value/large', 'x'.repeat(1_000_000));
+
+    expect(countCompactions(3)).toBe(1);
+  });
+});
+
+it('leaves a corrupt row for the next launch to find', async () => {
   await pullRows();
+  storage.instances.get('account').entries.set('row/mood_entry/mood-1', '{');
+  archiveAllRows(fixture.restart().archiver);
+  const reopened = fixture.restart();
+  reopened.records.listAll('mood_entry');
 
-  fixture.archiver.start();
-  jest.runAllTimers();
+  await reopened.sync.syncNow();
 
-  expect(compact.mock.calls).toEqual([['account']]);
+  expect(findInstanceIds(storage, 'corrupt/row/mood_entry/mood-1')).toEqual(['account']);
 });
 
 it('reports a refused write, and keeps the rows readable', async () => {

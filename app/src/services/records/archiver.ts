@@ -5,7 +5,7 @@ const START_DELAY_MS = 2000;
 const STEP_DELAY_MS = 16;
 
 export interface Archiver {
-  /** Moves one entity's rows of one month. Returns false, and compacts, when none is left. */
+  /** Moves one entity's rows of one month. When none is left, shrinks the file and returns false. */
   runStep(): boolean;
   /** Runs one step per frame, after a delay, and again after each change. */
   start(): void;
@@ -14,19 +14,19 @@ export interface Archiver {
 
 interface ArchiverOptions {
   tables: readonly RowTable[];
-  compactMainFile: () => void;
+  shrinkMainFile: () => void;
   reportError: (error: unknown) => void;
 }
 
 /** Keeps synced rows out of the main file, which every launch decrypts whole. */
 export function createArchiver(options: ArchiverOptions): Archiver {
-  const { tables, compactMainFile, reportError } = options;
+  const { tables, shrinkMainFile, reportError } = options;
   let subscriptions: (() => void)[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function runStep(): boolean {
     const hasMovedRows = tables.some((table) => table.archiveNextMonth());
-    if (!hasMovedRows) compactMainFile();
+    if (!hasMovedRows) shrinkMainFile();
     return hasMovedRows;
   }
 

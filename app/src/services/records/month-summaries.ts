@@ -30,4 +30,9 @@ export class MonthSummaries {
   invalidate(month: string): void {
     this.storage.remove(`${this.key}/${month}`);
   }
+
+  invalidateAll(): void {
+    const keys = this.storage.getAllKeys().filter((key) => key.startsWith(`${this.key}/`));
+    keys.forEach((key) => this.storage.remove(key));
+  }
 }

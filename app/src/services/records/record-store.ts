@@ -11,7 +11,7 @@ import {
   type RecordInput,
 } from './entities';
 import { RecordQueries } from './record-queries';
-import type { RecordStorage } from './row-archive';
+import type { RecordStorage } from './record-storage';
 import { RowTable, type RowWrite } from './row-table';
 import type { PendingVersion, RejectionCode, RowData } from './stored-row';
 

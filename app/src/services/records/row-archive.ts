@@ -3,16 +3,13 @@ import { getMonth } from '@/lib/time/calendar';
 import type { ArchiveFiles } from '../storage/archive-files';
 import { BucketIndex } from './bucket-index';
 import { formatDateEntry, parseDateEntry } from './date-entry';
+import type { RecordStorage } from './record-storage';
 import { RowFile } from './row-file';
 import type { StoredRow } from './stored-row';
 
 const ROW_FILE_PREFIX = 'rows/';
+const LAZY_FILE_PREFIX = 'lazy/';
 const DATE_PATTERN = /\d{4}-\d{2}-\d{2}/;
-
-/** The main file, which every write goes to, and the files that synced rows then move to. */
-export interface RecordStorage extends StorageInstance {
-  archiveFiles: ArchiveFiles;
-}
 
 export interface ArchivedRow {
   id: string;
@@ -45,7 +42,6 @@ export class RowArchive {
     storage: RecordStorage,
     private readonly entity: string,
     private readonly hasLazyField: boolean,
-    private readonly onCorruptRow: (id: string) => void,
   ) {
     this.files = storage.archiveFiles;
     this.monthIndex = new BucketIndex({
@@ -72,17 +68,22 @@ export class RowArchive {
     return entries;
   }
 
-  /** Opens the file of every quarter that holds a row of the entity. */
+  /** Includes the ids of half-removed rows. It opens every file but those of lazy fields. */
   listIds(): string[] {
-    return this.listMonths()
-      .flatMap((month) => this.listDateEntries(month))
-      .map((entry) => parseDateEntry(entry).id);
+    const prefix = this.getLocatorKey('');
+    return this.files
+      .listNames()
+      .filter((name) => !name.startsWith(LAZY_FILE_PREFIX))
+      .flatMap((name) => this.files.getFile(name).getAllKeys())
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length));
   }
 
-  /** Returns undefined for a missing row, and null for a corrupt one. */
-  readRow(id: string): StoredRow | null | undefined {
+  /** Returns undefined for a missing or corrupt row. */
+  readRow(id: string): StoredRow | undefined {
     const date = this.findDate(id);
-    return date === undefined ? undefined : this.getRowFile(getRowFileName(date)).readRow(id);
+    if (date === undefined) return undefined;
+    return this.getRowFile(getRowFileName(date)).readRow(id) ?? undefined;
   }
 
   readLazyText(id: string): string | undefined {
@@ -124,6 +125,13 @@ export class RowArchive {
     if (entriesByMonth.size > 0) this.files.commit();
   }
 
+  /** Call it once the files are deleted. */
+  clear(): void {
+    this.rowFiles.clear();
+    this.listedDates.clear();
+    this.monthIndex.removeEntries(this.listMonths());
+  }
+
   private removeMonthEntries(month: string, entries: readonly string[]): void {
     const rowFile = this.getRowFile(getRowFileName(month));
     const ids = entries.map((entry) => parseDateEntry(entry).id);
@@ -154,13 +162,13 @@ export class RowArchive {
   }
 
   private getLazyFile(date: string): StorageInstance {
-    return this.files.getFile(`lazy/${getQuarter(date)}`);
+    return this.files.getFile(LAZY_FILE_PREFIX + getQuarter(date));
   }
 
   private getRowFile(name: string): RowFile {
     let rowFile = this.rowFiles.get(name);
     if (!rowFile) {
-      rowFile = new RowFile(this.files.getFile(name), this.entity, this.onCorruptRow);
+      rowFile = new RowFile(this.files.getFile(name), this.entity, () => this.files.markDamaged());
       this.rowFiles.set(name, rowFile);
     }
     return rowFile;

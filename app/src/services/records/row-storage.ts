@@ -2,10 +2,15 @@ import { ignoreWriteError } from '../storage/errors';
 import { getDateEntry, parseDateEntry } from './date-entry';
 import type { EntityDefinition } from './entities';
 import { LazyValues } from './lazy-values';
-import { RowArchive, type ArchivedRow, type RecordStorage } from './row-archive';
+import type { RecordStorage } from './record-storage';
+import { RowArchive, type ArchivedRow } from './row-archive';
 import { diffIndexEntries, type RowChange } from './row-change';
 import { RowFile } from './row-file';
 import type { RowData, StoredRow } from './stored-row';
+
+function isFinalRemoval({ next }: RowChange): boolean {
+  return !next || (!next.data && next.version.state === 'synced');
+}
 
 /**
  * Reads one entity's rows from the main file and the archive, and moves them between the two.
@@ -20,22 +25,21 @@ export class RowStorage {
   private readonly archive: RowArchive | null;
 
   constructor(
-    private readonly storage: RecordStorage,
+    storage: RecordStorage,
     entity: string,
     { getDate, lazyField, staysInMainFile }: EntityDefinition<RowData>,
   ) {
-    const onCorruptRow = (id: string) => void this.corruptIds.add(id);
     const hasLazyField = lazyField !== undefined;
     const isArchived = getDate !== undefined && !staysInMainFile;
-    this.mainFile = new RowFile(storage, entity, onCorruptRow);
+    this.mainFile = new RowFile(storage, entity, (id) => this.corruptIds.add(id));
     this.lazyValues = hasLazyField ? new LazyValues(storage, entity) : null;
-    this.archive = isArchived ? new RowArchive(storage, entity, hasLazyField, onCorruptRow) : null;
+    this.archive = isArchived ? new RowArchive(storage, entity, hasLazyField) : null;
   }
 
   /** Returns undefined for a missing or corrupt row. */
   readRow(id: string): StoredRow | undefined {
     const mainRow = this.mainFile.readRow(id);
-    return (mainRow === undefined ? this.archive?.readRow(id) : mainRow) ?? undefined;
+    return mainRow === undefined ? this.archive?.readRow(id) : (mainRow ?? undefined);
   }
 
   readLazyText(id: string, { lazySlot }: StoredRow): string | undefined {
@@ -72,8 +76,8 @@ export class RowStorage {
   applyChanges(changes: readonly RowChange[], onCommit: (change: RowChange) => void): void {
     const dateEntries = diffIndexEntries(changes, getDateEntry);
     this.mainFile.dateIndex.addEntries(dateEntries.added);
-    // An archived copy would reappear once no row in the main file hides it.
-    this.archive?.removeRows(changes.filter(({ next }) => !next).map(({ id }) => id));
+    // No later write would retry these removals, so their failure must fail the change.
+    this.archive?.removeRows(changes.filter(isFinalRemoval).map(({ id }) => id));
     for (const change of changes) {
       if (change.next) this.writeMainRow(change.id, change.next, change.lazyText);
       else this.removeMainRow(change.id);
@@ -91,38 +95,43 @@ export class RowStorage {
     const { archive } = this;
     if (!archive) return false;
     const { dateIndex } = this.mainFile;
+    // A corrupt row keeps its entry, through which the next launch finds it again.
+    const isMovable = (entry: string) => {
+      const { id } = parseDateEntry(entry);
+      return !isPending(id) && !this.corruptIds.has(id);
+    };
     for (const month of dateIndex.listBuckets()) {
       const entries = dateIndex.listEntries(month);
-      const syncedEntries = entries.filter((entry) => !isPending(parseDateEntry(entry).id));
-      if (entries.length > 0 && syncedEntries.length === 0) continue;
+      if (entries.length > 0 && !entries.some(isMovable)) continue;
 
-      const rows = syncedEntries.flatMap((entry) => this.readMainEntry(entry) ?? []);
+      const rows = entries.filter(isMovable).flatMap((entry) => this.readMainEntry(entry) ?? []);
       archive.addRows(month, rows);
       rows.forEach(({ id }) => this.removeMainRow(id));
-      dateIndex.removeEntries(syncedEntries);
+      dateIndex.removeEntries(entries.filter(isMovable));
       dateIndex.removeBucketIfEmpty(month);
       return true;
     }
     return false;
   }
 
-  hasCorruptRows(): boolean {
-    return this.corruptIds.size > 0 || this.storage.archiveFiles.needsPull();
+  clearArchive(): void {
+    this.archive?.clear();
   }
 
-  /** Keeps the bytes of the corrupt rows among `ids`, except archived ones, which the server has. */
+  /** The rows of the main file that a read could not parse. */
+  getCorruptIds(): ReadonlySet<string> {
+    return this.corruptIds;
+  }
+
+  /** Ignores an id whose row is not corrupt. */
   quarantineRows(ids: Iterable<string>): void {
     for (const id of ids) {
       if (!this.corruptIds.has(id)) continue;
+      // An outdated copy would reappear once the corrupt row no longer hides it.
       this.archive?.removeRows([id]);
       this.mainFile.quarantineRow(id);
       this.corruptIds.delete(id);
     }
-  }
-
-  quarantineAllRows(): void {
-    this.quarantineRows(this.corruptIds);
-    this.storage.archiveFiles.clearNeedsPull();
   }
 
   removeQuarantinedRows(): void {

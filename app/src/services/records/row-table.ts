@@ -5,7 +5,7 @@ import { BucketIndex } from './bucket-index';
 import { parseDateEntry } from './date-entry';
 import type { EntityDefinition } from './entities';
 import { MonthSummaries } from './month-summaries';
-import type { RecordStorage } from './row-archive';
+import type { RecordStorage } from './record-storage';
 import {
   buildNextRow,
   diffIndexEntries,
@@ -105,11 +105,6 @@ export class RowTable {
     return this.pendingVersions;
   }
 
-  /** Includes tombstones and corrupt rows. It opens the whole archive, so it is slow. */
-  listStoredIds(): string[] {
-    return this.rowStorage.listIds();
-  }
-
   /** Each row is written atomically. If this throws, some rows may have been written. */
   writeRows(writesById: ReadonlyMap<string, RowWrite>): void {
     const rowChanges = [...writesById].map(([id, write]) => {
@@ -125,10 +120,21 @@ export class RowTable {
     this.applyChanges(ids.map((id) => ({ id, previous: this.getRow(id), next: undefined })));
   }
 
+  /** Removes every row and tombstone stamped up to `cutoff`. It opens the archive, so it is slow. */
+  removeRowsUpTo(cutoff: number): void {
+    const ids = this.rowStorage.listIds().filter((id) => {
+      const row = this.getRow(id);
+      // A corrupt row has no stamp, and is left for the quarantine, which pulls from the start.
+      // Any other id without a row remains from an interrupted removal.
+      return row ? row.version.updatedAt <= cutoff : !this.rowStorage.getCorruptIds().has(id);
+    });
+    this.removeRows(ids);
+  }
+
   /** Queues every synced row and tombstone under its own stamp, so that a later write still wins. */
   requeueSyncedRows(): void {
     const writes = new Map<string, RowWrite>();
-    for (const id of this.listStoredIds()) {
+    for (const id of this.rowStorage.listIds()) {
       const version = this.getRow(id)?.version;
       if (version?.state !== 'synced') continue;
       const { updatedAt } = version;
@@ -145,14 +151,23 @@ export class RowTable {
     return this.rowStorage.archiveNextMonth((id) => pendingVersions.has(id));
   }
 
-  /** True once a read has met a row that does not parse, or an archive file that lost writes. */
-  hasCorruptRows(): boolean {
-    return this.rowStorage.hasCorruptRows();
+  /** Drops what was derived from the archived rows. Call it once their files are deleted. */
+  clearArchive(): void {
+    const months = new Set(this.listIndexedMonths());
+    this.monthSummaries.invalidateAll();
+    this.rowStorage.clearArchive();
+    this.rows.clear();
+    this.changes.emit({ months });
   }
 
-  /** Call it after the pull position is reset, since it makes `hasCorruptRows` false. */
+  /** True once a read has met a row of the main file that does not parse. */
+  hasCorruptRows(): boolean {
+    return this.rowStorage.getCorruptIds().size > 0;
+  }
+
+  /** Moves the bytes of corrupt rows to keys of their own, where no later write replaces them. */
   quarantineCorruptRows(): void {
-    this.rowStorage.quarantineAllRows();
+    this.rowStorage.quarantineRows(this.rowStorage.getCorruptIds());
   }
 
   removeQuarantinedRows(): void {

@@ -30,10 +30,10 @@ export function createAccountServices(options: AccountServicesOptions): AccountS
   const clock = createSyncClock(values, getDeviceTime);
   const tables = createRowTables(storage);
   const records = createRecordStore(tables, clock);
-  const sync = createSyncService({ api, tables, values, clock, deviceId }, device);
+  const sync = createSyncService({ api, storage, tables, values, clock, deviceId }, device);
   const archiver = createArchiver({
     tables,
-    compactMainFile: storage.compact,
+    shrinkMainFile: storage.shrinkMainFile,
     reportError: (error) => device.crashReporter.reportError(error),
   });
 

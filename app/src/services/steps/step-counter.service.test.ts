@@ -28,8 +28,9 @@ function createFixture() {
       ),
     listSavedCounts: () => account.records.listAll('step_day'),
     eraseCounts() {
-      const tables = createRowTables(openAccountStorage(device.storage, TEST_STORE_KEY));
-      applyErasures(tables, account.values, [
+      const storage = openAccountStorage(device.storage, TEST_STORE_KEY);
+      const tables = createRowTables(storage);
+      applyErasures({ storage, tables, values: account.values }, [
         { module: 'movement', entities: ['step_day'], erased_at: new Date().toISOString() },
       ]);
     },

@@ -6,6 +6,8 @@ import {
   RUN,
   STAMP,
 } from '../../../test/archive-fixture';
+import { createSyncReply } from '../../../test/scripted-api';
+import { dropConnection } from '../../../test/sync-fixture';
 
 let fixture;
 let storage;
@@ -18,9 +20,10 @@ beforeEach(async () => {
 const listMoodIds = ({ records }) => records.listAll('mood_entry').map(({ id }) => id);
 
 /** The server answers a pull from the start with every row. */
-async function syncAgainstServer({ sync }) {
-  const reply = ({ cursor }) => ({ changes: cursor === 0 ? PULLED_CHANGES : [], cursor: 7 });
-  fixture.queueReplies(reply, reply);
+async function syncAgainstServer({ sync }, changes = PULLED_CHANGES, erasures = []) {
+  fixture.server.setHandler('POST /sync', ({ body }) =>
+    createSyncReply(body, { changes: body.cursor === 0 ? changes : [], erasures, cursor: 7 }),
+  );
   await sync.syncNow();
 }
 
@@ -98,9 +101,63 @@ it('remembers a lost file across offline edits and a restart', async () => {
   listMoodIds(reopened);
   reopened.records.remove('mood_entry', 'mood-2');
 
-  await syncAgainstServer(fixture.restart());
+  const restarted = fixture.restart();
 
-  expect(fixture.listRequests().at(-1).cursor).toBe(0);
+  await syncAgainstServer(restarted);
+
+  expect(listMoodIds(restarted)).toContain('mood-1');
+});
+
+it('keeps the intact rows readable until the server answers', async () => {
+  deleteInstance('WINTER');
+  const reopened = fixture.restart();
+  listMoodIds(reopened);
+  fixture.queueReplies(dropConnection);
+
+  await reopened.sync.syncNow();
+
+  expect(listMoodIds(reopened)).toEqual(['mood-2']);
+});
+
+it('keeps an unsynced edit while the archive is replaced', async () => {
+  const { route: _route, ...details } = RUN;
+  fixture.records.save('workout', 'run-1', { ...details, name: 'River' });
+  deleteInstance('SUMMER');
+  const reopened = fixture.restart();
+  listMoodIds(reopened);
+
+  await syncAgainstServer(reopened);
+
+  expect(reopened.records.getFullData('workout', 'run-1')).toEqual({ ...RUN, name: 'River' });
+});
+
+it.each(['WINTER', 'locator/workout/run-1'])(
+  'leaves nothing of an erased run when the file that holds %s is lost',
+  async (text) => {
+    fixture.records.listMonthSummaries('workout');
+    deleteInstance(text);
+    const erasure = { module: 'movement', entities: ['workout'], erased_at: STAMP };
+
+    await syncAgainstServer(fixture.restart(), [], [erasure]);
+
+    const traces = ['run-1', '"lat"', 'workout/'];
+    expect(traces.flatMap((trace) => findInstanceIds(storage, trace))).toEqual([]);
+  },
+);
+
+it.each([...Array(10).keys()])('repeats a repair that crashed at write %i', async (writeCount) => {
+  deleteInstance('WINTER');
+  const crashing = fixture.restart();
+  listMoodIds(crashing);
+  storage.failWritesAfter(writeCount);
+  await syncAgainstServer(crashing);
+  storage.failWritesAfter(Infinity);
+  const reopened = fixture.restart();
+  listMoodIds(reopened);
+
+  await syncAgainstServer(reopened);
+
+  expect(listMoodIds(reopened)).toEqual(['mood-1', 'mood-2']);
 });
 
 describe('after a power failure', () => {
@@ -110,8 +167,10 @@ describe('after a power failure', () => {
     fixture.queueReplies(() => ({ erasures: [erasure] }));
     await fixture.sync.syncNow();
     undoWrites();
+    const reopened = fixture.restart();
+    reopened.records.listAll('workout');
 
-    fixture.restart().records.listAll('workout');
+    await syncAgainstServer(reopened, [], [erasure]);
 
     expect(findInstanceIds(storage, 'WINTER')).toEqual([]);
   });

@@ -8,7 +8,7 @@ const CATALOGUE_KEY = 'archive/catalogue';
 const REVISION_KEY = 'revision';
 
 const catalogueSchema = z.object({
-  needsPull: z.boolean(),
+  isDamaged: z.boolean(),
   /** A file's position here is its index on the device, so that no file name holds a date. */
   files: z.array(z.object({ name: z.string(), revision: z.number() })),
 });
@@ -17,7 +17,9 @@ type Catalogue = z.infer<typeof catalogueSchema>;
 
 export interface IndexedStorage {
   open(index: number): StorageInstance;
+  compact(index: number): void;
   delete(index: number): void;
+  deleteAll(): void;
 }
 
 interface OpenFile {
@@ -28,8 +30,8 @@ interface OpenFile {
 /**
  * Named storage files that open on first use. They hold only data that the server also has.
  *
- * A power failure can keep one file's writes and lose another's. So each file carries a revision,
- * which the catalogue in the main file repeats, and a difference between the two sets `needsPull`.
+ * A crash can keep one file's writes and lose another's. So each file carries a revision, which the
+ * catalogue in the main file repeats, and a difference between the two marks the archive damaged.
  */
 export class ArchiveFiles {
   private readonly openFiles = new Map<string, OpenFile>();
@@ -53,38 +55,55 @@ export class ArchiveFiles {
       getAllKeys: () => this.openFile(name)?.instance.getAllKeys() ?? [],
       set: (key, value) => {
         const file = this.openFile(name) ?? this.createFile(name);
-        this.changedFiles.add(file);
         file.instance.set(key, value);
+        this.changedFiles.add(file);
       },
       remove: (key) => {
         const file = this.openFile(name);
         if (!file) return;
-        this.changedFiles.add(file);
         file.instance.remove(key);
+        this.changedFiles.add(file);
       },
     };
   }
 
   /** Raises the revision of each changed file. */
   commit(): void {
-    for (const { instance, entry } of this.changedFiles) {
-      instance.set(REVISION_KEY, String(entry.revision + 1));
-      entry.revision += 1;
+    try {
+      for (const { instance, entry } of this.changedFiles) {
+        instance.set(REVISION_KEY, String(entry.revision + 1));
+        entry.revision += 1;
+      }
+    } finally {
+      this.changedFiles.clear();
+      this.saveCatalogue(this.getCatalogue());
     }
+  }
+
+  /** Overwrites the removed values of the files that are open. */
+  compact(): void {
+    this.listNames().forEach((name, index) => {
+      if (this.openFiles.has(name)) this.storage?.compact(index);
+    });
+  }
+
+  isDamaged(): boolean {
+    return this.getCatalogue().isDamaged;
+  }
+
+  /** The next commit stores the mark. Until then each launch finds the damage again. */
+  markDamaged(): void {
+    this.getCatalogue().isDamaged = true;
+  }
+
+  /** Deletes every file. The archive counts as damaged until `clearDependents` has returned. */
+  reset(clearDependents: () => void): void {
+    this.saveCatalogue({ isDamaged: true, files: [] });
+    this.openFiles.clear();
     this.changedFiles.clear();
-    this.saveCatalogue(this.getCatalogue());
-  }
-
-  /** True when rows may be missing, which a pull from the start restores. */
-  needsPull(): boolean {
-    return this.getCatalogue().needsPull;
-  }
-
-  /** Call it after the pull position is reset. */
-  clearNeedsPull(): void {
-    if (!this.needsPull()) return;
-    this.getCatalogue().needsPull = false;
-    this.commit();
+    this.storage?.deleteAll();
+    clearDependents();
+    this.saveCatalogue({ isDamaged: false, files: [] });
   }
 
   /** Afterwards reads find nothing and writes throw, so a late caller opens no file. */
@@ -97,7 +116,7 @@ export class ArchiveFiles {
   private getCatalogue(): Catalogue {
     if (!this.catalogue) {
       const text = this.mainFile.getString(CATALOGUE_KEY);
-      const emptyCatalogue = { needsPull: text !== undefined, files: [] };
+      const emptyCatalogue = { isDamaged: text !== undefined, files: [] };
       this.catalogue = catalogueSchema.safeParse(parseJson(text)).data ?? emptyCatalogue;
     }
     return this.catalogue;
@@ -111,38 +130,26 @@ export class ArchiveFiles {
   private openFile(name: string): OpenFile | undefined {
     const openFile = this.openFiles.get(name);
     if (openFile || !this.storage) return openFile;
-    const catalogue = this.getCatalogue();
-    const index = catalogue.files.findIndex((entry) => entry.name === name);
-    const entry = catalogue.files[index];
+    const { files } = this.getCatalogue();
+    const index = files.findIndex((entry) => entry.name === name);
+    const entry = files[index];
     if (!entry) return undefined;
 
-    const file: OpenFile = { instance: createStorageHandle(this.storage.open(index)), entry };
-    const revision = Number(file.instance.getString(REVISION_KEY) ?? 0);
-    if (revision !== entry.revision) {
-      catalogue.needsPull = true;
-      this.changedFiles.add(file);
-    }
-    // A file that lost writes may hold rows that were deleted or erased since.
-    if (revision < entry.revision) file.instance = openEmptyFile(this.storage, index);
+    const file = { instance: createStorageHandle(this.storage.open(index)), entry };
+    if (Number(file.instance.getString(REVISION_KEY) ?? 0) !== entry.revision) this.markDamaged();
     this.openFiles.set(name, file);
     return file;
   }
 
   private createFile(name: string): OpenFile {
     if (!this.storage) throw new StorageWriteError('The storage is closed');
-    const { files, needsPull } = this.getCatalogue();
-    const file = {
-      instance: openEmptyFile(this.storage, files.length),
-      entry: { name, revision: 0 },
-    };
-    this.saveCatalogue({ needsPull, files: [...files, file.entry] });
+    const { files, isDamaged } = this.getCatalogue();
+    // A crash or an earlier account can leave a file at an index that the catalogue does not list.
+    this.storage.delete(files.length);
+    const instance = createStorageHandle(this.storage.open(files.length));
+    const file = { instance, entry: { name, revision: 0 } };
+    this.saveCatalogue({ isDamaged, files: [...files, file.entry] });
     this.openFiles.set(name, file);
     return file;
   }
-}
-
-/** A crash or an earlier account can leave a file at an index that the catalogue does not list. */
-function openEmptyFile(storage: IndexedStorage, index: number): StorageInstance {
-  storage.delete(index);
-  return createStorageHandle(storage.open(index));
 }

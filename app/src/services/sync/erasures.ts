@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ApiClient } from '../api/client';
 import type { ErasableModuleId, Erasure } from '../api/types';
+import type { RecordStorage } from '../records/record-storage';
 import type { RowTable, RowWrite } from '../records/row-table';
 import { defineAccountValue, type ValueStore } from '../storage/value-store';
 
@@ -18,19 +19,18 @@ const APPLIED_ERASURES = defineAccountValue(
 
 type AccountValues = ValueStore<'account'>;
 
+interface ErasureContext {
+  tables: readonly RowTable[];
+  values: AccountValues;
+  storage: RecordStorage;
+}
+
 const listAppliedErasures = (values: AccountValues) => values.get(APPLIED_ERASURES) ?? [];
 
 /** Returns the epoch milliseconds up to which the entity's rows are erased, or null. */
 export function getErasedAt(values: AccountValues, entity: string): number | null {
   const erasure = listAppliedErasures(values).find(({ entities }) => entities.includes(entity));
   return erasure ? Date.parse(erasure.erased_at) : null;
-}
-
-function removeErasedRows(table: RowTable, erasedAt: number): void {
-  // A corrupt row has no stamp, and is left for the quarantine, which pulls from the start.
-  const isErased = (id: string) => (table.getRow(id)?.version.updatedAt ?? Infinity) <= erasedAt;
-  table.removeRows(table.listStoredIds().filter(isErased));
-  table.removeQuarantinedRows();
 }
 
 /** The server may not hold a row stamped after the cutoff, such as the child of an erased parent. */
@@ -46,8 +46,7 @@ function requeueRemainingRows(table: RowTable): void {
 
 /** Removes the synced rows, queued edits and tombstones that a new erasure covers. */
 export function applyErasures(
-  tables: readonly RowTable[],
-  values: AccountValues,
+  { tables, values, storage }: ErasureContext,
   erasures: readonly Erasure[],
 ): void {
   for (const erasure of erasures) {
@@ -55,9 +54,11 @@ export function applyErasures(
     const previous = applied.find(({ module }) => module === erasure.module);
     if (previous && previous.erased_at >= erasure.erased_at) continue;
     for (const table of tables.filter(({ entity }) => erasure.entities.includes(entity))) {
-      removeErasedRows(table, Date.parse(erasure.erased_at));
+      table.removeRowsUpTo(Date.parse(erasure.erased_at));
+      table.removeQuarantinedRows();
       requeueRemainingRows(table);
     }
+    storage.overwriteRemovedValues();
     // Stored last, so that a crash repeats the removal.
     values.set(APPLIED_ERASURES, [...applied.filter((other) => other !== previous), erasure]);
   }

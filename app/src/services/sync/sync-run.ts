@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getData, type ApiClient } from '../api/client';
 import { ApiError, hasErrorCode } from '../api/errors';
+import type { RecordStorage } from '../records/record-storage';
 import type { RowTable } from '../records/row-table';
 import { defineAccountValue, type ValueStore } from '../storage/value-store';
 import { applyReply } from './apply-reply';
@@ -21,6 +22,7 @@ const MAX_STALLED_ROUND_COUNT = 3;
 
 export interface SyncContext {
   api: ApiClient;
+  storage: RecordStorage;
   tables: readonly RowTable[];
   values: ValueStore<'account'>;
   clock: SyncClock;
@@ -54,8 +56,14 @@ async function restartAfterRestore(
   values.set(DATABASE_EPOCH, databaseEpoch);
 }
 
+/** One archive file depends on another, so all are dropped and their rows are pulled again. */
+function discardArchive({ storage, tables, values }: SyncContext): void {
+  values.remove(PULL_POSITION);
+  storage.archiveFiles.reset(() => tables.forEach((table) => table.clearArchive()));
+}
+
 async function exchangeBatch(context: SyncContext, batch: PushedRow[], signal: AbortSignal) {
-  const { api, tables, values, clock, deviceId } = context;
+  const { api, storage, tables, values, clock, deviceId } = context;
   const body = { cursor: loadCursor(context), changes: batch.map(({ change }) => change) };
   const requestDeviceTime = clock.getDeviceTime();
   const reply = await getData(api.POST('/sync', { body, signal }));
@@ -69,8 +77,13 @@ async function exchangeBatch(context: SyncContext, batch: PushedRow[], signal: A
     // The reply follows an invalid cursor, so it is dropped. Its pushed rows stay queued.
     return { hasMore: true, hasProgress: false };
   }
+  // Checked only now, so that the archive stays readable while the server cannot replace it.
+  if (storage.archiveFiles.isDamaged()) {
+    discardArchive(context);
+    return { hasMore: true, hasProgress: false };
+  }
 
-  applyErasures(tables, values, reply.erasures);
+  applyErasures(context, reply.erasures);
   const writeCount = applyReply(tables, batch, { reply, deviceId, clock });
   values.set(PULL_POSITION, { cursor: reply.cursor, entities: tables.map(({ entity }) => entity) });
   return { hasMore: reply.has_more, hasProgress: writeCount > 0 || reply.cursor !== body.cursor };
@@ -87,7 +100,8 @@ export async function runSync(context: SyncContext, signal: AbortSignal): Promis
       const { hasMore, hasProgress } = await exchangeBatch(context, batch, signal);
       stalledRoundCount = hasProgress ? 0 : stalledRoundCount + 1;
       batch = hasMore ? [] : collectBatch(context.tables, maxRowCount);
-      if (!hasMore && batch.length === 0 && !hasCorruptRows(context)) return;
+      const needsRepair = hasCorruptRows(context) || context.storage.archiveFiles.isDamaged();
+      if (!hasMore && batch.length === 0 && !needsRepair) return;
     } catch (error) {
       const [firstRow] = batch;
       if (!firstRow || !hasErrorCode(error, 'request_too_large')) throw error;
