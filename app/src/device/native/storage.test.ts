@@ -29,6 +29,12 @@ it('opens with AES-256 and recovery from corruption', () => {
   });
 });
 
+it('can open with no recovery from corruption', () => {
+  storage.open('account', KEY, 'discard');
+
+  expect(mmkv.createMMKV.mock.lastCall[0].recoveryStrategy).toBe('discard-on-error');
+});
+
 it('refuses a key that MMKV would truncate', () => {
   expect(() => storage.open('account', 'a'.repeat(64))).toThrow('must have 32 characters');
 });

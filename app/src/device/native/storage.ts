@@ -1,5 +1,5 @@
 import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv';
-import type { DeviceStorage, StorageInstance } from '../storage';
+import type { CorruptionPolicy, DeviceStorage, StorageInstance } from '../storage';
 
 // MMKV silently truncates a longer key.
 const AES_256_KEY_LENGTH = 32;
@@ -10,9 +10,12 @@ const openInstances = new Map<string, MMKV>();
 // So an open instance is emptied instead, and gets its new key when it is next opened.
 const clearedIds = new Set<string>();
 
-function createInstance(id: string, encryptionKey: string | undefined): MMKV {
-  // The default strategy discards the whole file after one corrupt entry.
-  const recoveryStrategy = 'recover-on-error';
+function createInstance(
+  id: string,
+  encryptionKey: string | undefined,
+  onCorruption: CorruptionPolicy,
+): MMKV {
+  const recoveryStrategy = `${onCorruption}-on-error` as const;
   return encryptionKey === undefined
     ? createMMKV({ id, recoveryStrategy })
     : createMMKV({ id, recoveryStrategy, encryptionKey, encryptionType: 'AES-256' });
@@ -32,13 +35,13 @@ function toStorageInstance(instance: MMKV): StorageInstance {
 }
 
 export const storage: DeviceStorage = {
-  open(id, encryptionKey) {
+  open(id, encryptionKey, onCorruption = 'recover') {
     if (encryptionKey !== undefined && encryptionKey.length !== AES_256_KEY_LENGTH) {
       throw new RangeError(
         `encryptionKey must have ${AES_256_KEY_LENGTH} characters, got ${encryptionKey.length}`,
       );
     }
-    const instance = openInstances.get(id) ?? createInstance(id, encryptionKey);
+    const instance = openInstances.get(id) ?? createInstance(id, encryptionKey, onCorruption);
     if (clearedIds.has(id)) {
       if (encryptionKey === undefined) instance.decrypt();
       else instance.encrypt(encryptionKey, 'AES-256');

@@ -59,7 +59,8 @@ export function openAccountStorage(storage: DeviceStorage, storeKey: string): Ac
   if (version !== STORAGE_VERSION) mainFile.set(VERSION_KEY, String(STORAGE_VERSION));
 
   const archiveFiles = new ArchiveFiles(mainFile, {
-    open: (index) => storage.open(getArchiveInstanceId(index), storeKey),
+    // A partly recovered file could keep its revision, which would hide the loss of its rows.
+    open: (index) => storage.open(getArchiveInstanceId(index), storeKey, 'discard'),
     compact: (index) => storage.compact(getArchiveInstanceId(index)),
     delete: (index) => storage.delete(getArchiveInstanceId(index)),
     deleteAll: () => deleteArchive(storage),

@@ -37,6 +37,14 @@ function replaceEntry(key, text) {
   storage.instances.get(id).entries.set(key, text);
 }
 
+it('opens a corrupt file as empty, so that its revision is missing', () => {
+  const open = jest.spyOn(storage, 'open');
+
+  fixture.records.listAll('workout');
+
+  expect(open).toHaveBeenCalledWith(expect.any(String), expect.any(String), 'discard');
+});
+
 it('continues from its cursor while every file is intact', async () => {
   listMoodIds(fixture);
 
