@@ -36,7 +36,7 @@ const linkHosts = publicUrl?.startsWith('https://') ? [new URL(publicUrl).hostna
 const config: ExpoConfig = {
   name: 'Dayleaf',
   slug: 'dayleaf',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'dayleaf',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

@@ -109,7 +109,7 @@ def create_app(
 
     app = FastAPI(
         title="Dayleaf API",
-        version="1.1.0",
+        version="1.2.0",
         lifespan=run_lifespan,
         openapi_url=None,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},

@@ -1,5 +1,6 @@
 import type { StorageInstance } from '@/device/storage';
 import { parseJson } from '@/lib/json/parse-json';
+import { groupBy } from '@/lib/lists/group-by';
 
 interface BucketIndexOptions {
   storage: StorageInstance;
@@ -74,14 +75,7 @@ export class BucketIndex {
   }
 
   private groupByBucket(entries: readonly string[]): Map<string, string[]> {
-    const groups = new Map<string, string[]>();
-    for (const entry of entries) {
-      const bucket = this.options.getBucket(entry);
-      const group = groups.get(bucket);
-      if (group) group.push(entry);
-      else groups.set(bucket, [entry]);
-    }
-    return groups;
+    return groupBy(entries, this.options.getBucket);
   }
 
   private scanBuckets(): Map<string, string[]> {

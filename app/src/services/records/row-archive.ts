@@ -1,4 +1,5 @@
 import type { StorageInstance } from '@/device/storage';
+import { groupBy } from '@/lib/lists/group-by';
 import { getMonth } from '@/lib/time/calendar';
 import type { ArchiveFiles } from '../storage/archive-files';
 import { BucketIndex } from './bucket-index';
@@ -112,17 +113,14 @@ export class RowArchive {
   }
 
   /** Ignores an id that is not archived. If this throws, some rows may have been removed. */
-  removeRows(ids: Iterable<string>): void {
-    const entriesByMonth = new Map<string, string[]>();
-    for (const id of ids) {
+  removeRows(ids: readonly string[]): void {
+    const entries = ids.flatMap((id) => {
       const date = this.findDate(id);
-      if (date === undefined) continue;
-      const entries = entriesByMonth.get(getMonth(date)) ?? [];
-      entries.push(formatDateEntry(id, date));
-      entriesByMonth.set(getMonth(date), entries);
-    }
-    entriesByMonth.forEach((entries, month) => this.removeMonthEntries(month, entries));
-    if (entriesByMonth.size > 0) this.files.commit();
+      return date === undefined ? [] : formatDateEntry(id, date);
+    });
+    if (entries.length === 0) return;
+    groupBy(entries, getMonth).forEach((group, month) => this.removeMonthEntries(month, group));
+    this.files.commit();
   }
 
   /** Call it once the files are deleted. */
