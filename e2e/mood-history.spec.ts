@@ -107,6 +107,15 @@ test('the journal recalls this day of an earlier year', async ({ page }) => {
   await expect(getButton(page, '2 years ago · Great First swim')).toBeVisible();
 });
 
+test('the journal shows further years of this day on request', async ({ page }) => {
+  await startOnFixedDate(page, [createCheckIn(365), createCheckIn(730, { journal: 'First swim' })]);
+  await openMood(page, 'Journal');
+
+  await pressButton(page, 'Show earlier years');
+
+  await expect(getButton(page, /^2 years ago .* First swim/)).toBeVisible();
+});
+
 test('the timeline draws few rows at once, and scrolls to the first entry', async ({ page }) => {
   const checkIns = Array.from({ length: 60 }, (_, index) => createCheckIn(index * 7));
   await startOnFixedDate(page, [...checkIns, createCheckIn(500, { journal: 'The first' })]);

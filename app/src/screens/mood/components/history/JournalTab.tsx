@@ -21,11 +21,21 @@ export function JournalTab() {
     getMonthRange(shownMonths[0] ?? getMonth(today)).fromDate,
     getMonthRange(shownMonths.at(-1) ?? getMonth(today)).toDate,
   );
-  const pastDays = useOnThisDay();
+  const [isCollapsed, setIsCollapsed] = useState(true);
+  // A second day tells the collapsed card that there are earlier years.
+  const pastDays = useOnThisDay(isCollapsed ? 2 : Infinity);
   return (
     <Timeline
       items={entries}
-      header={pastDays.length > 0 && <OnThisDayCard days={pastDays} />}
+      header={
+        pastDays.length > 0 && (
+          <OnThisDayCard
+            days={pastDays}
+            isCollapsed={isCollapsed}
+            onExpand={() => setIsCollapsed(false)}
+          />
+        )
+      }
       onEndReached={() => {
         if (monthCount < months.length) setMonthCount(monthCount + PAGE_MONTH_COUNT);
       }}
