@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { cn } from 'heroui-native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StateCard } from '@/components/feedback/StateCard';
 import { IconButton } from '@/components/IconButton';
+import { ListGroupItem } from '@/components/ListGroupItem';
 import { Text } from '@/components/Text';
 import { StackLayout } from '@/layouts/Stack.layout';
 import { formatTotalDistance } from '@/lib/movement/format';
@@ -22,7 +21,6 @@ import { WorkoutRow } from './components/WorkoutRow';
 import { useLatestMonths, useRecordRuns } from './hooks/useWorkouts';
 
 const PAGE_SIZE = 40;
-const SCREEN_PADDING = 16;
 
 type HistoryItem =
   | ({ kind: 'month'; key: string } & WorkoutMonth)
@@ -43,7 +41,6 @@ function listItems(months: ReturnType<typeof useLatestMonths>): HistoryItem[] {
 
 export function WorkoutHistoryScreen() {
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const recordRuns = useRecordRuns();
   const [workoutCount, setWorkoutCount] = useState(PAGE_SIZE);
   const months = useLatestMonths(workoutCount);
@@ -66,34 +63,26 @@ export function WorkoutHistoryScreen() {
         getItemType={({ kind }) => kind}
         showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: SCREEN_PADDING,
-          paddingBottom: SCREEN_PADDING + insets.bottom,
-        }}
+        ListFooterComponent={<View className="pb-safe-offset-4" />}
         onEndReached={() => setWorkoutCount(items.length - months.length + PAGE_SIZE)}
         ListEmptyComponent={
-          <StateCard
-            icon={RouteIcon}
-            color="movement"
-            title="No workouts yet"
-            message="Your runs and workouts will be listed here, month by month."
-            action={{ label: 'Add workout', onPress: () => navigation.navigate('Workout', {}) }}
-          />
+          <View className="px-4">
+            <StateCard
+              icon={RouteIcon}
+              color="movement"
+              title="No workouts yet"
+              message="Your runs and workouts will be listed here, month by month."
+              action={{ label: 'Add workout', onPress: () => navigation.navigate('Workout', {}) }}
+            />
+          </View>
         }
         renderItem={({ item }) =>
           item.kind === 'month' ? (
             <MonthHeader month={item.month} summary={item.summary} />
           ) : (
-            <View
-              className={cn(
-                'bg-surface px-4',
-                item.isFirst && 'rounded-t-3xl pt-1',
-                item.isLast && 'mb-3 rounded-b-3xl pb-1',
-              )}
-            >
-              {!item.isFirst && <View className="h-px bg-separator" />}
+            <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
               <WorkoutRow workout={item.workout} recordRuns={recordRuns} isMonthShown={false} />
-            </View>
+            </ListGroupItem>
           )
         }
       />
@@ -106,7 +95,7 @@ function MonthHeader({ month, summary }: WorkoutMonth) {
   const totals = [formatCount(summary.workoutCount, 'workout'), formatMinutes(summary.minutes)];
   if (summary.runMeters > 0) totals.push(`${formatTotalDistance(summary.runMeters, units)} run`);
   return (
-    <View className="px-1 pt-2 pb-2.5">
+    <View className="px-5 pt-4 pb-2.5">
       <Text variant="section" role="heading">
         {formatDate(month, 'MMMM yyyy')}
       </Text>

@@ -7,7 +7,11 @@ import { Text } from '@/components/Text';
 import { useDevice } from '@/stores/device';
 
 // One disc for each remaining second, innermost first.
-const DISC_SIZES = [190, 245, 300];
+const DISCS = [
+  { size: 190, opacity: 1 },
+  { size: 245, opacity: 0.24 },
+  { size: 300, opacity: 0.14 },
+];
 
 interface CountdownProps {
   remainingSeconds: number;
@@ -23,26 +27,24 @@ export function Countdown({ remainingSeconds, onCancel }: CountdownProps) {
   }, [haptics, remainingSeconds]);
 
   return (
-    <View className="flex-1 items-center justify-center gap-8 bg-movement py-safe-offset-16">
+    <View className="flex-1 items-center justify-center gap-8 bg-background py-safe-offset-16">
       <View role="timer" className="items-center gap-2">
         <View className="size-80 items-center justify-center">
-          {DISC_SIZES.slice(0, remainingSeconds).map((size) => (
+          {DISCS.slice(0, remainingSeconds).map(({ size, opacity }) => (
             <View
               key={size}
-              className="absolute rounded-full bg-accent-foreground opacity-10"
-              style={{ width: size, height: size }}
+              className="absolute rounded-full bg-movement"
+              style={{ width: size, height: size, opacity }}
             />
           ))}
           <Text
             allowFontScaling={false}
-            className="font-bold text-[140px] text-accent-foreground leading-[168px] tabular-nums"
+            className="font-bold text-[120px] text-accent-foreground leading-[140px] tabular-nums"
           >
             {remainingSeconds}
           </Text>
         </View>
-        <Text variant="title" className="text-accent-foreground">
-          Get ready
-        </Text>
+        <Text variant="title">Get ready</Text>
       </View>
       <Button variant="secondary" label="Cancel" className="min-w-40" onPress={onCancel} />
     </View>
