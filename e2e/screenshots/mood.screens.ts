@@ -130,7 +130,7 @@ test('no pattern', async ({ page }) => {
   await expect(page.getByText('No clear pattern yet')).toBeVisible();
   await captureScreen(page, 'mood-patterns-none');
   await page.getByRole('radio', { name: '90 days' }).click();
-  await expect(page.getByText('Last 90 days, by week')).toBeVisible();
+  await expect(page.getByText('Each dot is a day.')).toBeVisible();
   await captureScreen(page, 'mood-patterns-trend');
 });
 

@@ -15,6 +15,8 @@ export interface LineSeries {
   values: (number | null)[];
   /** One colour per column, where points differ from the line. */
   pointColors?: ColorName[];
+  /** Draws only the line or only the points. */
+  marks?: 'line' | 'points';
   /** Fills the area under the line and hides its points, for a profile such as altitude. */
   isArea?: boolean;
 }
@@ -48,7 +50,7 @@ export function LineChart({ series, scale, isContinuous = false, ...frameProps }
       {...frameProps}
       scale={axisScale}
       renderPlot={({ width, height }) =>
-        series.map(({ color, values, pointColors, isArea }, seriesIndex) => (
+        series.map(({ color, values, pointColors, marks, isArea }, seriesIndex) => (
           <View key={seriesIndex} className={PLOT_CLASS_NAME}>
             <LinePlot
               {...BARE_PLOT_PROPS}
@@ -61,9 +63,10 @@ export function LineChart({ series, scale, isContinuous = false, ...frameProps }
               maxValue={axisScale.maximum - axisScale.minimum}
               spacing={width / columnCount}
               initialSpacing={width / columnCount / 2}
-              color={getColor(color)}
+              color={marks === 'points' ? 'transparent' : getColor(color)}
+              hideDataPoints={marks === 'line'}
               thickness={pointColors ? 1.25 : 2}
-              dataPointsRadius={columnCount > DENSE_COLUMN_COUNT ? 2.75 : 3.75}
+              dataPointsRadius={columnCount > DENSE_COLUMN_COUNT ? 2.25 : 3.75}
               interpolateMissingValues={isContinuous}
               extrapolateMissingValues={false}
               {...(isArea && getAreaProps(getColor(color)))}

@@ -1,12 +1,12 @@
 import { createMoodRecord } from '../../../test/mood-record';
 import { groupMoodDays } from './entry';
 import {
+  computeMovingAverage,
   computeScoreDistribution,
   computeTimeOfDayAverages,
   computeWeekdayAverages,
   getTimeOfDay,
   listDailyMeans,
-  listWeeklyMeans,
   summarizeMoodDays,
 } from './statistics';
 
@@ -89,16 +89,8 @@ test('the time of day is that of the clock on which the entry was logged', () =>
   );
 });
 
-test('a week has the mean of its logged days, and none without one', () => {
-  const days = groupMoodDays([
-    createMoodRecord('2027-01-06T08:00', { score: 5 }),
-    createMoodRecord('2027-01-10T08:00', { score: 2 }),
-    createMoodRecord('2027-01-18T08:00', { score: 4 }),
-  ]);
+test('the moving average bridges a short gap, but not a long one or the ends', () => {
+  const dailyMeans = [null, 2, null, 4, null, null, null, 5, null].map((mean) => ({ mean }));
 
-  expect(listWeeklyMeans(days, '2027-01-06', '2027-01-18')).toEqual([
-    { date: '2027-01-04', mean: 3.5 },
-    { date: '2027-01-11', mean: null },
-    { date: '2027-01-18', mean: 4 },
-  ]);
+  expect(computeMovingAverage(dailyMeans, 1)).toEqual([null, 2, 3, 4, 4, null, 5, 5, null]);
 });

@@ -1,8 +1,8 @@
 import { mean } from 'jstat';
 
-import { getWeekday, getWeekStart, listDates, shiftDate } from '../time/calendar';
+import { getWeekday, listDates } from '../time/calendar';
 import { getLocalTime } from '../time/local-time';
-import { groupMoodDays, MOOD_SCORES, type MoodDay, type MoodRecord, selectMoodDays } from './entry';
+import { groupMoodDays, MOOD_SCORES, type MoodDay, type MoodRecord } from './entry';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'night'] as const;
@@ -22,7 +22,7 @@ export interface MoodSummary extends MoodAverage {
   lowestDay: MoodDay | null;
 }
 
-export interface DatedMean {
+export interface DailyMean {
   date: string;
   mean: number | null;
 }
@@ -44,25 +44,9 @@ export function listDailyMeans(
   days: readonly MoodDay[],
   fromDate: string,
   toDate: string,
-): DatedMean[] {
+): DailyMean[] {
   const moodByDate = new Map(days.map((day) => [day.date, day.mood]));
   return listDates(fromDate, toDate).map((date) => ({ date, mean: moodByDate.get(date) ?? null }));
-}
-
-/** Lists every week from that of `fromDate` to that of `toDate`, dated by its Monday. */
-export function listWeeklyMeans(
-  days: readonly MoodDay[],
-  fromDate: string,
-  toDate: string,
-): DatedMean[] {
-  const means: DatedMean[] = [];
-  for (let date = getWeekStart(fromDate); date <= toDate; date = shiftDate(date, 7)) {
-    means.push({
-      date,
-      mean: averageMoodDays(selectMoodDays(days, date, shiftDate(date, 6))).mean,
-    });
-  }
-  return means;
 }
 
 export function summarizeMoodDays(days: readonly MoodDay[]): MoodSummary {
@@ -77,6 +61,26 @@ export function summarizeMoodDays(days: readonly MoodDay[]): MoodSummary {
   const extremes =
     highestDay === lowestDay ? { highestDay: null, lowestDay: null } : { highestDay, lowestDay };
   return { ...averageMoodDays(days), entryCount, ...extremes };
+}
+
+/**
+ * Returns, for each of `dailyMeans`, the mean of the logged days up to `radius` days either side.
+ * It is null where none of them was logged, and before the first logged day and after the last.
+ */
+export function computeMovingAverage(
+  dailyMeans: readonly DailyMean[],
+  radius: number,
+): (number | null)[] {
+  const means = dailyMeans.map((day) => day.mean);
+  const firstIndex = means.findIndex((value) => value !== null);
+  const lastIndex = means.findLastIndex((value) => value !== null);
+  return means.map((_, index) => {
+    if (index < firstIndex || index > lastIndex) return null;
+    const nearbyMeans = means
+      .slice(Math.max(0, index - radius), index + radius + 1)
+      .filter((value) => value !== null);
+    return nearbyMeans.length > 0 ? mean(nearbyMeans) : null;
+  });
 }
 
 /** Counts the entries of each score, from 1 to 5. */

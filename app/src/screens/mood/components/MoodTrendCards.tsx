@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/navigation/hooks';
 import { useMoodAnalysis } from '../hooks/useMoodAnalysis';
 import { useRecentMoodDays } from '../hooks/useMoodEntries';
 import { DEFAULT_DAY_COUNT, MIN_PATTERN_DAY_COUNT } from '../mood-ranges';
-import { MoodChart } from './patterns/MoodChart';
+import { DailyMoodChart } from './patterns/DailyMoodChart';
 import { PatternCards } from './patterns/PatternCards';
 
 export function MoodTrendCards() {
@@ -22,7 +22,7 @@ export function MoodTrendCards() {
         color="mood"
         onPress={() => navigation.navigate('Mood')}
       >
-        {days.length > 0 && <MoodChart days={days} dayCount={DEFAULT_DAY_COUNT} />}
+        {days.length > 0 && <DailyMoodChart days={days} dayCount={DEFAULT_DAY_COUNT} />}
       </TrendCard>
       {analysis.loggedDayCount > 0 && (
         <PatternCards analysis={analysis} dayCount={MIN_PATTERN_DAY_COUNT} />

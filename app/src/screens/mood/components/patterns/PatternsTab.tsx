@@ -14,7 +14,7 @@ import { useMoodAnalysis } from '../../hooks/useMoodAnalysis';
 import { useRecentMoodDays } from '../../hooks/useMoodEntries';
 import { DEFAULT_DAY_COUNT, MIN_PATTERN_DAY_COUNT, MOOD_RANGES } from '../../mood-ranges';
 import { MoodToolList } from '../MoodToolList';
-import { MoodChart } from './MoodChart';
+import { DailyMoodChart } from './DailyMoodChart';
 import { DistributionCard } from './DistributionCard';
 import { FeelingsCard } from './FeelingsCard';
 import { PatternCards } from './PatternCards';
@@ -23,7 +23,7 @@ import { TimeOfDayCard } from './TimeOfDayCard';
 import { WeekdayCard } from './WeekdayCard';
 
 // Memoised, so that these draw in the deferred render and not in the one that follows a save.
-const MemoizedChart = memo(MoodChart);
+const MemoizedChart = memo(DailyMoodChart);
 const MemoizedStatistics = memo(RangeStatistics);
 
 export function PatternsTab() {
