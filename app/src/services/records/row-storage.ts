@@ -90,7 +90,7 @@ export class RowStorage {
     });
   }
 
-  /** Archives one month's rows, except the pending ones. Returns false if no month has any. */
+  /** Archives one month's rows that are not pending. Returns false if no month has any. */
   archiveNextMonth(isPending: (id: string) => boolean): boolean {
     const { archive } = this;
     if (!archive) return false;
