@@ -1,6 +1,7 @@
 import type { StorageInstance } from '@/device/storage';
 import { parseJson } from '@/lib/json/parse-json';
 import { ignoreWriteError } from '../storage/errors';
+import { listKeys } from '../storage/list-keys';
 
 /** Raise it when any `summarizeMonth` changes its result. Stored summaries are then recomputed. */
 const SUMMARY_VERSION = 2;
@@ -32,7 +33,6 @@ export class MonthSummaries {
   }
 
   invalidateAll(): void {
-    const keys = this.storage.getAllKeys().filter((key) => key.startsWith(`${this.key}/`));
-    keys.forEach((key) => this.storage.remove(key));
+    listKeys(this.storage, `${this.key}/`).forEach((key) => this.storage.remove(key));
   }
 }

@@ -2,6 +2,7 @@ import type { StorageInstance } from '@/device/storage';
 import { groupBy } from '@/lib/lists/group-by';
 import { getMonth } from '@/lib/time/calendar';
 import type { ArchiveFiles } from '../storage/archive-files';
+import { listKeys } from '../storage/list-keys';
 import { BucketIndex } from './bucket-index';
 import { formatDateEntry, parseDateEntry } from './date-entry';
 import type { RecordStorage } from './record-storage';
@@ -75,8 +76,7 @@ export class RowArchive {
     return this.files
       .listNames()
       .filter((name) => !name.startsWith(LAZY_FILE_PREFIX))
-      .flatMap((name) => this.files.getFile(name).getAllKeys())
-      .filter((key) => key.startsWith(prefix))
+      .flatMap((name) => listKeys(this.files.getFile(name), prefix))
       .map((key) => key.slice(prefix.length));
   }
 

@@ -1,5 +1,6 @@
 import type { StorageInstance } from '@/device/storage';
 import { getMonth } from '@/lib/time/calendar';
+import { listKeys } from '../storage/list-keys';
 import { BucketIndex } from './bucket-index';
 import { getDateEntry } from './date-entry';
 import { parseStoredRow, type StoredRow } from './stored-row';
@@ -41,7 +42,7 @@ export class RowFile {
   /** Includes tombstones and corrupt rows. It lists every key of the file. */
   listIds(): string[] {
     const prefix = this.getRowKey('');
-    return this.listKeys(prefix).map((key) => key.slice(prefix.length));
+    return listKeys(this.storage, prefix).map((key) => key.slice(prefix.length));
   }
 
   /** Moves a row's bytes to a key of their own, where no later write replaces them. */
@@ -54,11 +55,8 @@ export class RowFile {
   }
 
   removeQuarantinedRows(): void {
-    this.listKeys(`corrupt/${this.getRowKey('')}`).forEach((key) => this.storage.remove(key));
-  }
-
-  private listKeys(prefix: string): string[] {
-    return this.storage.getAllKeys().filter((key) => key.startsWith(prefix));
+    const keys = listKeys(this.storage, `corrupt/${this.getRowKey('')}`);
+    keys.forEach((key) => this.storage.remove(key));
   }
 
   private getRowKey(id: string): string {

@@ -90,7 +90,7 @@ export class RowStorage {
     });
   }
 
-  /** Archives one month's rows that are not pending. Returns false if no month has any. */
+  /** Archives one month's rows that are not pending. Returns false if none is left. */
   archiveNextMonth(isPending: (id: string) => boolean): boolean {
     const { archive } = this;
     if (!archive) return false;
@@ -147,12 +147,17 @@ export class RowStorage {
   }
 
   private writeMainRow(id: string, row: StoredRow, newLazyText: string | undefined): void {
-    if (this.lazyValues && row.lazySlot !== null) {
-      const isInMainFile = this.lazyValues.readText(id, row.lazySlot) !== undefined;
-      const text = newLazyText ?? (isInMainFile ? undefined : this.archive?.readLazyText(id));
-      if (text !== undefined) this.lazyValues.writeText(id, row.lazySlot, text);
+    if (row.lazySlot !== null) {
+      const text = newLazyText ?? this.readArchivedOnlyLazyText(id, row.lazySlot);
+      if (text !== undefined) this.lazyValues?.writeText(id, row.lazySlot, text);
     }
     this.mainFile.writeRow(id, row);
+  }
+
+  /** Returns undefined if the main file already holds the text. */
+  private readArchivedOnlyLazyText(id: string, slot: number): string | undefined {
+    const isInMainFile = this.lazyValues?.readText(id, slot) !== undefined;
+    return isInMainFile ? undefined : this.archive?.readLazyText(id);
   }
 
   private removeMainRow(id: string): void {

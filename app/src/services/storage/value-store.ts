@@ -3,6 +3,7 @@ import type { DeviceStorage, StorageInstance } from '@/device/storage';
 import { createEmitter } from '@/lib/events/emitter';
 import { parseJson } from '@/lib/json/parse-json';
 import type { ErasableModuleId } from '../api/types';
+import { listKeys } from './list-keys';
 import { createStorageHandle } from './storage-handle';
 
 const DEVICE_INSTANCE_ID = 'device';
@@ -56,8 +57,7 @@ export function createValueStore<Scope extends ValueScope>(
   const getStorageKey = ({ name }: { name: string }) => `value/${name}`;
 
   function listStorageKeys(namePrefix: string): string[] {
-    const keyPrefix = getStorageKey({ name: namePrefix });
-    return storage.getAllKeys().filter((key) => key.startsWith(keyPrefix));
+    return listKeys(storage, getStorageKey({ name: namePrefix }));
   }
 
   return {
